@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.midpath';
+const LIGHT_BACKGROUND = '#E6EAEE';
+const DARK_BACKGROUND = '#141719';
+
+/** Android's AsyncStorage holds 6 MB by default, which is about two years of cards. */
+function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(config, (gradleConfig) => {
+    const otherItems = gradleConfig.modResults.filter(
+      (item) => item.type !== 'property' || item.key !== key,
+    );
+    return {
+      ...gradleConfig,
+      modResults: [...otherItems, { type: 'property', key, value: '1024' }],
+    };
+  });
+}
+
+export default withLargerAsyncStorage({
+  name: 'Midpath',
+  slug: 'midpath',
+  scheme: 'midpath',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would hold ciphertext without the keystore key that opens it.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
+    // Expo's template and libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.DETECT_SCREEN_CAPTURE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    ['expo-local-authentication', { faceIDPermission: 'Midpath uses Face ID to unlock the app.' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2460A' }],
+    '@react-native-community/datetimepicker',
+    '@sentry/react-native/expo',
+  ],
+});
