@@ -1,0 +1,1 @@
+export const BUILT_IN_CRISIS_ITEMS: { id: string }[] = [];

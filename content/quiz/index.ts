@@ -1,0 +1,1 @@
+export const QUIZ_QUESTIONS: { id: string }[] = [];

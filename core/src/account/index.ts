@@ -1,0 +1,3 @@
+export * from './callables';
+export * from './schemas';
+export * from './signIn';

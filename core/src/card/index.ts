@@ -1,0 +1,6 @@
+export * from './assemble';
+export * from './edits';
+export { needsCardReconciliation, reconcileCardRow } from './merge';
+export * from './ratings';
+export * from './schemas';
+export * from './starterEdits';

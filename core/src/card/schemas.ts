@@ -1,0 +1,113 @@
+import { array, boolean, object, type InferType } from 'yup';
+import {
+  defineEnum,
+  defineInteger,
+  defineText,
+  idField,
+  instantField,
+  labelField,
+  localDateField,
+  orderField,
+} from '../rows/fields';
+import type { RowOf } from '../rows/row';
+import { skillModuleField } from '../skills/schemas';
+
+export const MAX_MOOD = 5;
+export const MAX_TARGET_RATING = 5;
+export const MAX_SKILL_RATING = 7;
+export const MAX_ACTIVITY_MINUTES = 1440;
+export const MAX_NOTE_LENGTH = 5000;
+/** Active items per card section. It keeps a month of rows under Android's 2 MB value limit. */
+export const MAX_CARD_SECTION_ITEM_COUNT = 75;
+
+export const TARGET_KINDS = ['urge', 'thought', 'feeling', 'behaviour'] as const;
+export const ACTIVITY_UNITS = ['toggle', 'minutes'] as const;
+
+export type TargetKind = (typeof TARGET_KINDS)[number];
+export type ActivityUnit = (typeof ACTIVITY_UNITS)[number];
+
+export const moodField = defineInteger(0, MAX_MOOD).nullable();
+const skillRatingField = defineInteger(0, MAX_SKILL_RATING);
+
+/** The row id is `skillId`. */
+export const cardSkillSchema = object({
+  skillId: idField,
+  order: orderField,
+  active: boolean().required(),
+});
+
+export const targetSchema = object({
+  kind: defineEnum(TARGET_KINDS),
+  label: labelField,
+  isSafetyRelated: boolean().required(),
+  active: boolean().required(),
+  order: orderField,
+});
+
+export const activitySchema = object({
+  label: labelField,
+  unit: defineEnum(ACTIVITY_UNITS),
+  active: boolean().required(),
+  order: orderField,
+});
+
+/** The row id is `date`, so two offline phones cannot create two cards for one day. */
+export const diaryEntrySchema = object({
+  date: localDateField,
+  mood: moodField,
+  note: defineText(MAX_NOTE_LENGTH).nullable(),
+  source: defineEnum(['app', 'voice', 'merged']),
+  /** When a new card replaced a deleted one. Answers given before this instant are discarded. */
+  clearedAt: instantField.nullable(),
+});
+
+// Each answer copies its item's label and kind, so that reading a card needs no card configuration.
+const entryItemFields = { entryId: localDateField, date: localDateField, label: labelField };
+
+export const entryTargetSchema = object({
+  ...entryItemFields,
+  targetId: idField,
+  kind: defineEnum(TARGET_KINDS),
+  isSafetyRelated: boolean().required(),
+  rating: defineInteger(0, MAX_TARGET_RATING).nullable(),
+  acted: boolean().defined().nullable(),
+});
+
+const voiceCheckInSchema = object({
+  rating: skillRatingField,
+  previousRating: skillRatingField.nullable(),
+  checkedInAt: instantField,
+});
+
+export const entrySkillSchema = object({
+  ...entryItemFields,
+  skillId: idField,
+  module: skillModuleField,
+  rating: skillRatingField.nullable(),
+  /** Appended by the server only, with strictly increasing `checkedInAt`. */
+  voiceCheckIns: array(voiceCheckInSchema.required()).required(),
+});
+
+export const entryActivitySchema = object({
+  ...entryItemFields,
+  activityId: idField,
+  unit: defineEnum(ACTIVITY_UNITS),
+  /** Minutes, or 1 for a toggle that is on. */
+  value: defineInteger(0, MAX_ACTIVITY_MINUTES).nullable(),
+});
+
+export type CardSkill = RowOf<typeof cardSkillSchema>;
+export type Target = RowOf<typeof targetSchema>;
+export type Activity = RowOf<typeof activitySchema>;
+export type DiaryEntry = RowOf<typeof diaryEntrySchema>;
+export type EntryTarget = RowOf<typeof entryTargetSchema>;
+export type EntrySkill = RowOf<typeof entrySkillSchema>;
+export type EntryActivity = RowOf<typeof entryActivitySchema>;
+export type VoiceCheckIn = InferType<typeof voiceCheckInSchema>;
+
+export type TargetDetails = Pick<Target, 'label' | 'kind' | 'isSafetyRelated'>;
+export type ActivityDetails = Pick<Activity, 'label' | 'unit'>;
+
+export function getEntryItemId(date: string, itemId: string): string {
+  return `${date}_${itemId}`;
+}

@@ -1,0 +1,1 @@
+export type ReminderCallables = Record<never, never>;

@@ -1,0 +1,108 @@
+import { userSchema } from '../account/schemas';
+import { affirmationScheduleSchema } from '../affirmations/schemas';
+import { assessmentResponseSchema, type AssessmentAssignment } from '../assessments/schemas';
+import {
+  activitySchema,
+  cardSkillSchema,
+  diaryEntrySchema,
+  entryActivitySchema,
+  entrySkillSchema,
+  entryTargetSchema,
+  targetSchema,
+} from '../card/schemas';
+import { crisisItemSchema, safetyPlanItemSchema } from '../crisis/schemas';
+import { journalEntrySchema } from '../journal/schemas';
+import { meditationFavoriteSchema, meditationSessionSchema } from '../meditations/schemas';
+import { quizAttemptSchema } from '../quiz/schemas';
+import { reminderSchema } from '../reminders/schemas';
+import type { ShareGrant } from '../sharing/schemas';
+import { customSkillSchema } from '../skills/schemas';
+import type { Entitlement } from '../subscription/entitlement';
+import type { VoiceLink } from '../voice/schemas';
+import type { BaseRow, RowOf } from './row';
+
+/** The collections that a user edits through the write queue. `firestore.rules` mirrors each schema. */
+export const ROW_SCHEMAS = {
+  users: userSchema,
+  skills: customSkillSchema,
+  cardSkills: cardSkillSchema,
+  targets: targetSchema,
+  activities: activitySchema,
+  diaryEntries: diaryEntrySchema,
+  entryTargets: entryTargetSchema,
+  entrySkills: entrySkillSchema,
+  entryActivities: entryActivitySchema,
+  journalEntries: journalEntrySchema,
+  crisisItems: crisisItemSchema,
+  safetyPlanItems: safetyPlanItemSchema,
+  assessmentResponses: assessmentResponseSchema,
+  quizAttempts: quizAttemptSchema,
+  meditationSessions: meditationSessionSchema,
+  meditationFavorites: meditationFavoriteSchema,
+  reminders: reminderSchema,
+  affirmationSchedules: affirmationScheduleSchema,
+};
+
+export type EditableCollection = keyof typeof ROW_SCHEMAS;
+
+/** Collections that the phone pulls but never queues a write for. */
+interface PullOnlyRows {
+  entitlements: BaseRow & Entitlement;
+  assessmentAssignments: AssessmentAssignment;
+  shareGrants: ShareGrant;
+  voiceLinks: VoiceLink;
+}
+
+type Rows = { [Name in EditableCollection]: RowOf<(typeof ROW_SCHEMAS)[Name]> } & PullOnlyRows;
+
+export type CollectionName = keyof Rows;
+export type Row<Name extends CollectionName> = Rows[Name];
+export type RowFields<Name extends CollectionName> = Omit<Row<Name>, keyof BaseRow>;
+
+export const EDITABLE_COLLECTIONS = Object.keys(ROW_SCHEMAS) as EditableCollection[];
+
+export const PULL_ONLY_COLLECTIONS: (keyof PullOnlyRows)[] = [
+  'entitlements',
+  'assessmentAssignments',
+  'shareGrants',
+  'voiceLinks',
+];
+
+export const COLLECTIONS: CollectionName[] = [...EDITABLE_COLLECTIONS, ...PULL_ONLY_COLLECTIONS];
+
+export const CARD_ITEM_COLLECTIONS = ['entryTargets', 'entrySkills', 'entryActivities'] as const;
+export const CARD_COLLECTIONS = ['diaryEntries', ...CARD_ITEM_COLLECTIONS] as const;
+export type CardCollection = (typeof CARD_COLLECTIONS)[number];
+
+/** Collections that grow with time. Their rows have a local `date`, and load by date range. */
+export const DATED_COLLECTIONS = [
+  ...CARD_COLLECTIONS,
+  'journalEntries',
+  'assessmentResponses',
+  'quizAttempts',
+  'meditationSessions',
+] as const;
+
+export type DatedCollection = (typeof DATED_COLLECTIONS)[number];
+export type UndatedCollection = Exclude<CollectionName, DatedCollection>;
+
+export function isDatedCollection(collection: CollectionName): collection is DatedCollection {
+  return DATED_COLLECTIONS.some((name) => name === collection);
+}
+
+export function isCardCollection(collection: CollectionName): collection is CardCollection {
+  return CARD_COLLECTIONS.some((name) => name === collection);
+}
+
+export function getCollectionPath(uid: string, collection: CollectionName): string {
+  return collection === 'users' ? 'users' : `users/${uid}/${collection}`;
+}
+
+export function getRowPath(uid: string, collection: CollectionName, id: string): string {
+  return `${getCollectionPath(uid, collection)}/${id}`;
+}
+
+/** Returns a key that identifies a row within one account. */
+export function getRowKey(collection: CollectionName, id: string): string {
+  return `${collection}/${id}`;
+}

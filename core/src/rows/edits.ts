@@ -1,0 +1,66 @@
+import type { EditableCollection, Row, RowFields } from './collections';
+
+/** A requested change to one row. Edits saved together reach the server together. */
+export interface RowEdit {
+  collection: EditableCollection;
+  id: string;
+  /** The row's fields if it does not exist yet. They never overwrite another phone's values. */
+  defaults: Record<string, unknown>;
+  changes: Record<string, unknown>;
+  isDeleted: boolean;
+}
+
+/** Changes a row whose id two phones can both derive, creating it from `defaults` if needed. */
+export function buildUpsertEdit<Name extends EditableCollection>(
+  collection: Name,
+  id: string,
+  defaults: RowFields<Name>,
+  changes: Partial<RowFields<Name>>,
+): RowEdit {
+  return { collection, id, defaults, changes, isDeleted: false };
+}
+
+export function buildCreateEdit<Name extends EditableCollection>(
+  collection: Name,
+  id: string,
+  fields: RowFields<Name>,
+): RowEdit {
+  return buildUpsertEdit(collection, id, fields, fields);
+}
+
+/** Changes `row`, and restores it if it is deleted. */
+export function buildUpdateEdit<Name extends EditableCollection>(
+  collection: Name,
+  row: Row<Name>,
+  changes: Partial<RowFields<Name>>,
+): RowEdit {
+  return buildUpsertEdit(collection, row.id, row, changes);
+}
+
+/** Soft-deletes `row`. Its content is purged after `DELETED_ROW_RETENTION_MS`. */
+export function buildDeleteEdit<Name extends EditableCollection>(
+  collection: Name,
+  row: Row<Name>,
+): RowEdit {
+  return { ...buildUpdateEdit(collection, row, {}), isDeleted: true };
+}
+
+export function buildRestoreEdit<Name extends EditableCollection>(
+  collection: Name,
+  row: Row<Name>,
+): RowEdit {
+  return buildUpdateEdit(collection, row, {});
+}
+
+type OrderedCollection =
+  'cardSkills' | 'targets' | 'activities' | 'crisisItems' | 'safetyPlanItems';
+
+/** Sets each row's `order` to its index in `orderedRows`. */
+export function buildReorderEdits(
+  collection: OrderedCollection,
+  orderedRows: readonly Row<OrderedCollection>[],
+): RowEdit[] {
+  return orderedRows.flatMap((row, order) =>
+    row.order === order ? [] : [buildUpdateEdit(collection, row, { order })],
+  );
+}

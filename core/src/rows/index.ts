@@ -1,0 +1,4 @@
+export * from './collections';
+export * from './edits';
+export * from './fields';
+export * from './row';

@@ -1,0 +1,1 @@
+export type SharingCallables = Record<never, never>;

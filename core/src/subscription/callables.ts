@@ -1,0 +1,1 @@
+export type SubscriptionCallables = Record<never, never>;

@@ -1,0 +1,96 @@
+import { ROW_SCHEMAS, type EditableCollection } from '../rows/collections';
+import type { RowEdit } from '../rows/edits';
+import { isEqualValue, type UntypedRow } from '../rows/row';
+
+export interface RowWrite {
+  collection: EditableCollection;
+  /** The whole row as the phone saw it after the edit. */
+  row: UntypedRow;
+  changedFields: string[];
+  /** `updatedAt` of the server version that the edit was based on, or 0 for a new row. */
+  baseUpdatedAt: number;
+}
+
+/** One entry of the write queue. */
+export interface Operation {
+  sequence: number;
+  /** The edit time on the phone's own clock. */
+  deviceTime: number;
+  /** The edit time on the server's clock. It is fixed before the first send, so replay is idempotent. */
+  updatedAt: number | null;
+  writes: RowWrite[];
+}
+
+export type StampedOperation = Operation & { updatedAt: number };
+
+interface WriteContext {
+  userId: string;
+  now: number;
+  currentRow: UntypedRow | undefined;
+  baseUpdatedAt: number;
+}
+
+/** Resolves `edit` against the current row. Throws yup's `ValidationError` for an invalid result. */
+export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
+  const { userId, now, currentRow, baseUpdatedAt } = context;
+  const previousRow: UntypedRow = currentRow ?? {
+    createdAt: now,
+    ...edit.defaults,
+    id: edit.id,
+    userId,
+    updatedAt: now,
+    deletedAt: null,
+  };
+  const row = {
+    ...previousRow,
+    ...edit.changes,
+    updatedAt: now,
+    deletedAt: edit.isDeleted ? now : null,
+  };
+  ROW_SCHEMAS[edit.collection].validateSync(row, { strict: true });
+
+  const editedFields = Object.keys(edit.changes).filter(
+    (field) => !currentRow || !isEqualValue(currentRow[field], edit.changes[field]),
+  );
+  // Every write sets deletedAt, so an edit made after another phone's deletion restores the row.
+  return {
+    collection: edit.collection,
+    row,
+    changedFields: [...editedFields, 'deletedAt'],
+    baseUpdatedAt,
+  };
+}
+
+/** Returns the row that the phone displays: the server's version with the queued writes on top. */
+export function applyPendingWrites(
+  confirmedRow: UntypedRow | undefined,
+  writes: readonly RowWrite[],
+): UntypedRow | undefined {
+  let row = confirmedRow;
+  for (const write of writes) {
+    const changes = Object.fromEntries(
+      write.changedFields.map((field) => [field, write.row[field]]),
+    );
+    row = { ...(row ?? write.row), ...changes, updatedAt: write.row.updatedAt };
+  }
+  return row;
+}
+
+interface StampContext {
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  serverNow: number;
+  /** `updatedAt` of this phone's previous operation. */
+  previousUpdatedAt: number;
+}
+
+/**
+ * Converts the edit time to the server's clock. The phone's clock may have changed since the edit,
+ * so the result is bounded: not in the future, and after every version that the edit was based on.
+ */
+export function computeUpdatedAt(operation: Operation, context: StampContext): number {
+  const correctedTime = Math.min(operation.deviceTime + context.clockOffsetMs, context.serverNow);
+  const baseTimes = operation.writes.map((write) => write.baseUpdatedAt);
+  const lowerBound = Math.max(context.previousUpdatedAt, ...baseTimes) + 1;
+  return Math.max(correctedTime, lowerBound);
+}

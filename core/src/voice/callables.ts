@@ -1,0 +1,1 @@
+export type VoiceCallables = Record<never, never>;
