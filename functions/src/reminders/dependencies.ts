@@ -1,0 +1,3 @@
+import type { ReminderDependencies } from '.';
+
+export const createReminderDependencies: () => ReminderDependencies = () => ({});

@@ -1,0 +1,3 @@
+import type { SubscriptionDependencies } from '.';
+
+export const createSubscriptionDependencies: () => SubscriptionDependencies = () => ({});

@@ -1,0 +1,25 @@
+import { needsCardReconciliation } from '@midpath/core';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import type { CallableFunctions } from '../shared/callables';
+import type { ServerContext } from '../shared/ServerContext';
+import { reconcileCard } from './reconcileCard';
+
+export function createSyncFunctions(context: ServerContext): CallableFunctions<'getServerTime'> {
+  return {
+    getServerTime: onCall(async () => ({ now: context.getNow() })),
+
+    // NetInfo's reachability probe, so that the app contacts no third party to test the connection.
+    checkReachability: onRequest({ cors: true }, (_request, response) => {
+      response.sendStatus(204);
+    }),
+
+    reconcileCardRows: onDocumentUpdated(
+      { document: 'users/{uid}/diaryEntries/{date}', retry: true },
+      async ({ data, params }) => {
+        if (!data || !needsCardReconciliation(data.before.data(), data.after.data())) return;
+        await reconcileCard(context.database, params.uid, params.date);
+      },
+    ),
+  };
+}

@@ -1,0 +1,3 @@
+import type { VoiceDependencies } from '.';
+
+export const createVoiceDependencies: () => VoiceDependencies = () => ({});
