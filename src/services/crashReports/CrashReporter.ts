@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an unexpected error that the app handled. It never throws. */
+  reportError(error: unknown): void;
+}

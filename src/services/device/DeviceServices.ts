@@ -1,0 +1,61 @@
+import type { ComponentType } from 'react';
+
+export interface Clock {
+  /** The phone's own time, in milliseconds since the Unix epoch. It can be wrong. */
+  getNow(): number;
+  /** The phone's current IANA time zone. */
+  getTimeZone(): string;
+}
+
+export interface Network {
+  /** Calls `listener` with the current state soon after subscribing, and after each change. */
+  observeOnline(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** `inactive` is iOS's state in the app switcher and under system prompts. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  getState(): LifecycleState;
+  observeState(listener: (state: LifecycleState) => void): () => void;
+}
+
+export interface Haptics {
+  playFeedback(kind: 'selection' | 'success' | 'soft'): void;
+}
+
+export interface Links {
+  /** Rejects if no app can open `url`. */
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  /** Opens the system share sheet with `message`. */
+  shareText(message: string): Promise<void>;
+}
+
+export interface Locale {
+  /** The ISO 3166-1 alpha-2 code of the phone's region. */
+  getRegionCode(): string | null;
+  uses24HourClock(): boolean;
+}
+
+export interface TimePickerProps {
+  label: string;
+  /** `HH:mm` */
+  time: string;
+  onConfirm: (time: string) => void;
+  onDismiss: () => void;
+}
+
+export interface DeviceServices {
+  clock: Clock;
+  network: Network;
+  lifecycle: Lifecycle;
+  haptics: Haptics;
+  links: Links;
+  locale: Locale;
+  appVersion: string;
+  /** Returns a random UUID. */
+  createId(): string;
+  /** Opens when mounted. */
+  TimePicker: ComponentType<TimePickerProps>;
+}

@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@midpath/core';
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Share, type AppStateStatus } from 'react-native';
+import type { DeviceServices, LifecycleState } from './DeviceServices';
+import { PhoneTimePicker } from './PhoneTimePicker';
+
+const HAPTIC_FEEDBACK = {
+  selection: () => Haptics.selectionAsync(),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  soft: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
+};
+
+function convertAppState(state: AppStateStatus): LifecycleState {
+  return state === 'active' || state === 'background' ? state : 'inactive';
+}
+
+export function createPhoneDeviceServices(functionsUrl: string): DeviceServices {
+  NetInfo.configure({
+    reachabilityUrl: `${functionsUrl}/checkReachability`,
+    reachabilityLongTimeout: 10 * MINUTE_MS,
+  });
+
+  return {
+    clock: {
+      getNow: () => Date.now(),
+      // The native value follows travel at once; the JavaScript engine can keep its start-up zone.
+      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    },
+    network: {
+      // The reachability probe can fail on a network that reaches Firestore, so it never gates sync.
+      observeOnline(listener) {
+        let wasOnline: boolean | undefined;
+        // NetInfo also reports changes of signal strength.
+        return NetInfo.addEventListener(({ isConnected }) => {
+          const isOnline = isConnected !== false;
+          if (isOnline !== wasOnline) listener(isOnline);
+          wasOnline = isOnline;
+        });
+      },
+    },
+    lifecycle: {
+      getState: () => convertAppState(AppState.currentState),
+      observeState(listener) {
+        const subscription = AppState.addEventListener('change', (state) =>
+          listener(convertAppState(state)),
+        );
+        return () => subscription.remove();
+      },
+    },
+    haptics: {
+      // A phone without a vibration motor rejects, and there is nothing to do about that.
+      playFeedback: (kind) => void HAPTIC_FEEDBACK[kind]().catch(() => undefined),
+    },
+    links: {
+      async openUrl(url) {
+        await Linking.openURL(url);
+      },
+      openSystemSettings: () => Linking.openSettings(),
+      async shareText(message) {
+        await Share.share({ message });
+      },
+    },
+    locale: {
+      getRegionCode: () => getLocales()[0].regionCode,
+      uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+    },
+    appVersion: Constants.expoConfig?.version ?? '',
+    createId: randomUUID,
+    TimePicker: PhoneTimePicker,
+  };
+}

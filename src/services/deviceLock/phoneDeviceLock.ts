@@ -1,0 +1,17 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import type { DeviceLock } from './DeviceLock';
+
+export const phoneDeviceLock: DeviceLock = {
+  async authenticateUser(promptMessage) {
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
+    return (await authenticateAsync({ promptMessage })).success ? 'authenticated' : 'refused';
+  },
+
+  // Android takes its snapshot before JavaScript can draw a cover, so it needs FLAG_SECURE.
+  async setAppSwitcherProtection(isEnabled) {
+    if (Platform.OS === 'android')
+      await (isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+  },
+};

@@ -1,0 +1,3 @@
+export type DocumentServices = Record<never, never>;
+
+export const createPhoneDocumentServices: () => DocumentServices = () => ({});

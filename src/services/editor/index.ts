@@ -1,0 +1,3 @@
+export type EditorServices = Record<never, never>;
+
+export const createPhoneEditorServices: () => EditorServices = () => ({});

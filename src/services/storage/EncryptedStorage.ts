@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+import { DecryptionError, type Cipher } from './Cipher';
+import type { KeyValueStorage } from './KeyValueStorage';
+
+/** Every stored value starts with its format version. */
+const FORMAT_PREFIX = '1:';
+
+/**
+ * JSON values, encrypted, under a key prefix. Calls take effect in the order in which they are made.
+ * A value that cannot be read rejects; it is never reported as missing.
+ */
+export class EncryptedStorage {
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly cipher: Cipher,
+    private readonly prefix = 'midpath/',
+    private readonly mutex = new Mutex(),
+  ) {}
+
+  /** Returns the part of this storage whose keys start with `name/`. */
+  createScope(name: string): EncryptedStorage {
+    return new EncryptedStorage(this.storage, this.cipher, `${this.prefix}${name}/`, this.mutex);
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await this.mutex.runExclusive(() => this.storage.getAllKeys());
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  async readValue<Value>(key: string): Promise<Value | undefined> {
+    return (await this.readValues<Value>([key])).get(key);
+  }
+
+  /** Returns the values that exist, by key. */
+  async readValues<Value>(keys: readonly string[]): Promise<Map<string, Value>> {
+    if (keys.length === 0) return new Map();
+    const entries = await this.mutex.runExclusive(() =>
+      this.storage.multiGet(keys.map((key) => this.prefix + key)),
+    );
+    const values = new Map<string, Value>();
+    await Promise.all(
+      entries.map(async ([key, text]) => {
+        if (text !== null)
+          values.set(key.slice(this.prefix.length), await this.decodeValue<Value>(text));
+      }),
+    );
+    return values;
+  }
+
+  writeValue(key: string, value: unknown): Promise<void> {
+    return this.writeValues([[key, value]]);
+  }
+
+  async writeValues(entries: readonly (readonly [string, unknown])[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.mutex.runExclusive(async () => {
+      const encodedEntries = entries.map(async ([key, value]): Promise<[string, string]> => [
+        this.prefix + key,
+        FORMAT_PREFIX + (await this.cipher.encrypt(JSON.stringify(value))),
+      ]);
+      await this.storage.multiSet(await Promise.all(encodedEntries));
+    });
+  }
+
+  async removeValues(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.mutex.runExclusive(() =>
+      this.storage.multiRemove(keys.map((key) => this.prefix + key)),
+    );
+  }
+
+  async removeAllValues(): Promise<void> {
+    await this.removeValues(await this.listKeys());
+  }
+
+  /** Returns the keys whose values are corrupt or were encrypted under a key that is lost. */
+  async listUndecryptableKeys(): Promise<string[]> {
+    const undecryptableKeys: string[] = [];
+    for (const key of await this.listKeys()) {
+      await this.readValue(key).catch((error: unknown) => {
+        if (!(error instanceof DecryptionError)) throw error;
+        undecryptableKeys.push(key);
+      });
+    }
+    return undecryptableKeys;
+  }
+
+  private async decodeValue<Value>(text: string): Promise<Value> {
+    if (!text.startsWith(FORMAT_PREFIX)) {
+      throw new Error(`stored value must start with format version "${FORMAT_PREFIX}"`);
+    }
+    return JSON.parse(await this.cipher.decrypt(text.slice(FORMAT_PREFIX.length))) as Value;
+  }
+}

@@ -1,0 +1,60 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '@/services';
+import { useAccount } from './hooks';
+
+export interface LocalValue<Value> {
+  status: 'loading' | 'failed' | 'ready';
+  value: Value | undefined;
+  /** Replaces the value, or removes it if undefined. Resolves with false if storage failed. */
+  setValue: (value: Value | undefined) => Promise<boolean>;
+  retry: () => void;
+}
+
+/**
+ * A value that belongs to the account but never syncs, such as a draft. It is encrypted and survives
+ * a restart. Set it only when `status` is `ready`, or it would overwrite a value that failed to load.
+ * Two components with one `key` do not see each other's changes until they call `retry`.
+ */
+export function useLocalValue<Value>(key: string): LocalValue<Value> {
+  const storage = useAccount().storage.local;
+  const { crashReporter } = useServices();
+  const [result, setResult] = useState<{
+    key: string;
+    status: 'failed' | 'ready';
+    value?: Value;
+  }>();
+
+  const loadValue = useCallback(() => {
+    storage.readValue<Value>(key).then(
+      (value) => setResult({ key, status: 'ready', value }),
+      (error: unknown) => {
+        crashReporter.reportError(error);
+        setResult({ key, status: 'failed' });
+      },
+    );
+  }, [crashReporter, key, storage]);
+
+  useEffect(loadValue, [loadValue]);
+
+  const setValue = useCallback(
+    async (value: Value | undefined) => {
+      setResult({ key, status: 'ready', value });
+      try {
+        await (value === undefined ? storage.removeValues([key]) : storage.writeValue(key, value));
+        return true;
+      } catch (error) {
+        crashReporter.reportError(error);
+        return false;
+      }
+    },
+    [crashReporter, key, storage],
+  );
+
+  const current = result?.key === key ? result : undefined;
+  return {
+    status: current?.status ?? 'loading',
+    value: current?.value,
+    setValue,
+    retry: loadValue,
+  };
+}

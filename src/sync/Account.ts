@@ -1,0 +1,195 @@
+import {
+  COLLECTIONS,
+  getLocalDate,
+  getRangeEndingOn,
+  type CollectionName,
+  type DatedCollection,
+  type DateRange,
+  type Operation,
+  type RowEdit,
+} from '@midpath/core';
+import { BackendError, type RemoteRows } from '@/services/backend/Backend';
+import type { Services } from '@/services/Services';
+import { accountActions, type AccountStore } from './accountSlice';
+import { getAccountStorage, type AccountStorage } from './accountStorage';
+import { LocalDatabase } from './LocalDatabase';
+import { OperationPusher } from './OperationPusher';
+import { RowPuller } from './RowPuller';
+import { RowStorage } from './RowStorage';
+import { ServerClock } from './ServerClock';
+import { SyncScheduler } from './SyncScheduler';
+import { WriteQueue } from './WriteQueue';
+
+/** Launch loads the months that Today's week strip shows. */
+const LAUNCH_DAY_COUNT = 7;
+/** Taps within this time share one transaction. */
+const PUSH_DELAY_MS = 400;
+
+export type AccountServices = Pick<
+  Services,
+  'backend' | 'clock' | 'crashReporter' | 'encryptedStorage' | 'lifecycle' | 'network'
+>;
+
+/** One signed-in account's data on this phone: the entry point for every read, edit and sync. */
+export class Account {
+  readonly storage: AccountStorage;
+  private readonly database: LocalDatabase;
+  private readonly serverClock: ServerClock;
+  private readonly pusher: OperationPusher;
+  private readonly puller: RowPuller;
+  private readonly scheduler: SyncScheduler;
+  private subscriptions: (() => void)[] = [];
+  private isClosed = false;
+
+  constructor(
+    readonly uid: string,
+    private readonly services: AccountServices,
+    private readonly store: AccountStore,
+  ) {
+    const storage = getAccountStorage(services.encryptedStorage, uid);
+    const remoteRows = this.dropResponsesAfterClose(services.backend.createRemoteRows(uid));
+    this.storage = storage;
+    this.database = new LocalDatabase(
+      uid,
+      store,
+      new RowStorage(storage.rows),
+      new WriteQueue(storage.queue),
+    );
+    this.serverClock = new ServerClock(services.clock, services.backend.callFunction, storage.root);
+    this.pusher = new OperationPusher(this.database, remoteRows, this.serverClock, store);
+    this.puller = new RowPuller(this.database, remoteRows, this.serverClock, store, storage.root);
+    this.scheduler = new SyncScheduler({
+      runCycle: () => this.runSyncCycle(),
+      onSuccess: () => store.dispatch(accountActions.updateStatus({ hasSyncError: false })),
+      onError: (error) => {
+        store.dispatch(accountActions.updateStatus({ hasSyncError: true }));
+        if (!(error instanceof BackendError)) services.crashReporter.reportError(error);
+      },
+    });
+  }
+
+  /** Loads recent rows and starts syncing. After a failed read nothing is written; call it again to retry. */
+  async open(): Promise<void> {
+    const { clock, crashReporter } = this.services;
+    this.store.dispatch(accountActions.updateStatus({ loadStatus: 'loading' }));
+    try {
+      const today = getLocalDate(new Date(clock.getNow()), clock.getTimeZone());
+      await this.serverClock.loadState();
+      await this.puller.loadState();
+      await this.database.loadInitialRows(getRangeEndingOn(today, LAUNCH_DAY_COUNT));
+    } catch (error) {
+      crashReporter.reportError(error);
+      this.store.dispatch(accountActions.updateStatus({ loadStatus: 'failed' }));
+      return;
+    }
+    if (!this.isClosed) this.startSyncing();
+    this.store.dispatch(accountActions.updateStatus({ loadStatus: 'ready' }));
+  }
+
+  /** Stops syncing, and resolves when no storage write is in progress. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    this.scheduler.setEnabled(false);
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    await this.database.waitUntilIdle();
+  }
+
+  /** The server's time, estimated from the phone's clock and the last measured offset. */
+  getServerNow(): number {
+    return this.serverClock.getNow();
+  }
+
+  /**
+   * Shows `edits` at once and queues them for the server. Resolves with true once they are durable,
+   * or with false if storage failed: the edits then stay in memory behind the save banner.
+   * Rejects only for an edit that breaks its collection's schema.
+   */
+  async saveEdits(edits: readonly RowEdit[]): Promise<boolean> {
+    if (edits.length === 0) return true;
+    for (const { collection, range } of this.database.listUnloadedRanges(edits)) {
+      // Without the stored row an edit still merges field by field, so a failed read does not block it.
+      await this.database
+        .loadRowsInRange([collection], range)
+        .catch(this.services.crashReporter.reportError);
+    }
+    this.database.applyEdits(edits, {
+      deviceTime: this.services.clock.getNow(),
+      now: this.getServerNow(),
+    });
+    return this.retrySave();
+  }
+
+  /** Stores the edits that are only in memory. Resolves with true once all are durable. */
+  async retrySave(): Promise<boolean> {
+    this.scheduler.scheduleCycle(PUSH_DELAY_MS);
+    try {
+      await this.database.persistEdits();
+      return true;
+    } catch (error) {
+      this.services.crashReporter.reportError(error);
+      return false;
+    }
+  }
+
+  /** Brings the stored rows of `range` into Redux. Rejects if a shard cannot be read. */
+  loadRowsInRange(collections: readonly DatedCollection[], range: DateRange): Promise<void> {
+    return this.database.loadRowsInRange(collections, range);
+  }
+
+  /** Pushes the queue, then pulls `collections`. Resolves with false when offline or on a failure. */
+  syncNow(collections: readonly CollectionName[] = COLLECTIONS): Promise<boolean> {
+    this.puller.requestPull(collections);
+    return this.scheduler.runCycleNow();
+  }
+
+  retryRefusedOperations(): Promise<boolean> {
+    this.pusher.clearRefusals();
+    return this.syncNow([]);
+  }
+
+  /** Drops the queued operations that match `shouldDiscard`. */
+  async discardOperations(shouldDiscard: (operation: Operation) => boolean): Promise<void> {
+    await this.database.discardOperations(this.database.listOperations().filter(shouldDiscard));
+    void this.retryRefusedOperations();
+  }
+
+  private startSyncing(): void {
+    const { network, lifecycle } = this.services;
+    this.subscriptions = [
+      network.observeOnline((isOnline) => {
+        this.store.dispatch(accountActions.updateStatus({ isOnline }));
+        this.scheduler.setEnabled(isOnline);
+        void this.syncNow();
+      }),
+      lifecycle.observeState((state) => {
+        // Leaving the foreground sends the queue before the system suspends the app.
+        void this.syncNow(state === 'active' ? COLLECTIONS : []);
+      }),
+    ];
+  }
+
+  private async runSyncCycle(): Promise<boolean> {
+    await this.database.persistEdits();
+    let hasWork = true;
+    while (hasWork) {
+      await this.serverClock.refreshOffset();
+      hasWork = (await this.pusher.pushNextBatch()) || (await this.puller.pullRequestedPages());
+    }
+    return this.puller.pullHistoryPages();
+  }
+
+  /** A response that arrives after sign-out must not write to storage that sign-out has cleared. */
+  private dropResponsesAfterClose(remoteRows: RemoteRows): RemoteRows {
+    const requireOpen = <Response>(response: Response): Response => {
+      if (this.isClosed) throw new BackendError('accountClosed');
+      return response;
+    };
+    return {
+      commitOperations: (operations) => remoteRows.commitOperations(operations).then(requireOpen),
+      fetchChanges: (collection, cursor) =>
+        remoteRows.fetchChanges(collection, cursor).then(requireOpen),
+      fetchHistory: (collection, cursor) =>
+        remoteRows.fetchHistory(collection, cursor).then(requireOpen),
+    };
+  }
+}

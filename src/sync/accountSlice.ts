@@ -1,0 +1,86 @@
+import type {
+  CollectionName,
+  DatedCollection,
+  DateRange,
+  Operation,
+  UntypedRow,
+} from '@midpath/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type RowsById = Record<string, UntypedRow>;
+
+/** Puts `row` in a partition or, when it is null, removes the row with `id` from that partition. */
+export interface RowChange {
+  collection: CollectionName;
+  partition: string;
+  id: string;
+  row: UntypedRow | null;
+}
+
+export interface AccountStatus {
+  loadStatus: 'loading' | 'ready' | 'failed';
+  /** `saved` means that every edit is durable on this phone. */
+  saveStatus: 'saved' | 'saving' | 'failed';
+  isOnline: boolean;
+  /** True from a failed sync attempt until the next successful one. */
+  hasSyncError: boolean;
+  pendingOperationCount: number;
+  refusedOperations: Operation[];
+  /** True once this phone has every undated collection of the account. */
+  hasConfiguration: boolean;
+  /** The date from which this phone has every row of a collection. It is absent before the first page. */
+  restoredFromDates: Partial<Record<DatedCollection, string>>;
+}
+
+/** The open account: its loaded rows, with queued edits applied, and its sync status. */
+export interface AccountState extends AccountStatus {
+  rows: Partial<Record<CollectionName, Record<string, RowsById>>>;
+  loadedRanges: Partial<Record<CollectionName, DateRange[]>>;
+}
+
+const initialState: AccountState = {
+  rows: {},
+  loadedRanges: {},
+  loadStatus: 'loading',
+  saveStatus: 'saved',
+  isOnline: true,
+  hasSyncError: false,
+  pendingOperationCount: 0,
+  refusedOperations: [],
+  hasConfiguration: false,
+  restoredFromDates: {},
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    resetAccount: () => initialState,
+    updateStatus(state, { payload }: PayloadAction<Partial<AccountStatus>>) {
+      Object.assign(state, payload);
+    },
+    applyRowChanges(state, { payload }: PayloadAction<RowChange[]>) {
+      for (const { collection, partition, id, row } of payload) {
+        const partitions = (state.rows[collection] ??= {});
+        const rows = (partitions[partition] ??= {});
+        if (row) rows[id] = row;
+        else delete rows[id];
+      }
+    },
+    markRangeLoaded(
+      state,
+      { payload }: PayloadAction<{ collections: readonly CollectionName[]; range: DateRange }>,
+    ) {
+      for (const collection of payload.collections)
+        (state.loadedRanges[collection] ??= []).push(payload.range);
+    },
+  },
+});
+
+export const accountActions = accountSlice.actions;
+
+/** The part of the Redux store that one open account reads and writes. */
+export interface AccountStore {
+  getState(): AccountState;
+  dispatch(action: ReturnType<(typeof accountActions)[keyof typeof accountActions]>): void;
+}
