@@ -1,0 +1,4 @@
+export * from './DateRow';
+export * from './DiscardChanges';
+export * from './FormSheet';
+export * from './TimeRow';

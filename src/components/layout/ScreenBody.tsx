@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, type RefreshControlProps, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
+import { VStack } from '../ui';
+import { EdgeFade } from './EdgeFade';
+
+export interface ScreenBodyProps {
+  /** Pass false when the children bring their own list; pad it with `useListPadding`. */
+  isScrollable?: boolean;
+  /** Enables pull-to-refresh. */
+  onRefresh?: () => Promise<unknown>;
+  /** Pinned above the keyboard and the home bar. With large text it scrolls with the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The gutters of a screen's scrolling content, clear of the home bar. */
+export function useListPadding(): Pick<ViewStyle, 'paddingHorizontal' | 'paddingBottom'> {
+  return { paddingHorizontal: spacing.lg, paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+}
+
+/** Returns the `refreshControl` of a list, which spins until `onRefresh` settles. */
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.secondaryText}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+    />
+  );
+}
+
+export function ScreenBody({
+  heading,
+  isScrollable = true,
+  onRefresh,
+  footer,
+  children,
+}: ScreenBodyProps & { heading: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const listPadding = useListPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const isFooterInline = useIsLargeText() && isScrollable;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const hasPinnedFooter = Boolean(footer) && !isFooterInline;
+
+  return (
+    <>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(hasPinnedFooter ? footerHeight : 0) + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          refreshControl={refreshControl}
+          style={{ flex: 1 }}
+          contentContainerStyle={[
+            { flexGrow: 1 },
+            listPadding,
+            hasPinnedFooter && { paddingBottom: spacing.lg },
+          ]}
+        >
+          <VStack gap="md" style={{ flexGrow: 1 }}>
+            {heading}
+            {children}
+            {isFooterInline && footer}
+          </VStack>
+        </KeyboardAwareScrollView>
+      ) : (
+        <VStack fill gap="md">
+          {heading && <VStack style={{ paddingHorizontal: spacing.lg }}>{heading}</VStack>}
+          {children}
+        </VStack>
+      )}
+      {hasPinnedFooter && (
+        <KeyboardStickyView
+          offset={{ opened: bottomPadding - spacing.sm }}
+          style={{ backgroundColor: colors.background }}
+        >
+          <EdgeFade />
+          <VStack
+            gap="sm"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={{
+              paddingHorizontal: spacing.lg,
+              paddingTop: spacing.sm,
+              paddingBottom: bottomPadding,
+            }}
+          >
+            {footer}
+          </VStack>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

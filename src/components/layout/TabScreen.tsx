@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { spacing, useIsLargeText } from '@/theme';
+import { HStack, VStack } from '../ui';
+import { Background } from './Background';
+import { CrisisButton } from './CrisisButton';
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
+
+const MIN_WIDTH_FOR_TITLE_AND_ACTION = 370;
+
+interface TabScreenProps
+  extends Pick<ScreenTitleProps, 'title' | 'overline'>, Omit<ScreenBodyProps, 'footer'> {
+  /** At most one `IconButton`, before the Crisis button. */
+  action?: ReactNode;
+}
+
+/** The frame of a tab. The header with the Crisis button is pinned; a title that does not fit in it scrolls. */
+export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenProps): ReactElement {
+  const isHeaderCrowded =
+    useWindowDimensions().width < MIN_WIDTH_FOR_TITLE_AND_ACTION && Boolean(action);
+  const isTitleBelowHeader = useIsLargeText() || isHeaderCrowded;
+  const heading = <ScreenTitle title={title} overline={overline} />;
+  return (
+    <Background>
+      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}>
+        <VStack fill>{!isTitleBelowHeader && heading}</VStack>
+        {action}
+        <CrisisButton />
+      </HStack>
+      <ScreenBody heading={isTitleBelowHeader && heading} {...bodyProps} />
+    </Background>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, radii, spacing } from '@/theme';
+import { Button, type ButtonProps } from './Button';
+import { Overlay } from './Overlay';
+import { VStack } from './Stack';
+import { Text } from './Text';
+import { useEnterAnimation } from './useEnterAnimation';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Stacked above the button that closes the dialog. */
+  actions?: ButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A confirmation that is open while mounted. */
+export function Dialog({
+  title,
+  message,
+  actions = [],
+  closeLabel,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const enterStyle = useEnterAnimation();
+  return (
+    <Overlay onClose={onClose} style={styles.overlay}>
+      <Animated.View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[styles.dialog, { marginVertical: insets.top + spacing.lg }, enterStyle]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <VStack gap="sm">
+            <Text variant="subtitle" role="heading" align="center">
+              {title}
+            </Text>
+            <Text tone="secondary" align="center">
+              {message}
+            </Text>
+          </VStack>
+          {children}
+          <VStack gap="sm">
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button variant="tinted" label={closeLabel ?? t('cancel')} onPress={onClose} />
+          </VStack>
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  overlay: { justifyContent: 'center' },
+  dialog: {
+    flexShrink: 1,
+    marginHorizontal: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  content: { gap: spacing.lg, padding: spacing.xl },
+}));

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { HStack, VStack } from './Stack';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface NoticeProps {
+  title?: string;
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  actions?: { label: string; onPress: () => void }[];
+}
+
+/** A tinted banner for a state that the user should know about: offline, failed, paused, a caution. */
+export function Notice({
+  title,
+  message,
+  tone = 'info',
+  icon,
+  actions = [],
+}: NoticeProps): ReactElement {
+  const backgroundColor = useTheme().colors[tone].tint;
+  const defaultIcon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline';
+  return (
+    <HStack
+      aria-live="polite"
+      align="flex-start"
+      gap="md"
+      style={{ padding: spacing.md + 2, borderRadius: radii.control, backgroundColor }}
+    >
+      <Icon name={icon ?? defaultIcon} tone={tone} />
+      <VStack fill gap="xs">
+        {title !== undefined && (
+          <Text variant="label" font="semibold">
+            {title}
+          </Text>
+        )}
+        <Text role={tone === 'danger' ? 'alert' : undefined} variant="label" font="regular">
+          {message}
+        </Text>
+        {actions.length > 0 && (
+          <HStack gap="xl" wrap style={{ marginTop: spacing.sm }}>
+            {actions.map((action) => (
+              <TextButton key={action.label} tone={tone} {...action} />
+            ))}
+          </HStack>
+        )}
+      </VStack>
+    </HStack>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { getTextStyle, SERIF_SCALE, useTheme } from '@/theme';
+import { Text } from './Text';
+
+interface TitleProps {
+  children: string;
+  /** How many of the last words are set in the italic serif. The first word never is. */
+  serifWordCount?: number;
+  align?: 'center';
+}
+
+export function SerifText({
+  variant,
+  children,
+}: {
+  variant: 'title' | 'display';
+  children: string;
+}): ReactElement {
+  const fontSize = getTextStyle(useTheme(), variant).fontSize * SERIF_SCALE;
+  return (
+    <Text variant={variant} font="serif" style={{ fontSize, letterSpacing: -0.4 }}>
+      {children}
+    </Text>
+  );
+}
+
+export function Title({ children, serifWordCount = 1, align }: TitleProps): ReactElement {
+  const words = children.split(' ');
+  const splitIndex = Math.max(1, words.length - serifWordCount);
+  const serifWords = words.slice(splitIndex).join(' ');
+  return (
+    <Text variant="title" role="heading" align={align}>
+      {words.slice(0, splitIndex).join(' ')}
+      {serifWords !== '' && ' '}
+      {serifWords !== '' && <SerifText variant="title">{serifWords}</SerifText>}
+    </Text>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { formatWeekday, WEEKDAYS } from '@/i18n';
+import { DayCircle } from './DayCircle';
+import { HStack, VStack } from './Stack';
+
+interface WeekdayPickerProps {
+  /** Weekdays from 0 (Sunday) to 6. */
+  selectedDays: readonly number[];
+  onPressDay: (weekday: number) => void;
+  role?: 'checkbox' | 'radio';
+}
+
+export function WeekdayPicker({
+  selectedDays,
+  onPressDay,
+  role = 'checkbox',
+}: WeekdayPickerProps): ReactElement {
+  return (
+    <HStack gap="xs">
+      {WEEKDAYS.map((weekday) => (
+        <VStack key={weekday} fill align="center">
+          <DayCircle
+            role={role}
+            aria-label={formatWeekday(weekday, 'long')}
+            aria-checked={selectedDays.includes(weekday)}
+            text={formatWeekday(weekday, 'initial')}
+            appearance={selectedDays.includes(weekday) ? 'selected' : 'outlined'}
+            onPress={() => onPressDay(weekday)}
+          />
+        </VStack>
+      ))}
+    </HStack>
+  );
+}

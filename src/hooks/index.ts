@@ -1,0 +1,6 @@
+export * from './useAppNavigation';
+export * from './useClockValue';
+export * from './useHardwareBack';
+export * from './useLifecycle';
+export * from './useRequest';
+export * from './useSaveEdits';

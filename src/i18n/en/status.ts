@@ -1,0 +1,62 @@
+export const status = {
+  offline: 'You’re offline. Everything is saved on this phone.',
+  unreachable: 'Saved on this phone. It will sync when we can reach Midpath.',
+  restoring: 'Restoring your history, now back to {{month}}',
+  saveFailed: {
+    title: 'Your last change isn’t saved yet',
+    message: 'Your phone may be out of space. Keep Midpath open, free some up, and retry.',
+  },
+  refused: {
+    title_one: '1 change hasn’t synced',
+    title_other: '{{count}} changes haven’t synced',
+    message:
+      'Midpath didn’t accept: {{items}}. It’s still on this phone, and everything else is syncing.',
+    discard: 'Discard',
+    confirmTitle: 'Discard what didn’t sync?',
+    confirmMessage: 'This removes your unsynced changes to: {{items}}. It can’t be undone.',
+    confirm: 'Discard changes',
+    card: 'the card for {{date}}',
+    items: {
+      users: 'your settings',
+      skills: 'a custom skill',
+      cardSkills: 'the skills on your card',
+      targets: 'a target',
+      activities: 'an activity',
+      journalEntries: 'a journal entry',
+      crisisItems: 'a crisis item',
+      safetyPlanItems: 'your safety plan',
+      assessmentResponses: 'an assessment',
+      quizAttempts: 'a quiz result',
+      meditationSessions: 'a meditation session',
+      meditationFavorites: 'a favourite meditation',
+      reminders: 'a reminder',
+      affirmationSchedules: 'your affirmation times',
+    },
+  },
+  futureCard: {
+    title: 'This card is dated in the future',
+    message:
+      'It was saved as {{date}}, so your phone’s date may have been wrong. Check it in your phone’s settings.',
+    move: 'Move to today',
+    moved: 'Moved to {{date}}',
+    notesTooLong: 'The two notes are too long to join. Shorten today’s note and try again.',
+  },
+  startup: {
+    loadingTitle: 'Getting things ready',
+    loadingMessage: 'This only takes a moment.',
+    signOut: 'Sign out',
+    offlineTitle: 'We can’t reach Midpath',
+    offlineMessage: 'The first launch on a phone needs a connection. After that, it works offline.',
+    readFailedTitle: 'We couldn’t open your entries',
+    readFailedMessage: 'Your phone didn’t let us read them. Nothing has been changed or removed.',
+    repair: 'Still not working?',
+    repairTitle: 'Download your entries again?',
+    repairMessage:
+      'This removes anything on this phone that is damaged beyond reading, and restores your entries from your account. Damaged changes that never synced can’t be recovered.',
+    repairConfirm: 'Download again',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'It’s not you. What you’ve saved is safe.',
+  },
+};

@@ -1,0 +1,2 @@
+export * from './format';
+export { i18n } from './i18n';

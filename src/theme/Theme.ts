@@ -1,0 +1,56 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+import { typography, type TextVariant } from './typography';
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+  /** Enlarges text on top of the system's text size. */
+  textScale: number;
+}
+
+export type Themes = Record<Theme['scheme'], Theme>;
+
+export function createThemes(textScale = 1): Themes {
+  return {
+    light: { scheme: 'light', colors: lightColors, textScale },
+    dark: { scheme: 'dark', colors: darkColors, textScale },
+  };
+}
+
+export const defaultThemes = createThemes();
+
+export const ThemeContext = createContext(defaultThemes.light);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** True when text is large enough that side-by-side layouts should stack. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale * useTheme().textScale >= 1.4;
+}
+
+export function getTextStyle(
+  theme: Theme,
+  variant: TextVariant,
+  maxScaleOverride?: number,
+): TextStyle & { fontSize: number } {
+  const { maxScale, ...style } = typography[variant];
+  const scale = Math.min(theme.textScale, maxScaleOverride ?? maxScale);
+  return { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale };
+}
+
+/** Returns a hook that gives the styles of `buildStyles`, built once per theme. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const cache = new WeakMap<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles = cache.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    cache.set(theme, styles);
+    return styles;
+  };
+}
