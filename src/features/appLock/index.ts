@@ -1,0 +1,3 @@
+export { AppLock } from './AppLock';
+export { AppLockRow } from './AppLockRow';
+export { LockScreen } from './LockScreen';

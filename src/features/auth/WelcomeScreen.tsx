@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { MessageScreen } from '@/components/layout';
+import { Artwork, BrandMark, Button, SerifText, Text, TextButton, VStack } from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import { spacing } from '@/theme';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const navigation = useAppNavigation();
+  const { width, height } = useWindowDimensions();
+  const artworkSize = Math.min(width - 2 * spacing.lg, height * 0.43);
+
+  return (
+    <MessageScreen
+      actions={
+        <Button
+          label={t('welcome.continueWithEmail')}
+          onPress={() => navigation.navigate('SignInEmail')}
+        />
+      }
+      footnote={
+        <VStack align="center">
+          <Text variant="caption" tone="secondary" align="center">
+            {t('welcome.privacySummary')}
+          </Text>
+          <TextButton
+            isFootnote
+            label={t('welcome.privacyNotice')}
+            onPress={() => navigation.navigate('PrivacyNotice')}
+          />
+        </VStack>
+      }
+    >
+      <Artwork size={artworkSize}>
+        <BrandMark width={artworkSize * 0.53} />
+      </Artwork>
+      <Text variant="display" role="heading">
+        {t('welcome.nameStart')}
+        <SerifText variant="display">{t('welcome.nameEnd')}</SerifText>
+      </Text>
+      <Text
+        variant="lead"
+        tone="secondary"
+        align="center"
+        style={{ paddingHorizontal: spacing.xl }}
+      >
+        {t('welcome.tagline')}
+      </Text>
+    </MessageScreen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ScreenDefinitions } from '@/hooks';
+import { SignInCodeScreen } from './SignInCodeScreen';
+import { SignInEmailScreen } from './SignInEmailScreen';
+
+export { WelcomeScreen } from './WelcomeScreen';
+
+export type AuthRoutes = { SignInEmail: undefined; SignInCode: { email: string } };
+
+export const authScreens: ScreenDefinitions<AuthRoutes> = {
+  SignInEmail: { component: SignInEmailScreen },
+  SignInCode: { component: SignInCodeScreen },
+};

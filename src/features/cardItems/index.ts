@@ -1,0 +1,12 @@
+export { ActivityFormSheet } from './ActivityFormSheet';
+export { defineUniqueLabel } from './defineUniqueLabel';
+export type { ItemFormProps } from './ItemFormProps';
+export { LabelField } from './LabelField';
+export type { StarterPickerProps } from './StarterItemPicker';
+export {
+  describeActivity,
+  describeTarget,
+  StarterActivityPicker,
+  StarterTargetPicker,
+} from './starterPickers';
+export { TargetFormSheet } from './TargetFormSheet';

@@ -1,0 +1,53 @@
+import { getLocalDate, type Operation } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, Notice } from '@/components/ui';
+import { useRequest } from '@/hooks';
+import { useServices } from '@/services';
+import { useAccount } from '@/store';
+import { describeOperations, getOperationCardDate } from './describeOperations';
+import { FutureCardNotice } from './FutureCardNotice';
+
+export function RefusedWritesNotice({ operations }: { operations: Operation[] }): ReactElement {
+  const { t } = useTranslation(['status', 'common']);
+  const account = useAccount();
+  const { clock } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useRequest(async () => {
+    setIsConfirming(false);
+    await account.discardOperations((queued) =>
+      operations.some(({ sequence }) => sequence === queued.sequence),
+    );
+  });
+
+  const serverToday = getLocalDate(new Date(account.getServerNow()), clock.getTimeZone());
+  const futureDate = operations
+    .map(getOperationCardDate)
+    .find((date) => date !== undefined && date > serverToday);
+  if (futureDate !== undefined)
+    return <FutureCardNotice futureDate={futureDate} serverToday={serverToday} />;
+
+  const items = describeOperations(operations);
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon="sync-outline"
+        title={t('refused.title', { count: operations.length })}
+        message={t('refused.message', { items })}
+        actions={[
+          { label: t('common:retry'), onPress: () => account.retryRefusedOperations() },
+          { label: t('refused.discard'), onPress: () => setIsConfirming(true) },
+        ]}
+      />
+      {isConfirming && (
+        <Dialog
+          title={t('refused.confirmTitle')}
+          message={t('refused.confirmMessage', { items })}
+          actions={[{ label: t('refused.confirm'), tone: 'danger', onPress: () => discard.run() }]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export { CrashScreen } from './CrashScreen';
+export { FirstSyncScreen } from './FirstSyncScreen';
+export { LoadingScreen } from './LoadingScreen';
+export { ReadFailedScreen } from './ReadFailedScreen';
+export { SyncBanner } from './SyncBanner';

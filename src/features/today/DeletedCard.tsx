@@ -1,0 +1,46 @@
+import {
+  buildCardReplaceEdits,
+  buildCardRestoreEdits,
+  countRestoreDaysLeft,
+  type DiaryCard,
+} from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, EmptyState } from '@/components/ui';
+import { useSaveEdits } from '@/hooks';
+import { useAccount } from '@/store';
+
+export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
+  const { t } = useTranslation('today');
+  const account = useAccount();
+  const saveEdits = useSaveEdits();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <EmptyState
+        icon="time-outline"
+        palette="sky"
+        title={t('deleted.title')}
+        message={t('deleted.message', {
+          count: countRestoreDaysLeft(card.entry, account.getServerNow()),
+        })}
+      />
+      <Button label={t('deleted.restore')} onPress={() => saveEdits(buildCardRestoreEdits(card))} />
+      <Button variant="card" label={t('deleted.startNew')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <Dialog
+          title={t('deleted.confirmTitle')}
+          message={t('deleted.confirmMessage')}
+          actions={[
+            {
+              label: t('deleted.confirm'),
+              tone: 'danger',
+              onPress: () => saveEdits(buildCardReplaceEdits(card, account.getServerNow())),
+            },
+          ]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { ALL_DATES, buildRestoreEdit, countRestoreDaysLeft, type DiaryEntry } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  RowGroup,
+  Skeleton,
+  useToast,
+} from '@/components/ui';
+import { useSaveEdits, useToday } from '@/hooks';
+import { formatDate, formatDateWithContext } from '@/i18n';
+import { useAccount, useRowsInRange } from '@/store';
+
+const COLLECTIONS = ['diaryEntries'] as const;
+
+export function RecentlyDeletedScreen(): ReactElement {
+  const { t } = useTranslation('today');
+  const today = useToday();
+  const now = useAccount().getServerNow();
+  const saveEdits = useSaveEdits();
+  const showToast = useToast();
+  // A card of any date can have been deleted recently.
+  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+  const entries = rows.diaryEntries
+    .filter((entry) => countRestoreDaysLeft(entry, now) > 0)
+    .sort((left, right) => (left.date < right.date ? 1 : -1));
+
+  async function restoreEntry(entry: DiaryEntry): Promise<void> {
+    if (await saveEdits([buildRestoreEdit('diaryEntries', entry)]))
+      showToast({ message: t('deleted.restored') });
+  }
+
+  return (
+    <StackScreen title={t('recentlyDeleted.title')} subtitle={t('recentlyDeleted.subtitle')}>
+      {entries.length > 0 && (
+        <RowGroup>
+          {entries.map((entry) => (
+            <ListRow
+              key={entry.id}
+              title={formatDateWithContext(entry.date, today)}
+              subtitle={t('recentlyDeleted.daysLeft', { count: countRestoreDaysLeft(entry, now) })}
+              trailing={
+                <Button
+                  isCompact
+                  variant="tinted"
+                  tone="info"
+                  label={t('deleted.restore')}
+                  aria-label={t('deleted.restoreDate', { date: formatDate(entry.date, 'long') })}
+                  onPress={() => restoreEntry(entry)}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[76, 76]} />}
+      {status === 'failed' && <ErrorState onRetry={retry} />}
+      {status === 'ready' && entries.length === 0 && (
+        <EmptyState
+          icon="time-outline"
+          palette="sky"
+          title={t('recentlyDeleted.emptyTitle')}
+          message={t('recentlyDeleted.emptyMessage')}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  buildCardDeleteEdits,
+  buildCardRestoreEdits,
+  MAX_NOTE_LENGTH,
+  type DiaryCard,
+} from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, Card, ListRow, RowGroup, TextField, useToast } from '@/components/ui';
+import { useAppNavigation, useSaveEdits } from '@/hooks';
+import { useServices } from '@/services';
+import { useAccount, useAppSelector, useAppStore } from '@/store';
+import { selectCard } from '../selectors';
+import { CardSummarySheet } from './CardSummarySheet';
+import { useNoteDraft } from './useNoteDraft';
+
+/** The note, with the actions that have to commit it first. */
+export function NoteAndActions({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation('today');
+  const navigation = useAppNavigation();
+  const note = useNoteDraft(date);
+  return (
+    <>
+      <Card title={t('note.title')}>
+        <TextField
+          isLabelHidden
+          multiline
+          scrollEnabled={false}
+          label={t('note.title')}
+          placeholder={t('note.placeholder')}
+          value={note.text}
+          onChangeText={note.setText}
+          onBlur={note.commitText}
+          error={
+            note.isTooLong
+              ? t('note.tooLong', { length: note.text.length, limit: MAX_NOTE_LENGTH })
+              : undefined
+          }
+        />
+      </Card>
+      <SaveCardButton date={date} commitNote={note.commitText} />
+      <RowGroup>
+        <ListRow
+          icon="options-outline"
+          title={t('customize')}
+          onPress={() => navigation.navigate('CustomizeCard')}
+        />
+        <ListRow
+          icon="time-outline"
+          tone="neutral"
+          title={t('recentlyDeleted.title')}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      </RowGroup>
+      <DeleteCardButton date={date} commitNote={note.commitText} />
+    </>
+  );
+}
+
+interface CardActionProps {
+  date: string;
+  commitNote: () => Promise<boolean>;
+}
+
+function SaveCardButton({ date, commitNote }: CardActionProps): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const store = useAppStore();
+  const account = useAccount();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const [savedCard, setSavedCard] = useState<DiaryCard>();
+
+  async function saveCard(): Promise<void> {
+    if (!(await commitNote())) return;
+    if (!(await account.retrySave())) return showToast({ message: t('common:saveFailed') });
+    const card = selectCard(store.getState(), date);
+    if (!card) return showToast({ message: t('nothingToSave') });
+    Keyboard.dismiss();
+    haptics.playFeedback('success');
+    setSavedCard(card);
+  }
+
+  return (
+    <>
+      <Button label={t('saveCard')} onPress={saveCard} />
+      {savedCard && <CardSummarySheet card={savedCard} onClose={() => setSavedCard(undefined)} />}
+    </>
+  );
+}
+
+function DeleteCardButton({ date, commitNote }: CardActionProps): ReactElement | null {
+  const { t } = useTranslation(['today', 'common']);
+  const store = useAppStore();
+  const saveEdits = useSaveEdits();
+  const showToast = useToast();
+  const hasCard = useAppSelector((state) => selectCard(state, date) !== undefined);
+
+  async function deleteCard(): Promise<void> {
+    await commitNote();
+    const card = selectCard(store.getState(), date);
+    if (!card || !(await saveEdits(buildCardDeleteEdits(card)))) return;
+    showToast({
+      message: t('deleted.toast'),
+      action: { label: t('common:undo'), onPress: () => saveEdits(buildCardRestoreEdits(card)) },
+    });
+  }
+
+  return hasCard ? (
+    <Button isCompact variant="plain" tone="danger" label={t('deleteCard')} onPress={deleteCard} />
+  ) : null;
+}

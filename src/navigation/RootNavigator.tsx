@@ -1,0 +1,60 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { TimeZoneSync } from '@/features/account';
+import { authScreens, WelcomeScreen } from '@/features/auth';
+import { CrisisCopySync } from '@/features/crisis';
+import { PlayerProvider } from '@/features/meditations';
+import { OnboardingScreen } from '@/features/onboarding';
+import { ReminderSync } from '@/features/reminders';
+import { FirstSyncScreen, LoadingScreen, ReadFailedScreen } from '@/features/status';
+import type { AppRoutes } from '@/hooks';
+import { useAppSelector } from '@/store';
+import { publicScreens, signedInScreens } from './routes';
+import { selectAppPhase, type AppPhase } from './selectAppPhase';
+import { StackNavigator, useNavigationTheme } from './StackNavigator';
+import { TabNavigator } from './TabNavigator';
+
+export const navigationRef = createNavigationContainerRef<AppRoutes>();
+
+/** `midpath://crisis` opens Crisis, for a home-screen shortcut. */
+const LINKING: LinkingOptions<AppRoutes> = {
+  prefixes: ['midpath://'],
+  config: { initialRouteName: 'Home', screens: { Crisis: 'crisis' } },
+};
+
+// Every phase shares the Home route, so a Crisis screen above it stays open when the phase changes.
+const HOME_SCREENS: Record<AppPhase, ComponentType> = {
+  loading: LoadingScreen,
+  readFailed: ReadFailedScreen,
+  signedOut: WelcomeScreen,
+  firstSync: FirstSyncScreen,
+  onboarding: OnboardingScreen,
+  ready: TabNavigator,
+};
+
+export function RootNavigator(): ReactElement {
+  const theme = useNavigationTheme();
+  const phase = useAppSelector(selectAppPhase);
+  const hasAccount = phase === 'onboarding' || phase === 'ready';
+  const HomeScreen = HOME_SCREENS[phase];
+  const screens = {
+    ...publicScreens,
+    ...(phase === 'signedOut' && authScreens),
+    ...(hasAccount && signedInScreens),
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING}>
+      <PlayerProvider>
+        <StackNavigator home={<HomeScreen />} screens={screens} />
+      </PlayerProvider>
+      <CrisisCopySync />
+      {hasAccount && <TimeZoneSync />}
+      {phase === 'ready' && <ReminderSync />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,84 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountScreens, type AccountRoutes } from '@/features/account';
+import { affirmationScreens, type AffirmationRoutes } from '@/features/affirmations';
+import { assessmentScreens, type AssessmentRoutes } from '@/features/assessments';
+import type { AuthRoutes } from '@/features/auth';
+import {
+  crisisEditorScreens,
+  crisisScreens,
+  type CrisisEditorRoutes,
+  type CrisisRoutes,
+} from '@/features/crisis';
+import { customizeScreens, type CustomizeRoutes } from '@/features/customize';
+import { exportScreens, type ExportRoutes } from '@/features/exports';
+import { journalScreens, type JournalRoutes } from '@/features/journal';
+import { legalScreens, type LegalRoutes } from '@/features/legal';
+import { meditationScreens, type MeditationRoutes } from '@/features/meditations';
+import { quizScreens, type QuizRoutes } from '@/features/quiz';
+import { reminderScreens, type ReminderRoutes } from '@/features/reminders';
+import { sharingScreens, type SharingRoutes } from '@/features/sharing';
+import { skillScreens, type SkillRoutes } from '@/features/skills';
+import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscription';
+import { todayScreens, type TodayRoutes } from '@/features/today';
+import { voiceScreens, type VoiceRoutes } from '@/features/voice';
+import { weekScreens, type WeekRoutes } from '@/features/week';
+
+export type TabRoutes = {
+  Today: undefined;
+  Practice: undefined;
+  Journal: undefined;
+  Analytics: undefined;
+  You: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads route types from this namespace.
+  namespace ReactNavigation {
+    interface RootParamList
+      extends
+        AccountRoutes,
+        AffirmationRoutes,
+        AssessmentRoutes,
+        AuthRoutes,
+        CrisisEditorRoutes,
+        CrisisRoutes,
+        CustomizeRoutes,
+        ExportRoutes,
+        JournalRoutes,
+        LegalRoutes,
+        MeditationRoutes,
+        QuizRoutes,
+        ReminderRoutes,
+        SharingRoutes,
+        SkillRoutes,
+        SubscriptionRoutes,
+        TodayRoutes,
+        VoiceRoutes,
+        WeekRoutes {
+      Home: NavigatorScreenParams<TabRoutes> | undefined;
+    }
+  }
+}
+
+/** Screens that open in every phase: signed out, loading, locked and after a crash. */
+export const publicScreens = { ...crisisScreens, ...legalScreens };
+
+/** Screens that need a loaded account. */
+export const signedInScreens = {
+  ...accountScreens,
+  ...affirmationScreens,
+  ...assessmentScreens,
+  ...crisisEditorScreens,
+  ...customizeScreens,
+  ...exportScreens,
+  ...journalScreens,
+  ...meditationScreens,
+  ...quizScreens,
+  ...reminderScreens,
+  ...sharingScreens,
+  ...skillScreens,
+  ...subscriptionScreens,
+  ...todayScreens,
+  ...voiceScreens,
+  ...weekScreens,
+};
