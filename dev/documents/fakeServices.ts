@@ -1,0 +1,3 @@
+import type { DocumentServices } from '@/services/documents';
+
+export const createFakeDocumentServices: () => DocumentServices = () => ({});

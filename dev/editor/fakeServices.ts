@@ -1,0 +1,3 @@
+import type { EditorServices } from '@/services/editor';
+
+export const createFakeEditorServices: () => EditorServices = () => ({});

@@ -1,0 +1,5 @@
+import type { PushServices } from '@/services/push';
+
+export const createFakePushServices: () => PushServices = () => ({
+  push: { requestPermission: async () => true },
+});

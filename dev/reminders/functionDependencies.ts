@@ -1,0 +1,3 @@
+import type { ReminderDependencies } from '../../functions/src/reminders';
+
+export const createDevReminderDependencies: () => ReminderDependencies = () => ({});

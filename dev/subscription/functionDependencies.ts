@@ -1,0 +1,3 @@
+import type { SubscriptionDependencies } from '../../functions/src/subscription';
+
+export const createDevSubscriptionDependencies: () => SubscriptionDependencies = () => ({});

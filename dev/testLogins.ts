@@ -1,0 +1,17 @@
+import type { SampleAccountOptions } from './sampleData/sampleAccount';
+
+export const TEST_LOGINS = {
+  new: { isOnboarded: false },
+  free: { historyDayCount: 5 },
+  subscriber: { historyDayCount: 90, subscription: 'active', hasWriting: true },
+  expired: { historyDayCount: 90, subscription: 'expired', hasWriting: true },
+} satisfies Record<string, SampleAccountOptions>;
+
+export type TestLoginName = keyof typeof TEST_LOGINS;
+
+/** These accounts keep their data between sign-ins. The `new` login gets a fresh uid each time. */
+export const TEST_LOGIN_UIDS: Partial<Record<TestLoginName, string>> = {
+  free: '00000000-0000-4000-8000-000000000001',
+  subscriber: '00000000-0000-4000-8000-000000000002',
+  expired: '00000000-0000-4000-8000-000000000003',
+};

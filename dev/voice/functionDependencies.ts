@@ -1,0 +1,3 @@
+import type { VoiceDependencies } from '../../functions/src/voice';
+
+export const createDevVoiceDependencies: () => VoiceDependencies = () => ({});

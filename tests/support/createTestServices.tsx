@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+import { createFakeDocumentServices } from '@dev/documents/fakeServices';
+import { createFakeEditorServices } from '@dev/editor/fakeServices';
+import { FakeDeviceLock } from '@dev/fakes/fakeDevice';
+import { createFakeMeditationServices } from '@dev/meditations/fakeServices';
+import { createFakePushServices } from '@dev/reminders/fakeServices';
+import { createFakeSharingServices } from '@dev/sharing/fakeServices';
+import { createFakeBillingServices } from '@dev/subscription/fakeServices';
+import { createSyncServices } from './createSyncServices';
+
+/** Pick a time with `typeText('Time picker', '07:30')`. */
+function FakeTimePicker({ time, onConfirm }) {
+  return <TextInput aria-label="Time picker" defaultValue={time} onChangeText={onConfirm} />;
+}
+
+/** One phone's `Services`, connected to a `FakeServer` or an `EmulatorServer`. */
+export function createTestServices(server) {
+  const syncServices = createSyncServices(server);
+  const { backend } = syncServices;
+  return {
+    ...syncServices,
+    appVersion: '1.0.0',
+    createId: randomUUID,
+    deviceLock: new FakeDeviceLock(),
+    haptics: { playFeedback: jest.fn() },
+    links: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+    },
+    locale: { getRegionCode: () => 'US', uses24HourClock: () => false },
+    TimePicker: FakeTimePicker,
+    ...createFakeBillingServices(backend),
+    ...createFakeDocumentServices(),
+    ...createFakeEditorServices(),
+    ...createFakeMeditationServices(backend),
+    ...createFakePushServices(),
+    ...createFakeSharingServices(backend),
+  };
+}

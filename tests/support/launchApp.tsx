@@ -1,0 +1,77 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '@/App';
+import { navigationRef } from '@/navigation/RootNavigator';
+import { createEmulatorToken } from '@dev/backend/createEmulatorToken';
+import { FakeServer } from '@dev/fakes/FakeServer';
+import { createTestServices } from './createTestServices';
+import { seedAccount } from './seedAccount';
+
+/**
+ * Renders the whole app on a new phone, and waits for its first screen.
+ *
+ * - `server`: a `FakeServer` by default; acceptance tests pass an `EmulatorServer`.
+ * - `account`: `SampleAccountOptions`, or null to start signed out.
+ * - `configure(services)`: changes the phone before the app starts.
+ *
+ * Returns `{ services, server }` with the account's `SeedContext`: `uid`, `today` and `now`.
+ */
+export async function launchApp({ server = new FakeServer(), account = {}, configure } = {}) {
+  const services = createTestServices(server);
+  await configure?.(services);
+  const { clock, backend } = services;
+  const context =
+    account &&
+    (await seedAccount(server, account, {
+      now: Math.min(clock.getNow(), Date.now()),
+      timeZone: clock.getTimeZone(),
+    }));
+  if (context) await backend.auth.signInWithToken(createEmulatorToken(context.uid));
+
+  render(<App services={services} />);
+  await waitForFirstScreen();
+  return { services, server, ...context };
+}
+
+function waitForFirstScreen() {
+  return screen.findByLabelText(/^(Crisis|Continue with email|Unlock|Retry)$/);
+}
+
+/** Unmounts the app and starts it again on the same phone. */
+export async function restartApp(services) {
+  screen.unmount();
+  await act(() => new Promise(setImmediate));
+  render(<App services={services} />);
+  await waitForFirstScreen();
+}
+
+export function navigateTo(routeName, params) {
+  return act(async () => navigationRef.navigate(routeName, params));
+}
+
+export function getCurrentRoute() {
+  return navigationRef.getCurrentRoute();
+}
+
+/** Waits for the enabled control with this accessible name, and presses it. */
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
+
+export function openTab(name) {
+  return pressControl(name, 'tab');
+}
+
+/** Replaces the text of the field with this label. */
+export async function typeText(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
+}
+
+/** Waits until the server's rows of `collection` match `expectedRows`, in id order. */
+export function waitForServerRows({ server, uid }, collection, expectedRows) {
+  return waitFor(async () => {
+    const rows = await server.listRows(uid, collection);
+    expect(rows.sort((left, right) => left.id.localeCompare(right.id))).toMatchObject(expectedRows);
+  });
+}
