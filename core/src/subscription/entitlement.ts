@@ -5,19 +5,6 @@ export interface Entitlement {
   expiresAt: number;
 }
 
-export const PAID_FEATURES = [
-  'advancedAnalytics',
-  'sharing',
-  'pdfExport',
-  'customization',
-  'customSkills',
-  'customCrisisItems',
-  'customReminders',
-  'affirmationReminders',
-] as const;
-
-export type PaidFeature = (typeof PAID_FEATURES)[number];
-
 /** Offline, the last known entitlement holds until its `expiresAt`. */
 export function isEntitled(entitlement: Entitlement | undefined, now: number): boolean {
   return entitlement !== undefined && entitlement.active && entitlement.expiresAt > now;

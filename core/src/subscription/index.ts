@@ -1,2 +1,3 @@
 export * from './entitlement';
 export * from './callables';
+export * from './features';

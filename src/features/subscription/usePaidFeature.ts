@@ -1,4 +1,4 @@
-import { isEntitled, SINGLETON_ROW_ID, type PaidFeature } from '@midpath/core';
+import { isEntitled, requiresSubscription, SINGLETON_ROW_ID, type Feature } from '@midpath/core';
 import { useAppNavigation, useClockValue } from '@/hooks';
 import { useAccount, useRow } from '@/store';
 
@@ -9,14 +9,16 @@ export interface PaidFeatureAccess {
   runIfUnlocked: (action: () => void) => void;
 }
 
-export function usePaidFeature(feature: PaidFeature): PaidFeatureAccess {
+/** A free `feature` is always unlocked. */
+export function usePaidFeature(feature: Feature): PaidFeatureAccess {
   const navigation = useAppNavigation();
   const account = useAccount();
   const entitlement = useRow('entitlements', SINGLETON_ROW_ID);
-  const isUnlocked = useClockValue(() => isEntitled(entitlement, account.getServerNow()));
+  const isSubscribed = useClockValue(() => isEntitled(entitlement, account.getServerNow()));
+  const isUnlocked = isSubscribed || !requiresSubscription(feature);
 
   function openPaywall(): void {
-    navigation.navigate('Paywall', { feature });
+    navigation.navigate('Paywall', requiresSubscription(feature) ? { feature } : undefined);
   }
 
   return {
