@@ -1,1 +1,3 @@
-export {};
+export * from './computeAnalytics';
+export * from './moodCorrelation';
+export { computePearsonCorrelation, type RatingStatistics } from './statistics';
