@@ -1,1 +1,4 @@
+export * from './catalog';
+export * from './responses';
 export * from './schemas';
+export * from './scoring';

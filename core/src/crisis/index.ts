@@ -1,1 +1,6 @@
+export * from './breathing';
+export * from './catalog';
+export * from './forms';
+export * from './phoneNumbers';
 export * from './schemas';
+export * from './steps';

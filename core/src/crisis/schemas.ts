@@ -16,6 +16,8 @@ export const SAFETY_PLAN_STEPS = [
   'environment',
 ] as const;
 
+export type SafetyPlanStep = (typeof SAFETY_PLAN_STEPS)[number];
+
 const contactField = defineText(MAX_CONTACT_LENGTH).nullable();
 
 export const crisisItemSchema = object({

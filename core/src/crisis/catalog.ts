@@ -1,0 +1,51 @@
+import { array, boolean, object, string, type InferType } from 'yup';
+import { defineEnum, defineRequiredText } from '../rows/fields';
+import { crisisItemSchema } from './schemas';
+
+export const CRISIS_SKILL_IDS = [
+  'paced-breathing',
+  'grounding',
+  'stop',
+  'cold-water',
+  'intense-exercise',
+  'muscle-relaxation',
+  'urge-surfing',
+  'self-soothe',
+  'distraction',
+  'pros-and-cons',
+] as const;
+
+export type CrisisSkillId = (typeof CRISIS_SKILL_IDS)[number];
+
+/** The length limits keep a step readable at a glance. */
+const guidedStepSchema = object({
+  instruction: defineRequiredText(40),
+  detail: defineRequiredText(60),
+});
+
+export const builtInCrisisItemSchema = crisisItemSchema.omit(['steps', 'builtIn']).shape({
+  id: defineEnum(CRISIS_SKILL_IDS),
+  summary: defineRequiredText(40),
+  /** A medical caution, shown before the first step. */
+  caution: string().defined().nullable(),
+  steps: array(guidedStepSchema).min(2).required(),
+  builtIn: boolean().required().oneOf([true]),
+});
+
+export const crisisLineSchema = object({
+  /** ISO 3166-1 alpha-2 */
+  countryCode: string()
+    .required()
+    .matches(/^[A-Z]{2}$/),
+  countryName: string().required(),
+  name: string().required(),
+  callNumber: string().required(),
+  textNumber: string().required(),
+  /** The first message that the text service expects. */
+  textKeyword: string().defined().nullable(),
+  emergencyNumber: string().required(),
+});
+
+export type GuidedStep = InferType<typeof guidedStepSchema>;
+export type BuiltInCrisisItem = InferType<typeof builtInCrisisItemSchema>;
+export type CrisisLine = InferType<typeof crisisLineSchema>;

@@ -1,0 +1,25 @@
+import { string, type InferType } from 'yup';
+import { parsePhoneNumber } from './phoneNumbers';
+import { crisisItemSchema, MAX_CONTACT_LENGTH, safetyPlanItemSchema } from './schemas';
+
+/** A phone number as typed, or an empty string for none. */
+const typedContactField = string()
+  .trim()
+  .max(MAX_CONTACT_LENGTH)
+  .defined()
+  .test(
+    'phoneNumber',
+    '${path} must be a phone number',
+    (contact) => contact === '' || parsePhoneNumber(contact) !== null,
+  );
+
+export const crisisItemFormSchema = crisisItemSchema
+  .pick(['title', 'steps'])
+  .shape({ contact: typedContactField });
+
+export const safetyPlanItemFormSchema = safetyPlanItemSchema
+  .pick(['text'])
+  .shape({ contact: typedContactField });
+
+export type CrisisItemFormValues = InferType<typeof crisisItemFormSchema>;
+export type SafetyPlanItemFormValues = InferType<typeof safetyPlanItemFormSchema>;
