@@ -1,16 +1,41 @@
-import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
-import type { Services } from '@/services';
+import type { CrisisSkillId } from '@midpath/core';
+import { SLIDE_UP_OPTIONS, type ScreenDefinitions } from '@/hooks';
+import { CrisisScreen } from './CrisisScreen';
+import { CrisisItemEditorScreen } from './items/CrisisItemEditorScreen';
+import { CrisisItemOrderScreen } from './items/CrisisItemOrderScreen';
+import { CrisisItemScreen } from './items/CrisisItemScreen';
+import { SafetyPlanEditorScreen } from './safetyPlan/SafetyPlanEditorScreen';
+import { SafetyPlanScreen } from './safetyPlan/SafetyPlanScreen';
+import { CrisisSkillScreen } from './skills/CrisisSkillScreen';
 
-export type CrisisRoutes = { Crisis: undefined };
+export type CrisisRoutes = {
+  Crisis: undefined;
+  CrisisSkill: { skillId: CrisisSkillId };
+  CrisisItem: { itemId: string };
+  SafetyPlan: undefined;
+};
 
-export const crisisScreens = {} as ScreenDefinitions<CrisisRoutes>;
+/** These also open signed out, locked and after a crash, so none may require an account. */
+export const crisisScreens: ScreenDefinitions<CrisisRoutes> = {
+  Crisis: { component: CrisisScreen, options: SLIDE_UP_OPTIONS },
+  CrisisSkill: { component: CrisisSkillScreen },
+  CrisisItem: { component: CrisisItemScreen },
+  SafetyPlan: { component: SafetyPlanScreen },
+};
 
-export type CrisisEditorRoutes = { CrisisItemEditor: { itemId?: string } | undefined };
+export type CrisisEditorRoutes = {
+  CrisisItemEditor: { itemId?: string } | undefined;
+  CrisisItemOrder: undefined;
+  SafetyPlanEditor: undefined;
+};
 
-export const crisisEditorScreens = {} as ScreenDefinitions<CrisisEditorRoutes>;
+export const crisisEditorScreens: ScreenDefinitions<CrisisEditorRoutes> = {
+  CrisisItemEditor: { component: CrisisItemEditorScreen },
+  CrisisItemOrder: { component: CrisisItemOrderScreen },
+  SafetyPlanEditor: { component: SafetyPlanEditorScreen },
+};
 
-export const CrisisCopySync: FC = () => null;
-export const CrisisCountryRow: FC = () => null;
-export const useHasPersonalCrisisContent: () => boolean = () => false;
-export const removeCrisisCopy: (services: Services) => Promise<void> = async () => undefined;
+export { CrisisCountryRow } from './lines/CrisisCountry';
+export { removeCrisisCopy } from './personalContent/crisisCopy';
+export { CrisisCopySync } from './personalContent/CrisisCopySync';
+export { useHasPersonalCrisisContent } from './personalContent/useAccountContent';

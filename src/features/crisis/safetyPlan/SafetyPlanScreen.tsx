@@ -1,0 +1,59 @@
+import { SAFETY_PLAN_STEPS } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import { EmptyState, IconButton, SectionHeader, Skeleton } from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import { ContactRow } from '../contacts/ContactRow';
+import { CrisisLineCard } from '../lines/CrisisLineCard';
+import { usePersonalContent } from '../personalContent/usePersonalContent';
+import { PlanItemText } from './PlanItemText';
+import { PlanStepCard } from './PlanStepCard';
+
+export function SafetyPlanScreen(): ReactElement {
+  const { t } = useTranslation('crisis');
+  const navigation = useAppNavigation();
+  const { planItems, status, canEdit } = usePersonalContent();
+  const hasPlan = planItems.length > 0;
+  const filledSteps = SAFETY_PLAN_STEPS.map((step) => ({
+    step,
+    items: planItems.filter((item) => item.step === step),
+  })).filter(({ items }) => items.length > 0);
+
+  function openEditor(): void {
+    navigation.navigate('SafetyPlanEditor');
+  }
+
+  return (
+    <StackScreen
+      title={t('plan.title')}
+      subtitle={hasPlan ? t('plan.subtitle') : undefined}
+      hasCrisisButton={false}
+      actions={
+        canEdit &&
+        hasPlan && <IconButton icon="create-outline" label={t('plan.edit')} onPress={openEditor} />
+      }
+    >
+      {status === 'loading' && <Skeleton cardHeights={[120, 120, 120]} />}
+      {canEdit && !hasPlan && (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('plan.emptyTitle')}
+          message={t('plan.emptyMessage')}
+          action={{ label: t('plan.start'), onPress: openEditor }}
+        />
+      )}
+      {filledSteps.map(({ step, items }) => (
+        <PlanStepCard key={step} step={step}>
+          {items.map((item) => (
+            <ContactRow key={item.id} name={item.text} contact={item.contact}>
+              <PlanItemText item={item} />
+            </ContactRow>
+          ))}
+        </PlanStepCard>
+      ))}
+      <SectionHeader title={t('moreHelp')} />
+      <CrisisLineCard />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, HStack, Text, VStack } from '@/components/ui';
+import { useLifecycle } from '@/hooks';
+import { BreathingCircle } from './BreathingCircle';
+import type { GuideProps } from './GuideProps';
+import { GuideScreen } from './GuideScreen';
+import { StepContent } from './StepContent';
+import { useBreathingPhase } from './useBreathingPhase';
+
+export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
+  const { t } = useTranslation('crisis');
+  const [isRunning, setIsRunning] = useState(true);
+  const phase = useBreathingPhase(isRunning);
+  const [inhaleStep, exhaleStep] = skill.steps;
+  const runningStep = phase.isInhaling ? inhaleStep : exhaleStep;
+  const pausedStep = { instruction: t('breathing.paused'), detail: t('breathing.pausedDetail') };
+
+  useLifecycle((state) => {
+    if (state === 'background') setIsRunning(false);
+  });
+
+  return (
+    <GuideScreen
+      skillTitle={skill.title}
+      footer={
+        <VStack gap="lg">
+          <Text variant="caption" tone="secondary" align="center">
+            {phase.completedBreathCount === 0
+              ? t('breathing.hint')
+              : t('breathing.breathCount', { count: phase.completedBreathCount })}
+          </Text>
+          <HStack gap="sm">
+            <Button
+              variant="card"
+              label={isRunning ? t('breathing.pause') : t('breathing.resume')}
+              style={{ flex: 1 }}
+              onPress={() => setIsRunning(!isRunning)}
+            />
+            <Button label={t('breathing.finish')} style={{ flex: 1 }} onPress={onFinish} />
+          </HStack>
+        </VStack>
+      }
+    >
+      <StepContent step={isRunning && runningStep ? runningStep : pausedStep}>
+        <BreathingCircle phase={phase} isRunning={isRunning} />
+      </StepContent>
+    </GuideScreen>
+  );
+}

@@ -1,0 +1,6 @@
+import type { BuiltInCrisisItem } from '@midpath/core';
+
+export interface GuideProps {
+  skill: BuiltInCrisisItem;
+  onFinish: () => void;
+}

@@ -1,0 +1,36 @@
+import type { GuidedStep } from '@midpath/core';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { Text, Title, VStack } from '@/components/ui';
+import { spacing, useIsLargeText } from '@/theme';
+
+/** Returns an artwork size that leaves room for the instruction without scrolling. */
+export function useStepArtworkSize(): number {
+  const heightFraction = useIsLargeText() ? 0.24 : 0.36;
+  return Math.round(useWindowDimensions().height * heightFraction);
+}
+
+/** One instruction, centred under `children`. A screen reader announces each new one. */
+export function StepContent({
+  step: { instruction, detail },
+  children,
+}: {
+  step: GuidedStep;
+  children: ReactNode;
+}): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${instruction}. ${detail}`);
+  }, [instruction, detail]);
+
+  return (
+    <VStack align="center" gap="xl" style={{ flexGrow: 1, padding: spacing.lg }}>
+      {children}
+      <VStack gap="sm">
+        <Title align="center">{instruction}</Title>
+        <Text variant="lead" tone="secondary" align="center">
+          {detail}
+        </Text>
+      </VStack>
+    </VStack>
+  );
+}
