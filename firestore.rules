@@ -39,6 +39,43 @@ service cloud.firestore {
       return id in getAfter(/databases/$(database)/documents/users/$(uid)).data[listName];
     }
 
+    // Sharing. Only the server writes providers, grants, assignments and sent copies.
+
+    // A claim stays in an ID token for up to an hour, so the provider's record must name the caller too.
+    function isProvider(providerId) {
+      return isActiveAccount()
+        && providerId == request.auth.token.providerId
+        && get(/databases/$(database)/documents/providers/$(request.auth.token.providerId))
+          .data.portalAccountId == request.auth.uid;
+    }
+
+    function getCallerGrant(uid) {
+      return get(/databases/$(database)/documents/users/$(uid)/shareGrants/$(request.auth.token.providerId)).data;
+    }
+
+    function hasActiveGrant(uid, scope) {
+      return isProvider(request.auth.token.providerId)
+        && getCallerGrant(uid).status == 'active'
+        && getCallerGrant(uid).scopes[scope]
+        && !getCallerGrant(uid).isPaused
+        && isEntitled(uid)
+        && !exists(/databases/$(database)/documents/accountDeletions/$(uid));
+    }
+
+    function canReadLiveRow(uid, scope) {
+      return hasActiveGrant(uid, scope)
+        && getCallerGrant(uid).live
+        && resource.data.date >= getCallerGrant(uid).startDate
+        && resource.data.deletedAt == null;
+    }
+
+    function canReadSentCopy(uid, scope) {
+      return hasActiveGrant(uid, scope)
+        && !getCallerGrant(uid).live
+        && scope in getCallerGrant(uid).sentAt
+        && resource.data.date >= getCallerGrant(uid).startDate;
+    }
+
     // Field types
 
     function isInteger(value, minimum, maximum) {
@@ -176,6 +213,32 @@ service cloud.firestore {
           'journalEntries', 'crisisItems', 'safetyPlanItems', 'assessmentResponses', 'quizAttempts',
           'meditationSessions', 'meditationFavorites', 'reminders', 'affirmationSchedules',
           'entitlements', 'assessmentAssignments', 'shareGrants', 'voiceLinks'];
+      }
+
+      // Provider reads
+
+      match /{collection}/{id} {
+        allow read: if canReadLiveRow(uid, {
+          'diaryEntries': 'card',
+          'entryTargets': 'card',
+          'entrySkills': 'card',
+          'entryActivities': 'card',
+          'journalEntries': 'journal',
+          'assessmentResponses': 'assessments'
+        }[collection]);
+      }
+
+      match /assessmentAssignments/{id} {
+        allow read: if hasActiveGrant(uid, 'assessments')
+          && resource.data.providerId == request.auth.token.providerId
+          && resource.data.deletedAt == null;
+      }
+
+      // The analytics copies are whole cards, from which only the server computes aggregates.
+      match /sentCopies/{providerId}/{scope}/{id} {
+        allow read: if providerId == request.auth.token.providerId
+          && scope in ['card', 'journal', 'assessments']
+          && canReadSentCopy(uid, scope);
       }
 
       // Card configuration
@@ -432,6 +495,17 @@ service cloud.firestore {
         }
         allow create, update: if isValidAffirmationSchedule(request.resource.data);
       }
+    }
+
+    // Portal
+
+    match /providers/{providerId} {
+      allow get: if isProvider(providerId);
+    }
+
+    // The client list is a collection group query. A paused grant stays in it.
+    match /{path=**}/shareGrants/{id} {
+      allow read: if isProvider(resource.data.providerId) && resource.data.status == 'active';
     }
 
     // Catalogues

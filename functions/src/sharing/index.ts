@@ -1,8 +1,18 @@
 import type { ServerContext } from '../shared/ServerContext';
+import { createClientCallables } from './clientCallables';
+import { createPortalCallables } from './portalCallables';
+import type { SharingDependencies } from './SharingContext';
+import { createSharingTriggers } from './triggers';
 
-export type SharingDependencies = Record<never, never>;
+export type { SharingDependencies };
 
-export const createSharingFunctions: (
-  context: ServerContext,
+export function createSharingFunctions(
+  server: ServerContext,
   dependencies: SharingDependencies,
-) => object = () => ({});
+): Record<string, unknown> {
+  return {
+    ...createClientCallables({ ...server, ...dependencies }),
+    ...createPortalCallables(server),
+    ...createSharingTriggers(server),
+  };
+}

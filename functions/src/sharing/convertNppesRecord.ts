@@ -1,0 +1,45 @@
+import type { DirectoryProvider } from '@midpath/core';
+
+type OptionalText = string | null | undefined;
+
+export interface NppesRecord {
+  number: string | number;
+  enumeration_type: 'NPI-1' | 'NPI-2';
+  basic: Record<'first_name' | 'last_name' | 'credential' | 'organization_name', OptionalText>;
+  addresses: { address_purpose: string; city: OptionalText; state: OptionalText }[];
+  taxonomies: { primary: boolean; desc: OptionalText }[];
+}
+
+const EMPTY_VALUE_PLACEHOLDER = '--';
+const ACRONYMS = ['CBT', 'DBT', 'LLC', 'LLP', 'PA', 'PC', 'PLLC', 'VA'];
+
+/** The registry stores names in upper case. */
+function convertToTitleCase(text: string): string {
+  return text
+    .replace(/[A-Z]+/g, (word) =>
+      ACRONYMS.includes(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+    )
+    .replace(/'S\b/g, "'s");
+}
+
+function joinValues(values: OptionalText[], separator = ' '): string {
+  return values.filter((value) => value && value !== EMPTY_VALUE_PLACEHOLDER).join(separator);
+}
+
+export function convertNppesRecord(record: NppesRecord): DirectoryProvider {
+  const { basic, addresses, taxonomies } = record;
+  const npi = String(record.number);
+  const isOrganization = record.enumeration_type === 'NPI-2';
+  const nameParts = isOrganization
+    ? [basic.organization_name]
+    : [basic.first_name, basic.last_name];
+  const address = addresses.find(({ address_purpose }) => address_purpose === 'LOCATION');
+  return {
+    id: npi,
+    npi,
+    isOrganization,
+    name: joinValues([convertToTitleCase(joinValues(nameParts)), basic.credential], ', '),
+    role: joinValues([taxonomies.find(({ primary }) => primary)?.desc]),
+    location: joinValues([convertToTitleCase(address?.city ?? ''), address?.state], ', '),
+  };
+}

@@ -1,0 +1,20 @@
+import { DAY_MS, HOUR_MS } from '@midpath/core';
+import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
+import type { ServerContext } from '../shared/ServerContext';
+import { computeSha256 } from './codes';
+
+const LIMITS_PER_CALLER = {
+  codeAttempt: { maxCount: 30, windowMs: HOUR_MS },
+  codeCreation: { maxCount: 100, windowMs: DAY_MS },
+  directoryRequest: { maxCount: 60, windowMs: HOUR_MS },
+  inviteMail: { maxCount: 5, windowMs: DAY_MS },
+} satisfies Record<string, RateLimit>;
+
+export function enforceCallerLimit(
+  context: ServerContext,
+  action: keyof typeof LIMITS_PER_CALLER,
+  callerId: string,
+): Promise<void> {
+  const key = `${action}_${computeSha256(callerId)}`;
+  return enforceRateLimit(context, key, [LIMITS_PER_CALLER[action]]);
+}
