@@ -1,6 +1,6 @@
 import type { DiaryCard } from '../card/assemble';
 import { isSkillHelpful, isSkillUsed } from '../card/ratings';
-import type { DateRange } from '../dates';
+import { listDates, type DateRange } from '../dates';
 import { SKILL_MODULES, type SkillModule } from '../skills/schemas';
 import {
   buildCardTable,
@@ -17,6 +17,9 @@ import {
   listAnswers,
   type RatingStatistics,
 } from './statistics';
+
+/** The fewest cards, over the account's whole history, from which the app shows trends. */
+export const MIN_TREND_CARD_COUNT = 7;
 
 export interface TargetAnalytics extends Omit<TargetSeries, 'ratings' | 'acted'> {
   rating: RatingStatistics | null;
@@ -118,5 +121,5 @@ export function summarizeCardTable(table: CardTable): Analytics {
 
 /** `cards` come from `assembleCards`. Those outside `range` are ignored. */
 export function computeAnalytics(cards: readonly DiaryCard[], range: DateRange): Analytics {
-  return summarizeCardTable(buildCardTable(cards, range));
+  return summarizeCardTable(buildCardTable(cards, listDates(range)));
 }

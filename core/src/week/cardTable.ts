@@ -1,6 +1,5 @@
 import type { DiaryCard } from '../card/assemble';
 import type { ActivityUnit, TargetKind } from '../card/schemas';
-import { listDates, type DateRange } from '../dates';
 import type { SkillModule } from '../skills/schemas';
 
 /** One value for each of a table's `dates`. Null means unanswered. */
@@ -29,12 +28,12 @@ export interface ActivitySeries {
   values: DailyValues;
 }
 
-/** The cards of a range by item: one series for each item that was answered at least once. */
+/** Cards arranged by item: one series for each item that was answered at least once. */
 export interface CardTable {
   dates: string[];
   filledDayCount: number;
   moods: DailyValues;
-  notes: DailyValues<string>;
+  notes: { date: string; text: string }[];
   targets: TargetSeries[];
   skills: SkillSeries[];
   activities: ActivitySeries[];
@@ -70,16 +69,17 @@ export function getActivityKey(activity: { activityId: string; unit: ActivityUni
   return `${activity.activityId}/${activity.unit}`;
 }
 
-/** Ignores the cards outside `range`. A series takes its label and kind from its latest answer. */
-export function buildCardTable(cards: readonly DiaryCard[], range: DateRange): CardTable {
-  const dates = listDates(range);
+/** Ignores cards that are not on one of the ascending `dates`. A series is labelled by its latest answer. */
+export function buildCardTable(cards: readonly DiaryCard[], dates: string[]): CardTable {
   const cardsByDate = new Map(cards.map((card) => [card.date, card]));
   const days = dates.map((date) => cardsByDate.get(date));
   return {
     dates,
     filledDayCount: days.filter((card) => card !== undefined).length,
     moods: days.map((card) => card?.entry.mood ?? null),
-    notes: days.map((card) => card?.entry.note ?? null),
+    notes: days.flatMap((card) =>
+      card?.entry.note ? [{ date: card.date, text: card.entry.note }] : [],
+    ),
     targets: groupAnswersByItem(
       days.map((card) => card?.targets ?? []),
       (answer) => answer.targetId,

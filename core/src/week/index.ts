@@ -1,1 +1,3 @@
 export * from './cardTable';
+export * from './sortCardTable';
+export * from './weeks';

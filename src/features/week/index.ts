@@ -1,8 +1,11 @@
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { WeekScreen } from './WeekScreen';
+
+export { buildGridSections, type GridCell, type GridSection } from './gridSections';
+export { TherapyDayRow } from './TherapyDayRow';
+export { useCardTable, useCardTableBuilder, type CardTableBuilder } from './useCardTable';
+export { useWeekRange } from './useWeekRange';
 
 export type WeekRoutes = { WeekGrid: { date: string } | undefined };
 
-export const weekScreens = {} as ScreenDefinitions<WeekRoutes>;
-
-export const TherapyDayRow: FC = () => null;
+export const weekScreens: ScreenDefinitions<WeekRoutes> = { WeekGrid: { component: WeekScreen } };

@@ -1,0 +1,114 @@
+import { addDays, type CardTable } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenTitle, StackScreen } from '@/components/layout';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  HStack,
+  IconButton,
+  Notice,
+  RowGroup,
+  Skeleton,
+  VStack,
+} from '@/components/ui';
+import { usePaidFeature } from '@/features/subscription';
+import { useAppNavigation, useToday, type ScreenProps } from '@/hooks';
+import { formatDate, formatDateRange } from '@/i18n';
+import { SessionTopics } from './SessionTopics';
+import { TherapyDayRow } from './TherapyDayRow';
+import { useCardTable } from './useCardTable';
+import { useWeekRange } from './useWeekRange';
+import { WeekGrid } from './WeekGrid';
+import { WeekNotes } from './WeekNotes';
+
+function WeekContent({ table, lastDate }: { table: CardTable; lastDate: string }): ReactElement {
+  const { t } = useTranslation('week');
+  const navigation = useAppNavigation();
+  const today = useToday();
+  if (table.filledDayCount === 0) {
+    return (
+      <EmptyState
+        icon="grid-outline"
+        palette="sky"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          label: t('empty.action', { weekday: formatDate(lastDate, 'weekday') }),
+          variant: 'card',
+          onPress: () => navigation.navigate('Card', { date: lastDate }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <WeekGrid table={table} today={today} />
+      <SessionTopics table={table} />
+      <WeekNotes notes={table.notes} />
+    </>
+  );
+}
+
+export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
+  const { t } = useTranslation('week');
+  const navigation = useAppNavigation();
+  const pdfExport = usePaidFeature('pdfExport');
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
+  const { startDate, endDate } = useWeekRange(selectedDate);
+  const { table, status, retry } = useCardTable({ startDate, endDate });
+  const isCurrentWeek = endDate >= today;
+  const lastDate = isCurrentWeek ? today : endDate;
+  const year = lastDate.slice(0, 4);
+  const overlineParts = [
+    formatDateRange({ startDate, endDate }),
+    !today.startsWith(year) && year,
+    status === 'ready' &&
+      t('filledDays', {
+        filledCount: table.filledDayCount,
+        count: table.dates.indexOf(lastDate) + 1,
+      }),
+  ];
+
+  return (
+    <StackScreen
+      footer={
+        <Button
+          icon={pdfExport.isUnlocked ? 'share-outline' : 'lock-closed-outline'}
+          label={t('exportPdf')}
+          onPress={() =>
+            pdfExport.runIfUnlocked(() =>
+              navigation.navigate('ExportPdf', { startDate, endDate: lastDate }),
+            )
+          }
+        />
+      }
+    >
+      <HStack gap="sm" align="flex-end">
+        <VStack fill>
+          <ScreenTitle title={t('title')} overline={overlineParts.filter(Boolean).join(' · ')} />
+        </VStack>
+        <IconButton
+          icon="arrow-back"
+          label={t('previousWeek')}
+          onPress={() => setSelectedDate(addDays(startDate, -1))}
+        />
+        <IconButton
+          icon="arrow-forward"
+          label={t('nextWeek')}
+          disabled={isCurrentWeek}
+          onPress={() => setSelectedDate(addDays(endDate, 1))}
+        />
+      </HStack>
+      {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
+      {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[360, 100]} />}
+      {status === 'failed' && <ErrorState onRetry={retry} />}
+      {status === 'ready' && <WeekContent table={table} lastDate={lastDate} />}
+      <RowGroup>
+        <TherapyDayRow />
+      </RowGroup>
+    </StackScreen>
+  );
+}
