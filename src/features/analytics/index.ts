@@ -1,3 +1,1 @@
-import type { FC } from 'react';
-
-export const AnalyticsScreen: FC = () => null;
+export { AnalyticsScreen } from './AnalyticsScreen';

@@ -1,0 +1,37 @@
+import { MIN_TREND_CARD_COUNT } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, EmptyState } from '@/components/ui';
+import { useAppNavigation, useToday } from '@/hooks';
+import { FrequencyRow } from './FrequencyRow';
+
+export function MoreDaysPrompt({ cardCount }: { cardCount: number }): ReactElement {
+  const { t } = useTranslation('analytics');
+  const navigation = useAppNavigation();
+  const today = useToday();
+
+  if (cardCount === 0) {
+    return (
+      <EmptyState
+        icon="stats-chart-outline"
+        palette="sky"
+        title={t('moreDays.title')}
+        message={t('moreDays.message')}
+        action={{
+          label: t('moreDays.action'),
+          onPress: () => navigation.navigate('Card', { date: today }),
+        }}
+      />
+    );
+  }
+  return (
+    <Card title={t('moreDays.message')}>
+      <FrequencyRow
+        label={t('moreDays.progressLabel')}
+        detail={t('moreDays.progress', { cardCount, requiredCount: MIN_TREND_CARD_COUNT })}
+        proportion={cardCount / MIN_TREND_CARD_COUNT}
+        tone="info"
+      />
+    </Card>
+  );
+}
