@@ -1,3 +1,27 @@
-import type { DocumentServices } from '@/services/documents';
+import type { Documents, PdfDocument, TextDocument } from '@/services/documents';
 
-export const createFakeDocumentServices: () => DocumentServices = () => ({});
+/** Keeps shared documents in memory until they are removed, as Android keeps their files. */
+class FakeDocuments implements Documents {
+  files: (PdfDocument | TextDocument)[] = [];
+  areFilesExpired = false;
+
+  async sharePdf(document: PdfDocument): Promise<void> {
+    this.files.push(document);
+  }
+
+  async shareTextFile(document: TextDocument): Promise<void> {
+    this.files.push(document);
+  }
+
+  async removeExpiredFiles(): Promise<void> {
+    if (this.areFilesExpired) await this.removeAllFiles();
+  }
+
+  async removeAllFiles(): Promise<void> {
+    this.files = [];
+  }
+}
+
+export function createFakeDocumentServices(): { documents: FakeDocuments } {
+  return { documents: new FakeDocuments() };
+}

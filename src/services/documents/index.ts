@@ -1,3 +1,12 @@
-export type DocumentServices = Record<never, never>;
+import type { Documents } from './Documents';
+import { phoneDocuments } from './phoneDocuments';
 
-export const createPhoneDocumentServices: () => DocumentServices = () => ({});
+export type * from './Documents';
+
+export interface DocumentServices {
+  documents: Documents;
+}
+
+export function createPhoneDocumentServices(): DocumentServices {
+  return { documents: phoneDocuments };
+}

@@ -1,0 +1,89 @@
+import {
+  addDays,
+  findPdfRangeError,
+  getRangeEndingOn,
+  MAX_PDF_DAY_COUNT,
+  WEEK_DAY_COUNT,
+  type DateRange,
+} from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateRow } from '@/components/forms';
+import { StackScreen } from '@/components/layout';
+import { Button, ChipGroup, Notice, RowGroup, SwitchRow } from '@/components/ui';
+import { useWeekRange } from '@/features/week';
+import { useToday, type ScreenProps } from '@/hooks';
+import { SharePdfButton } from './SharePdfButton';
+
+const PRESET_DAY_COUNTS = [30, 90];
+
+export function ExportPdfScreen({ route }: ScreenProps<'ExportPdf'>): ReactElement {
+  const { t } = useTranslation('dataExport');
+  const today = useToday();
+  const currentWeek = { startDate: useWeekRange(today).startDate, endDate: today };
+  const previousWeek = getRangeEndingOn(addDays(currentWeek.startDate, -1), WEEK_DAY_COUNT);
+  const [range, setRange] = useState<DateRange>(route.params ?? currentWeek);
+  const [includesNotes, setIncludesNotes] = useState(false);
+  const rangeError = findPdfRangeError(range);
+
+  const presets = [
+    { label: t('pdf.thisWeek'), value: currentWeek },
+    { label: t('pdf.lastWeek'), value: previousWeek },
+    ...PRESET_DAY_COUNTS.map((dayCount) => ({
+      label: t('pdf.lastDays', { dayCount }),
+      value: getRangeEndingOn(today, dayCount),
+    })),
+  ];
+  const selectedPreset = presets.find(
+    ({ value }) => value.startDate === range.startDate && value.endDate === range.endDate,
+  );
+
+  return (
+    <StackScreen
+      title={t('pdf.title')}
+      subtitle={t('pdf.subtitle')}
+      footer={
+        rangeError ? (
+          <>
+            <Notice
+              tone="danger"
+              message={t(`pdf.rangeErrors.${rangeError}`, { limit: MAX_PDF_DAY_COUNT })}
+            />
+            <Button disabled icon="share-outline" label={t('pdf.action')} />
+          </>
+        ) : (
+          <SharePdfButton range={range} includesNotes={includesNotes} />
+        )
+      }
+    >
+      <ChipGroup
+        label={t('pdf.dates')}
+        options={presets}
+        value={selectedPreset?.value ?? null}
+        onChange={setRange}
+      />
+      <RowGroup>
+        <DateRow
+          title={t('pdf.from')}
+          date={range.startDate}
+          onChange={(startDate) => setRange({ ...range, startDate })}
+        />
+        <DateRow
+          title={t('pdf.to')}
+          date={range.endDate}
+          onChange={(endDate) => setRange({ ...range, endDate })}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="create-outline"
+          title={t('pdf.includeNotes')}
+          subtitle={t('pdf.includeNotesHint')}
+          isOn={includesNotes}
+          onChange={setIncludesNotes}
+        />
+      </RowGroup>
+      <Notice tone="neutral" icon="lock-open-outline" message={t('privacy')} />
+    </StackScreen>
+  );
+}
