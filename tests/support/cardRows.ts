@@ -1,0 +1,77 @@
+import {
+  addDays,
+  assembleCards,
+  buildEmptyEntryFields,
+  buildEmptySkillFields,
+  CARD_COLLECTIONS,
+  getEntryItemId,
+} from '@midpath/core';
+import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
+
+function findSampleItem(section, id) {
+  return SAMPLE_CARD_ITEMS[section].find((item) => item.id === id);
+}
+
+/**
+ * Builds the rows of one card with exact answers. `targets`, `skills` and `activities` map an item's
+ * id to the fields of its answer; an id from `SAMPLE_CARD_ITEMS` brings its own label and kind.
+ */
+export function buildCardRows(
+  context,
+  date,
+  { targets = {}, skills = {}, activities = {}, ...entryFields },
+) {
+  const buildAnswerRow = (collection, itemId, fields) =>
+    buildSeedRow(context, collection, getEntryItemId(date, itemId), {
+      entryId: date,
+      date,
+      ...fields,
+    });
+  return [
+    buildSeedRow(context, 'diaryEntries', date, { ...buildEmptyEntryFields(date), ...entryFields }),
+    ...Object.entries(targets).map(([targetId, fields]) => {
+      const { id, ...target } = findSampleItem('targets', targetId) ?? {};
+      return buildAnswerRow('entryTargets', targetId, {
+        ...target,
+        targetId,
+        rating: null,
+        acted: null,
+        ...fields,
+      });
+    }),
+    ...Object.entries(skills).map(([id, fields]) =>
+      buildAnswerRow('entrySkills', id, {
+        ...buildEmptySkillFields(
+          date,
+          findSampleItem('skills', id) ?? { id, module: 'mindfulness' },
+        ),
+        ...fields,
+      }),
+    ),
+    ...Object.entries(activities).map(([activityId, fields]) => {
+      const { id, ...activity } = findSampleItem('activities', activityId) ?? {};
+      return buildAnswerRow('entryActivities', activityId, { ...activity, activityId, ...fields });
+    }),
+  ];
+}
+
+/** Builds the rows of consecutive cards, the last on `context.today`. A null day has no card. */
+export function buildRecentCardRows(context, days) {
+  return days.flatMap((answers, index) =>
+    answers ? buildCardRows(context, addDays(context.today, index + 1 - days.length), answers) : [],
+  );
+}
+
+/** Returns the `DiaryCard`s of consecutive `days`, the last on `endDate`. */
+export function buildCards(endDate, days) {
+  const seedRows = buildRecentCardRows(
+    { uid: 'client', today: endDate, now: Date.parse(endDate) },
+    days,
+  );
+  const entries = CARD_COLLECTIONS.map((name) => [
+    name,
+    seedRows.filter(({ collection }) => collection === name).map(({ row }) => row),
+  ]);
+  return assembleCards(Object.fromEntries(entries));
+}

@@ -1,0 +1,11 @@
+/** Exports `range` as a PDF in the browser preview. Returns a new page with the HTML that was printed. */
+export async function openPrintedDocument(app, range, { includesNotes = false } = {}) {
+  await app.page.evaluate(() => midpathDev.services.documents.removeAllFiles());
+  await app.navigateTo('ExportPdf', range);
+  if (includesNotes) await app.pressControl(/^Include notes/, 'switch');
+  await app.pressControl('Share PDF');
+  const html = await app.page.locator('#print-frame').getAttribute('srcdoc');
+  const printedPage = await app.page.context().newPage();
+  await printedPage.setContent(html);
+  return printedPage;
+}
