@@ -1,14 +1,12 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
-/** Android cannot read back a longer value. */
-const MAX_VALUE_LENGTH = 2 * 1024 * 1024;
-
 /** AsyncStorage in memory. Multi-key writes are not atomic, as on iOS. */
 export class FakeKeyValueStorage implements KeyValueStorage {
   /** Run before each key's read or write. They can throw or wait. */
   beforeRead: ((key: string) => unknown) | undefined;
   beforeWrite: ((key: string) => unknown) | undefined;
-  readLength = 0;
+  /** Android cannot read back a longer value. */
+  maxValueLength = 2 * 1024 * 1024;
   writtenLength = 0;
 
   constructor(readonly values = new Map<string, string>()) {}
@@ -19,15 +17,15 @@ export class FakeKeyValueStorage implements KeyValueStorage {
 
   async getItem(key: string): Promise<string | null> {
     await this.beforeRead?.(key);
-    const value = this.values.get(key) ?? null;
-    this.readLength += value?.length ?? 0;
-    return value;
+    return this.values.get(key) ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
     await this.beforeWrite?.(key);
-    if (value.length > MAX_VALUE_LENGTH)
-      throw new RangeError(`value of ${key} has length ${value.length}, above ${MAX_VALUE_LENGTH}`);
+    if (value.length > this.maxValueLength)
+      throw new RangeError(
+        `value of ${key} has length ${value.length}, above ${this.maxValueLength}`,
+      );
     this.writtenLength += value.length;
     this.values.set(key, value);
   }

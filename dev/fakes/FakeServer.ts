@@ -50,8 +50,9 @@ export class FakeServer {
 
   constructor(private readonly getNow: () => number = Date.now) {}
 
-  async seedRows(rows: readonly SeedRow[]): Promise<void> {
-    rows.forEach(({ collection, row }) => this.writeRow(collection, row));
+  async seedRows(rows: readonly SeedRow[], { isHistory = false } = {}): Promise<void> {
+    for (const { collection, row } of rows)
+      this.writeRow(collection, row, isHistory ? row.updatedAt : this.getNow());
   }
 
   async listRows(uid: string, collection: CollectionName): Promise<ServerRow[]> {
@@ -62,8 +63,8 @@ export class FakeServer {
     return this.getCollection(uid, collection).get(id)?.row;
   }
 
-  writeRow(collection: CollectionName, row: ServerRow): void {
-    this.getCollection(row.userId, collection).set(row.id, { row, syncedAt: this.getNow() });
+  writeRow(collection: CollectionName, row: ServerRow, syncedAt = this.getNow()): void {
+    this.getCollection(row.userId, collection).set(row.id, { row, syncedAt });
   }
 
   /** Returns one phone's connection. Its custom token is the JSON that `createEmulatorToken` builds. */

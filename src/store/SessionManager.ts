@@ -19,6 +19,8 @@ interface StoredSession {
 /** Opens and closes the `Account` as the signed-in user changes. */
 export class SessionManager {
   private current: { account: Account; detachStore: () => void } | null = null;
+  /** Settles when the last account that signed out has no downloaded rows left. */
+  private signOutCleanup = Promise.resolve();
   private unsubscribeFromAuth: (() => void) | undefined;
 
   constructor(
@@ -48,6 +50,7 @@ export class SessionManager {
     this.unsubscribeFromAuth = backend.auth.observeUid((uid) => {
       if (uid === this.store.getState().session.uid) return;
       const session = { uid, isLockEnabled: false };
+      this.startSignOutCleanup();
       this.switchAccount(session);
       encryptedStorage.writeValue(STORAGE_KEY, session).catch(crashReporter.reportError);
     });
@@ -65,13 +68,15 @@ export class SessionManager {
     this.store.dispatch(updateSession({ isLockEnabled }));
   }
 
-  /** Signs out and removes the downloaded rows. Unsynced edits and drafts wait for the next sign-in. */
   async signOut(): Promise<void> {
-    const { account } = this;
     await this.services.backend.auth.signOut();
-    if (!account) return;
-    await account.close();
-    await removeDownloadedRows(account.storage);
+    await this.signOutCleanup;
+  }
+
+  /** Removes everything that this phone stores for a signed-out account, unsynced edits included. */
+  async eraseAccountData(uid: string): Promise<void> {
+    await this.signOutCleanup;
+    await getAccountStorage(this.services.encryptedStorage, uid).root.removeAllValues();
   }
 
   /** Removes values that can never be decrypted, and downloads the affected accounts again. */
@@ -95,7 +100,17 @@ export class SessionManager {
     }
     const status = uid === null ? 'signedOut' : 'signedIn';
     this.store.dispatch(updateSession({ status, uid, isLockEnabled, isLocked: isLockEnabled }));
-    void this.account?.open();
+    const { account } = this;
+    void this.signOutCleanup.then(() => account?.open());
+  }
+
+  /** Removes the open account's downloaded rows. Its unsynced edits and drafts wait for its next sign-in. */
+  private startSignOutCleanup(): void {
+    const { account } = this;
+    if (!account) return;
+    this.signOutCleanup = Promise.all([this.signOutCleanup, account.close()])
+      .then(() => removeDownloadedRows(account.storage))
+      .catch(this.services.crashReporter.reportError);
   }
 
   private closeAccount(): void {

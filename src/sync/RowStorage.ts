@@ -15,13 +15,15 @@ function getShardKey({ collection, row }: CollectionRow): string {
   return KEY_PER_ROW_COLLECTIONS.includes(collection) ? `${partitionKey}/${row.id}` : partitionKey;
 }
 
-function parseShardKey(key: string): {
-  collection: CollectionName;
-  partition: string;
-  id?: string;
-} {
-  const [collection, partition = '', id] = key.split('/');
-  return { collection: collection as CollectionName, partition, id };
+/** Launch parses every key, and on Hermes `split` costs several times as much as these slices. */
+function parseShardKey(key: string): { collection: CollectionName; partition: string; id: string } {
+  const partitionStart = key.indexOf('/') + 1;
+  const partitionEnd = key.includes('/', partitionStart) ? key.lastIndexOf('/') : key.length;
+  return {
+    collection: key.slice(0, partitionStart - 1) as CollectionName,
+    partition: key.slice(partitionStart, partitionEnd),
+    id: key.slice(partitionEnd + 1),
+  };
 }
 
 /** The rows that the server has confirmed, in shards. Unconfirmed edits are in `WriteQueue`. */
@@ -71,7 +73,7 @@ export class RowStorage {
       journalRows.map((journalRow) => [journalRow.row.id, getShardKey(journalRow)]),
     );
     return (await this.storage.listKeys()).filter((key) => {
-      const { collection, id = '' } = parseShardKey(key);
+      const { collection, id } = parseShardKey(key);
       return collection === 'journalEntries' && currentKeys.has(id) && currentKeys.get(id) !== key;
     });
   }

@@ -5,7 +5,7 @@ import type {
   Operation,
   UntypedRow,
 } from '@midpath/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 export type RowsById = Record<string, UntypedRow>;
 
@@ -51,6 +51,25 @@ const initialState: AccountState = {
   restoredFromDates: {},
 };
 
+/** Copies each changed partition once. On Hermes this is several times faster than an Immer draft per row. */
+function copyWithChanges(
+  previousRows: AccountState['rows'],
+  changes: RowChange[],
+): AccountState['rows'] {
+  const rows = { ...previousRows };
+  for (const { collection, partition, id, row } of changes) {
+    let partitionRows = rows[collection]?.[partition];
+    if (!partitionRows || partitionRows === previousRows[collection]?.[partition]) {
+      partitionRows = { ...partitionRows };
+      rows[collection] = { ...rows[collection], [partition]: partitionRows };
+    }
+    if (row) partitionRows[id] = row;
+    else delete partitionRows[id];
+  }
+  // Immer does not walk into a frozen object.
+  return Object.freeze(rows);
+}
+
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
@@ -60,12 +79,7 @@ export const accountSlice = createSlice({
       Object.assign(state, payload);
     },
     applyRowChanges(state, { payload }: PayloadAction<RowChange[]>) {
-      for (const { collection, partition, id, row } of payload) {
-        const partitions = (state.rows[collection] ??= {});
-        const rows = (partitions[partition] ??= {});
-        if (row) rows[id] = row;
-        else delete rows[id];
-      }
+      state.rows = copyWithChanges(original(state.rows) ?? {}, payload);
     },
     markRangeLoaded(
       state,

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { createFakeDocumentServices } from '@dev/documents/fakeServices';
 import { createFakeEditorServices } from '@dev/editor/fakeServices';
+import { createHeadlessServices } from '@dev/fakes/createHeadlessServices';
 import { FakeDeviceLock } from '@dev/fakes/fakeDevice';
 import { createFakeMeditationServices } from '@dev/meditations/fakeServices';
 import { createFakePushServices } from '@dev/reminders/fakeServices';
-import { createFakeSharingServices } from '@dev/sharing/fakeServices';
 import { createFakeBillingServices } from '@dev/subscription/fakeServices';
-import { createSyncServices } from './createSyncServices';
+import { createNodeCipher } from './createNodeCipher';
 
 /** Pick a time with `typeText('Time picker', '07:30')`. */
 function FakeTimePicker({ time, onConfirm }) {
@@ -16,10 +16,10 @@ function FakeTimePicker({ time, onConfirm }) {
 
 /** One phone's `Services`, connected to a `FakeServer` or an `EmulatorServer`. */
 export function createTestServices(server) {
-  const syncServices = createSyncServices(server);
-  const { backend } = syncServices;
+  const headlessServices = createHeadlessServices(server.createBackend(), createNodeCipher());
+  const { backend } = headlessServices;
   return {
-    ...syncServices,
+    ...headlessServices,
     appVersion: '1.0.0',
     createId: randomUUID,
     deviceLock: new FakeDeviceLock(),
@@ -36,6 +36,5 @@ export function createTestServices(server) {
     ...createFakeEditorServices(),
     ...createFakeMeditationServices(backend),
     ...createFakePushServices(),
-    ...createFakeSharingServices(backend),
   };
 }

@@ -14,6 +14,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
 // FlashList renders nothing until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };

@@ -86,6 +86,11 @@ export function mergeOperations(
       entry && isCardCollection(collection)
         ? reconcileCardRow(collection, mergedRow, entry)
         : mergedRow;
-    return { collection, row, isChanged: !isEqualValue(row, serverRows.get(key)) };
+    // Only the server writes tombstones.
+    return {
+      collection,
+      row,
+      isChanged: !isTombstone(row) && !isEqualValue(row, serverRows.get(key)),
+    };
   });
 }

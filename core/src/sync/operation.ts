@@ -47,11 +47,14 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     updatedAt: now,
     deletedAt: edit.isDeleted ? now : null,
   };
-  ROW_SCHEMAS[edit.collection].validateSync(row, { strict: true });
-
   const editedFields = Object.keys(edit.changes).filter(
     (field) => !currentRow || !isEqualValue(currentRow[field], edit.changes[field]),
   );
+  const schema = ROW_SCHEMAS[edit.collection];
+  if (currentRow)
+    editedFields.forEach((field) => schema.validateSyncAt(field, row, { strict: true }));
+  else schema.validateSync(row, { strict: true });
+
   // Every write sets deletedAt, so an edit made after another phone's deletion restores the row.
   return {
     collection: edit.collection,
