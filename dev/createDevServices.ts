@@ -6,7 +6,6 @@ import { createAuthPersistence } from '@/services/backend/createAuthPersistence'
 import type { FirebaseBackend } from '@/services/backend/createFirebaseBackend';
 import { createPhoneDeviceServices } from '@/services/device/createPhoneDeviceServices';
 import { phoneDeviceLock } from '@/services/deviceLock/phoneDeviceLock';
-import { createPhoneSharingServices } from '@/services/sharing';
 import { createAesCipher } from '@/services/storage/createAesCipher';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { phoneSecretStorage } from '@/services/storage/phoneSecretStorage';
@@ -59,6 +58,5 @@ export function createDevServices(): DevServices {
     ...createDevDocumentServices(),
     ...createDevEditorServices(),
     ...createDevMeditationServices(backend),
-    ...createPhoneSharingServices(backend),
   };
 }

@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './account';
 import { createReminderFunctions, type ReminderDependencies } from './reminders';
 import type { ServerContext } from './shared/ServerContext';
 import { createSharingFunctions, type SharingDependencies } from './sharing';
@@ -22,6 +23,7 @@ export function createFunctions(
 ): Record<string, unknown> {
   return {
     ...createSyncFunctions(context),
+    ...createAccountFunctions(context),
     ...createSignInFunctions(context, dependencies.signIn),
     ...createSubscriptionFunctions(context, dependencies.subscription),
     ...createSharingFunctions(context, dependencies.sharing),

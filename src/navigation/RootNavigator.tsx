@@ -7,6 +7,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
+import { ExportCleanup } from '@/features/exports';
 import { PlayerProvider } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
 import { ReminderSync } from '@/features/reminders';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
         <StackNavigator home={<HomeScreen />} screens={screens} />
       </PlayerProvider>
       <CrisisCopySync />
+      <ExportCleanup />
       {hasAccount && <TimeZoneSync />}
       {phase === 'ready' && <ReminderSync />}
     </NavigationContainer>

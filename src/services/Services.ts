@@ -7,7 +7,6 @@ import type { DocumentServices } from './documents';
 import type { EditorServices } from './editor';
 import type { MeditationServices } from './meditations';
 import type { PushServices } from './push';
-import type { SharingServices } from './sharing';
 import type { EncryptedStorage } from './storage/EncryptedStorage';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -26,8 +25,7 @@ export interface Services
     DocumentServices,
     EditorServices,
     MeditationServices,
-    PushServices,
-    SharingServices {
+    PushServices {
   backend: Backend;
   crashReporter: CrashReporter;
   deviceLock: DeviceLock;

@@ -15,7 +15,6 @@ import { createPhoneMeditationServices } from './meditations';
 import { createPhonePushServices } from './push';
 import type { AppConfig } from './readAppConfig';
 import type { Services } from './Services';
-import { createPhoneSharingServices } from './sharing';
 import { createAesCipher } from './storage/createAesCipher';
 import { EncryptedStorage } from './storage/EncryptedStorage';
 import { phoneSecretStorage } from './storage/phoneSecretStorage';
@@ -45,6 +44,5 @@ export function createPhoneServices(config: AppConfig): Services {
     ...createPhoneEditorServices(),
     ...createPhoneMeditationServices(backend),
     ...createPhonePushServices(),
-    ...createPhoneSharingServices(backend),
   };
 }

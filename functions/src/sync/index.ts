@@ -1,8 +1,11 @@
 import { needsCardReconciliation } from '@midpath/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import type { CallableFunctions } from '../shared/callables';
 import type { ServerContext } from '../shared/ServerContext';
+import { deleteWithdrawnCopies } from '../sharing/sentCopies';
+import { purgeDeletedRows } from './purgeDeletedRows';
 import { reconcileCard } from './reconcileCard';
 
 export function createSyncFunctions(context: ServerContext): CallableFunctions<'getServerTime'> {
@@ -14,11 +17,16 @@ export function createSyncFunctions(context: ServerContext): CallableFunctions<'
       response.sendStatus(204);
     }),
 
+    purgeDeletedRows: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 1800 }, () =>
+      purgeDeletedRows(context),
+    ),
+
     reconcileCardRows: onDocumentUpdated(
       { document: 'users/{uid}/diaryEntries/{date}', retry: true },
       async ({ data, params }) => {
         if (!data || !needsCardReconciliation(data.before.data(), data.after.data())) return;
         await reconcileCard(context.database, params.uid, params.date);
+        await deleteWithdrawnCopies(context, params.uid, 'diaryEntries', params.date);
       },
     ),
   };

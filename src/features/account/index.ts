@@ -1,9 +1,13 @@
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { SettingsScreen } from './SettingsScreen';
 
-export type AccountRoutes = { Settings: undefined };
+export { TimeZoneSync } from './TimeZoneSync';
+export { YouScreen } from './YouScreen';
 
-export const accountScreens = {} as ScreenDefinitions<AccountRoutes>;
+export type AccountRoutes = { Settings: undefined; DeleteAccount: undefined };
 
-export const YouScreen: FC = () => null;
-export const TimeZoneSync: FC = () => null;
+export const accountScreens: ScreenDefinitions<AccountRoutes> = {
+  Settings: { component: SettingsScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+};

@@ -1,5 +1,10 @@
 import type { ScreenDefinitions } from '@/hooks';
+import { LegalScreen } from './LegalScreen';
 
-export type LegalRoutes = { PrivacyNotice: undefined; Terms: undefined };
+export type LegalRoutes = { PrivacyNotice: undefined; Terms: undefined; Credits: undefined };
 
-export const legalScreens = {} as ScreenDefinitions<LegalRoutes>;
+export const legalScreens: ScreenDefinitions<LegalRoutes> = {
+  PrivacyNotice: { component: LegalScreen },
+  Terms: { component: LegalScreen },
+  Credits: { component: LegalScreen },
+};

@@ -1,3 +1,1 @@
-import type { FC } from 'react';
-
-export const PracticeScreen: FC = () => null;
+export { PracticeScreen } from './PracticeScreen';

@@ -1,3 +1,4 @@
+export { BackupStatusCard } from './BackupStatusCard';
 export { CrashScreen } from './CrashScreen';
 export { FirstSyncScreen } from './FirstSyncScreen';
 export { LoadingScreen } from './LoadingScreen';

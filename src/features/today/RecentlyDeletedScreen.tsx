@@ -1,4 +1,11 @@
-import { ALL_DATES, buildRestoreEdit, countRestoreDaysLeft, type DiaryEntry } from '@midpath/core';
+import {
+  ALL_DATES,
+  buildCardRestoreEdits,
+  buildRestoreEdit,
+  CARD_COLLECTIONS,
+  countRestoreDaysLeft,
+  type DiaryEntry,
+} from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
@@ -7,20 +14,24 @@ import {
   EmptyState,
   ErrorState,
   ListRow,
+  Notice,
   RowGroup,
   Skeleton,
   useToast,
 } from '@/components/ui';
-import { useSaveEdits, useToday } from '@/hooks';
-import { formatDate, formatDateWithContext } from '@/i18n';
-import { useAccount, useRowsInRange } from '@/store';
+import { useRequest, useSaveEdits, useToday } from '@/hooks';
+import { formatDate, formatDateWithContext, getRequestErrorMessage } from '@/i18n';
+import { useAccount, useAppStore, useRowsInRange } from '@/store';
+import { selectDeletedCard } from './selectors';
 
 const COLLECTIONS = ['diaryEntries'] as const;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useTranslation('today');
   const today = useToday();
-  const now = useAccount().getServerNow();
+  const account = useAccount();
+  const store = useAppStore();
+  const now = account.getServerNow();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
   // A card of any date can have been deleted recently.
@@ -29,13 +40,16 @@ export function RecentlyDeletedScreen(): ReactElement {
     .filter((entry) => countRestoreDaysLeft(entry, now) > 0)
     .sort((left, right) => (left.date < right.date ? 1 : -1));
 
-  async function restoreEntry(entry: DiaryEntry): Promise<void> {
-    if (await saveEdits([buildRestoreEdit('diaryEntries', entry)]))
-      showToast({ message: t('deleted.restored') });
-  }
+  const restore = useRequest(async (entry: DiaryEntry) => {
+    await account.loadRowsInRange(CARD_COLLECTIONS, { startDate: entry.date, endDate: entry.date });
+    const card = selectDeletedCard(store.getState(), entry.date);
+    const edits = card ? buildCardRestoreEdits(card) : [buildRestoreEdit('diaryEntries', entry)];
+    if (await saveEdits(edits)) showToast({ message: t('deleted.restored') });
+  });
 
   return (
     <StackScreen title={t('recentlyDeleted.title')} subtitle={t('recentlyDeleted.subtitle')}>
+      {restore.error && <Notice tone="danger" message={getRequestErrorMessage(restore.error)} />}
       {entries.length > 0 && (
         <RowGroup>
           {entries.map((entry) => (
@@ -50,7 +64,7 @@ export function RecentlyDeletedScreen(): ReactElement {
                   tone="info"
                   label={t('deleted.restore')}
                   aria-label={t('deleted.restoreDate', { date: formatDate(entry.date, 'long') })}
-                  onPress={() => restoreEntry(entry)}
+                  onPress={() => restore.run(entry)}
                 />
               }
             />

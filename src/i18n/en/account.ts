@@ -1,1 +1,61 @@
-export const account = {};
+export const account = {
+  you: {
+    overline: 'Your account',
+    greeting: 'Hello, {{name}}',
+    title: 'Your space',
+    settings: 'Settings',
+    account: 'Account',
+    settingsHint: 'App lock, appearance, privacy',
+  },
+  exportData: 'Export my data',
+  exportDataHint: 'A copy of everything, free',
+  settings: {
+    title: 'Your settings',
+    privacyAndAccount: 'Privacy and account',
+    about: 'About',
+    version: 'Version',
+  },
+  displayName: {
+    title: 'Your name',
+    label: 'Name',
+    notSet: 'Not set',
+    hint: 'Providers you share with see this name. It can be left empty.',
+  },
+  appearance: { title: 'Appearance', system: 'Match my phone', light: 'Light', dark: 'Dark' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    confirm: 'Yes, sign out',
+    message: 'Your entries stay in your account, and come back when you sign in.',
+    unsyncedMessage:
+      'Some changes haven’t synced yet. They’ll wait on this phone, and sync when you sign in here again.',
+    keepCrisisCopy: 'Keep my crisis tools here',
+    keepCrisisCopyHint: 'Anyone using this phone could see your safety plan and your own items.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account',
+    subtitle: 'This can’t be undone.',
+    providers: {
+      title: 'Sharing stops at once',
+      subtitle: 'Providers and voice assistants lose access straight away.',
+    },
+    entries: {
+      title: 'Everything is erased',
+      subtitle:
+        'Cards, journal, assessments and your safety plan: from this phone now, and from our servers within 30 days.',
+    },
+    billing: {
+      title: 'Store billing doesn’t stop',
+      subtitle:
+        'If you subscribe, you’ll be charged until you cancel in the App Store or Google Play.',
+    },
+    exportFirst: 'Take a copy first',
+    confirmTitle: 'Delete everything?',
+    confirmMessage: 'Your account and all your entries will be gone for good.',
+    confirm: 'Delete my account',
+    failedTitle: 'We couldn’t confirm the deletion',
+    failedMessage: '{{reason}} Nothing has been removed from this phone.',
+    done: 'Your account is deleted. Take good care of yourself.',
+  },
+};

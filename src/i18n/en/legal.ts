@@ -1,1 +1,84 @@
-export const legal = {};
+export const legal = {
+  privacy: {
+    title: 'Privacy notice',
+    summary: 'What you write is yours. There are no ads, no tracking, and nothing is sold.',
+    sections: [
+      {
+        heading: 'What we store',
+        body: 'Your cards, journal, assessments, safety plan, crisis items, quiz results, meditation history, reminders and settings, with your time zone, your subscription and a name if you give one. They’re kept under a random account number in Google’s Firebase.',
+      },
+      {
+        heading: 'Your email address',
+        body: 'We pass it to our mail service to send your sign-in code. Midpath keeps only a scrambled fingerprint of it, to recognise you next time. A fingerprint of your network address is kept for about a day, to limit abuse.',
+      },
+      {
+        heading: 'How it’s protected',
+        body: 'On your phone, your entries are encrypted with a key that stays in its secure storage. They’re also encrypted on the way to our servers and while stored there. This isn’t end-to-end encryption: the people who run Midpath’s servers could access them.',
+      },
+      {
+        heading: 'Sharing with a provider',
+        body: 'A provider sees nothing until you add them. Then they see only what you switch on, from that day forward, and never your safety plan or crisis items. You can stop at any time, though that can’t take back notes they’ve already made. Nobody watches your entries in real time.',
+      },
+      {
+        heading: 'Other services',
+        body: 'Streaming or downloading a teacher’s meditation connects your phone to its publisher. A provider search goes, through us, to the US national provider registry. What you say to a voice assistant passes through Amazon or Apple. Some reminders, and all purchases, pass through Apple or Google.',
+      },
+      {
+        heading: 'Crash reports',
+        body: 'If the app hits an error, Sentry receives the kind of error, where in the code it happened, and your app version, system version and phone model. A report never includes what you wrote, your email address or your account number.',
+      },
+      {
+        heading: 'Deleting and exporting',
+        body: 'Anything you delete is erased from our servers after 30 days. Deleting your account stops all sharing at once and erases everything within 30 days; only the random account number remains, so that it can’t be used again. You can export all your data at any time, free.',
+      },
+    ],
+  },
+  terms: {
+    title: 'Terms of use',
+    summary: 'Midpath supports therapy. It doesn’t replace it.',
+    sections: [
+      {
+        heading: 'Not medical care',
+        body: 'Midpath is a self-help and record-keeping tool. It doesn’t diagnose or treat anything, and its content hasn’t been reviewed by a clinician. Ask your doctor or therapist whether a skill is right for you.',
+      },
+      {
+        heading: 'Not an emergency service',
+        body: 'Nobody monitors what you enter, and Midpath alerts no one. If you’re in danger, call your local emergency number or a crisis line.',
+      },
+      {
+        heading: 'Your account',
+        body: 'Anyone who can read your email can sign in as you, so keep it secure. What you write belongs to you. We use it only to provide the app to you and to the providers you choose.',
+      },
+      {
+        heading: 'Subscriptions',
+        body: 'Plans last one month or six months. They’re charged to your App Store or Google Play account, and renew until you cancel there, at least 24 hours before the period ends. The store handles refunds. When a subscription ends you keep everything you made, and sharing pauses.',
+      },
+      {
+        heading: 'Other people’s work',
+        body: 'Teachers’ meditations belong to their publishers, under the licence shown in the player. They’re always free in Midpath, and are for your personal use.',
+      },
+    ],
+  },
+  credits: {
+    title: 'Credits',
+    summary: 'Midpath stands on other people’s work.',
+    sections: [
+      {
+        heading: 'DBT',
+        body: 'Dialectical behaviour therapy was developed by Marsha M. Linehan. Midpath’s explanations are its own, and it isn’t affiliated with or endorsed by her or her publishers.',
+      },
+      {
+        heading: 'Assessments',
+        body: 'The PHQ-9 and GAD-7 were developed by Robert L. Spitzer, Janet B. W. Williams, Kurt Kroenke and colleagues, with an educational grant from Pfizer Inc. The PCL-5 is by Weathers, Litz, Keane, Palmieri, Marx and Schnurr, of the US National Center for PTSD.',
+      },
+      {
+        heading: 'Meditations',
+        body: 'Each teacher’s recording shows its publisher, licence and source in the player.',
+      },
+      {
+        heading: 'Type and icons',
+        body: 'DM Sans and Instrument Serif are used under the SIL Open Font Licence. Ionicons, React Native and Expo are used under the MIT Licence.',
+      },
+    ],
+  },
+};

@@ -2,6 +2,13 @@ export const status = {
   offline: 'You’re offline. Everything is saved on this phone.',
   unreachable: 'Saved on this phone. It will sync when we can reach Midpath.',
   restoring: 'Restoring your history, now back to {{month}}',
+  backup: {
+    syncedTitle: 'Everything is backed up.',
+    syncedMessage: 'Private until you choose to share it.',
+    pendingTitle: 'Waiting to back up.',
+    pendingMessage_one: '1 change is only on this phone so far.',
+    pendingMessage_other: '{{count}} changes are only on this phone so far.',
+  },
   saveFailed: {
     title: 'Your last change isn’t saved yet',
     message: 'Your phone may be out of space. Keep Midpath open, free some up, and retry.',

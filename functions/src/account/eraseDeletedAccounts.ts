@@ -1,0 +1,38 @@
+import { HOUR_MS } from '@midpath/core';
+import { getRowReference } from '../shared/rows';
+import type { ServerContext } from '../shared/ServerContext';
+import { deleteOwnedDocuments } from './deleteOwnedDocuments';
+
+/** A custom token is valid for an hour and recreates its Auth user, so erasure repeats until all have expired. */
+const FINAL_PASS_DELAY_MS = 2 * HOUR_MS;
+
+async function eraseAccount({ database, auth }: ServerContext, uid: string): Promise<void> {
+  await database.recursiveDelete(getRowReference(database, uid, 'users', uid));
+  await deleteOwnedDocuments(database, uid);
+  await auth.deleteUser(uid).catch((error: { code?: string }) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+}
+
+/** Erases every account whose deletion is not complete. An interrupted or failed run resumes at the next. */
+export async function eraseDeletedAccounts(context: ServerContext): Promise<void> {
+  const markers = await context.database
+    .collection('accountDeletions')
+    .where('completedAt', '==', null)
+    .get();
+  const errors: unknown[] = [];
+  for (const marker of markers.docs) {
+    try {
+      const isFinalPass = context.getNow() >= marker.get('requestedAt') + FINAL_PASS_DELAY_MS;
+      await eraseAccount(context, marker.id);
+      if (isFinalPass) await marker.ref.update({ completedAt: context.getNow() });
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0)
+    throw new AggregateError(
+      errors,
+      `failed to erase ${errors.length} of ${markers.size} accounts`,
+    );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import {
+  Button,
+  Dialog,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionHeader,
+  useToast,
+} from '@/components/ui';
+import { useRequest } from '@/hooks';
+import { getRequestErrorMessage } from '@/i18n';
+import { useServices } from '@/services';
+import { useAccount, useSessionManager } from '@/store';
+import { deleteAccount } from './deleteAccount';
+import { ExportDataRow } from './ExportDataRow';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const sessionManager = useSessionManager();
+  const { uid } = useAccount();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const deletion = useRequest(async () => {
+    setIsConfirming(false);
+    await deleteAccount(services, sessionManager, uid);
+    showToast({ message: t('deletion.done') });
+  });
+
+  return (
+    <StackScreen
+      title={t('deletion.title')}
+      subtitle={t('deletion.subtitle')}
+      footer={
+        <>
+          {deletion.error && (
+            <Notice
+              tone="danger"
+              title={t('deletion.failedTitle')}
+              message={t('deletion.failedMessage', {
+                reason: getRequestErrorMessage(deletion.error),
+              })}
+            />
+          )}
+          <Button
+            variant="tinted"
+            tone="danger"
+            label={t('deletion.action')}
+            isLoading={deletion.isPending}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
+    >
+      <RowGroup>
+        <ListRow
+          icon="people-outline"
+          title={t('deletion.providers.title')}
+          subtitle={t('deletion.providers.subtitle')}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('deletion.entries.title')}
+          subtitle={t('deletion.entries.subtitle')}
+        />
+        <ListRow
+          icon="card-outline"
+          tone="accent"
+          title={t('deletion.billing.title')}
+          subtitle={t('deletion.billing.subtitle')}
+        />
+      </RowGroup>
+      <SectionHeader title={t('deletion.exportFirst')} />
+      <RowGroup>
+        <ExportDataRow />
+      </RowGroup>
+      {isConfirming && (
+        <Dialog
+          title={t('deletion.confirmTitle')}
+          message={t('deletion.confirmMessage')}
+          actions={[
+            { label: t('deletion.confirm'), tone: 'danger', onPress: () => deletion.run() },
+          ]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { AppLockRow } from '@/features/appLock';
+import { CrisisCountryRow } from '@/features/crisis';
+import { SubscriptionRow } from '@/features/subscription';
+import { TherapyDayRow } from '@/features/week';
+import { useAppNavigation } from '@/hooks';
+import { useServices } from '@/services';
+import { AppearanceRow } from './AppearanceRow';
+import { DisplayNameRow } from './DisplayNameRow';
+import { ExportDataRow } from './ExportDataRow';
+import { SignOutButton } from './SignOutButton';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'legal']);
+  const navigation = useAppNavigation();
+  const { appVersion } = useServices();
+  return (
+    <StackScreen title={t('settings.title')}>
+      <RowGroup>
+        <DisplayNameRow />
+        <AppearanceRow />
+        <TherapyDayRow />
+        <CrisisCountryRow />
+      </RowGroup>
+      <SectionHeader title={t('settings.privacyAndAccount')} />
+      <RowGroup>
+        <AppLockRow />
+        <SubscriptionRow />
+        <ExportDataRow />
+      </RowGroup>
+      <SectionHeader title={t('settings.about')} />
+      <RowGroup>
+        <ListRow
+          title={t('legal:privacy.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        <ListRow title={t('legal:terms.title')} onPress={() => navigation.navigate('Terms')} />
+        <ListRow title={t('legal:credits.title')} onPress={() => navigation.navigate('Credits')} />
+        <ListRow title={t('settings.version')} value={appVersion} />
+      </RowGroup>
+      <SignOutButton />
+      <Button
+        isCompact
+        variant="plain"
+        tone="danger"
+        label={t('deletion.action')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </StackScreen>
+  );
+}

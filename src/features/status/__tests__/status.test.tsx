@@ -1,0 +1,113 @@
+import { DAY_MS } from '@midpath/core';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { FakeServer } from '@dev/fakes/FakeServer';
+import { launchApp, pressControl, restartApp, waitForServerRows } from '@tests/support/launchApp';
+
+function failStorage() {
+  throw new Error('simulated storage failure');
+}
+
+it('says that the phone is offline', async () => {
+  const { services } = await launchApp();
+
+  act(() => services.network.setOnline(false));
+
+  expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
+});
+
+it('shows how far back a new phone has restored', async () => {
+  const server = Object.assign(new FakeServer(), { pageSize: 10 });
+  let historyRequestCount = 0;
+  const stallOlderPages = (name, sendRequest) =>
+    name === 'fetchHistory' && ++historyRequestCount > 8
+      ? new Promise(() => undefined)
+      : sendRequest();
+
+  await launchApp({
+    server,
+    account: { historyDayCount: 60 },
+    configure: ({ requests }) => (requests.intercept = stallOlderPages),
+  });
+
+  expect(screen.getByText(/^Restoring your history, now back to/)).toBeOnTheScreen();
+});
+
+describe('a failed save', () => {
+  async function failToSaveMood() {
+    const { services } = await launchApp();
+    act(() => services.network.setOnline(false));
+    services.plainStorage.beforeWrite = failStorage;
+    await pressControl('Mood 3, Okay', 'radio');
+    await screen.findByText('Your last change isn’t saved yet');
+    return services;
+  }
+
+  it('says so and keeps the answer', async () => {
+    await failToSaveMood();
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Mood 3, Okay' })).toBeChecked();
+  });
+
+  it('shows Saved after a successful Retry', async () => {
+    const services = await failToSaveMood();
+    services.plainStorage.beforeWrite = undefined;
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  });
+});
+
+describe('a refused write', () => {
+  async function saveRefusedMood() {
+    const app = await launchApp();
+    app.server.shouldRefuse = () => true;
+    await pressControl('Mood 3, Okay', 'radio');
+    await screen.findByText('1 change hasn’t synced');
+    return app;
+  }
+
+  it('syncs on Retry once the server accepts it', async () => {
+    const app = await saveRefusedMood();
+    app.server.shouldRefuse = () => false;
+
+    await pressControl('Retry');
+
+    await waitForServerRows(app, 'diaryEntries', [{ mood: 3 }]);
+  });
+
+  it('leaves the card on Discard', async () => {
+    await saveRefusedMood();
+
+    await pressControl('Discard');
+    await pressControl('Discard changes');
+
+    await waitFor(() =>
+      expect(screen.getByRole('radio', { name: 'Mood 3, Okay' })).not.toBeChecked(),
+    );
+  });
+});
+
+it('moves a card that a fast clock dated next year to today', async () => {
+  const app = await launchApp({ configure: ({ clock }) => (clock.offsetMs = 365 * DAY_MS) });
+  app.server.shouldRefuse = ({ row }) => Date.parse(row.date) > Date.now();
+  await pressControl('Shame, 3 of 5', 'radio');
+
+  await pressControl('Move to today');
+
+  await waitForServerRows(app, 'entryTargets', [{ date: app.today, rating: 3 }]);
+  await waitFor(() => expect(screen.queryByText('This card is dated in the future')).toBeNull());
+});
+
+it('opens the entries on Retry after a failed read at launch', async () => {
+  const { services } = await launchApp({ account: { historyDayCount: 1 } });
+  services.plainStorage.beforeRead = failStorage;
+  await restartApp(services);
+  expect(screen.getByText('We couldn’t open your entries')).toBeOnTheScreen();
+  services.plainStorage.beforeRead = undefined;
+
+  await pressControl('Retry');
+
+  expect(await screen.findByRole('button', { name: /filled in$/ })).toBeOnTheScreen();
+});
