@@ -1,1 +1,5 @@
+export * from './catalogue';
+export * from './history';
+export * from './playback';
 export * from './schemas';
+export * from './search';

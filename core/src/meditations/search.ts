@@ -1,0 +1,98 @@
+import { normalizeText } from '../text';
+import { isBuiltInPractice, type Meditation, type MeditationTheme } from './catalogue';
+import { roundToMinutes } from './playback';
+
+export const MEDITATION_LENGTHS = ['upTo5', 'upTo15', 'upTo30', 'over30'] as const;
+
+export type MeditationLength = (typeof MEDITATION_LENGTHS)[number];
+
+/** A null field matches every meditation. */
+export interface MeditationFilter {
+  query: string;
+  theme: MeditationTheme | null;
+  teacher: string | null;
+  length: MeditationLength | null;
+}
+
+export const EMPTY_MEDITATION_FILTER: MeditationFilter = {
+  query: '',
+  theme: null,
+  teacher: null,
+  length: null,
+};
+
+export interface MeditationIndexEntry {
+  meditation: Meditation;
+  length: MeditationLength;
+  searchText: string;
+}
+
+export interface TeacherCount {
+  teacher: string;
+  meditationCount: number;
+}
+
+/** Uses the rounded minutes that the list shows, so that "5 min" is always within `upTo5`. */
+function classifyLength(durationSec: number): MeditationLength {
+  const minuteCount = roundToMinutes(durationSec);
+  if (minuteCount <= 5) return 'upTo5';
+  if (minuteCount <= 15) return 'upTo15';
+  return minuteCount <= 30 ? 'upTo30' : 'over30';
+}
+
+/** Normalizes the searchable text once. Built-in practices come first, then recordings by title. */
+export function buildMeditationIndex(
+  meditations: readonly Meditation[],
+  themeLabels: Record<MeditationTheme, string>,
+): MeditationIndexEntry[] {
+  const entries = meditations.map((meditation) => ({
+    meditation,
+    length: classifyLength(meditation.durationSec),
+    // Without its hyphen, "loving-kindness" also matches the query "lovingkindness".
+    searchText: normalizeText(
+      `${meditation.title} ${meditation.teacher} ${themeLabels[meditation.theme]}`,
+    ).replace(/^["“«( ]+|['-]/g, ''),
+  }));
+  const practiceEntries = entries.filter(({ meditation }) => isBuiltInPractice(meditation));
+  const recordingEntries = entries
+    .filter(({ meditation }) => !isBuiltInPractice(meditation))
+    .sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
+  return practiceEntries.concat(recordingEntries);
+}
+
+/** Every word of `query` must occur in the title, teacher or theme, ignoring case and accents. */
+export function searchMeditations(
+  index: readonly MeditationIndexEntry[],
+  { query, theme, teacher, length }: MeditationFilter,
+): Meditation[] {
+  const words = normalizeText(query)
+    .replace(/'/g, '')
+    .split(/[ ,.:;!?"“”()/–—-]+/)
+    .filter((word) => word !== '');
+  let entries = index.filter(
+    (entry) =>
+      (theme === null || entry.meditation.theme === theme) &&
+      (teacher === null || entry.meditation.teacher === teacher) &&
+      (length === null || entry.length === length),
+  );
+  for (const word of new Set(words)) {
+    entries = entries.filter((entry) => entry.searchText.includes(word));
+  }
+  return entries.map((entry) => entry.meditation);
+}
+
+/** Returns the teachers whose name contains `query`, those with the most meditations first. */
+export function countMeditationsByTeacher(
+  meditations: readonly Meditation[],
+  query: string,
+): TeacherCount[] {
+  const counts = new Map<string, number>();
+  meditations.forEach(({ teacher }) => counts.set(teacher, (counts.get(teacher) ?? 0) + 1));
+  const normalizedQuery = normalizeText(query);
+  return Array.from(counts, ([teacher, meditationCount]) => ({ teacher, meditationCount }))
+    .filter(({ teacher }) => normalizeText(teacher).includes(normalizedQuery))
+    .sort(
+      (left, right) =>
+        right.meditationCount - left.meditationCount || (left.teacher < right.teacher ? -1 : 1),
+    );
+}
