@@ -1,12 +1,29 @@
-import type { ScreenDefinitions } from '@/hooks';
-import type { FC, ReactNode } from 'react';
+import { SLIDE_UP_OPTIONS, type ScreenDefinitions } from '@/hooks';
 import type { Services } from '@/services';
+import { HistoryScreen } from './HistoryScreen';
+import { MeditationsScreen } from './library/MeditationsScreen';
+import { PlayerScreen } from './player/PlayerScreen';
 
-export type MeditationRoutes = { Meditations: undefined };
+export { MeditationsRow } from './MeditationsRow';
+export { MiniPlayer } from './player/MiniPlayer';
+export { PlayerProvider } from './state/PlayerProvider';
 
-export const meditationScreens = {} as ScreenDefinitions<MeditationRoutes>;
+export type MeditationRoutes = {
+  Meditations: undefined;
+  MeditationHistory: undefined;
+  MeditationPlayer: undefined;
+};
 
-export const MiniPlayer: FC = () => null;
-export const MeditationsRow: FC = () => null;
-export const PlayerProvider: FC<{ children: ReactNode }> = ({ children }) => children;
-export const removeAllDownloads: (services: Services) => Promise<void> = async () => undefined;
+export const meditationScreens: ScreenDefinitions<MeditationRoutes> = {
+  Meditations: { component: MeditationsScreen },
+  MeditationHistory: { component: HistoryScreen },
+  MeditationPlayer: {
+    component: PlayerScreen,
+    // iOS's full-screen back swipe would compete with the seek bar.
+    options: { ...SLIDE_UP_OPTIONS, fullScreenGestureEnabled: false },
+  },
+};
+
+export function removeAllDownloads({ audioFiles }: Services): Promise<void> {
+  return audioFiles.removeAllFiles();
+}

@@ -1,0 +1,139 @@
+import {
+  ALL_DATES,
+  DEFAULT_MEDITATION_THEME,
+  getRangeEndingOn,
+  listCompletedSessions,
+  summarizeMeditationSessions,
+  type Meditation,
+  type MeditationSession,
+} from '@midpath/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenTitle, StackScreen, useListPadding } from '@/components/layout';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  HStack,
+  SectionHeader,
+  Skeleton,
+  Text,
+  VStack,
+} from '@/components/ui';
+import { useAppNavigation, useToday } from '@/hooks';
+import { formatDateWithContext } from '@/i18n';
+import { useRowsInRange } from '@/store';
+import { spacing } from '@/theme';
+import { formatDuration } from './formatDuration';
+import { MeditationCard } from './MeditationCard';
+import { useMiniPlayerFooter } from './player/MiniPlayer';
+import { useCatalogue, useOpenMeditation } from './state/hooks';
+
+const COLLECTIONS = ['meditationSessions'] as const;
+const SUMMARY_DAY_COUNT = 30;
+const SUMMARY_FIELDS = ['sessionCount', 'minuteCount', 'dayCount'] as const;
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation('meditations');
+  const navigation = useAppNavigation();
+  const listPadding = useListPadding();
+  const footer = useMiniPlayerFooter();
+  const { meditations } = useCatalogue();
+  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+  const sessions = useMemo(() => listCompletedSessions(rows.meditationSessions), [rows]);
+  const meditationsById = useMemo(
+    () => new Map(meditations.map((meditation) => [meditation.id, meditation])),
+    [meditations],
+  );
+
+  return (
+    <StackScreen isScrollable={false} footer={footer}>
+      <FlashList
+        data={sessions}
+        keyExtractor={(session) => session.id}
+        renderItem={({ item }) => (
+          <SessionCard session={item} meditation={meditationsById.get(item.meditationId)} />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={listPadding}
+        ListHeaderComponent={
+          <VStack gap="md" style={{ paddingBottom: spacing.md }}>
+            <ScreenTitle overline={t('row.title')} title={t('history.title')} />
+            {status === 'ready' && sessions.length > 0 && <SummaryCard sessions={sessions} />}
+            {sessions.length > 0 && <SectionHeader title={t('history.sessions')} />}
+          </VStack>
+        }
+        ListFooterComponent={
+          <>
+            {(status === 'loading' || status === 'restoring') && (
+              <Skeleton cardHeights={[76, 76]} />
+            )}
+            {status === 'failed' && <ErrorState onRetry={retry} />}
+            {status === 'ready' && sessions.length === 0 && (
+              <EmptyState
+                icon="time-outline"
+                palette="sky"
+                title={t('history.emptyTitle')}
+                message={t('history.emptyMessage')}
+                action={{
+                  label: t('library.browse'),
+                  onPress: () => navigation.popTo('Meditations'),
+                }}
+              />
+            )}
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+function SummaryCard({ sessions }: { sessions: MeditationSession[] }): ReactElement {
+  const { t } = useTranslation('meditations');
+  const summary = summarizeMeditationSessions(
+    sessions,
+    getRangeEndingOn(useToday(), SUMMARY_DAY_COUNT),
+  );
+  return (
+    <Card title={t('history.summaryTitle', { dayCount: SUMMARY_DAY_COUNT })}>
+      <HStack gap="lg" wrap>
+        {SUMMARY_FIELDS.map((field) => {
+          const unit = t(`history.${field}`, { count: summary[field] });
+          return (
+            <VStack
+              key={field}
+              accessible
+              aria-label={`${summary[field]} ${unit}`}
+              style={{ flexGrow: 1 }}
+            >
+              <Text variant="figure">{summary[field]}</Text>
+              <Text variant="caption" tone="secondary">
+                {unit}
+              </Text>
+            </VStack>
+          );
+        })}
+      </HStack>
+    </Card>
+  );
+}
+
+/** `meditation` is undefined once it has left the catalogue. */
+function SessionCard({
+  session,
+  meditation,
+}: {
+  session: MeditationSession;
+  meditation: Meditation | undefined;
+}): ReactElement {
+  const openMeditation = useOpenMeditation();
+  return (
+    <MeditationCard
+      theme={meditation?.theme ?? DEFAULT_MEDITATION_THEME}
+      title={session.title}
+      subtitle={`${formatDateWithContext(session.date, useToday())} · ${formatDuration(session.durationSec)}`}
+      onPress={meditation && (() => openMeditation(meditation))}
+    />
+  );
+}

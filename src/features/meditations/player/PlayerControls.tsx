@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HStack, Text, Touchable, VStack } from '@/components/ui';
+import { createStyleHook, radii, sizes } from '@/theme';
+import { useMeditationStores, usePlayback } from '../state/hooks';
+import { PlayPauseButton } from './PlayPauseButton';
+import { SeekBar, SKIP_INTERVAL_SEC } from './SeekBar';
+
+const PLAY_BUTTON_SIZE = 78;
+
+export function PlayerControls(): ReactElement {
+  return (
+    <VStack gap="xs">
+      <SeekBar />
+      <HStack justify="center" gap="xxl">
+        <SkipButton direction="back" />
+        <PlayPauseButton size={PLAY_BUTTON_SIZE} />
+        <SkipButton direction="forward" />
+      </HStack>
+    </VStack>
+  );
+}
+
+function SkipButton({ direction }: { direction: 'back' | 'forward' }): ReactElement {
+  const { t } = useTranslation('meditations');
+  const styles = useStyles();
+  const { player } = useMeditationStores();
+  const isFinished = usePlayback(({ status }) => status === 'finished');
+  const isForward = direction === 'forward';
+  return (
+    <Touchable
+      aria-label={t(`player.${direction}`, { seconds: SKIP_INTERVAL_SEC })}
+      disabled={isFinished}
+      style={styles.skipButton}
+      onPress={() => player.seekBy(isForward ? SKIP_INTERVAL_SEC : -SKIP_INTERVAL_SEC)}
+    >
+      <Text variant="label" maxScale={1.4}>{`${isForward ? '+' : '−'}${SKIP_INTERVAL_SEC}`}</Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  skipButton: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+}));

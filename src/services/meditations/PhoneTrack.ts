@@ -1,0 +1,111 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
+import { BUNDLED_TRACKS } from './bundledTracks';
+import type { Track, TrackOptions, TrackStatus } from './MeditationServices';
+
+function getTrackStatus({ didJustFinish, isBuffering, playing }: AudioStatus): TrackStatus {
+  if (didJustFinish) return 'finished';
+  if (isBuffering) return 'loading';
+  return playing ? 'playing' : 'paused';
+}
+
+/** One expo-audio player, which keeps playing in the background and has lock-screen controls. */
+export class PhoneTrack implements Track {
+  private readonly player: AudioPlayer;
+  private readonly subscription: { remove(): void };
+  private phase: 'loading' | 'preparing' | 'ready' | 'released' = 'loading';
+  private shouldPlay = true;
+  private requestedPositionSec: number;
+  private pendingSeekCount = 0;
+
+  constructor(private readonly options: TrackOptions) {
+    this.requestedPositionSec = options.startSec;
+    this.player = createAudioPlayer(
+      BUNDLED_TRACKS[options.audioPath] ?? { uri: options.audioPath },
+    );
+    this.subscription = this.player.addListener('playbackStatusUpdate', (status) =>
+      this.handleStatus(status),
+    );
+  }
+
+  play(): void {
+    this.shouldPlay = true;
+    if (this.phase !== 'ready') return;
+    try {
+      this.player.play();
+    } catch {
+      // iOS refuses to activate the audio session during a call.
+      this.reportFailure();
+    }
+  }
+
+  pause(): void {
+    this.shouldPlay = false;
+    this.player.pause();
+  }
+
+  seekTo(positionSec: number): void {
+    this.requestedPositionSec = positionSec;
+    if (this.phase !== 'loading') this.applySeek().catch(() => this.reportFailure());
+  }
+
+  release(): void {
+    this.phase = 'released';
+    this.subscription.remove();
+    this.player.pause();
+    this.player.clearLockScreenControls();
+    // `remove` only unregisters the player from the module; `release` frees it.
+    this.player.remove();
+    this.player.release();
+  }
+
+  private handleStatus(status: AudioStatus): void {
+    if (status.error) {
+      this.reportFailure();
+    } else if (this.phase === 'loading' && status.isLoaded) {
+      this.preparePlayback().catch(() => this.reportFailure());
+    } else if (this.phase === 'ready' && (this.pendingSeekCount === 0 || status.didJustFinish)) {
+      // A status sent during a seek can still hold the previous position.
+      this.options.onStateChange({
+        status: getTrackStatus({ ...status, isBuffering: status.isBuffering && this.shouldPlay }),
+        positionSec: status.currentTime,
+        durationSec: status.duration,
+      });
+    }
+  }
+
+  private async preparePlayback(): Promise<void> {
+    this.phase = 'preparing';
+    await Promise.all([
+      setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'doNotMix',
+      }),
+      this.requestedPositionSec > 0 && this.applySeek(),
+    ]);
+    if (this.phase !== 'preparing') return;
+    // Without lock-screen controls, Android stops background audio after about three minutes.
+    this.player.setActiveForLockScreen(true, this.options.lockScreenMetadata, {
+      showSeekBackward: true,
+      showSeekForward: true,
+    });
+    this.phase = 'ready';
+    if (this.shouldPlay) this.play();
+  }
+
+  private async applySeek(): Promise<void> {
+    this.pendingSeekCount += 1;
+    // iOS's default tolerances are unbounded.
+    await this.player.seekTo(this.requestedPositionSec, 0, 0);
+    this.pendingSeekCount -= 1;
+  }
+
+  private reportFailure(): void {
+    if (this.phase !== 'released') this.options.onFailure();
+  }
+}
