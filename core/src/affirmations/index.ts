@@ -1,1 +1,3 @@
+export * from './deliveryTimes';
 export * from './schemas';
+export * from './selectAffirmation';

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 import { defineInteger, timeOfDayField, weekdaysField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
@@ -13,3 +13,23 @@ export const affirmationScheduleSchema = object({
 });
 
 export type AffirmationSchedule = RowOf<typeof affirmationScheduleSchema>;
+export type AffirmationScheduleFields = InferType<typeof affirmationScheduleSchema>;
+
+export const AFFIRMATION_THEMES = [
+  'acceptance',
+  'balance',
+  'presence',
+  'kindness',
+  'feelings',
+  'steadiness',
+  'connection',
+  'growth',
+] as const;
+
+export type AffirmationTheme = (typeof AFFIRMATION_THEMES)[number];
+
+export interface Affirmation {
+  id: string;
+  text: string;
+  theme: AffirmationTheme;
+}

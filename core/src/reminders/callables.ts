@@ -1,1 +1,35 @@
-export type ReminderCallables = Record<never, never>;
+import { array, object, string, type InferType } from 'yup';
+import { defineEnum, idField, instantField } from '../rows/fields';
+import { MAX_SCHEDULED_NOTIFICATION_COUNT } from './notificationPlan';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const pushTokenSchema = object({
+  service: defineEnum(['apns', 'fcm']),
+  token: string()
+    .required()
+    .matches(/^[\w:-]{16,4096}$/),
+});
+
+export const pushRegistrationSchema = pushTokenSchema.shape({
+  timeZone: string().required().test('timeZone', '${path} must be an IANA zone', isTimeZone),
+  /** The phone delivers everything up to this instant, and the server what follows. */
+  horizonAt: instantField,
+  /** The phone repeats these reminders indefinitely, so the server never sends them. */
+  repeatingReminderIds: array(idField).max(MAX_SCHEDULED_NOTIFICATION_COUNT).required(),
+});
+
+export type PushToken = InferType<typeof pushTokenSchema>;
+export type PushRegistration = InferType<typeof pushRegistrationSchema>;
+
+export interface ReminderCallables {
+  registerPushDevice: { request: PushRegistration; response: null };
+  unregisterPushDevice: { request: PushToken; response: null };
+}

@@ -1,2 +1,5 @@
-export * from './schemas';
 export * from './callables';
+export * from './notificationContent';
+export * from './notificationPlan';
+export * from './occurrences';
+export * from './schemas';

@@ -1,9 +1,10 @@
-import { boolean, object } from 'yup';
+import { boolean, object, type InferType } from 'yup';
 import { defineEnum, defineText, timeOfDayField, weekdaysField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
 export const REMINDER_TYPES = ['diary', 'meditation', 'affirmation', 'custom'] as const;
 export const MAX_REMINDER_MESSAGE_LENGTH = 200;
+export const MAX_REMINDER_COUNT = 40;
 
 export const reminderSchema = object({
   type: defineEnum(REMINDER_TYPES),
@@ -14,3 +15,5 @@ export const reminderSchema = object({
 });
 
 export type Reminder = RowOf<typeof reminderSchema>;
+export type ReminderFields = InferType<typeof reminderSchema>;
+export type ReminderType = Reminder['type'];
