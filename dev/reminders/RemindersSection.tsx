@@ -1,4 +1,34 @@
-import type { FC } from 'react';
-import type { DevSectionProps } from '../panel/DevAction';
+import { REMINDER_TYPES, type ScheduledReminder } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui';
+import { formatWeekday } from '@/i18n';
+import { DevAction, type DevSectionProps } from '../panel/DevAction';
 
-export const RemindersSection: FC<DevSectionProps> = () => null;
+function describeReminder({ trigger, content }: ScheduledReminder): string {
+  const details = `${trigger.time}: ${content.body}`;
+  if (trigger.type === 'daily') return `Daily ${details}`;
+  if (trigger.type === 'weekly') return `${formatWeekday(trigger.weekday, 'long')}s ${details}`;
+  return `${trigger.date} ${details}`;
+}
+
+export function RemindersSection({ services: { push } }: DevSectionProps): ReactElement {
+  return (
+    <Card title="Notifications">
+      <DevAction label="Deny permission" action={() => push.setPermission('denied')} />
+      <DevAction label="Grant permission" action={() => push.setPermission('granted')} />
+      <DevAction
+        label="List scheduled notifications"
+        action={() =>
+          [...push.scheduledReminders.values()].map(describeReminder).join('\n') || 'None'
+        }
+      />
+      {REMINDER_TYPES.map((type) => (
+        <DevAction
+          key={type}
+          label={`Tap ${type} notification`}
+          action={() => push.tapNotification({ type })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,5 +1,6 @@
-import type { PushServices } from '@/services/push';
+import { FakePush } from './FakePush';
 
-export const createFakePushServices: () => PushServices = () => ({
-  push: { requestPermission: async () => true },
-});
+export function createFakePushServices(): { push: FakePush; notificationCenter: FakePush } {
+  const push = new FakePush();
+  return { push, notificationCenter: push };
+}

@@ -1,3 +1,6 @@
 import type { ReminderDependencies } from '../../functions/src/reminders';
+import { FakePushSender } from './FakePushSender';
 
-export const createDevReminderDependencies: () => ReminderDependencies = () => ({});
+export function createDevReminderDependencies(): ReminderDependencies {
+  return { pushSender: new FakePushSender(), secrets: [] };
+}

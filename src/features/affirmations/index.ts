@@ -1,8 +1,11 @@
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { AffirmationsScreen } from './AffirmationsScreen';
 
-export type AffirmationRoutes = { Affirmations: undefined };
+export { AffirmationCard } from './AffirmationCard';
 
-export const affirmationScreens = {} as ScreenDefinitions<AffirmationRoutes>;
+/** `affirmationId` names the affirmation of a tapped notification. */
+export type AffirmationRoutes = { Affirmations: { affirmationId?: string } | undefined };
 
-export const AffirmationCard: FC = () => null;
+export const affirmationScreens: ScreenDefinitions<AffirmationRoutes> = {
+  Affirmations: { component: AffirmationsScreen },
+};

@@ -1,11 +1,22 @@
-import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
-import type { Services } from '@/services';
+import { SLIDE_UP_OPTIONS, type ScreenDefinitions } from '@/hooks';
+import { ReminderEditorScreen } from './ReminderEditorScreen';
+import { RemindersScreen } from './RemindersScreen';
 
-export type ReminderRoutes = { Reminders: undefined };
+export { PermissionNotice } from './PermissionNotice';
+export { RemindersRow } from './RemindersRow';
+export { ReminderCleanup } from './scheduling/ReminderCleanup';
+export { cancelAllReminders } from './scheduling/reminderScheduler';
+export { ReminderSync } from './scheduling/ReminderSync';
+export { useAffirmationScheduleSummary } from './useAffirmationScheduleSummary';
+export { useRequestPermission } from './useRequestPermission';
+export { WeekdaysField } from './WeekdaysField';
 
-export const reminderScreens = {} as ScreenDefinitions<ReminderRoutes>;
+export type ReminderRoutes = {
+  Reminders: undefined;
+  ReminderEditor: { reminderId: string } | undefined;
+};
 
-export const ReminderSync: FC = () => null;
-export const RemindersRow: FC = () => null;
-export const cancelAllReminders: (services: Services) => Promise<void> = async () => undefined;
+export const reminderScreens: ScreenDefinitions<ReminderRoutes> = {
+  Reminders: { component: RemindersScreen },
+  ReminderEditor: { component: ReminderEditorScreen, options: SLIDE_UP_OPTIONS },
+};

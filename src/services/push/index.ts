@@ -1,5 +1,9 @@
-export type PushServices = { push: { requestPermission(): Promise<boolean> } };
+import { PhonePush } from './PhonePush';
+import type { PushServices } from './Push';
 
-export const createPhonePushServices: () => PushServices = () => ({
-  push: { requestPermission: async () => true },
-});
+export type { NotificationCenter, NotificationPermission, Push, PushServices } from './Push';
+
+export function createPhonePushServices(): PushServices {
+  const push = new PhonePush();
+  return { push, notificationCenter: push };
+}

@@ -1,0 +1,119 @@
+import {
+  listNotificationOccurrences,
+  MINUTE_MS,
+  SINGLETON_ROW_ID,
+  type NotificationOccurrence,
+  type NotificationSettings,
+  type Reminder,
+} from '@midpath/core';
+import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { AFFIRMATIONS } from '@content/affirmations';
+import { isAccountDeleted } from '../shared/callables';
+import { getRowCollection, readRow } from '../shared/rows';
+import type { ServerContext } from '../shared/ServerContext';
+import { getPushDevices, type PushDevice } from './pushDevices';
+import { MAX_DELIVERY_DELAY_MS, type PushSender } from './PushSender';
+
+const PAGE_SIZE = 100;
+/** Long enough to contain the next occurrence of the sparsest schedule. */
+const LOOKAHEAD_DAY_COUNT = 28;
+const RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+interface Claim {
+  device: PushDevice;
+  occurrences: NotificationOccurrence[];
+}
+
+async function readSettings(
+  database: Firestore,
+  { uid, timeZone }: PushDevice,
+): Promise<NotificationSettings> {
+  const [{ docs }, affirmationSchedule] = await Promise.all([
+    getRowCollection(database, uid, 'reminders').where('deletedAt', '==', null).get(),
+    readRow(database, uid, 'affirmationSchedules', SINGLETON_ROW_ID),
+  ]);
+  const reminders = docs.map((document) => document.data() as Reminder);
+  return { uid, timeZone, reminders, affirmationSchedule, affirmations: AFFIRMATIONS };
+}
+
+/** Advances the device's horizon to `now` before anything is sent, so overlapping runs never send twice. */
+function claimDueOccurrences(reference: DocumentReference, now: number): Promise<Claim | null> {
+  const database = reference.firestore;
+  return database.runTransaction(async (transaction) => {
+    const device = (await transaction.get(reference)).data() as PushDevice | undefined;
+    if (!device || device.nextDueAt > now) return null;
+
+    const occurrences = (await isAccountDeleted(database, device.uid))
+      ? []
+      : listNotificationOccurrences(await readSettings(database, device), {
+          after: Math.max(device.horizonAt, now - MAX_DELIVERY_DELAY_MS),
+          dayCount: LOOKAHEAD_DAY_COUNT,
+          excludedReminderIds: device.repeatingReminderIds,
+        });
+    const nextOccurrence = occurrences.find(({ dueAt }) => dueAt > now);
+    if (nextOccurrence) {
+      transaction.update(reference, { horizonAt: now, nextDueAt: nextOccurrence.dueAt });
+    } else {
+      transaction.delete(reference);
+    }
+    return { device, occurrences: occurrences.filter(({ dueAt }) => dueAt <= now) };
+  });
+}
+
+/** Moves the horizon back before `dueAt`, unless the phone has registered or unregistered since `claimedAt`. */
+function releaseClaim(
+  reference: DocumentReference,
+  claimedAt: number,
+  dueAt: number,
+): Promise<void> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('horizonAt') !== claimedAt) return;
+    transaction.update(reference, { horizonAt: dueAt - 1, nextDueAt: claimedAt + RETRY_DELAY_MS });
+  });
+}
+
+async function notifyDevice(
+  pushSender: PushSender,
+  reference: DocumentReference,
+  now: number,
+): Promise<void> {
+  const claim = await claimDueOccurrences(reference, now);
+  if (!claim) return;
+  for (const occurrence of claim.occurrences) {
+    try {
+      if ((await pushSender.sendNotification(claim.device, occurrence)) === 'tokenExpired') {
+        await reference.delete();
+        return;
+      }
+    } catch (error) {
+      await releaseClaim(reference, now, occurrence.dueAt);
+      throw error;
+    }
+  }
+}
+
+/** Sends what is due past each phone's horizon. It reads only the devices whose `nextDueAt` has passed. */
+export async function sendDueNotifications(
+  { database, getNow }: ServerContext,
+  pushSender: PushSender,
+): Promise<void> {
+  const now = getNow();
+  const query = getPushDevices(database)
+    .where('nextDueAt', '<=', now)
+    .orderBy('nextDueAt')
+    .limit(PAGE_SIZE);
+
+  let cursor: QueryDocumentSnapshot | undefined;
+  do {
+    const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
+    await Promise.all(
+      docs.map(({ ref }) =>
+        notifyDevice(pushSender, ref, now).catch((error: unknown) =>
+          logError('notifyDevice failed', { cause: String(error) }),
+        ),
+      ),
+    );
+    cursor = docs[PAGE_SIZE - 1];
+  } while (cursor);
+}

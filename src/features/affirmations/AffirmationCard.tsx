@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/hooks';
+import { QuoteCard } from './QuoteCard';
+import { useDailyAffirmation } from './useDailyAffirmation';
+
+export function AffirmationCard(): ReactElement {
+  const { t } = useTranslation('affirmations');
+  const navigation = useAppNavigation();
+  const { text } = useDailyAffirmation();
+  return (
+    <QuoteCard
+      overline={t('today')}
+      text={text}
+      onPress={() => navigation.navigate('Affirmations')}
+    />
+  );
+}

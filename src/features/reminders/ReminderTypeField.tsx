@@ -1,0 +1,49 @@
+import { getReminderFeature, REMINDER_TYPES, type ReminderType } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, FieldLabel, HStack, VStack } from '@/components/ui';
+import { usePaidFeature } from '@/features/subscription';
+import { REMINDER_APPEARANCE } from './reminderAppearance';
+
+interface ReminderTypeFieldProps {
+  value: ReminderType;
+  /** A reminder keeps its saved type after the subscription ends. */
+  savedType: ReminderType | undefined;
+  onChange: (type: ReminderType) => void;
+}
+
+export function ReminderTypeField(props: ReminderTypeFieldProps): ReactElement {
+  const { t } = useTranslation('reminders');
+  return (
+    <VStack gap="sm">
+      <FieldLabel>{t('editor.type')}</FieldLabel>
+      <HStack role="radiogroup" aria-label={t('editor.type')} gap="sm" wrap>
+        {REMINDER_TYPES.map((type) => (
+          <TypeChip key={type} type={type} {...props} />
+        ))}
+      </HStack>
+    </VStack>
+  );
+}
+
+function TypeChip({
+  type,
+  value,
+  savedType,
+  onChange,
+}: ReminderTypeFieldProps & { type: ReminderType }): ReactElement {
+  const { t } = useTranslation('reminders');
+  const { isUnlocked, openPaywall } = usePaidFeature(getReminderFeature(type));
+  const isAvailable = isUnlocked || type === savedType;
+  const label = t(`types.${type}`);
+  return (
+    <Chip
+      role="radio"
+      label={label}
+      aria-label={isAvailable ? label : t('editor.lockedType', { label })}
+      icon={isAvailable ? REMINDER_APPEARANCE[type].icon : 'lock-closed-outline'}
+      isSelected={type === value}
+      onPress={isAvailable ? () => onChange(type) : openPaywall}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { MAX_REMINDER_COUNT } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import { useRows } from '@/store';
+import { PermissionNotice } from './PermissionNotice';
+import { REMINDER_APPEARANCE } from './reminderAppearance';
+import { ReminderItem } from './ReminderItem';
+import { useAffirmationScheduleSummary } from './useAffirmationScheduleSummary';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation('reminders');
+  const navigation = useAppNavigation();
+  const affirmationSummary = useAffirmationScheduleSummary();
+  const reminders = [...useRows('reminders')].sort(
+    (left, right) => left.time.localeCompare(right.time) || left.id.localeCompare(right.id),
+  );
+
+  return (
+    <StackScreen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      footer={
+        reminders.length < MAX_REMINDER_COUNT ? (
+          <Button
+            icon="add"
+            label={t('add')}
+            onPress={() => navigation.navigate('ReminderEditor')}
+          />
+        ) : (
+          <Notice message={t('limitReached', { limit: MAX_REMINDER_COUNT })} />
+        )
+      }
+    >
+      <PermissionNotice
+        hasSchedule={affirmationSummary !== null || reminders.some(({ enabled }) => enabled)}
+      />
+      {reminders.length === 0 ? (
+        <EmptyState
+          icon="notifications-outline"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      ) : (
+        <RowGroup>
+          {reminders.map((reminder) => (
+            <ReminderItem key={reminder.id} reminder={reminder} />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup>
+        <ListRow
+          {...REMINDER_APPEARANCE.affirmation}
+          title={t('affirmations.title')}
+          subtitle={affirmationSummary ?? t('affirmations.off')}
+          onPress={() => navigation.navigate('Affirmations')}
+        />
+      </RowGroup>
+    </StackScreen>
+  );
+}
