@@ -1,2 +1,5 @@
-export * from './schemas';
 export * from './callables';
+export * from './linkCode';
+export * from './mergeVoiceCheckIn';
+export * from './parseVoiceCheckIn';
+export * from './schemas';

@@ -1,10 +1,20 @@
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { AlexaSetupScreen } from './AlexaSetupScreen';
+import { ShortcutSetupScreen } from './ShortcutSetupScreen';
+import { VoiceAssistantScreen } from './VoiceAssistantScreen';
 
-export type VoiceRoutes = { VoiceAssistant: undefined };
+export { useVoiceCheckInPolling } from './usePolling';
+export { VoiceAssistantRow } from './VoiceAssistantRow';
+export { VoiceCheckInBadge } from './VoiceCheckInBadge';
 
-export const voiceScreens = {} as ScreenDefinitions<VoiceRoutes>;
+export type VoiceRoutes = {
+  VoiceAssistant: undefined;
+  AlexaSetup: undefined;
+  ShortcutSetup: undefined;
+};
 
-export const VoiceCheckInBadge: FC<{ date: string }> = () => null;
-export const VoiceAssistantRow: FC = () => null;
-export const useVoiceCheckInPolling: () => void = () => undefined;
+export const voiceScreens: ScreenDefinitions<VoiceRoutes> = {
+  VoiceAssistant: { component: VoiceAssistantScreen },
+  AlexaSetup: { component: AlexaSetupScreen },
+  ShortcutSetup: { component: ShortcutSetupScreen },
+};
