@@ -1,3 +1,7 @@
-import type { EditorServices } from '@/services/editor';
+import { createPhoneEditorServices, type EditorServices } from '@/services/editor';
+import { IS_BROWSER } from '../environment';
+import { PreviewRichTextEditor } from './PreviewRichTextEditor';
 
-export const createDevEditorServices: () => EditorServices = () => ({});
+export function createDevEditorServices(): EditorServices {
+  return IS_BROWSER ? { RichTextEditor: PreviewRichTextEditor } : createPhoneEditorServices();
+}

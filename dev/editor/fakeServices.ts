@@ -1,3 +1,6 @@
 import type { EditorServices } from '@/services/editor';
+import { FakeRichTextEditor } from './FakeRichTextEditor';
 
-export const createFakeEditorServices: () => EditorServices = () => ({});
+export function createFakeEditorServices(): EditorServices {
+  return { RichTextEditor: FakeRichTextEditor };
+}

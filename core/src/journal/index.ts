@@ -1,2 +1,5 @@
+export * from './chainAnalysis';
+export * from './entries';
 export * from './html';
 export * from './schemas';
+export * from './search';

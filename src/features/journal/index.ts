@@ -1,8 +1,16 @@
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { ChainAnalysisScreen } from './chainAnalysis/ChainAnalysisScreen';
+import { JournalEditorScreen } from './editor/JournalEditorScreen';
 
-export type JournalRoutes = { ChainAnalysis: { date: string; behavior?: string } | undefined };
+export type JournalRoutes = {
+  /** `date` locates a saved entry's month. An unknown `entryId` starts a new entry on `date`. */
+  JournalEditor: { entryId: string; date: string };
+  ChainAnalysis: { date: string; behavior?: string } | undefined;
+};
 
-export const journalScreens = {} as ScreenDefinitions<JournalRoutes>;
+export const journalScreens: ScreenDefinitions<JournalRoutes> = {
+  JournalEditor: { component: JournalEditorScreen },
+  ChainAnalysis: { component: ChainAnalysisScreen },
+};
 
-export const JournalScreen: FC = () => null;
+export { JournalScreen } from './list/JournalScreen';

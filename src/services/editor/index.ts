@@ -1,3 +1,8 @@
-export type EditorServices = Record<never, never>;
+import { PhoneRichTextEditor } from './PhoneRichTextEditor';
+import type { EditorServices } from './RichTextEditor';
 
-export const createPhoneEditorServices: () => EditorServices = () => ({});
+export type * from './RichTextEditor';
+
+export function createPhoneEditorServices(): EditorServices {
+  return { RichTextEditor: PhoneRichTextEditor };
+}

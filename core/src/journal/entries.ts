@@ -1,0 +1,59 @@
+import { string, type InferType } from 'yup';
+import { buildUpsertEdit, type RowEdit } from '../rows/edits';
+import { convertHtmlToText, sanitizeJournalHtml } from './html';
+import {
+  journalEntrySchema,
+  MAX_JOURNAL_BODY_LENGTH,
+  MAX_JOURNAL_TITLE_LENGTH,
+  type JournalEntry,
+} from './schemas';
+
+export const journalFormSchema = journalEntrySchema.pick(['date', 'mood']).shape({
+  title: string().trim().max(MAX_JOURNAL_TITLE_LENGTH).defined(),
+  body: string()
+    // A body past the limit is refused without being parsed.
+    .transform((html: string) =>
+      html.length > MAX_JOURNAL_BODY_LENGTH ? html : sanitizeJournalHtml(html),
+    )
+    .max(MAX_JOURNAL_BODY_LENGTH)
+    .defined()
+    .test(
+      'notBlank',
+      'title or body must contain text',
+      (_body, { parent }) => !isBlankJournalEntry(parent),
+    ),
+});
+
+export type JournalFormValues = InferType<typeof journalFormSchema>;
+
+export function isBlankJournalEntry({
+  title,
+  body,
+}: Pick<JournalEntry, 'title' | 'body'>): boolean {
+  return title.trim() === '' && convertHtmlToText(body) === '';
+}
+
+/** Writes only the fields that differ from `initialValues`, so another phone's edit to the rest survives. */
+export function buildJournalEdit(
+  entryId: string,
+  values: JournalFormValues,
+  initialValues: JournalFormValues,
+): RowEdit {
+  const changes = Object.entries(values).filter(
+    ([field, value]) => value !== initialValues[field as keyof JournalFormValues],
+  );
+  return buildUpsertEdit(
+    'journalEntries',
+    entryId,
+    { ...values, kind: 'freeText' },
+    Object.fromEntries(changes),
+  );
+}
+
+/** Returns `entries` with the latest date first, and within a date the latest created. */
+export function sortJournalEntries(entries: readonly JournalEntry[]): JournalEntry[] {
+  return [...entries].sort((left, right) => {
+    if (left.date === right.date) return right.createdAt - left.createdAt;
+    return left.date < right.date ? 1 : -1;
+  });
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '@/hooks';
+import { spacing } from '@/theme';
+import { Button, HStack, SegmentedBar, VStack, type ButtonProps } from '../ui';
+import type { ScreenTitleProps } from './ScreenTitle';
+import { StackScreen } from './StackScreen';
+
+interface StepScreenProps extends Partial<ScreenTitleProps> {
+  stepIndex: number;
+  stepCount: number;
+  progressLabel: string;
+  nextButton: ButtonProps;
+  onPrevious: () => void;
+  /** Pinned above the buttons. */
+  footerNotice?: ReactNode;
+  children: ReactNode;
+}
+
+/** One step of a form that can be closed and resumed: progress in the header, Back and Next below. */
+export function StepScreen({
+  stepIndex,
+  stepCount,
+  progressLabel,
+  nextButton,
+  onPrevious,
+  footerNotice,
+  ...screenProps
+}: StepScreenProps): ReactElement {
+  const { t } = useTranslation('common');
+  useHardwareBack(stepIndex > 0, onPrevious);
+  return (
+    <StackScreen
+      backIcon="close"
+      headerCenter={
+        <VStack style={{ paddingHorizontal: spacing.sm }}>
+          <SegmentedBar
+            label={progressLabel}
+            segmentCount={20}
+            progress={Math.min(1, (stepIndex + 1) / stepCount)}
+          />
+        </VStack>
+      }
+      footer={
+        <VStack gap="sm">
+          {footerNotice}
+          <HStack align="stretch" gap="sm">
+            {stepIndex > 0 && (
+              <Button variant="card" label={t('back')} style={{ flex: 1 }} onPress={onPrevious} />
+            )}
+            <Button style={{ flex: 2 }} {...nextButton} />
+          </HStack>
+        </VStack>
+      }
+      {...screenProps}
+    />
+  );
+}

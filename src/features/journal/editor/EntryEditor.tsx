@@ -1,0 +1,100 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StackScreen } from '@/components/layout';
+import { Button, Card, HStack, IconButton, Notice, VStack } from '@/components/ui';
+import { SharedWithNotice } from '@/features/sharing';
+import { useServices } from '@/services';
+import type { RichTextEditorHandle } from '@/services/editor';
+import { spacing } from '@/theme';
+import { BodyNotices } from '../BodyNotices';
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { EntryDetails } from './EntryDetails';
+import { FormatToolbar } from './FormatToolbar';
+import { TitleField } from './TitleField';
+import { UnsavedEntryGuard } from './UnsavedEntryGuard';
+import { useEntryForm, type EntryFormOptions } from './useEntryForm';
+
+export function EntryEditor(options: EntryFormOptions): ReactElement {
+  const { t } = useTranslation(['journal', 'common']);
+  const { RichTextEditor } = useServices();
+  const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const form = useEntryForm(options);
+  const { control } = form;
+  const body = useController({ control, name: 'body' });
+  const date = useWatch({ control, name: 'date' });
+  const editorRef = useRef<RichTextEditorHandle>(null);
+  const [activeFormats, setActiveFormats] = useState<readonly unknown[]>([]);
+  const { hasWriteFailed } = options.draftStore;
+  const isBlankSubmission =
+    body.formState.isSubmitted && body.fieldState.error?.type === 'notBlank';
+
+  return (
+    <StackScreen
+      isScrollable={false}
+      actions={
+        <>
+          {isKeyboardVisible && (
+            <IconButton
+              icon="chevron-down"
+              label={t('editor.hideKeyboard')}
+              onPress={() => KeyboardController.dismiss()}
+            />
+          )}
+          {!form.isNewEntry && <DeleteEntryButton onDelete={form.deleteEntry} />}
+        </>
+      }
+    >
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        // The keyboard covers the home bar, so most of that padding is not needed above it.
+        keyboardVerticalOffset={spacing.sm - bottomPadding}
+        style={{ flex: 1 }}
+      >
+        <VStack
+          fill
+          gap="md"
+          style={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
+        >
+          <EntryDetails control={control} />
+          <Card style={{ flex: 1, gap: 0, padding: 0 }}>
+            <TitleField control={control} />
+            <RichTextEditor
+              ref={editorRef}
+              label={t('editor.body')}
+              placeholder={t('editor.bodyPlaceholder')}
+              html={body.field.value}
+              autoFocus={form.isNewEntry}
+              onChangeHtml={body.field.onChange}
+              onChangeFormats={setActiveFormats}
+            />
+          </Card>
+          {isBlankSubmission && <Notice message={t('editor.blank')} />}
+          <BodyNotices bodyLength={body.field.value.length} hasDraftWriteFailed={hasWriteFailed} />
+          {!isKeyboardVisible && <SharedWithNotice scope="journal" date={date} />}
+          <HStack justify="space-between" gap="sm">
+            <FormatToolbar
+              activeFormats={activeFormats}
+              onToggle={(format) => editorRef.current?.toggleFormat(format)}
+            />
+            <Button
+              isCompact
+              label={t('common:save')}
+              style={{ paddingHorizontal: spacing.xl }}
+              onPress={() => form.saveEntry()}
+            />
+          </HStack>
+        </VStack>
+      </KeyboardAvoidingView>
+      <UnsavedEntryGuard form={form} canKeepDraft={!hasWriteFailed} />
+    </StackScreen>
+  );
+}

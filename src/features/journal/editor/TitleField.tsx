@@ -1,0 +1,40 @@
+import { MAX_JOURNAL_TITLE_LENGTH, type JournalFormValues } from '@midpath/core';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField, Separator, VStack } from '@/components/ui';
+import { createStyleHook, getTextStyle, sizes, spacing, typography } from '@/theme';
+
+export function TitleField({ control }: { control: Control<JournalFormValues> }): ReactElement {
+  const { t } = useTranslation('journal');
+  const styles = useStyles();
+  return (
+    <VStack gap="sm" style={styles.container}>
+      <FormTextField
+        isLabelHidden
+        control={control}
+        name="title"
+        label={t('editor.title')}
+        placeholder={t('editor.title')}
+        lengthLimit={MAX_JOURNAL_TITLE_LENGTH}
+        maxFontSizeMultiplier={typography.subtitle.maxScale}
+        style={styles.input}
+      />
+      <Separator />
+    </VStack>
+  );
+}
+
+const useStyles = createStyleHook((theme) => ({
+  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  input: {
+    ...getTextStyle(theme, 'subtitle'),
+    lineHeight: undefined,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    borderWidth: 0,
+    borderRadius: 0,
+    backgroundColor: 'transparent',
+  },
+}));

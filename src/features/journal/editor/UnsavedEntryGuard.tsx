@@ -1,0 +1,58 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { Dialog, type ButtonProps } from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import type { EntryForm } from './useEntryForm';
+
+interface UnsavedEntryGuardProps {
+  form: EntryForm;
+  canKeepDraft: boolean;
+}
+
+/** Asks whether to save, keep or discard unsaved changes before the screen closes. */
+export function UnsavedEntryGuard({
+  form,
+  canKeepDraft,
+}: UnsavedEntryGuardProps): ReactElement | null {
+  const { t } = useTranslation(['journal', 'common']);
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
+    void KeyboardController.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  if (!blockedAction) return null;
+
+  const saveAction: ButtonProps = {
+    label: t('editor.saveEntry'),
+    onPress: () => {
+      setBlockedAction(null);
+      void form.saveEntry();
+    },
+  };
+  const keepAction: ButtonProps = {
+    label: t('editor.keepDraft'),
+    variant: 'tinted',
+    onPress: () => navigation.dispatch(blockedAction),
+  };
+  const discardAction: ButtonProps = {
+    label: t('common:discardChanges.discard'),
+    variant: 'tinted',
+    tone: 'danger',
+    onPress: form.closeWithoutDraft,
+  };
+
+  return (
+    <Dialog
+      title={t('editor.leaveTitle')}
+      message={canKeepDraft ? t('editor.leaveMessage') : t('editor.draftNotStored')}
+      actions={canKeepDraft ? [saveAction, keepAction, discardAction] : [saveAction, discardAction]}
+      closeLabel={t('common:discardChanges.keepEditing')}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

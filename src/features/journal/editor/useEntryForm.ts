@@ -1,0 +1,98 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  buildJournalEdit,
+  isBlankJournalEntry,
+  journalFormSchema,
+  sanitizeJournalHtml,
+  type JournalFormValues,
+} from '@midpath/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { useToast } from '@/components/ui';
+import { useAppNavigation, useSaveEdits } from '@/hooks';
+import { useDeleteRow } from '@/hooks/useDeleteRow';
+import { useRow } from '@/store';
+import type { DraftStore, EntryDraft } from '../drafts';
+
+export interface EntryFormOptions {
+  entryId: string;
+  date: string;
+  /** Its status must be `ready`. */
+  draftStore: DraftStore<EntryDraft>;
+}
+
+export interface EntryForm {
+  control: Control<JournalFormValues>;
+  isNewEntry: boolean;
+  hasUnsavedChanges: boolean;
+  /** Each of these closes the screen when it succeeds. */
+  saveEntry: () => Promise<void>;
+  deleteEntry: () => Promise<void>;
+  closeWithoutDraft: () => Promise<void>;
+}
+
+/** Holds the typed values and stores each change as a draft. A pull never replaces them. */
+export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): EntryForm {
+  const { t } = useTranslation('journal');
+  const navigation = useAppNavigation();
+  const saveEdits = useSaveEdits();
+  const deleteRow = useDeleteRow();
+  const showToast = useToast();
+  const entry = useRow('journalEntries', entryId);
+  const [isNewEntry] = useState(entry === undefined);
+  const [isClosing, setIsClosing] = useState(false);
+  const [initialValues] = useState<JournalFormValues>(() => ({
+    date: entry?.date ?? date,
+    title: entry?.title ?? '',
+    body: sanitizeJournalHtml(entry?.body ?? ''),
+    mood: entry?.mood ?? null,
+  }));
+  const { control, handleSubmit } = useForm<JournalFormValues>({
+    mode: 'onChange',
+    resolver: yupResolver(journalFormSchema),
+    defaultValues: draftStore.value?.values ?? initialValues,
+  });
+  const values = { ...initialValues, ...useWatch({ control }) };
+  const hasChanges = isNewEntry
+    ? !isBlankJournalEntry(values)
+    : !shallowEqual(values, initialValues);
+
+  const updateDraft = useEffectEvent(() =>
+    draftStore.storeDraft(hasChanges ? { kind: 'freeText', entryId, date, values } : undefined),
+  );
+  useEffect(() => void updateDraft(), [values.date, values.title, values.body, values.mood]);
+
+  // Navigation waits for a render, so that the guard is off by then.
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
+
+  async function closeWithoutDraft(): Promise<void> {
+    await draftStore.storeDraft(undefined);
+    setIsClosing(true);
+  }
+
+  async function saveValues(validValues: JournalFormValues): Promise<void> {
+    if (hasChanges) {
+      if (!(await saveEdits([buildJournalEdit(entryId, validValues, initialValues)]))) return;
+      showToast({ message: t('editor.saved') });
+    }
+    await closeWithoutDraft();
+  }
+
+  async function deleteEntry(): Promise<void> {
+    if (entry && (await deleteRow('journalEntries', entry, t('editor.deleted'))))
+      await closeWithoutDraft();
+  }
+
+  return {
+    control,
+    isNewEntry,
+    hasUnsavedChanges: hasChanges && !isClosing,
+    saveEntry: handleSubmit(saveValues),
+    deleteEntry,
+    closeWithoutDraft,
+  };
+}
