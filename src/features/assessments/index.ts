@@ -1,8 +1,19 @@
+import type { AssessmentId } from '@midpath/core';
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { AssessmentsScreen } from './AssessmentsScreen';
+import { QuestionnaireScreen } from './questionnaire/QuestionnaireScreen';
+import { AssessmentResultScreen } from './result/AssessmentResultScreen';
 
-export type AssessmentRoutes = { Assessments: undefined };
+export type AssessmentRoutes = {
+  Assessments: undefined;
+  Questionnaire: { assessmentId: AssessmentId; assignmentId?: string };
+  AssessmentResult: { responseId: string };
+};
 
-export const assessmentScreens = {} as ScreenDefinitions<AssessmentRoutes>;
+export const assessmentScreens: ScreenDefinitions<AssessmentRoutes> = {
+  Assessments: { component: AssessmentsScreen },
+  Questionnaire: { component: QuestionnaireScreen },
+  AssessmentResult: { component: AssessmentResultScreen },
+};
 
-export const AssessmentsRow: FC = () => null;
+export { AssessmentsRow } from './AssessmentsRow';

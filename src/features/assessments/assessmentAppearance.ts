@@ -1,0 +1,12 @@
+import type { AssessmentId } from '@midpath/core';
+import type { IconName } from '@/components/ui';
+import type { ArtworkPalette, Tone } from '@/theme';
+
+export const ASSESSMENT_APPEARANCE: Record<
+  AssessmentId,
+  { icon: IconName; tone: Tone; palette: ArtworkPalette }
+> = {
+  'phq-9': { icon: 'partly-sunny-outline', tone: 'accent', palette: 'sunrise' },
+  'gad-7': { icon: 'pulse-outline', tone: 'info', palette: 'sky' },
+  'pcl-5': { icon: 'umbrella-outline', tone: 'success', palette: 'meadow' },
+};

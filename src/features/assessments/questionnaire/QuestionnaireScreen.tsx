@@ -1,0 +1,73 @@
+import { buildAssessmentResponse, buildCreateEdit } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { StackScreen } from '@/components/layout';
+import { ErrorState, Skeleton } from '@/components/ui';
+import { useAppNavigation, useRequest, useSaveEdits, useToday, type ScreenProps } from '@/hooks';
+import { useServices } from '@/services';
+import { useAccount, useRows } from '@/store';
+import { getAssessment } from '@content/assessmentCatalogue';
+import { useAssessmentDraft } from '../useAssessmentDraft';
+import { Introduction } from './Introduction';
+import { QuestionSteps } from './QuestionSteps';
+
+export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): ReactElement {
+  const { assessmentId, assignmentId } = route.params;
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { createId } = useServices();
+  const saveEdits = useSaveEdits();
+  const today = useToday();
+  const assessment = getAssessment(assessmentId);
+  const assignment = useRows('assessmentAssignments').find(({ id }) => id === assignmentId);
+  const { value: draft, setValue: setDraft, status, retry } = useAssessmentDraft(assessmentId);
+  const [responseId] = useState(() => createId());
+  const [hasStarted, setHasStarted] = useState(false);
+  const answers = draft?.answers ?? [];
+
+  const submission = useRequest(async () => {
+    const response = buildAssessmentResponse(assessment, {
+      answers,
+      assignment,
+      date: today,
+      completedAt: account.getServerNow(),
+    });
+    if (!(await saveEdits([buildCreateEdit('assessmentResponses', responseId, response)]))) return;
+    navigation.replace('AssessmentResult', { responseId });
+    await setDraft(undefined);
+  });
+
+  if (status !== 'ready') {
+    return (
+      <StackScreen>
+        {status === 'failed' ? <ErrorState onRetry={retry} /> : <Skeleton cardHeights={[320]} />}
+      </StackScreen>
+    );
+  }
+
+  if (!hasStarted) {
+    return (
+      <Introduction
+        assessment={assessment}
+        assignment={assignment}
+        draft={draft}
+        onStart={() => setHasStarted(true)}
+        onRestart={() => {
+          void setDraft(undefined);
+          setHasStarted(true);
+        }}
+      />
+    );
+  }
+
+  return (
+    <QuestionSteps
+      assessment={assessment}
+      answers={answers}
+      isSubmitting={submission.isPending}
+      onChange={(nextAnswers) =>
+        setDraft({ startDate: draft?.startDate ?? today, answers: nextAnswers })
+      }
+      onSubmit={() => submission.run()}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { getMaxTotal, getSeverityBand, type Assessment } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, HStack, SegmentedBar, Separator, Text } from '@/components/ui';
+
+export function ScoreCard({
+  assessment,
+  total,
+}: {
+  assessment: Assessment;
+  total: number;
+}): ReactElement {
+  const { t } = useTranslation('assessments');
+  const band = getSeverityBand(assessment, total);
+  const maxTotal = getMaxTotal(assessment);
+  return (
+    <Card>
+      <HStack wrap justify="space-between" gap="sm">
+        <HStack align="baseline" gap="sm">
+          <Text variant="figure">{total}</Text>
+          <Text tone="secondary">{t('result.maxTotal', { maxTotal })}</Text>
+        </HStack>
+        <Badge label={band.label} />
+      </HStack>
+      <SegmentedBar label={t('resultValue', { total, maxTotal })} progress={total / maxTotal} />
+      <Text>{band.description}</Text>
+      <Separator />
+      <Text variant="caption" tone="secondary">
+        {t('notDiagnosis')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  ALL_DATES,
+  isLiveRow,
+  listOpenAssignments,
+  type AssessmentAssignment,
+  type AssessmentResponse,
+} from '@midpath/core';
+import { useMemo } from 'react';
+import { useRows, useRowsInRange, type RangeLoad } from '@/store';
+
+const COLLECTIONS = ['assessmentResponses'] as const;
+
+interface AssessmentHistory extends RangeLoad {
+  /** Latest first. */
+  responses: AssessmentResponse[];
+  /** Empty until the stored responses are loaded, because any of them can complete an assignment. */
+  openAssignments: AssessmentAssignment[];
+}
+
+export function useAssessmentHistory(): AssessmentHistory {
+  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+  const assignments = useRows('assessmentAssignments');
+  const responses = useMemo(
+    () =>
+      rows.assessmentResponses
+        .filter(isLiveRow)
+        .sort((left, right) => right.completedAt - left.completedAt),
+    [rows],
+  );
+  const isLoaded = status === 'ready' || status === 'restoring';
+  const openAssignments = isLoaded ? listOpenAssignments(assignments, responses) : [];
+  return { responses, openAssignments, status, retry };
+}
