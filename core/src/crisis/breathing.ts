@@ -4,8 +4,7 @@ const BREATH_DURATION_SEC = INHALE_DURATION_SEC + EXHALE_DURATION_SEC;
 
 export interface BreathingPhase {
   isInhaling: boolean;
-  durationSec: number;
-  /** From `durationSec` down to 1. */
+  /** Counts down to 1. */
   remainingSec: number;
   completedBreathCount: number;
 }
@@ -16,7 +15,6 @@ export function getBreathingPhase(elapsedSec: number): BreathingPhase {
   const isInhaling = offsetSec < INHALE_DURATION_SEC;
   return {
     isInhaling,
-    durationSec: isInhaling ? INHALE_DURATION_SEC : EXHALE_DURATION_SEC,
     remainingSec: (isInhaling ? INHALE_DURATION_SEC : BREATH_DURATION_SEC) - offsetSec,
     completedBreathCount: Math.floor(elapsedSec / BREATH_DURATION_SEC),
   };

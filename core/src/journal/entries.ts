@@ -33,20 +33,28 @@ export function isBlankJournalEntry({
   return title.trim() === '' && convertHtmlToText(body) === '';
 }
 
+export function pickChangedJournalValues(
+  values: JournalFormValues,
+  initialValues: JournalFormValues,
+): Partial<JournalFormValues> {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => value !== initialValues[field as keyof JournalFormValues],
+    ),
+  );
+}
+
 /** Writes only the fields that differ from `initialValues`, so another phone's edit to the rest survives. */
 export function buildJournalEdit(
   entryId: string,
   values: JournalFormValues,
   initialValues: JournalFormValues,
 ): RowEdit {
-  const changes = Object.entries(values).filter(
-    ([field, value]) => value !== initialValues[field as keyof JournalFormValues],
-  );
   return buildUpsertEdit(
     'journalEntries',
     entryId,
     { ...values, kind: 'freeText' },
-    Object.fromEntries(changes),
+    pickChangedJournalValues(values, initialValues),
   );
 }
 

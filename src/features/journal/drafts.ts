@@ -11,9 +11,10 @@ const MAX_DRAFT_LENGTH = 400_000;
 export interface EntryDraft {
   kind: 'freeText';
   entryId: string;
-  /** The editor's route parameter. The edited date is in `values`. */
+  /** The editor's route parameter. An edited date is in `changes`. */
   date: string;
-  values: JournalFormValues;
+  name: string;
+  changes: Partial<JournalFormValues>;
 }
 
 export interface ChainAnalysisDraft {

@@ -5,7 +5,6 @@ import Animated, {
   cancelAnimation,
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -20,13 +19,14 @@ const COUNTDOWN_SIZE = 2 * sizes.touchTarget;
 export function BreathingCircle({
   phase,
   isRunning,
+  isMotionReduced,
 }: {
   phase: BreathingPhase;
   isRunning: boolean;
+  isMotionReduced: boolean;
 }): ReactElement {
   const { colors } = useTheme();
   const size = useStepArtworkSize();
-  const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(isMotionReduced ? 1 : EXHALED_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const getRemainingMs = useEffectEvent(() => phase.remainingSec * 1000);

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button, HStack, Text, VStack } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
 import { BreathingCircle } from './BreathingCircle';
@@ -10,6 +11,7 @@ import { useBreathingPhase } from './useBreathingPhase';
 
 export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
   const { t } = useTranslation('crisis');
+  const isMotionReduced = useReducedMotion();
   const [isRunning, setIsRunning] = useState(true);
   const phase = useBreathingPhase(isRunning);
   const [inhaleStep, exhaleStep] = skill.steps;
@@ -43,7 +45,7 @@ export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
       }
     >
       <StepContent step={isRunning && runningStep ? runningStep : pausedStep}>
-        <BreathingCircle phase={phase} isRunning={isRunning} />
+        <BreathingCircle phase={phase} isRunning={isRunning} isMotionReduced={isMotionReduced} />
       </StepContent>
     </GuideScreen>
   );

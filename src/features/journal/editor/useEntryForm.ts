@@ -3,18 +3,19 @@ import {
   buildJournalEdit,
   isBlankJournalEntry,
   journalFormSchema,
+  pickChangedJournalValues,
   sanitizeJournalHtml,
   type JournalFormValues,
 } from '@midpath/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { useToast } from '@/components/ui';
 import { useAppNavigation, useSaveEdits } from '@/hooks';
 import { useDeleteRow } from '@/hooks/useDeleteRow';
 import { useRow } from '@/store';
 import type { DraftStore, EntryDraft } from '../drafts';
+import { getEntryName } from '../getEntryName';
 
 export interface EntryFormOptions {
   entryId: string;
@@ -52,15 +53,18 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
   const { control, handleSubmit } = useForm<JournalFormValues>({
     mode: 'onChange',
     resolver: yupResolver(journalFormSchema),
-    defaultValues: draftStore.value?.values ?? initialValues,
+    defaultValues: { ...initialValues, ...draftStore.value?.changes },
   });
   const values = { ...initialValues, ...useWatch({ control }) };
-  const hasChanges = isNewEntry
-    ? !isBlankJournalEntry(values)
-    : !shallowEqual(values, initialValues);
+  const changes = pickChangedJournalValues(values, initialValues);
+  const hasChanges = isNewEntry ? !isBlankJournalEntry(values) : Object.keys(changes).length > 0;
 
   const updateDraft = useEffectEvent(() =>
-    draftStore.storeDraft(hasChanges ? { kind: 'freeText', entryId, date, values } : undefined),
+    draftStore.storeDraft(
+      hasChanges
+        ? { kind: 'freeText', entryId, date, name: getEntryName(values), changes }
+        : undefined,
+    ),
   );
   useEffect(() => void updateDraft(), [values.date, values.title, values.body, values.mood]);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, RowGroup, Sheet, TextButton } from '@/components/ui';
 import { useSaveEdits } from '@/hooks';
 import { formatDate } from '@/i18n';
-import { getEntryName } from './getEntryName';
+import { getEntryName } from '../getEntryName';
 
 /** A header button that opens the soft-deleted `entries`, each with Restore. */
 export function DeletedEntries({ entries }: { entries: JournalEntry[] }): ReactElement {

@@ -4,7 +4,6 @@ import { ListRow, Notice, RowGroup, SectionHeader } from '@/components/ui';
 import { useAppNavigation, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { useDraftList, type JournalDraft } from '../drafts';
-import { getEntryName } from './getEntryName';
 
 export function DraftList(): ReactElement | null {
   const { t } = useTranslation(['journal', 'common']);
@@ -48,7 +47,7 @@ function DraftRow({ draft }: { draft: JournalDraft }): ReactElement {
   ) : (
     <ListRow
       icon="create-outline"
-      title={getEntryName(draft.values)}
+      title={draft.name}
       subtitle={subtitle}
       onPress={() => navigation.navigate('JournalEditor', { entryId, date })}
     />

@@ -6,8 +6,7 @@ const MAX_NAME_LENGTH = 60;
 /** Names an entry in one row: by its title, or else by its first line. */
 export function getEntryName({ title, body }: Pick<JournalEntry, 'title' | 'body'>): string {
   const name = title.trim() || convertHtmlToText(body).split('\n')[0] || i18n.t('journal:untitled');
-  const characters = Array.from(name);
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`
+  return name.length > MAX_NAME_LENGTH
+    ? `${name.slice(0, MAX_NAME_LENGTH).replace(/ \S*$/, '')}…`
     : name;
 }

@@ -1,0 +1,30 @@
+import { journalFormSchema, sortJournalEntries } from '../entries';
+
+const VALUES = { date: '2030-01-01', title: '', body: '', mood: null };
+
+it.each([
+  ['a title of 80 characters', { title: 'a'.repeat(80) }],
+  ['a body of 100,000 characters', { body: 'a'.repeat(100_000) }],
+])('accepts %s', (_name, changes) => {
+  expect(journalFormSchema.isValidSync({ ...VALUES, ...changes })).toBe(true);
+});
+
+it('refuses an entry that has markup but no text', () => {
+  const values = { ...VALUES, title: ' ', body: '<div>&nbsp;<br></div>' };
+
+  expect(() => journalFormSchema.validateSync(values)).toThrow('title or body must contain text');
+});
+
+it('sorts by date, then by creation time, latest first', () => {
+  const entries = [
+    { id: 'backdated', date: '2030-01-01', createdAt: 3 },
+    { id: 'morning', date: '2030-01-02', createdAt: 1 },
+    { id: 'evening', date: '2030-01-02', createdAt: 2 },
+  ];
+
+  expect(sortJournalEntries(entries).map(({ id }) => id)).toEqual([
+    'evening',
+    'morning',
+    'backdated',
+  ]);
+});

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getCurrentRoute,
+  launchApp,
+  navigateTo,
+  pressControl,
+  restartApp,
+} from '@tests/support/launchApp';
+
+const CRISIS_OFFER = /^Help is here right now/;
+
+async function startQuestionnaire(assessmentId) {
+  const app = await launchApp();
+  await navigateTo('Questionnaire', { assessmentId });
+  await pressControl('Start');
+  return app;
+}
+
+async function answerQuestions(questionCount, option) {
+  for (let index = 0; index < questionCount; index += 1) {
+    await pressControl(option, 'radio');
+    await pressControl(/^(Next|See my result)$/);
+  }
+}
+
+it('needs an answer before the next question', async () => {
+  await startQuestionnaire('gad-7');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('shows the earlier answer after going back', async () => {
+  await startQuestionnaire('gad-7');
+  await answerQuestions(1, 'Several days');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('radio', { name: 'Several days' })).toBeChecked();
+});
+
+it('resumes at the first unanswered question after a killed app', async () => {
+  const { services } = await startQuestionnaire('gad-7');
+  await answerQuestions(2, 'Several days');
+
+  await restartApp(services);
+  await navigateTo('Assessments');
+  await pressControl(/GAD-7 · 2 of 7 answered/);
+  await pressControl('Carry on');
+
+  expect(screen.getByText('GAD-7 · question 3 of 7')).toBeOnTheScreen();
+});
+
+it('clears the answers when started again', async () => {
+  await startQuestionnaire('gad-7');
+  await answerQuestions(1, 'Several days');
+  await pressControl('Close');
+  await navigateTo('Questionnaire', { assessmentId: 'gad-7' });
+
+  await pressControl('Start again');
+
+  expect(screen.getByText('GAD-7 · question 1 of 7')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+it('offers crisis help as soon as PHQ-9 item 9 is above 0', async () => {
+  await startQuestionnaire('phq-9');
+  await answerQuestions(8, 'Not at all');
+  expect(screen.queryByRole('button', { name: CRISIS_OFFER })).toBeNull();
+
+  await pressControl('Several days', 'radio');
+  await pressControl(CRISIS_OFFER);
+
+  expect(getCurrentRoute().name).toBe('Crisis');
+});
+
+it('ends on the total, its band and that it is not a diagnosis', async () => {
+  await startQuestionnaire('gad-7');
+
+  await answerQuestions(7, 'More than half the days');
+
+  expect(await screen.findByRole('progressbar', { name: '14 of 21' })).toBeOnTheScreen();
+  expect(screen.getByText('Moderate')).toBeOnTheScreen();
+  expect(screen.getByText(/not a diagnosis/)).toBeOnTheScreen();
+});

@@ -1,0 +1,221 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
+import { buildSampleEntitlementRows } from '@dev/subscription/sampleRows';
+import {
+  getCurrentRoute,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+  typeText,
+  waitForServerRows,
+} from '@tests/support/launchApp';
+
+function buildEntryRow(context, fields) {
+  return buildSeedRow(context, 'journalEntries', 'entry', {
+    date: context.today,
+    kind: 'freeText',
+    title: 'Saved title',
+    body: '<div>Saved body</div>',
+    mood: null,
+    ...fields,
+  });
+}
+
+async function openNewEntry(options) {
+  const app = await launchApp(options);
+  await openTab('Journal');
+  await screen.findByText('A page of your own');
+  await pressControl('New entry');
+  return app;
+}
+
+async function openSavedEntry(fields) {
+  const app = await launchApp({
+    account: { buildExtraRows: (context) => [buildEntryRow(context, fields)] },
+  });
+  await openTab('Journal');
+  await pressControl(/^Saved title/);
+  await screen.findByLabelText('Entry');
+  return app;
+}
+
+/** Pulls another phone's title, and `extraRows`. The list under the editor shows that it has arrived. */
+async function pullRemoteEdit(app, fields, extraRows = []) {
+  const row = buildEntryRow(app, { title: 'Remote title', updatedAt: Date.now(), ...fields });
+  await app.server.seedRows([row, ...extraRows]);
+  act(() => app.services.lifecycle.setState('active'));
+  await screen.findByText('Remote title', { includeHiddenElements: true });
+}
+
+describe('saving', () => {
+  it('saves the title, body, mood and date', async () => {
+    const app = await openNewEntry({
+      configure: ({ clock }) => clock.setNow('2024-03-15T12:00:00Z'),
+    });
+    await typeText('Title', ' A walk ');
+    await typeText('Entry', '<div>It <b>helped</b></div>');
+    await pressControl('Add mood');
+    await pressControl('Mood 4, Good', 'radio');
+    await pressControl(/^Entry date/);
+    await pressControl(/March 12/);
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [
+      { title: 'A walk', body: '<div>It <b>helped</b></div>', mood: 4, date: '2024-03-12' },
+    ]);
+  });
+
+  it('refuses a blank entry', async () => {
+    await openNewEntry();
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Write a title or a few words first.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Title', 81, /^That’s 81 characters. The most is 80/],
+    ['Entry', 100_001, /^That’s 100,001 characters with formatting. The most is 100,000/],
+  ])('refuses %s at %i characters, and keeps the text', async (label, length, expectedMessage) => {
+    const text = 'a'.repeat(length);
+    await openNewEntry();
+    await typeText(label, text);
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  it('stays open when storage fails, and saves one entry on the next try', async () => {
+    const app = await openNewEntry();
+    await typeText('Entry', 'Typed text');
+    app.services.plainStorage.beforeWrite = () => Promise.reject(new Error('disk full'));
+    await pressControl('Save');
+    await screen.findAllByText(/^That didn’t save/);
+    expect(getCurrentRoute().name).toBe('JournalEditor');
+
+    app.services.plainStorage.beforeWrite = undefined;
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ body: 'Typed text' }]);
+  });
+
+  it('keeps the kind of an edited chain analysis', async () => {
+    const app = await openSavedEntry({ kind: 'chainAnalysis' });
+    await typeText('Title', 'Tuesday');
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ title: 'Tuesday', kind: 'chainAnalysis' }]);
+  });
+});
+
+describe('markup', () => {
+  const MARKUP = '<img src=x onerror=run()>';
+  const ESCAPED_MARKUP = '&lt;img src=x onerror=run()&gt;';
+
+  it('is sanitised on load', async () => {
+    await openSavedEntry({ body: MARKUP });
+
+    expect(screen.getByLabelText('Entry')).toHaveDisplayValue(ESCAPED_MARKUP);
+  });
+
+  it('is sanitised on save', async () => {
+    const app = await openNewEntry();
+    await typeText('Entry', MARKUP);
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ body: ESCAPED_MARKUP }]);
+  });
+});
+
+describe('drafts', () => {
+  it('survive a killed app', async () => {
+    const { services } = await openNewEntry();
+    await typeText('Entry', '<div>Half a thought</div>');
+
+    await restartApp(services);
+    await openTab('Journal');
+    await pressControl(/^Half a thought, Draft/);
+
+    expect(await screen.findByLabelText('Entry')).toHaveDisplayValue('<div>Half a thought</div>');
+  });
+
+  it('are listed beside the saved entry when kept', async () => {
+    await openSavedEntry();
+    await typeText('Title', 'Changed title');
+
+    await pressControl('Back');
+    await pressControl('Keep as a draft');
+
+    expect(await screen.findByRole('button', { name: /^Changed title, Draft/ })).toBeOnTheScreen();
+    expect(screen.getByText('Saved title')).toBeOnTheScreen();
+  });
+
+  it.each(['Save entry', 'Discard changes'])('are removed by "%s"', async (label) => {
+    const { services } = await openSavedEntry();
+    await typeText('Title', 'Changed title');
+
+    await pressControl('Back');
+    await pressControl(label);
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Journal'));
+    expect((await services.encryptedStorage.listKeys()).join()).not.toContain('journalDrafts');
+  });
+
+  it('are not offered for text that is too long to store', async () => {
+    await openNewEntry();
+    await typeText('Entry', 'a'.repeat(400_001));
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Keep as a draft' })).toBeNull();
+  });
+});
+
+describe('a pull during typing', () => {
+  it('keeps the unsaved text when the entry and the entitlement change', async () => {
+    const app = await openSavedEntry();
+    await typeText('Entry', 'Typed text');
+
+    await pullRemoteEdit(app, { body: 'Remote body' }, buildSampleEntitlementRows(app, 'active'));
+
+    expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Typed text');
+  });
+
+  it('keeps another phone’s change to a field that was not edited', async () => {
+    const app = await openSavedEntry();
+    await typeText('Entry', 'Typed text');
+    await pullRemoteEdit(app);
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ title: 'Remote title', body: 'Typed text' }]);
+  });
+
+  it('keeps that change when the edit is resumed from a draft', async () => {
+    const app = await openSavedEntry();
+    await typeText('Entry', 'Typed text');
+    await pullRemoteEdit(app);
+    await restartApp(app.services);
+    await openTab('Journal');
+    await pressControl(/, Draft/);
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ title: 'Remote title', body: 'Typed text' }]);
+  });
+});
+
+it('marks the active format in the toolbar', async () => {
+  await openNewEntry();
+
+  await pressControl('Bold', 'checkbox');
+
+  expect(screen.getByRole('checkbox', { name: 'Bold' })).toBeChecked();
+});
