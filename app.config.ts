@@ -35,6 +35,7 @@ export default withLargerAsyncStorage({
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A restored backup would hold ciphertext without the keystore key that opens it.
     allowBackup: false,
     adaptiveIcon: {

@@ -10,7 +10,7 @@ import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
 import { PlayerProvider } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
-import { ReminderSync } from '@/features/reminders';
+import { ReminderCleanup, ReminderSync } from '@/features/reminders';
 import { FirstSyncScreen, LoadingScreen, ReadFailedScreen } from '@/features/status';
 import type { AppRoutes } from '@/hooks';
 import { useAppSelector } from '@/store';
@@ -55,6 +55,7 @@ export function RootNavigator(): ReactElement {
       </PlayerProvider>
       <CrisisCopySync />
       <ExportCleanup />
+      <ReminderCleanup />
       {hasAccount && <TimeZoneSync />}
       {phase === 'ready' && <ReminderSync />}
     </NavigationContainer>
