@@ -27,6 +27,12 @@ export function formatDateWithContext(date: string, today: string): string {
   return formatDate(date, dayjs(date).isSame(today, 'year') ? 'short' : 'monthDayYear');
 }
 
+/** Names a day in a calendar for a screen reader. */
+export function describeDay(date: string, isFilled: boolean): string {
+  const name = formatDate(date, 'long');
+  return isFilled ? i18n.t('filledDay', { date: name }) : name;
+}
+
 /** Returns "Jan 3 – 9" or "Dec 28 – Jan 3". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const endFormat = dayjs(startDate).isSame(endDate, 'month') ? 'day' : 'monthDay';

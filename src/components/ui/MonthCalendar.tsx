@@ -1,58 +1,58 @@
-import { addDays, getMonth, getMonthRange } from '@midpath/core';
+import { addDays, getMonthRange, getWeekday, listDates } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar, type DateData } from 'react-native-calendars';
-import { formatDate, formatWeekday, WEEKDAYS } from '@/i18n';
+import { View } from 'react-native';
+import { describeDay, formatDate, formatWeekday, WEEKDAYS } from '@/i18n';
+import { createStyleHook, sizes, spacing } from '@/theme';
 import { DayCircle } from './DayCircle';
 import { IconButton } from './IconButton';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 
-export interface MonthCalendarProps {
+interface MonthCalendarProps {
   selectedDate: string;
   /** Later dates cannot be chosen. */
   maxDate: string;
-  filledDates?: ReadonlySet<string>;
+  filledDates?: readonly string[];
   onSelect: (date: string) => void;
   /** Receives a date in the month that is now shown. */
   onMonthChange?: (date: string) => void;
 }
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
+const MAX_WEEK_COUNT = 6;
+const WEEK_HEIGHT = sizes.touchTarget + spacing.xs;
 
 export function MonthCalendar({
   selectedDate,
   maxDate,
-  filledDates,
+  filledDates = [],
   onSelect,
   onMonthChange,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation('common');
+  const styles = useStyles();
   const [visibleDate, setVisibleDate] = useState(selectedDate);
+  const month = getMonthRange(visibleDate);
 
-  function showAdjacentMonth(direction: -1 | 1): void {
-    const { startDate, endDate } = getMonthRange(visibleDate);
-    const date = addDays(direction === 1 ? endDate : startDate, direction);
+  function showMonth(date: string): void {
     setVisibleDate(date);
     onMonthChange?.(date);
   }
 
-  function renderDay({ date: day }: { date?: DateData }): ReactElement | null {
-    if (!day) return null;
-    const date = day.dateString;
-    const isFilled = filledDates?.has(date) ?? false;
+  function renderDay(date: string): ReactElement {
+    const isFilled = filledDates.includes(date);
     const unselectedAppearance = isFilled ? 'marked' : 'plain';
     return (
-      <DayCircle
-        text={String(day.day)}
-        aria-label={
-          isFilled ? t('filledDay', { date: formatDate(date, 'long') }) : formatDate(date, 'long')
-        }
-        aria-selected={date === selectedDate}
-        appearance={date === selectedDate ? 'selected' : unselectedAppearance}
-        disabled={date > maxDate}
-        onPress={() => onSelect(date)}
-      />
+      <View key={date} style={styles.cell}>
+        <DayCircle
+          text={formatDate(date, 'day')}
+          aria-label={describeDay(date, isFilled)}
+          aria-selected={date === selectedDate}
+          appearance={date === selectedDate ? 'selected' : unselectedAppearance}
+          disabled={date > maxDate}
+          onPress={() => onSelect(date)}
+        />
+      </View>
     );
   }
 
@@ -63,7 +63,7 @@ export function MonthCalendar({
           icon="chevron-back"
           tone="neutral"
           label={t('previousMonth')}
-          onPress={() => showAdjacentMonth(-1)}
+          onPress={() => showMonth(addDays(month.startDate, -1))}
         />
         <Text variant="heading" role="heading" aria-live="polite" align="center">
           {formatDate(visibleDate, 'monthYear')}
@@ -72,40 +72,37 @@ export function MonthCalendar({
           icon="chevron-forward"
           tone="neutral"
           label={t('nextMonth')}
-          disabled={getMonth(visibleDate) >= getMonth(maxDate)}
-          onPress={() => showAdjacentMonth(1)}
+          disabled={month.endDate >= maxDate}
+          onPress={() => showMonth(addDays(month.endDate, 1))}
         />
       </HStack>
-      <Calendar
-        initialDate={visibleDate}
-        hideExtraDays
-        customHeader={WeekdayHeader}
-        dayComponent={renderDay}
-        theme={CALENDAR_THEME}
-        style={{ minHeight: SIX_WEEK_HEIGHT }}
-      />
+      <HStack aria-hidden>
+        {WEEKDAYS.map((weekday) => (
+          <Text
+            key={weekday}
+            variant="caption"
+            tone="secondary"
+            align="center"
+            maxScale={1.2}
+            style={{ flex: 1 }}
+          >
+            {formatWeekday(weekday, 'short')}
+          </Text>
+        ))}
+      </HStack>
+      <HStack wrap style={styles.grid}>
+        {WEEKDAYS.slice(0, getWeekday(month.startDate)).map((weekday) => (
+          <View key={weekday} style={styles.cell} />
+        ))}
+        {listDates(month).map(renderDay)}
+      </HStack>
     </VStack>
   );
 }
 
-/** A fixed height keeps the month buttons in one position as months change. */
-const SIX_WEEK_HEIGHT = 308;
-
-function WeekdayHeader(): ReactElement {
-  return (
-    <HStack aria-hidden>
-      {WEEKDAYS.map((weekday) => (
-        <Text
-          key={weekday}
-          variant="caption"
-          tone="secondary"
-          align="center"
-          maxScale={1.2}
-          style={{ flex: 1 }}
-        >
-          {formatWeekday(weekday, 'short')}
-        </Text>
-      ))}
-    </HStack>
-  );
-}
+const useStyles = createStyleHook(() => ({
+  // A fixed height keeps the month buttons in one position as months change.
+  grid: { height: MAX_WEEK_COUNT * WEEK_HEIGHT, alignContent: 'flex-start' },
+  // Just under a seventh, so that rounding never wraps a week.
+  cell: { width: '14.28%', height: WEEK_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,8 +1,7 @@
 import { addDays, countDaysBetween, getRangeEndingOn, getWeekday, listDates } from '@midpath/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DayCircle, HStack, Text, VStack } from '@/components/ui';
-import { formatDate, formatWeekday } from '@/i18n';
+import { describeDay, formatDate, formatWeekday } from '@/i18n';
 import { useFilledDates } from './useFilledDates';
 
 interface WeekStripProps {
@@ -13,7 +12,6 @@ interface WeekStripProps {
 
 /** The seven days around `selectedDate`, counted back from today in whole weeks. */
 export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): ReactElement {
-  const { t } = useTranslation('common');
   const range = getRangeEndingOn(
     addDays(selectedDate, countDaysBetween(selectedDate, today) % 7),
     7,
@@ -32,11 +30,7 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): Re
             </Text>
             <DayCircle
               text={formatDate(date, 'day')}
-              aria-label={
-                isFilled
-                  ? t('filledDay', { date: formatDate(date, 'long') })
-                  : formatDate(date, 'long')
-              }
+              aria-label={describeDay(date, isFilled)}
               aria-selected={date === selectedDate}
               appearance={date === selectedDate ? 'selected' : unselectedAppearance}
               onPress={() => onSelect(date)}
