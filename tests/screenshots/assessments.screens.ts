@@ -25,6 +25,8 @@ test('an assigned PHQ-9', async ({ app, page }) => {
     await app.pressControl('Next');
     await app.pressControl(questionNumber % 4 === 0 ? 'Not at all' : 'Several days', 'radio');
   }
+  await app.captureScreen('assessment-crisis-help');
+  await app.pressControl('Back to the questions');
   await app.captureScreen('assessment-crisis-offer');
   await app.pressControl('Next');
   await app.pressControl('Somewhat difficult', 'radio');

@@ -23,11 +23,16 @@ const guidedStepSchema = object({
   detail: defineRequiredText(60),
 });
 
+/** Shown before the first step. Each condition completes "Ask a doctor first if you". */
+const medicalCautionSchema = object({
+  reason: string().required(),
+  conditions: array(string().required()).required(),
+});
+
 export const builtInCrisisItemSchema = crisisItemSchema.omit(['steps', 'builtIn']).shape({
   id: defineEnum(CRISIS_SKILL_IDS),
   summary: defineRequiredText(40),
-  /** A medical caution, shown before the first step. */
-  caution: string().defined().nullable(),
+  caution: medicalCautionSchema.nullable(),
   steps: array(guidedStepSchema).min(2).required(),
   builtIn: boolean().required().oneOf([true]),
 });
@@ -46,6 +51,7 @@ export const crisisLineSchema = object({
   emergencyNumber: string().required(),
 });
 
+export type MedicalCaution = InferType<typeof medicalCautionSchema>;
 export type GuidedStep = InferType<typeof guidedStepSchema>;
 export type BuiltInCrisisItem = InferType<typeof builtInCrisisItemSchema>;
 export type CrisisLine = InferType<typeof crisisLineSchema>;

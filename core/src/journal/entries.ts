@@ -1,6 +1,6 @@
 import { string, type InferType } from 'yup';
 import { buildUpsertEdit, type RowEdit } from '../rows/edits';
-import { convertHtmlToText, sanitizeJournalHtml } from './html';
+import { convertHtmlToText } from './html';
 import {
   journalEntrySchema,
   MAX_JOURNAL_BODY_LENGTH,
@@ -11,10 +11,6 @@ import {
 export const journalFormSchema = journalEntrySchema.pick(['date', 'mood']).shape({
   title: string().trim().max(MAX_JOURNAL_TITLE_LENGTH).defined(),
   body: string()
-    // A body past the limit is refused without being parsed.
-    .transform((html: string) =>
-      html.length > MAX_JOURNAL_BODY_LENGTH ? html : sanitizeJournalHtml(html),
-    )
     .max(MAX_JOURNAL_BODY_LENGTH)
     .defined()
     .test(

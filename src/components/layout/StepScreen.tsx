@@ -12,8 +12,6 @@ interface StepScreenProps extends Partial<ScreenTitleProps> {
   progressLabel: string;
   nextButton: ButtonProps;
   onPrevious: () => void;
-  /** Pinned above the buttons. */
-  footerNotice?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +22,6 @@ export function StepScreen({
   progressLabel,
   nextButton,
   onPrevious,
-  footerNotice,
   ...screenProps
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation('common');
@@ -42,15 +39,12 @@ export function StepScreen({
         </VStack>
       }
       footer={
-        <VStack gap="sm">
-          {footerNotice}
-          <HStack align="stretch" gap="sm">
-            {stepIndex > 0 && (
-              <Button variant="card" label={t('back')} style={{ flex: 1 }} onPress={onPrevious} />
-            )}
-            <Button style={{ flex: 2 }} {...nextButton} />
-          </HStack>
-        </VStack>
+        <HStack align="stretch" gap="sm">
+          {stepIndex > 0 && (
+            <Button variant="card" label={t('back')} style={{ flex: 1 }} onPress={onPrevious} />
+          )}
+          <Button style={{ flex: 2 }} {...nextButton} />
+        </HStack>
       }
       {...screenProps}
     />

@@ -28,7 +28,6 @@ export function CrisisScreen(): ReactElement {
   return (
     <StackScreen
       title={t('title')}
-      serifWordCount={3}
       subtitle={t('subtitle')}
       backIcon="close"
       hasCrisisButton={false}

@@ -36,6 +36,7 @@ export const crisisEditorScreens: ScreenDefinitions<CrisisEditorRoutes> = {
 };
 
 export { CrisisCountryRow } from './lines/CrisisCountry';
+export { CrisisLineCard } from './lines/CrisisLineCard';
 export { removeCrisisCopy } from './personalContent/crisisCopy';
 export { CrisisCopySync } from './personalContent/CrisisCopySync';
 export { useHasPersonalCrisisContent } from './personalContent/useAccountContent';

@@ -5,7 +5,7 @@ export const assessments = {
     assignedCount: '{{count}} from your therapist',
   },
   title: 'Your assessments',
-  subtitle: 'Short, standard questionnaires that show how things change over time.',
+  subtitle: 'Short questionnaires that show how things change over time.',
   assigned: 'From your therapist',
   available: 'Available',
   results: 'Your results',
@@ -32,6 +32,13 @@ export const assessments = {
   crisisOffer: {
     title: 'Help is here right now',
     subtitle: 'Talk to someone, or try a skill',
+  },
+  helpSheet: {
+    title: 'You’re not alone',
+    message:
+      'Thank you for saying so. Your answer alerts nobody, so please reach out if you need to.',
+    openCrisis: 'Skills and my safety plan',
+    close: 'Back to the questions',
   },
   result: {
     overline: '{{code}} · {{date}}',

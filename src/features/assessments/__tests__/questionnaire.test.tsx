@@ -62,15 +62,34 @@ it('clears the answers when started again', async () => {
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
-it('offers crisis help as soon as PHQ-9 item 9 is above 0', async () => {
+it('shows the crisis line as soon as PHQ-9 item 9 is above 0', async () => {
   await startQuestionnaire('phq-9');
   await answerQuestions(8, 'Not at all');
-  expect(screen.queryByRole('button', { name: CRISIS_OFFER })).toBeNull();
 
   await pressControl('Several days', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+});
+
+it('keeps offering crisis help after the sheet is closed', async () => {
+  await startQuestionnaire('phq-9');
+  await answerQuestions(8, 'Not at all');
+  await pressControl('Several days', 'radio');
+  await pressControl('Back to the questions');
+
   await pressControl(CRISIS_OFFER);
 
   expect(getCurrentRoute().name).toBe('Crisis');
+});
+
+it('makes no offer when PHQ-9 item 9 is 0', async () => {
+  await startQuestionnaire('phq-9');
+  await answerQuestions(8, 'Several days');
+
+  await pressControl('Not at all', 'radio');
+
+  expect(screen.queryByRole('button', { name: 'Call 988' })).toBeNull();
+  expect(screen.queryByRole('button', { name: CRISIS_OFFER })).toBeNull();
 });
 
 it('ends on the total, its band and that it is not a diagnosis', async () => {

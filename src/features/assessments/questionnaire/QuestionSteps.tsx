@@ -6,6 +6,7 @@ import { OptionRow, Text, VStack } from '@/components/ui';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';
 import { CrisisOffer } from '../CrisisOffer';
+import { CrisisHelpSheet } from './CrisisHelpSheet';
 
 interface QuestionStepsProps {
   assessment: Assessment;
@@ -29,6 +30,8 @@ export function QuestionSteps({
   const questions = listAssessmentQuestions(assessment, answers);
   const lastIndex = questions.length - 1;
   const [questionIndex, setQuestionIndex] = useState(Math.min(answers.length, lastIndex));
+  const [isHelpSheetOpen, setIsHelpSheetOpen] = useState(false);
+  const isHelpOffered = hasRiskAnswer(assessment, answers);
   const question = questions[questionIndex];
   const isScored = questionIndex < items.length;
   const progressLabel = isScored
@@ -40,6 +43,8 @@ export function QuestionSteps({
     nextAnswers[questionIndex] = value;
     haptics.playFeedback('selection');
     onChange(nextAnswers);
+    // The inline offer can be below the viewport on a small phone or with large text.
+    if (!isHelpOffered && hasRiskAnswer(assessment, nextAnswers)) setIsHelpSheetOpen(true);
   }
 
   if (!question) return null;
@@ -49,8 +54,6 @@ export function QuestionSteps({
       stepIndex={questionIndex}
       stepCount={items.length}
       progressLabel={progressLabel}
-      // In the footer, the offer is in view at once and moves no option.
-      footerNotice={hasRiskAnswer(assessment, answers) && <CrisisOffer />}
       onPrevious={() => setQuestionIndex(questionIndex - 1)}
       nextButton={{
         label: questionIndex === lastIndex ? t('question.finish') : t('question.next'),
@@ -79,6 +82,8 @@ export function QuestionSteps({
           />
         ))}
       </VStack>
+      {isHelpOffered && <CrisisOffer />}
+      {isHelpSheetOpen && <CrisisHelpSheet onClose={() => setIsHelpSheetOpen(false)} />}
     </StepScreen>
   );
 }

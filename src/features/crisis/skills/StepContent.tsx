@@ -2,7 +2,10 @@ import type { GuidedStep } from '@midpath/core';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { Text, Title, VStack } from '@/components/ui';
-import { spacing, useIsLargeText } from '@/theme';
+import { spacing, typography, useIsLargeText } from '@/theme';
+
+/** Two lines of each style, so that the artwork stays still from step to step. */
+const TEXT_MIN_HEIGHT = 2 * (typography.title.lineHeight + typography.lead.lineHeight) + spacing.md;
 
 /** Returns an artwork size that leaves room for the instruction without scrolling. */
 export function useStepArtworkSize(): number {
@@ -23,9 +26,14 @@ export function StepContent({
   }, [instruction, detail]);
 
   return (
-    <VStack align="center" gap="xl" style={{ flexGrow: 1, padding: spacing.lg }}>
+    <VStack
+      align="center"
+      justify="center"
+      gap="xl"
+      style={{ flexGrow: 1, paddingHorizontal: spacing.lg }}
+    >
       {children}
-      <VStack gap="sm">
+      <VStack gap="sm" style={{ minHeight: TEXT_MIN_HEIGHT }}>
         <Title align="center">{instruction}</Title>
         <Text variant="lead" tone="secondary" align="center">
           {detail}

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardController,
@@ -12,7 +13,7 @@ import { Button, Card, HStack, IconButton, Notice, VStack } from '@/components/u
 import { SharedWithNotice } from '@/features/sharing';
 import { useServices } from '@/services';
 import type { RichTextEditorHandle } from '@/services/editor';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 import { BodyNotices } from '../BodyNotices';
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { EntryDetails } from './EntryDetails';
@@ -21,11 +22,15 @@ import { TitleField } from './TitleField';
 import { UnsavedEntryGuard } from './UnsavedEntryGuard';
 import { useEntryForm, type EntryFormOptions } from './useEntryForm';
 
+const MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD = 700;
+
 export function EntryEditor(options: EntryFormOptions): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
   const { RichTextEditor } = useServices();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height: windowHeight } = useWindowDimensions();
+  const isSpaceLimited = useIsLargeText() || windowHeight < MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD;
   const form = useEntryForm(options);
   const { control } = form;
   const body = useController({ control, name: 'body' });
@@ -64,7 +69,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
           gap="md"
           style={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
         >
-          <EntryDetails control={control} />
+          {!(isKeyboardVisible && isSpaceLimited) && <EntryDetails control={control} />}
           <Card style={{ flex: 1, gap: 0, padding: 0 }}>
             <TitleField control={control} />
             <RichTextEditor

@@ -3,6 +3,7 @@ import {
   buildJournalEdit,
   isBlankJournalEntry,
   journalFormSchema,
+  MAX_JOURNAL_BODY_LENGTH,
   pickChangedJournalValues,
   sanitizeJournalHtml,
   type JournalFormValues,
@@ -11,8 +12,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
-import { useAppNavigation, useSaveEdits } from '@/hooks';
-import { useDeleteRow } from '@/hooks/useDeleteRow';
+import { useAppNavigation, useDeleteRow, useSaveEdits } from '@/hooks';
 import { useRow } from '@/store';
 import type { DraftStore, EntryDraft } from '../drafts';
 import { getEntryName } from '../getEntryName';
@@ -50,7 +50,7 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
     body: sanitizeJournalHtml(entry?.body ?? ''),
     mood: entry?.mood ?? null,
   }));
-  const { control, handleSubmit } = useForm<JournalFormValues>({
+  const { control, handleSubmit, setValue } = useForm<JournalFormValues>({
     mode: 'onChange',
     resolver: yupResolver(journalFormSchema),
     defaultValues: { ...initialValues, ...draftStore.value?.changes },
@@ -79,10 +79,14 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
   }
 
   async function saveValues(validValues: JournalFormValues): Promise<void> {
-    if (hasChanges) {
-      if (!(await saveEdits([buildJournalEdit(entryId, validValues, initialValues)]))) return;
-      showToast({ message: t('editor.saved') });
-    }
+    if (!hasChanges) return closeWithoutDraft();
+    // Sanitising is too slow for the schema, which runs on every keystroke.
+    const body = sanitizeJournalHtml(validValues.body);
+    // Escaping can take the body past its limit, which the form then reports.
+    if (body.length > MAX_JOURNAL_BODY_LENGTH) return setValue('body', body);
+    const edit = buildJournalEdit(entryId, { ...validValues, body }, initialValues);
+    if (!(await saveEdits([edit]))) return;
+    showToast({ message: t('editor.saved') });
     await closeWithoutDraft();
   }
 

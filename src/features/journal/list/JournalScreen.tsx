@@ -12,6 +12,8 @@ import {
   Skeleton,
   VStack,
 } from '@/components/ui';
+import { SharedWithNotice } from '@/features/sharing';
+import { useToday } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { useAccount } from '@/store';
 import { spacing } from '@/theme';
@@ -36,6 +38,7 @@ function buildListItems(entries: readonly JournalEntry[]): ListItem[] {
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
   const account = useAccount();
+  const today = useToday();
   const listPadding = useListPadding();
   const refreshControl = useRefreshControl(() => account.syncNow(['journalEntries']));
   const { entries, deletedEntries, status, retry } = useJournalEntries();
@@ -59,6 +62,7 @@ export function JournalScreen(): ReactElement {
           {!isSearching && <NewEntryButtons />}
         </>
       )}
+      {!isSearching && <SharedWithNotice scope="journal" date={today} />}
       {!isSearching && <DraftList />}
     </VStack>
   );
