@@ -44,8 +44,8 @@ export default withLargerAsyncStorage({
       monochromeImage: './assets/adaptive-icon-foreground.png',
     },
     // Expo's template and libraries declare these, and the app uses none of them.
+    // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture throws at launch on Android 14 without it.
     blockedPermissions: [
-      'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',

@@ -17,6 +17,7 @@ jest.mock('expo-font', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
 }));
 
 // FlashList renders nothing until it has measured itself.

@@ -4,5 +4,6 @@ export { MessageScreen } from './MessageScreen';
 export { useListPadding, useRefreshControl } from './ScreenBody';
 export { ScreenTitle } from './ScreenTitle';
 export { StackScreen } from './StackScreen';
+export { StepScreen } from './StepScreen';
 export { TabScreen } from './TabScreen';
 export { EdgeFade } from './EdgeFade';

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Background } from '@/components/layout';
 import { OverlayVisibilityContext, VStack } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
@@ -24,7 +25,8 @@ export function AppLock({
   useLifecycle((state) => {
     setIsActive(state === 'active');
     if (state === 'background' && isLockEnabled) {
-      Keyboard.dismiss();
+      // React Native's own Keyboard.dismiss does not close the journal editor's keyboard.
+      void KeyboardController.dismiss();
       dispatch(updateSession({ isLocked: true }));
     }
   });

@@ -1,5 +1,5 @@
 import '@/i18n';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PhoneTimePicker } from '../PhoneTimePicker';
@@ -7,7 +7,11 @@ import { PhoneTimePicker } from '../PhoneTimePicker';
 function renderPicker() {
   const handlers = { onConfirm: jest.fn(), onDismiss: jest.fn() };
   render(<PhoneTimePicker label="Reminder time" time="20:00" {...handlers} />);
-  return { ...handlers, nativeProps: screen.UNSAFE_getByType(DateTimePicker).props };
+  const nativeProps =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  return { ...handlers, nativeProps };
 }
 
 it('confirms the picked wall-clock time', () => {
