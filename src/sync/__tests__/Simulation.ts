@@ -5,6 +5,7 @@ import {
   createSeededRandom,
   DAY_MS,
   getEntryItemId,
+  mergeVoiceCheckIn,
   MINUTE_MS,
 } from '@midpath/core';
 import { BackendError } from '@/services/backend/Backend';
@@ -14,7 +15,6 @@ import { FakeServer } from '@dev/fakes/FakeServer';
 import { HeadlessPhone } from '@dev/fakes/HeadlessPhone';
 import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { seedAccount } from '@tests/support/seedAccount';
-import { applyVoiceCheckIn } from './applyVoiceCheckIn';
 
 const START_TIME = Date.parse('2026-03-09T12:00:00Z');
 const CLOCK_SKEWS_MS = [0, 0, 7 * MINUTE_MS, 365 * DAY_MS, -365 * DAY_MS];
@@ -186,9 +186,24 @@ export class Simulation {
 
   checkInByVoice(date) {
     const rating = this.pickItem([1, 3, 6]);
-    if (applyVoiceCheckIn(this.server, { uid: this.uid, date, skill, rating, now: this.now })) {
-      this.checkIns.push({ id: getEntryItemId(date, skill.id), rating });
-    }
+    const { server, uid, now } = this;
+    const id = getEntryItemId(date, skill.id);
+    const storedEntry = server.readRow(uid, 'diaryEntries', date);
+    const storedRow = server.readRow(uid, 'entrySkills', id);
+    const result = mergeVoiceCheckIn({
+      uid,
+      date,
+      now,
+      storedEntry,
+      ratings: [{ skill, rating, storedRow }],
+    });
+    if (result.status === 'cardDeleted') return;
+
+    const [row] = result.skillRows;
+    server.writeRow('diaryEntries', result.entry);
+    server.writeRow('entrySkills', row);
+    const isRetry = row.voiceCheckIns.length === storedRow?.voiceCheckIns.length;
+    if (!isRetry) this.checkIns.push({ id, rating });
   }
 
   /** Ends every fault, restarts killed processes, and syncs until both phones have everything. */
