@@ -1,4 +1,6 @@
 import type { Backend } from '@/services/backend/Backend';
-import type { BillingServices } from '@/services/billing';
+import { FakeBilling } from './FakeBilling';
 
-export const createFakeBillingServices: (backend: Backend) => BillingServices = () => ({});
+export function createFakeBillingServices(backend: Backend): { billing: FakeBilling } {
+  return { billing: new FakeBilling(backend) };
+}

@@ -12,6 +12,8 @@ export function buildSampleEntitlementRows(
       plan: 'sixMonth',
       active,
       expiresAt,
+      willRenew: active,
+      store: 'appStore',
     }),
   ];
 }

@@ -1,3 +1,4 @@
-export * from './entitlement';
 export * from './callables';
+export * from './entitlement';
 export * from './features';
+export * from './plans';

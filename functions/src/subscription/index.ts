@@ -1,8 +1,49 @@
+import { createHash } from 'node:crypto';
+import { HOUR_MS, purchaseReceiptSchema } from '@midpath/core';
+import { onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { parseRequest, requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { enforceRateLimit } from '../shared/rateLimit';
 import type { ServerContext } from '../shared/ServerContext';
+import { readEntitlement } from './purchaseRecords';
+import { renewEntitlements } from './renewEntitlements';
+import type { SubscriptionDependencies } from './SubscriptionContext';
+import { restorePurchases, verifyPurchase } from './verifyPurchase';
 
-export type SubscriptionDependencies = Record<never, never>;
+export type { SubscriptionDependencies };
 
-export const createSubscriptionFunctions: (
-  context: ServerContext,
+/** Per account. All accounts share each store's API quota. */
+const STORE_REQUEST_LIMITS = [{ maxCount: 60, windowMs: HOUR_MS }];
+
+function limitStoreRequests(server: ServerContext, uid: string): Promise<void> {
+  const uidHash = createHash('sha256').update(uid).digest('hex');
+  return enforceRateLimit(server, `storeRequest-${uidHash}`, STORE_REQUEST_LIMITS);
+}
+
+export function createSubscriptionFunctions(
+  server: ServerContext,
   dependencies: SubscriptionDependencies,
-) => object = () => ({});
+): CallableFunctions<'verifyPurchase' | 'restorePurchases' | 'getEntitlement'> {
+  const context = { ...server, ...dependencies };
+  const { database, secrets } = context;
+  return {
+    verifyPurchase: onCall({ secrets }, async (request) => {
+      const uid = await requireActiveUser(database, request);
+      const receipt = parseRequest(purchaseReceiptSchema, request.data);
+      await limitStoreRequests(server, uid);
+      return verifyPurchase(context, uid, receipt);
+    }),
+    restorePurchases: onCall({ secrets }, async (request) => {
+      const uid = await requireActiveUser(database, request);
+      await limitStoreRequests(server, uid);
+      return restorePurchases(context, uid);
+    }),
+    getEntitlement: onCall(async (request) =>
+      readEntitlement(server, await requireActiveUser(database, request)),
+    ),
+    renewEntitlements: onSchedule(
+      { schedule: 'every 5 minutes', timeoutSeconds: 540, secrets },
+      () => renewEntitlements(context),
+    ),
+  };
+}

@@ -1,5 +1,11 @@
-import type { FirebaseBackend } from '@/services/backend/createFirebaseBackend';
+import type { Backend } from '@/services/backend/Backend';
+import type { Billing } from './Billing';
+import { ServerBilling } from './ServerBilling';
 
-export type BillingServices = Record<never, never>;
+export interface BillingServices {
+  billing: Billing;
+}
 
-export const createPhoneBillingServices: (backend: FirebaseBackend) => BillingServices = () => ({});
+export function createPhoneBillingServices(backend: Backend): BillingServices {
+  return { billing: new ServerBilling(backend.callFunction) };
+}

@@ -1,0 +1,115 @@
+import { createGooglePlayVerifier } from '../createGooglePlayVerifier';
+import { startStoreServer } from './storeServer';
+
+const PURCHASES_PATH = '/androidpublisher/v3/applications/test.midpath/purchases';
+const LINE_ITEM = {
+  productId: 'midpath.month',
+  expiryTime: '2026-09-01T00:00:00.123456789Z',
+  autoRenewingPlan: { autoRenewEnabled: true },
+};
+const UNACKNOWLEDGED = { acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' };
+
+function buildResponse(overrides) {
+  const body = {
+    subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+    externalAccountIdentifiers: { obfuscatedExternalAccountId: 'uid' },
+    lineItems: [LINE_ITEM],
+    ...overrides,
+  };
+  return { body };
+}
+
+async function fetchPurchase(...responses) {
+  const { baseUrl, requests } = await startStoreServer(...responses);
+  const verifier = createGooglePlayVerifier({
+    baseUrl,
+    getPackageName: () => 'test.midpath',
+    getAuthHeaders: async () => new Headers({ authorization: 'Bearer access-token' }),
+  });
+  return { purchase: await verifier.fetchPurchase('token/1'), requests };
+}
+
+it('reads an active subscription', async () => {
+  const { purchase } = await fetchPurchase(buildResponse());
+
+  expect(purchase).toEqual({
+    purchaseId: 'token/1',
+    accountId: 'uid',
+    plan: 'month',
+    active: true,
+    expiresAt: Date.parse('2026-09-01T00:00:00.123Z'),
+    willRenew: true,
+  });
+});
+
+it('requests the encoded token with the access token', async () => {
+  const { requests } = await fetchPurchase(buildResponse());
+
+  expect(requests).toMatchObject([
+    {
+      method: 'GET',
+      url: `${PURCHASES_PATH}/subscriptionsv2/tokens/token%2F1`,
+      headers: { authorization: 'Bearer access-token' },
+    },
+  ]);
+});
+
+it.each([
+  ['IN_GRACE_PERIOD', true],
+  ['CANCELED', true],
+  ['PENDING', false],
+  ['ON_HOLD', false],
+  ['PAUSED', false],
+  ['EXPIRED', false],
+])('reads the state %s as active=%s', async (state, active) => {
+  const response = buildResponse({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+
+  expect((await fetchPurchase(response)).purchase).toMatchObject({ active });
+});
+
+it('reads an omitted autoRenewEnabled as false', async () => {
+  const response = buildResponse({ lineItems: [{ ...LINE_ITEM, autoRenewingPlan: {} }] });
+
+  expect((await fetchPurchase(response)).purchase.willRenew).toBe(false);
+});
+
+it('keeps the paid plan during a deferred plan change', async () => {
+  const upcomingItem = { ...LINE_ITEM, productId: 'midpath.six_month', expiryTime: undefined };
+  const lineItems = [upcomingItem, { ...LINE_ITEM, autoRenewingPlan: {} }];
+
+  const { purchase } = await fetchPurchase(buildResponse({ lineItems }));
+
+  expect(purchase).toMatchObject({ plan: 'month', willRenew: true });
+});
+
+it('acknowledges a new purchase on request', async () => {
+  const { purchase, requests } = await fetchPurchase(buildResponse(UNACKNOWLEDGED), {});
+
+  await purchase.acknowledgePurchase();
+
+  expect(requests[1]).toMatchObject({
+    method: 'POST',
+    url: `${PURCHASES_PATH}/subscriptions/midpath.month/tokens/token%2F1:acknowledge`,
+  });
+});
+
+it('rejects a failed acknowledgement', async () => {
+  const { purchase } = await fetchPurchase(buildResponse(UNACKNOWLEDGED), { status: 503 });
+
+  await expect(purchase.acknowledgePurchase()).rejects.toThrow('status=503');
+});
+
+it.each([400, 404, 410])('finds no purchase on status %i', async (status) => {
+  expect((await fetchPurchase({ status })).purchase).toBeNull();
+});
+
+it('finds no purchase for another product', async () => {
+  const response = buildResponse({ lineItems: [{ ...LINE_ITEM, productId: 'other' }] });
+
+  expect((await fetchPurchase(response)).purchase).toBeNull();
+});
+
+it.each([401, 403, 500])('rejects on status %i', async (status) => {
+  await expect(fetchPurchase({ status })).rejects.toThrow(`status=${status}`);
+});
