@@ -1,29 +1,42 @@
-import { isEntitled, requiresSubscription, SINGLETON_ROW_ID, type Feature } from '@midpath/core';
-import { useAppNavigation, useClockValue } from '@/hooks';
-import { useAccount, useRow } from '@/store';
+import { requiresSubscription, type Feature } from '@midpath/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useAppNavigation } from '@/hooks';
+import { useSubscription } from './useSubscription';
 
 export interface PaidFeatureAccess {
   isUnlocked: boolean;
   openPaywall: () => void;
-  /** Runs `action` if the feature is unlocked, and opens the paywall otherwise. */
+  /**
+   * Runs `action` if the feature is unlocked. Otherwise it opens the paywall, and runs `action` only
+   * if the user returns from it with a subscription.
+   */
   runIfUnlocked: (action: () => void) => void;
 }
 
 /** A free `feature` is always unlocked. */
 export function usePaidFeature(feature: Feature): PaidFeatureAccess {
   const navigation = useAppNavigation();
-  const account = useAccount();
-  const entitlement = useRow('entitlements', SINGLETON_ROW_ID);
-  const isSubscribed = useClockValue(() => isEntitled(entitlement, account.getServerNow()));
-  const isUnlocked = isSubscribed || !requiresSubscription(feature);
+  const isUnlocked = useSubscription().isSubscribed || !requiresSubscription(feature);
+  const pendingAction = useRef<(() => void) | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const action = pendingAction.current;
+      pendingAction.current = null;
+      if (isUnlocked) action?.();
+    }, [isUnlocked]),
+  );
 
   function openPaywall(): void {
     navigation.navigate('Paywall', requiresSubscription(feature) ? { feature } : undefined);
   }
 
-  return {
-    isUnlocked,
-    openPaywall,
-    runIfUnlocked: (action) => (isUnlocked ? action() : openPaywall()),
-  };
+  function runIfUnlocked(action: () => void): void {
+    if (isUnlocked) return action();
+    pendingAction.current = action;
+    openPaywall();
+  }
+
+  return { isUnlocked, openPaywall, runIfUnlocked };
 }
