@@ -1,1 +1,5 @@
+export * from './edits';
+export * from './practiceIdeas';
+export * from './record';
 export * from './schemas';
+export * from './search';

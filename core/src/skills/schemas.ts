@@ -34,12 +34,32 @@ export const customSkillSchema = skillSchema.shape({
   ownerId: idField,
 });
 
+const skillStepSchema = object({
+  /** The step's number, or its letters in the skill's acronym. */
+  marker: defineRequiredText(2),
+  title: labelField,
+  text: defineRequiredText(400),
+});
+
 export const builtInSkillSchema = skillSchema.shape({
   id: idField,
+  isCustom: boolean().required().oneOf([false]),
   summary: defineRequiredText(90),
+  /** Other spellings and everyday words that search matches. */
+  keywords: array(labelField).min(1).required(),
+  whenToUse: array(defineRequiredText(200)).min(2).required(),
+  caution: defineRequiredText(500).nullable(),
+  steps: array(skillStepSchema.required()).min(3).required(),
+  example: defineRequiredText(700),
 });
 
 /** The fields that built-in and custom skills share. */
 export type Skill = InferType<typeof skillSchema> & { id: string };
 export type BuiltInSkill = InferType<typeof builtInSkillSchema>;
+export type SkillStep = InferType<typeof skillStepSchema>;
 export type CustomSkill = RowOf<typeof customSkillSchema>;
+export type LibrarySkill = BuiltInSkill | CustomSkill;
+
+export function isBuiltInSkill(skill: LibrarySkill): skill is BuiltInSkill {
+  return !skill.isCustom;
+}

@@ -1,0 +1,58 @@
+import { builtInSkillSchema, createSkillSearch, SKILL_MODULES } from '@midpath/core';
+import { BUILT_IN_SKILLS } from '..';
+
+function getSkill(id) {
+  return BUILT_IN_SKILLS.find((skill) => skill.id === id);
+}
+
+it('has at least 34 skills, in the four modules', () => {
+  expect(BUILT_IN_SKILLS.length).toBeGreaterThanOrEqual(34);
+  expect([...new Set(BUILT_IN_SKILLS.map((skill) => skill.module))]).toEqual(SKILL_MODULES);
+});
+
+it.each(['id', 'name'])('gives each skill its own %s', (field) => {
+  expect(new Set(BUILT_IN_SKILLS.map((skill) => skill[field])).size).toBe(BUILT_IN_SKILLS.length);
+});
+
+it.each(BUILT_IN_SKILLS)('$id matches the schema', (skill) => {
+  expect(() => builtInSkillSchema.noUnknown().validateSync(skill, { strict: true })).not.toThrow();
+});
+
+it('explains every skill in 150 words or more', () => {
+  const shortSkills = BUILT_IN_SKILLS.filter(
+    (skill) => skill.explanation.split(/\s+/).length < 150,
+  );
+
+  expect(shortSkills).toEqual([]);
+});
+
+it('has at least four practice ideas for every skill', () => {
+  expect(BUILT_IN_SKILLS.filter((skill) => skill.practiceIdeas.length < 4)).toEqual([]);
+});
+
+it.each(BUILT_IN_SKILLS.filter(({ name }) => name === name.toUpperCase()))(
+  'spells out $name in its steps',
+  ({ name, steps }) => {
+    expect(steps.map((step) => step.marker).join('')).toBe(name.replace(' ', ''));
+  },
+);
+
+it.each(['heart', 'eating disorder', 'allergy to cold', 'beta-blockers', 'paced breathing'])(
+  'mentions "%s" in the TIPP caution',
+  (phrase) => {
+    expect(getSkill('tipp').caution).toContain(phrase);
+  },
+);
+
+it.each([
+  ['panic', 'tipp'],
+  ['saying no', 'dear-man'],
+  ['dearman', 'dear-man'],
+  ['self soothe', 'self-soothe'],
+  ['nonjudgmental', 'non-judgementally'],
+  ['non-judgmentally', 'non-judgementally'],
+  ['pros & cons', 'pros-and-cons'],
+  ['black and white', 'walking-the-middle-path'],
+])('ranks the search "%s" with %s first', (query, skillId) => {
+  expect(createSkillSearch(BUILT_IN_SKILLS)(query)[0].id).toBe(skillId);
+});

@@ -1,0 +1,15 @@
+import type { DiaryCard } from '../card/assemble';
+import { isSkillHelpful, isSkillUsed } from '../card/ratings';
+
+export function countSkillDays(
+  cards: readonly DiaryCard[],
+  skillId: string,
+): { usedDayCount: number; helpedDayCount: number } {
+  const ratings = cards.map(
+    (card) => card.skills.find((row) => row.skillId === skillId)?.rating ?? null,
+  );
+  return {
+    usedDayCount: ratings.filter(isSkillUsed).length,
+    helpedDayCount: ratings.filter(isSkillHelpful).length,
+  };
+}
