@@ -1,7 +1,9 @@
 import type { ScreenDefinitions } from '@/hooks';
+import type { CardSection } from './cardSections';
+import { CustomizeCardScreen } from './CustomizeCardScreen';
 
-export type CustomizeRoutes = {
-  CustomizeCard: { section: 'skills' | 'targets' | 'activities' } | undefined;
+export type CustomizeRoutes = { CustomizeCard: { section: CardSection } | undefined };
+
+export const customizeScreens: ScreenDefinitions<CustomizeRoutes> = {
+  CustomizeCard: { component: CustomizeCardScreen },
 };
-
-export const customizeScreens = {} as ScreenDefinitions<CustomizeRoutes>;

@@ -1,0 +1,21 @@
+import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
+import { test } from '@tests/support/browserApp';
+
+test('customising the card', async ({ app }) => {
+  await app.signIn({ subscription: 'active' });
+  await app.navigateTo('CustomizeCard');
+  await app.pressControl('Add a target');
+  await app.getControl('Name', 'textbox').fill('Checking my phone for replies during the night');
+  await app.captureScreen('customize-new-target');
+  await app.pressControl('Add');
+  await app.pressControl('Take Shame off my card');
+  await app.captureScreen('customize-targets');
+  await app.pressControl('Skills', 'radio');
+  await app.captureScreen('customize-skills');
+});
+
+test('an empty section', async ({ app }) => {
+  await app.signIn({ cardItems: NO_CARD_ITEMS });
+  await app.navigateTo('CustomizeCard', { section: 'activities' });
+  await app.captureScreen('customize-empty');
+});
