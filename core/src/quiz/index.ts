@@ -1,1 +1,2 @@
+export * from './attempts';
 export * from './schemas';

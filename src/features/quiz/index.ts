@@ -1,8 +1,16 @@
+import type { SkillModule } from '@midpath/core';
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
+import { QuizAttemptScreen } from './QuizAttemptScreen';
+import { QuizScreen } from './QuizScreen';
 
-export type QuizRoutes = { Quiz: undefined };
+export type QuizRoutes = {
+  Quiz: undefined;
+  QuizAttempt: { module: SkillModule };
+};
 
-export const quizScreens = {} as ScreenDefinitions<QuizRoutes>;
+export const quizScreens: ScreenDefinitions<QuizRoutes> = {
+  Quiz: { component: QuizScreen },
+  QuizAttempt: { component: QuizAttemptScreen },
+};
 
-export const QuizRow: FC = () => null;
+export { QuizRow } from './QuizRow';

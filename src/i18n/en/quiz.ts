@@ -1,1 +1,42 @@
-export const quiz = {};
+export const quiz = {
+  row: 'Quiz',
+  rowHint: 'Ten questions on one module',
+  lastScore: 'Last time: {{score}} out of {{total}}',
+  title: 'Skills quiz',
+  subtitle:
+    'Pick a module for ten everyday situations. There’s no timer, and every answer is explained.',
+  topics: {
+    mindfulness: 'Wise Mind, observing, describing',
+    distressTolerance: 'STOP, TIPP, radical acceptance',
+    emotionRegulation: 'Checking the facts, opposite action',
+    interpersonalEffectiveness: 'DEAR MAN, GIVE, FAST',
+  },
+  recentAttempts: 'Recent scores',
+  score: '{{score}}/{{total}}',
+  scoreLabel: 'Score: {{score}} out of {{total}}',
+  progress: 'Question {{number}} of {{total}}',
+  answers: 'Answers',
+  check: 'Check answer',
+  next: 'Next question',
+  finish: 'See my score',
+  correct: 'That’s right',
+  incorrect: 'Not quite',
+  correctAnswer: 'Answer: {{answer}}',
+  leave: {
+    title: 'Leave this quiz?',
+    message: 'Your answers so far won’t be kept.',
+    confirm: 'Leave quiz',
+    cancel: 'Keep going',
+  },
+  result: {
+    perfect: { title: 'Every one right', message: 'Now pick one of these skills to use today.' },
+    high: { title: 'You know these well', message: 'A quick reread will take care of the rest.' },
+    low: {
+      title: 'A good place to start',
+      message: 'These take a few rounds to settle, for everyone.',
+    },
+    missed: 'Worth another look',
+    skillLink: 'Read about {{name}}',
+    again: 'Try again',
+  },
+};

@@ -1,0 +1,46 @@
+import type { RandomSource } from '../random';
+import { isLiveRow } from '../rows/row';
+import type { SkillModule } from '../skills/schemas';
+import { QUIZ_QUESTION_COUNT, type QuizAttempt, type QuizQuestion } from './schemas';
+
+export interface DrawnQuestion extends QuizQuestion {
+  /** The options in display order. `index` is the position in `options`, which an answer stores. */
+  shuffledOptions: { index: number; text: string }[];
+}
+
+function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ item }) => item);
+}
+
+/** Draws `QUIZ_QUESTION_COUNT` different questions of `module`, and shuffles the options of each. */
+export function drawQuizQuestions(
+  questions: readonly QuizQuestion[],
+  module: SkillModule,
+  random: RandomSource,
+): DrawnQuestion[] {
+  const moduleQuestions = questions.filter((question) => question.module === module);
+  return shuffleItems(moduleQuestions, random)
+    .slice(0, QUIZ_QUESTION_COUNT)
+    .map((question) => {
+      const options = question.options.map((text, index) => ({ index, text }));
+      return { ...question, shuffledOptions: shuffleItems(options, random) };
+    });
+}
+
+/** `answers` holds the chosen option index for each of `questions`. */
+export function scoreQuiz(
+  questions: readonly QuizQuestion[],
+  answers: readonly number[],
+): { score: number; missedQuestions: QuizQuestion[] } {
+  const missedQuestions = questions.filter(
+    ({ correctIndex }, index) => answers[index] !== correctIndex,
+  );
+  return { score: questions.length - missedQuestions.length, missedQuestions };
+}
+
+export function sortAttemptsNewestFirst(attempts: readonly QuizAttempt[]): QuizAttempt[] {
+  return attempts.filter(isLiveRow).sort((left, right) => right.takenAt - left.takenAt);
+}

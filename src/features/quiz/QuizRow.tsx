@@ -1,0 +1,25 @@
+import { QUIZ_QUESTION_COUNT } from '@midpath/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui';
+import { useAppNavigation } from '@/hooks';
+import { useRecentAttempts } from './useRecentAttempts';
+
+export function QuizRow(): ReactElement {
+  const { t } = useTranslation('quiz');
+  const navigation = useAppNavigation();
+  const [lastAttempt] = useRecentAttempts().attempts;
+  return (
+    <ListRow
+      icon="school-outline"
+      tone="success"
+      title={t('row')}
+      subtitle={
+        lastAttempt
+          ? t('lastScore', { score: lastAttempt.score, total: QUIZ_QUESTION_COUNT })
+          : t('rowHint')
+      }
+      onPress={() => navigation.navigate('Quiz')}
+    />
+  );
+}
