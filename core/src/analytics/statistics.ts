@@ -2,13 +2,15 @@ import type { DailyValues } from '../week/cardTable';
 
 /** The two-sided 95% quantile of the standard normal distribution. */
 const Z_SCORE_95 = 1.959964;
+/** With fewer answers, a change would compare two single days. */
+const MIN_CHANGE_ANSWER_COUNT = 4;
 
 export interface RatingStatistics {
   answeredDayCount: number;
   average: number;
   minimum: number;
   maximum: number;
-  /** The average of the range's second half minus that of its first; null if either has no answer. */
+  /** The average of the later half of the answers minus that of the earlier half. */
   change: number | null;
 }
 
@@ -24,12 +26,10 @@ export function listAnswers(values: DailyValues): number[] {
   return values.filter((value) => value !== null);
 }
 
-function computeChange(values: DailyValues): number | null {
-  const middleIndex = Math.floor(values.length / 2);
-  const earlierAnswers = listAnswers(values.slice(0, middleIndex));
-  const laterAnswers = listAnswers(values.slice(middleIndex));
-  if (earlierAnswers.length === 0 || laterAnswers.length === 0) return null;
-  return computeMean(laterAnswers) - computeMean(earlierAnswers);
+function computeChange(answers: number[]): number | null {
+  if (answers.length < MIN_CHANGE_ANSWER_COUNT) return null;
+  const halfCount = Math.floor(answers.length / 2);
+  return computeMean(answers.slice(-halfCount)) - computeMean(answers.slice(0, halfCount));
 }
 
 /** Unanswered days count nowhere. Returns null if no day is answered. */
@@ -41,7 +41,7 @@ export function computeRatingStatistics(values: DailyValues): RatingStatistics |
     average: computeMean(answers),
     minimum: Math.min(...answers),
     maximum: Math.max(...answers),
-    change: computeChange(values),
+    change: computeChange(answers),
   };
 }
 

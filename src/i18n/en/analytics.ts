@@ -19,9 +19,9 @@ export const analytics = {
     constant_one: 'Rated {{rating}} on 1 day.',
     constant_other: 'Rated {{rating}} on {{count}} days.',
     range: 'Between {{minimum}} and {{maximum}} on {{dayCount}} days.',
-    up: 'The second half averaged {{amount}} higher than the first.',
-    down: 'The second half averaged {{amount}} lower than the first.',
-    steady: 'The second half averaged the same as the first.',
+    up: 'The later days averaged {{amount}} higher than the earlier ones.',
+    down: 'The later days averaged {{amount}} lower than the earlier ones.',
+    steady: 'The later days averaged the same as the earlier ones.',
   },
   moreDays: {
     title: 'It starts with one day',
