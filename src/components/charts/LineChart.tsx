@@ -1,18 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { spacing, useTheme } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
 import { HStack, Text, VStack } from '../ui';
 import { createPlotScale, listTicks, type PlotScale, type ValueRange } from './geometry';
 import { LinePlot, type ChartPoint } from './LinePlot';
+import { useSelectionProps, type ChartSelection } from './useSelectionProps';
 
+const PLOT_HEIGHT = 128;
 const X_LABEL_WIDTH = 96;
-
-export interface ChartSelection {
-  index: number;
-  /** What a screen reader says for the selected point. */
-  description: string;
-  onChange: (index: number) => void;
-}
 
 interface LineChartProps {
   /** The chart's accessible name. */
@@ -22,32 +17,7 @@ interface LineChartProps {
   /** Evenly spaced along the x axis. */
   points: readonly ChartPoint[];
   yRange: ValueRange;
-  /** Never red or orange: thin strokes in those colours can evoke self-harm. */
-  tone?: 'info' | 'neutral';
-  height?: number;
   selection?: ChartSelection;
-}
-
-/** A tap or a drag selects the nearest point, and a screen reader steps through the points. */
-function buildSelectionProps(
-  selection: ChartSelection,
-  scale: PlotScale,
-  pointCount: number,
-): ViewProps {
-  const selectTouchedPoint = (event: GestureResponderEvent): void =>
-    selection.onChange(scale.findNearestIndex(event.nativeEvent.locationX));
-  return {
-    accessibilityRole: 'adjustable',
-    'aria-valuetext': selection.description,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: ({ nativeEvent }) => {
-      const index = selection.index + (nativeEvent.actionName === 'increment' ? 1 : -1);
-      if (index >= 0 && index < pointCount) selection.onChange(index);
-    },
-    onStartShouldSetResponder: () => true,
-    onResponderMove: selectTouchedPoint,
-    onResponderRelease: selectTouchedPoint,
-  };
 }
 
 function XAxis({
@@ -82,19 +52,17 @@ export function LineChart({
   summary,
   points,
   yRange,
-  tone = 'info',
-  height = 128,
   selection,
 }: LineChartProps): ReactElement {
-  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const scale = createPlotScale({ width, height }, points.length, yRange);
+  const scale = createPlotScale({ width, height: PLOT_HEIGHT }, points.length, yRange);
   const ticks = listTicks(yRange);
+  const selectionProps = useSelectionProps(selection, scale, points.length);
 
   return (
     <VStack gap="sm">
       <HStack gap="sm" align="flex-start">
-        <View aria-hidden style={[styles.yAxis, { height }]}>
+        <View aria-hidden style={styles.yAxis}>
           {ticks.map((tick) => (
             <Text key={tick} variant="micro" tone="secondary" align="right">
               {tick}
@@ -106,10 +74,8 @@ export function LineChart({
             accessible
             aria-label={label}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-            style={[styles.plot, { height }]}
-            {...(selection
-              ? buildSelectionProps(selection, scale, points.length)
-              : { role: 'img' })}
+            style={styles.plot}
+            {...selectionProps}
           >
             {width > 0 && (
               <LinePlot
@@ -117,8 +83,7 @@ export function LineChart({
                 ticks={ticks}
                 scale={scale}
                 width={width}
-                height={height}
-                color={colors[tone].fill}
+                height={PLOT_HEIGHT}
                 selectedIndex={selection?.index}
               />
             )}
@@ -134,8 +99,13 @@ export function LineChart({
 }
 
 const styles = StyleSheet.create({
-  yAxis: { flexDirection: 'column-reverse', justifyContent: 'space-between', minWidth: spacing.sm },
+  yAxis: {
+    height: PLOT_HEIGHT,
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    minWidth: spacing.sm,
+  },
   // `locationX` is relative to the touched view, so the SVG's shapes must not receive touches.
-  plot: { pointerEvents: 'box-only' },
+  plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
   middleLabel: { position: 'absolute', width: X_LABEL_WIDTH },
 });

@@ -5,6 +5,7 @@ import { buildLinePath, isIsolatedPoint, type PlotScale } from './geometry';
 
 /** With more points than this, a dot on each would hide the line. */
 const MAX_DOTTED_POINT_COUNT = 14;
+const MAX_THICK_LINE_POINT_COUNT = 45;
 const MARK_SIZE = 10;
 
 export interface ChartPoint {
@@ -22,17 +23,16 @@ interface LinePlotProps {
   scale: PlotScale;
   width: number;
   height: number;
-  color: string;
   selectedIndex: number | undefined;
 }
 
+/** The line is always blue, for targets too: thin red or orange strokes can evoke self-harm. */
 export function LinePlot({
   points,
   ticks,
   scale,
   width,
   height,
-  color,
   selectedIndex,
 }: LinePlotProps): ReactElement {
   const { colors } = useTheme();
@@ -63,8 +63,8 @@ export function LinePlot({
       <Path
         d={buildLinePath(values, scale)}
         fill="none"
-        stroke={color}
-        strokeWidth={2.25}
+        stroke={colors.info.fill}
+        strokeWidth={points.length > MAX_THICK_LINE_POINT_COUNT ? 1.5 : 2.25}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
@@ -77,7 +77,7 @@ export function LinePlot({
               cx={scale.getX(index)}
               cy={scale.getY(value)}
               r={index === selectedIndex ? 5 : 3}
-              fill={color}
+              fill={colors.info.fill}
             />
           ),
       )}

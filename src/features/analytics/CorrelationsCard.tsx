@@ -10,7 +10,7 @@ import { Card, Separator, Text } from '@/components/ui';
 import { CorrelationRow } from './CorrelationRow';
 import { ExpandableRows } from './ExpandableRows';
 
-const MIN_COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 4;
 
 interface CorrelatedItem {
   key: string;
@@ -50,7 +50,6 @@ export function CorrelationsCard({ analytics }: { analytics: Analytics }): React
     );
   }
 
-  const linkedCount = items.filter(({ correlation }) => correlation?.isLinked).length;
   const hasEarlySign = items.some(({ correlation }) => correlation?.isEarlySign);
   const hasNegativeSkillLink = analytics.skills.some(
     ({ correlation }) => correlation?.isLinked && correlation.coefficient < 0,
@@ -65,7 +64,7 @@ export function CorrelationsCard({ analytics }: { analytics: Analytics }): React
     <Card title={t('title')}>
       {items.length === 0 && <Text tone="secondary">{t('empty')}</Text>}
       <ExpandableRows
-        collapsedCount={Math.max(linkedCount, MIN_COLLAPSED_ROW_COUNT)}
+        collapsedCount={COLLAPSED_ROW_COUNT}
         expandLabel={t('showAll', { totalCount: items.length })}
       >
         {items.map(({ key, label, correlation }) => (

@@ -14,7 +14,6 @@ interface DailyChartProps {
   ratings: DailyValues;
   marks?: DailyValues<boolean>;
   maxRating: number;
-  tone: 'info' | 'neutral';
   /** Returns the day's answer in words, or null if it has none. */
   describeDay: (dayIndex: number) => string | null;
 }

@@ -28,7 +28,6 @@ export function MoodCard({ table: { dates, moods }, statistics }: MoodCardProps)
         dates={dates}
         ratings={moods}
         maxRating={MAX_MOOD}
-        tone="info"
         describeDay={describeDay}
       />
     </Card>

@@ -66,7 +66,6 @@ export function TargetsCard({ table, targets }: TargetsCardProps): ReactElement 
         ratings={series.ratings}
         marks={series.acted}
         maxRating={MAX_TARGET_RATING}
-        tone="neutral"
         describeDay={(dayIndex) => describeTargetDay(series, dayIndex)}
       />
     </Card>
