@@ -1,32 +1,49 @@
-import type { CardTable } from '@midpath/core';
+import { isLiveRow, type CardTable, type DateRange } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Separated } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { formatDate } from '@/i18n';
+import { useRowsInRange } from '@/store';
 import { spacing } from '@/theme';
 
-/** Links each day with an "acted" answer to a chain analysis of its first such target. */
-export function SessionTopics({ table }: { table: CardTable }): ReactElement | null {
+const COLLECTIONS = ['journalEntries'] as const;
+
+/** Links each day with an "acted" answer to its chain analysis, or to a new one of its first such target. */
+export function SessionTopics({
+  table,
+  range,
+}: {
+  table: CardTable;
+  range: DateRange;
+}): ReactElement | null {
   const { t } = useTranslation('week');
   const navigation = useAppNavigation();
+  const chainAnalyses = useRowsInRange(COLLECTIONS, range).rows.journalEntries.filter(
+    (entry) => entry.kind === 'chainAnalysis' && isLiveRow(entry),
+  );
   const topics = table.dates.flatMap((date, dayIndex) => {
     const target = table.targets.find(({ acted }) => acted[dayIndex]);
-    return target ? [{ date, behavior: target.label }] : [];
+    const entryId = chainAnalyses.find((entry) => entry.date === date)?.id;
+    return target ? [{ date, behavior: target.label, entryId }] : [];
   });
 
   if (topics.length === 0) return null;
   return (
     <Card title={t('session.title')} style={{ gap: 0, paddingBottom: spacing.sm }}>
       <Separated>
-        {topics.map((topic) => (
+        {topics.map(({ date, behavior, entryId }) => (
           <ListRow
-            key={topic.date}
+            key={date}
             icon="git-commit-outline"
             tone="accent"
-            title={t('session.actedDay', { weekday: formatDate(topic.date, 'weekday') })}
-            subtitle={t('session.openChainAnalysis')}
-            onPress={() => navigation.navigate('ChainAnalysis', topic)}
+            title={t('session.actedDay', { weekday: formatDate(date, 'weekday') })}
+            subtitle={entryId ? t('session.openChainAnalysis') : t('session.startChainAnalysis')}
+            onPress={() =>
+              entryId
+                ? navigation.navigate('JournalEditor', { date, entryId })
+                : navigation.navigate('ChainAnalysis', { date, behavior })
+            }
           />
         ))}
       </Separated>

@@ -32,7 +32,7 @@ function RowLayout({ label, children }: { label?: string; children: ReactNode })
   );
   return (
     <View>
-      {!isLabelInline && labelText}
+      {!isLabelInline && <View style={styles.stackedLabel}>{labelText}</View>}
       <HStack>
         {hasLabelColumn && <View style={styles.label}>{isLabelInline && labelText}</View>}
         {children}
@@ -123,6 +123,7 @@ export function AnswerRow({
 
 const styles = StyleSheet.create({
   label: { width: LABEL_WIDTH, paddingRight: spacing.xs, paddingVertical: spacing.xs / 2 },
+  stackedLabel: { paddingTop: spacing.xs },
   cell: { flex: 1, paddingHorizontal: 1.5, paddingVertical: spacing.xs },
   cellContent: {
     minHeight: CELL_HEIGHT,

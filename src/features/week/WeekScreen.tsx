@@ -1,4 +1,4 @@
-import { addDays, type CardTable } from '@midpath/core';
+import { addDays, type CardTable, type DateRange } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen } from '@/components/layout';
@@ -23,7 +23,13 @@ import { useWeekRange } from './useWeekRange';
 import { WeekGrid } from './WeekGrid';
 import { WeekNotes } from './WeekNotes';
 
-function WeekContent({ table, lastDate }: { table: CardTable; lastDate: string }): ReactElement {
+function WeekContent({
+  table,
+  elapsedRange,
+}: {
+  table: CardTable;
+  elapsedRange: DateRange;
+}): ReactElement {
   const { t } = useTranslation('week');
   const navigation = useAppNavigation();
   const today = useToday();
@@ -35,9 +41,9 @@ function WeekContent({ table, lastDate }: { table: CardTable; lastDate: string }
         title={t('empty.title')}
         message={t('empty.message')}
         action={{
-          label: t('empty.action', { weekday: formatDate(lastDate, 'weekday') }),
+          label: t('empty.action', { weekday: formatDate(elapsedRange.endDate, 'weekday') }),
           variant: 'card',
-          onPress: () => navigation.navigate('Card', { date: lastDate }),
+          onPress: () => navigation.navigate('Card', { date: elapsedRange.endDate }),
         }}
       />
     );
@@ -45,7 +51,7 @@ function WeekContent({ table, lastDate }: { table: CardTable; lastDate: string }
   return (
     <>
       <WeekGrid table={table} today={today} />
-      <SessionTopics table={table} />
+      <SessionTopics table={table} range={elapsedRange} />
       <WeekNotes notes={table.notes} />
     </>
   );
@@ -61,16 +67,19 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const { table, status, retry } = useCardTable({ startDate, endDate });
   const isCurrentWeek = endDate >= today;
   const lastDate = isCurrentWeek ? today : endDate;
-  const year = lastDate.slice(0, 4);
+  const elapsedRange = { startDate, endDate: lastDate };
+
+  const isCurrentYear = lastDate.slice(0, 4) === today.slice(0, 4);
+  const period = formatDateRange({ startDate, endDate });
   const overlineParts = [
-    formatDateRange({ startDate, endDate }),
-    !today.startsWith(year) && year,
-    status === 'ready' &&
-      t('filledDays', {
-        filledCount: table.filledDayCount,
-        count: table.dates.indexOf(lastDate) + 1,
-      }),
+    isCurrentYear ? period : t('periodWithYear', { period, year: lastDate.slice(0, 4) }),
   ];
+  if (status === 'ready' && table.filledDayCount > 0) {
+    const elapsedDayCount = table.dates.indexOf(lastDate) + 1;
+    overlineParts.push(
+      t('filledDays', { filledCount: table.filledDayCount, count: elapsedDayCount }),
+    );
+  }
 
   return (
     <StackScreen
@@ -79,16 +88,14 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
           icon={pdfExport.isUnlocked ? 'share-outline' : 'lock-closed-outline'}
           label={t('exportPdf')}
           onPress={() =>
-            pdfExport.runIfUnlocked(() =>
-              navigation.navigate('ExportPdf', { startDate, endDate: lastDate }),
-            )
+            pdfExport.runIfUnlocked(() => navigation.navigate('ExportPdf', elapsedRange))
           }
         />
       }
     >
       <HStack gap="sm" align="flex-end">
         <VStack fill>
-          <ScreenTitle title={t('title')} overline={overlineParts.filter(Boolean).join(' · ')} />
+          <ScreenTitle title={t('title')} overline={overlineParts.join(' · ')} />
         </VStack>
         <IconButton
           icon="arrow-back"
@@ -105,7 +112,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
       {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
       {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[360, 100]} />}
       {status === 'failed' && <ErrorState onRetry={retry} />}
-      {status === 'ready' && <WeekContent table={table} lastDate={lastDate} />}
+      {status === 'ready' && <WeekContent table={table} elapsedRange={elapsedRange} />}
       <RowGroup>
         <TherapyDayRow />
       </RowGroup>

@@ -1,7 +1,8 @@
 export const week = {
   title: 'Your week',
-  filledDays_one: '{{filledCount}} of 1 day',
-  filledDays_other: '{{filledCount}} of {{count}} days',
+  periodWithYear: '{{period}}, {{year}}',
+  filledDays_one: '{{filledCount}}\u00A0of\u00A01\u00A0day',
+  filledDays_other: '{{filledCount}}\u00A0of\u00A0{{count}}\u00A0days',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   exportPdf: 'Export PDF',
@@ -14,7 +15,8 @@ export const week = {
   session: {
     title: 'For your session',
     actedDay: '{{weekday}} was hard',
-    openChainAnalysis: 'Look at what led up to it',
+    startChainAnalysis: 'Look at what led up to it',
+    openChainAnalysis: 'Open your chain analysis',
   },
   empty: {
     title: 'No cards this week',
