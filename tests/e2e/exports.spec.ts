@@ -22,7 +22,7 @@ test('a note prints exactly as it was typed', async ({ app }) => {
     includesNotes: true,
   });
 
-  expect(await printedPage.getByText('A second line.').innerText()).toBe(NOTE);
+  expect(await printedPage.locator('.note > div').innerText()).toBe(NOTE);
 });
 
 test('a card of 50 items prints on one landscape page per week', async ({ app }) => {

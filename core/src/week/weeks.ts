@@ -1,6 +1,6 @@
 import { addDays, getRangeEndingOn, getWeekday, type DateRange } from '../dates';
 
-export const WEEK_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
 
 /** Returns the seven days that contain `date` and end on `lastWeekday`, 0 (Sunday) to 6. */
 export function getWeekRange(date: string, lastWeekday: number): DateRange {

@@ -9,13 +9,14 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Button, Notice, OptionRow, VStack } from '@/components/ui';
+import { Artwork, Button, Icon, Notice, OptionRow, VStack } from '@/components/ui';
 import { useCardTableBuilder } from '@/features/week';
 import { useRequest, useToday } from '@/hooks';
 import { useServices } from '@/services';
 import type { TextDocument } from '@/services/documents';
 import { useAccount, useAppSelector, useAppStore } from '@/store';
 import { areRowsRestored } from '@/sync';
+import { ON_ARTWORK_COLOR } from '@/theme';
 import { buildCardsCsv } from './buildCardsCsv';
 import { selectAccountRows } from './selectAccountRows';
 
@@ -67,6 +68,11 @@ export function ExportDataScreen(): ReactElement {
         </>
       }
     >
+      <VStack align="center">
+        <Artwork size={148} palette="meadow">
+          <Icon name="download-outline" size={40} color={ON_ARTWORK_COLOR} />
+        </Artwork>
+      </VStack>
       <VStack role="radiogroup" aria-label={t('data.format')} gap="md">
         {FORMATS.map((option) => (
           <OptionRow

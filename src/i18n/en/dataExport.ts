@@ -9,8 +9,7 @@ export const dataExport = {
     format: 'What to export',
     json: {
       label: 'Everything',
-      description:
-        'Cards, journal, assessments, safety plan, practice history and reminders, in one JSON file.',
+      description: 'Your cards, journal, assessments, safety plan and the rest, in one JSON file.',
       action: 'Export JSON',
     },
     csv: {
@@ -34,7 +33,6 @@ export const dataExport = {
     subtitle: 'Your diary card, a week to a page, ready to print or send.',
     dates: 'Dates',
     thisWeek: 'This week',
-    lastWeek: 'Last week',
     lastDays: '{{dayCount}} days',
     from: 'First day',
     to: 'Last day',

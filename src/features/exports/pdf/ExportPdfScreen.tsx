@@ -1,9 +1,7 @@
 import {
-  addDays,
   findPdfRangeError,
   getRangeEndingOn,
   MAX_PDF_DAY_COUNT,
-  WEEK_DAY_COUNT,
   type DateRange,
 } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
@@ -21,14 +19,12 @@ export function ExportPdfScreen({ route }: ScreenProps<'ExportPdf'>): ReactEleme
   const { t } = useTranslation('dataExport');
   const today = useToday();
   const currentWeek = { startDate: useWeekRange(today).startDate, endDate: today };
-  const previousWeek = getRangeEndingOn(addDays(currentWeek.startDate, -1), WEEK_DAY_COUNT);
   const [range, setRange] = useState<DateRange>(route.params ?? currentWeek);
   const [includesNotes, setIncludesNotes] = useState(false);
   const rangeError = findPdfRangeError(range);
 
   const presets = [
     { label: t('pdf.thisWeek'), value: currentWeek },
-    { label: t('pdf.lastWeek'), value: previousWeek },
     ...PRESET_DAY_COUNTS.map((dayCount) => ({
       label: t('pdf.lastDays', { dayCount }),
       value: getRangeEndingOn(today, dayCount),

@@ -1,4 +1,10 @@
-import { getWeekday, isDateInRange, type CardTable, type DateRange } from '@midpath/core';
+import {
+  convertTextToHtml,
+  getWeekday,
+  isDateInRange,
+  type CardTable,
+  type DateRange,
+} from '@midpath/core';
 import type { GridCell, GridSection } from '@/features/week';
 import { formatDate, formatWeekday, i18n } from '@/i18n';
 import { CARD_STYLES } from './cardStyles';
@@ -19,11 +25,6 @@ interface CardDocument {
   includesNotes: boolean;
 }
 
-/** For element content only: it does not escape quotes. */
-function escapeHtmlText(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
-}
-
 function renderCell(cell: GridCell | null): string {
   return cell ? `<td class="${cell.emphasis}">${cell.text}</td>` : '<td class="unanswered">–</td>';
 }
@@ -37,7 +38,7 @@ function renderSection({ name, rows }: GridSection, includedDays: boolean[]): st
     const columns = cells.map((cell, dayIndex) =>
       includedDays[dayIndex] ? renderCell(cell) : '<td class="excluded"></td>',
     );
-    return `<tr><th>${escapeHtmlText(label)}</th>${columns.join('')}</tr>`;
+    return `<tr><th>${convertTextToHtml(label)}</th>${columns.join('')}</tr>`;
   });
   return `<tbody class="${name}">${heading}${body.join('')}</tbody>`;
 }
@@ -86,7 +87,7 @@ function renderNotes(notes: CardTable['notes']): string {
   if (notes.length === 0) return '';
   const entries = notes.map(
     ({ date, text }) =>
-      `<div class="note"><b>${formatDate(date, 'short')}</b><p dir="auto">${escapeHtmlText(text)}</p></div>`,
+      `<div class="note"><b>${formatDate(date, 'short')}</b><div dir="auto">${convertTextToHtml(text)}</div></div>`,
   );
   return `<div class="notes"><h2>${i18n.t('week:notes')}</h2>${entries.join('')}</div>`;
 }
@@ -97,14 +98,15 @@ function renderHeader(table: CardTable, { range, displayName }: CardDocument): s
     .filter((_, index) => index === 0 || index === dates.length - 1)
     .map((date) => formatDate(date, 'monthDayYear'))
     .join(' – ');
-  const name = displayName ? `<b>${escapeHtmlText(displayName)}</b> · ` : '';
+  const name = displayName ? convertTextToHtml(displayName) : '';
   const filledDays = i18n.t('week:filledDays', {
     filledCount: table.filledDayCount,
     count: dates.length,
   });
   return `<header>
     <h1>${i18n.t('dataExport:document.title')} <span>${period}</span></h1>
-    <p>${name}${filledDays}</p>
+    ${name}
+    <p>${filledDays}</p>
   </header>`;
 }
 

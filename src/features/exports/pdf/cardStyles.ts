@@ -17,10 +17,11 @@ export const CARD_STYLES = `
   .week { padding: 0 28pt; }
   .week + .week { break-before: page; }
 
-  header { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; margin-bottom: 8pt; }
-  h1 { flex: none; font-size: 18pt; letter-spacing: -0.4pt; }
+  header { display: flex; align-items: baseline; gap: 16pt; margin-bottom: 8pt; }
+  h1 { flex: 1 0 auto; font-size: 18pt; letter-spacing: -0.4pt; }
   h1 span { margin-left: 8pt; font: italic 14pt Georgia, serif; letter-spacing: 0; }
-  header p { font-size: 10pt; text-align: right; }
+  header div { font-weight: 700; text-align: right; }
+  header p { flex: none; }
   h2, .section th { font-size: 0.8em; font-weight: 700; letter-spacing: 0.5pt; text-transform: uppercase; }
 
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
@@ -29,6 +30,7 @@ export const CARD_STYLES = `
   th:first-child { padding-left: 5pt; padding-right: 3pt; text-align: left; }
   thead th { border-bottom: 1.25pt solid #111; }
   thead th + th { width: 9%; }
+  thead th, td { white-space: nowrap; }
   thead small { display: block; font-size: 0.9em; font-weight: 400; }
   tbody th { font-weight: 400; }
   .section { break-after: avoid; }
@@ -43,7 +45,7 @@ export const CARD_STYLES = `
   .columns > :first-child { width: 46%; }
   .columns > :last-child { width: 54%; }
   .columns th, .columns td { padding-top: 1.5pt; padding-bottom: 1.5pt; }
-  .columns thead th + th { width: 20pt; }
+  .columns thead th + th { width: 21pt; }
 
   .empty { padding: 28pt 0; text-align: center; }
   .legend { margin-top: 8pt; font-size: 7.5pt; break-inside: avoid; }
@@ -53,5 +55,5 @@ export const CARD_STYLES = `
   .notes h2 { margin-bottom: 3pt; break-after: avoid; }
   .note { display: flex; padding: 3pt 0; border-top: 0.5pt dotted #999; font-size: 9pt; }
   .note b { flex: none; width: 68pt; }
-  .note p { white-space: pre-wrap; }
+  .note div { white-space: pre-wrap; }
 `;
