@@ -27,6 +27,7 @@ test('a week', async ({ app, page }) => {
     .getByRole('radio')
     .nth(getWeekday(addDays(today, 2)))
     .click();
+  await app.getControl('Previous week').scrollIntoViewIfNeeded();
   await app.captureScreen('week-in-progress');
 
   await app.pressControl('Previous week');
