@@ -40,7 +40,7 @@ export function createDevServices(): DevServices {
     : createAuthPersistence(encryptedStorage);
   const network = new FakeNetwork();
   const backend = failRequestsWhileOffline(createEmulatorBackend(address, persistence), network);
-  const deviceServices = createPhoneDeviceServices(backend.functionsUrl);
+  const deviceServices = createPhoneDeviceServices();
   deviceServices.network.observeOnline((isOnline) => network.setOnline(isOnline));
 
   return {

@@ -22,7 +22,7 @@ runCommand(async () => {
 
   Ctrl-C stops everything and keeps the data in dev/.data.
 `);
-  await runProcess('expo', [
+  const expoArguments = [
     'start',
     'dev',
     '--dev-client',
@@ -30,6 +30,9 @@ runCommand(async () => {
     'midpath',
     '--port',
     String(ports.app),
-    values.lan ? '--lan' : '--localhost',
-  ]);
+  ];
+  const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY);
+  await runProcess('expo', [...expoArguments, values.lan ? '--lan' : '--localhost'], {
+    env: { EXPO_UNSTABLE_HEADLESS: hasDisplay ? '0' : '1' },
+  });
 });

@@ -38,7 +38,7 @@ export function createPhoneServices(config: AppConfig): Services {
     deviceLock: phoneDeviceLock,
     encryptedStorage,
     plainStorage: AsyncStorage,
-    ...createPhoneDeviceServices(backend.functionsUrl),
+    ...createPhoneDeviceServices(),
     ...createPhoneBillingServices(backend),
     ...createPhoneDocumentServices(),
     ...createPhoneEditorServices(),

@@ -65,7 +65,7 @@ export class SessionManager {
   async setLockEnabled(isLockEnabled: boolean): Promise<void> {
     const { uid } = this.store.getState().session;
     await this.services.encryptedStorage.writeValue(STORAGE_KEY, { uid, isLockEnabled });
-    this.store.dispatch(updateSession({ isLockEnabled }));
+    this.store.dispatch(updateSession({ isLockEnabled, isLocked: false }));
   }
 
   async signOut(): Promise<void> {

@@ -27,21 +27,35 @@ export async function launchApp({ server = new FakeServer(), account = {}, confi
     }));
   if (context) await backend.auth.signInWithToken(createEmulatorToken(context.uid));
 
-  render(<App services={services} />);
-  await waitForFirstScreen();
+  await renderApp(services);
   return { services, server, ...context };
 }
 
-function waitForFirstScreen() {
-  return screen.findByLabelText(/^(Crisis|Continue with email|Unlock|Retry)$/);
+/** Starts the app on a phone, and waits for its first screen. */
+export async function renderApp(services) {
+  render(<App services={services} />);
+  await screen.findAllByLabelText(/^(Crisis|Continue with email|Unlock|Retry)$/);
+  await flushPromises();
 }
 
-/** Unmounts the app and starts it again on the same phone. */
-export async function restartApp(services) {
+function flushPromises() {
+  return act(() => new Promise(setImmediate));
+}
+
+/** Ends the app as the system would: nothing that it writes while unmounting is kept. */
+export async function killApp({ plainStorage }) {
+  const storedEntries = [...plainStorage.values];
   screen.unmount();
-  await act(() => new Promise(setImmediate));
-  render(<App services={services} />);
-  await waitForFirstScreen();
+  await flushPromises();
+  plainStorage.values.clear();
+  storedEntries.forEach(([key, value]) => plainStorage.values.set(key, value));
+}
+
+/** Lets pending writes finish, kills the app, and starts it again on the same phone. */
+export async function restartApp(services) {
+  await flushPromises();
+  await killApp(services);
+  await renderApp(services);
 }
 
 export function navigateTo(routeName, params) {

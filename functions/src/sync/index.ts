@@ -1,6 +1,6 @@
 import { needsCardReconciliation } from '@midpath/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { CallableFunctions } from '../shared/callables';
 import type { ServerContext } from '../shared/ServerContext';
@@ -11,11 +11,6 @@ import { reconcileCard } from './reconcileCard';
 export function createSyncFunctions(context: ServerContext): CallableFunctions<'getServerTime'> {
   return {
     getServerTime: onCall(async () => ({ now: context.getNow() })),
-
-    // NetInfo's reachability probe, so that the app contacts no third party to test the connection.
-    checkReachability: onRequest({ cors: true }, (_request, response) => {
-      response.sendStatus(204);
-    }),
 
     purgeDeletedRows: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 1800 }, () =>
       purgeDeletedRows(context),

@@ -46,7 +46,7 @@ export function CalendarSheet({
       <MonthCalendar
         selectedDate={selectedDate}
         maxDate={today}
-        filledDates={new Set(filledDates)}
+        filledDates={filledDates}
         onSelect={selectDate}
         onMonthChange={setVisibleDate}
       />

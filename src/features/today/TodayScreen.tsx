@@ -10,6 +10,7 @@ import { spacing } from '@/theme';
 import { CalendarSheet } from './CalendarSheet';
 import { CardEditor } from './CardEditor';
 import { SaveStatus } from './SaveStatus';
+import { useNoteDraftRecovery } from './useNoteDraftRecovery';
 import { useSelectedDate } from './useSelectedDate';
 import { WeekStrip } from './WeekStrip';
 import { YesterdayOffer } from './YesterdayOffer';
@@ -24,6 +25,7 @@ export function TodayScreen(): ReactElement {
   const { today, selectedDate, selectDate } = useSelectedDate();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const isToday = selectedDate === today;
+  useNoteDraftRecovery(selectedDate);
   useVoiceCheckInPolling();
 
   return (

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@midpath/core';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
@@ -19,11 +18,9 @@ function convertAppState(state: AppStateStatus): LifecycleState {
   return state === 'active' || state === 'background' ? state : 'inactive';
 }
 
-export function createPhoneDeviceServices(functionsUrl: string): DeviceServices {
-  NetInfo.configure({
-    reachabilityUrl: `${functionsUrl}/checkReachability`,
-    reachabilityLongTimeout: 10 * MINUTE_MS,
-  });
+export function createPhoneDeviceServices(): DeviceServices {
+  // By default NetInfo polls a Google address. Sync finds out for itself whether the server is reachable.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     clock: {
@@ -32,7 +29,6 @@ export function createPhoneDeviceServices(functionsUrl: string): DeviceServices 
       getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
     },
     network: {
-      // The reachability probe can fail on a network that reaches Firestore, so it never gates sync.
       observeOnline(listener) {
         let wasOnline: boolean | undefined;
         // NetInfo also reports changes of signal strength.

@@ -1,11 +1,13 @@
-import { buildEmptyEntryFields } from '@midpath/core';
+import { buildEmptyEntryFields, DAY_MS } from '@midpath/core';
 import { act, screen } from '@testing-library/react-native';
 import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
+  killApp,
   launchApp,
   pressControl,
+  renderApp,
   restartApp,
   typeText,
   waitForServerRows,
@@ -112,17 +114,29 @@ it('offers a chain analysis of the behaviour after "acted"', async () => {
 });
 
 describe('the note', () => {
-  it('survives a killed app before it is committed', async () => {
-    const { services } = await launchApp();
-    act(() => services.network.setOnline(false));
+  async function typeNoteAndKillApp() {
+    const app = await launchApp();
     await typeText('Note', 'Half a thou');
     await act(() => new Promise(setImmediate));
-    // The old process can write nothing more.
-    services.plainStorage.beforeWrite = () => Promise.reject(new Error('the process is killed'));
+    await killApp(app.services);
+    return app;
+  }
 
-    await restartApp(services);
+  it('survives a killed app before it is committed', async () => {
+    const { services } = await typeNoteAndKillApp();
+
+    await renderApp(services);
 
     expect(await screen.findByDisplayValue('Half a thou')).toBeOnTheScreen();
+  });
+
+  it('reaches its own card when the killed app starts again on a later day', async () => {
+    const app = await typeNoteAndKillApp();
+    app.services.clock.offsetMs = DAY_MS;
+
+    await renderApp(app.services);
+
+    await waitForServerRows(app, 'diaryEntries', [{ date: app.today, note: 'Half a thou' }]);
   });
 
   it('is not replaced by a pull while it is being typed', async () => {

@@ -30,6 +30,7 @@ export function NoteAndActions({ date }: { date: string }): ReactElement {
           label={t('note.title')}
           placeholder={t('note.placeholder')}
           value={note.text}
+          readOnly={note.isLoading}
           onChangeText={note.setText}
           onBlur={note.commitText}
           error={

@@ -4,11 +4,14 @@ import { useLifecycle } from '@/hooks';
 import { selectRow, useAppSelector, useLocalValue } from '@/store';
 import { useSaveAnswer } from '../useSaveAnswer';
 
+export const NOTE_DRAFT_SCOPE = 'noteDrafts';
+
 /** A pause in typing this long puts the note on the card. */
 const COMMIT_DELAY_MS = 5000;
 
 export interface NoteDraft {
   text: string;
+  isLoading: boolean;
   isTooLong: boolean;
   setText: (text: string) => void;
   /** Puts the typed text on the card. Resolves with false if it is too long or storage failed. */
@@ -22,7 +25,11 @@ export interface NoteDraft {
 export function useNoteDraft(date: string): NoteDraft {
   const saveAnswer = useSaveAnswer(date);
   const savedNote = useAppSelector((state) => selectRow(state, 'diaryEntries', date)?.note ?? '');
-  const { value: draft, setValue: setDraft } = useLocalValue<string>(`noteDrafts/${date}`);
+  const {
+    value: draft,
+    setValue: setDraft,
+    status,
+  } = useLocalValue<string>(`${NOTE_DRAFT_SCOPE}/${date}`);
   const uncommittedText = useRef(draft);
 
   const commitText = useCallback(async () => {
@@ -53,5 +60,11 @@ export function useNoteDraft(date: string): NoteDraft {
   useLifecycle(() => void commitText());
 
   const text = draft ?? savedNote;
-  return { text, isTooLong: text.length > MAX_NOTE_LENGTH, setText, commitText };
+  return {
+    text,
+    isLoading: status === 'loading',
+    isTooLong: text.length > MAX_NOTE_LENGTH,
+    setText,
+    commitText,
+  };
 }
