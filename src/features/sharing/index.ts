@@ -1,10 +1,30 @@
+import type { ProviderProfile } from '@midpath/core';
 import type { ScreenDefinitions } from '@/hooks';
-import type { FC } from 'react';
-import type { ShareScope } from '@midpath/core';
+import { AddProviderScreen } from './add/AddProviderScreen';
+import { ConfirmProviderScreen } from './add/ConfirmProviderScreen';
+import { FindProviderScreen } from './add/FindProviderScreen';
+import { SharedDataScreen } from './preview/SharedDataScreen';
+import { ProviderScreen } from './provider/ProviderScreen';
+import { SharingScreen } from './SharingScreen';
 
-export type SharingRoutes = { Sharing: undefined };
+export { SharedWithNotice } from './SharedWithNotice';
+export { SharingRow } from './SharingRow';
 
-export const sharingScreens = {} as ScreenDefinitions<SharingRoutes>;
+export type SharingRoutes = {
+  Sharing: undefined;
+  AddProvider: undefined;
+  FindProvider: undefined;
+  /** `code` is null for a provider from the registry. */
+  ConfirmProvider: { provider: ProviderProfile; code: string | null };
+  Provider: { providerId: string };
+  SharedData: { providerId: string };
+};
 
-export const SharingRow: FC = () => null;
-export const SharedWithNotice: FC<{ scope: ShareScope; date: string }> = () => null;
+export const sharingScreens: ScreenDefinitions<SharingRoutes> = {
+  Sharing: { component: SharingScreen },
+  AddProvider: { component: AddProviderScreen },
+  FindProvider: { component: FindProviderScreen },
+  ConfirmProvider: { component: ConfirmProviderScreen },
+  Provider: { component: ProviderScreen },
+  SharedData: { component: SharedDataScreen },
+};

@@ -1,0 +1,56 @@
+import { SHARE_SCOPES, type ShareSettingName, type ShareSettings } from '@midpath/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup, SectionHeader, SwitchRow } from '@/components/ui';
+
+interface SettingSwitchesProps {
+  settings: ShareSettings;
+  scopesHeading: string;
+  /** The setting whose change the server has not confirmed yet. */
+  pendingName?: ShareSettingName;
+  onChange: (name: ShareSettingName, isOn: boolean) => void;
+  /** Shown between the live link and the scopes. */
+  children?: ReactNode;
+}
+
+export function SettingSwitches({
+  settings,
+  scopesHeading,
+  pendingName,
+  onChange,
+  children,
+}: SettingSwitchesProps): ReactElement {
+  const { t } = useTranslation('sharing');
+  const liveDescription = settings.live ? t('settings.liveOn') : t('settings.liveOff');
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="sync-outline"
+          tone={settings.live ? 'success' : 'neutral'}
+          title={t('settings.live')}
+          subtitle={pendingName === 'live' ? t('settings.saving') : liveDescription}
+          isOn={settings.live}
+          disabled={pendingName !== undefined}
+          onChange={(isOn) => onChange('live', isOn)}
+        />
+      </RowGroup>
+      {children}
+      <SectionHeader title={scopesHeading} />
+      <RowGroup>
+        {SHARE_SCOPES.map((scope) => (
+          <SwitchRow
+            key={scope}
+            title={t(`scopes.${scope}`)}
+            subtitle={
+              pendingName === scope ? t('settings.saving') : t(`scopeDescriptions.${scope}`)
+            }
+            isOn={settings.scopes[scope]}
+            disabled={pendingName !== undefined}
+            onChange={(isOn) => onChange(scope, isOn)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

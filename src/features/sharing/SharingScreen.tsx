@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/layout';
+import { Button, EmptyState, ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { usePaidFeature } from '@/features/subscription';
+import { useAppNavigation } from '@/hooks';
+import { Footnote } from './Footnote';
+import { GrantCard } from './GrantCard';
+import { PauseNotice } from './PauseNotice';
+import { useGrantRefresh } from './useGrantRefresh';
+import { useGrants } from './useGrants';
+
+export function SharingScreen(): ReactElement {
+  const { t } = useTranslation('sharing');
+  const navigation = useAppNavigation();
+  const { isUnlocked, runIfUnlocked } = usePaidFeature('sharing');
+  const pullGrants = useGrantRefresh();
+  const grants = useGrants();
+  const currentGrants = grants.filter(({ state }) => state !== 'revoked');
+  const revokedGrants = grants.filter(({ state }) => state === 'revoked');
+
+  return (
+    <StackScreen
+      overline={t('title')}
+      title={t('list.title')}
+      serifWordCount={2}
+      onRefresh={pullGrants}
+      footer={
+        <>
+          {!isUnlocked && <Footnote>{t('list.locked')}</Footnote>}
+          <Button
+            icon={isUnlocked ? 'add' : 'lock-closed-outline'}
+            label={t('addProvider')}
+            onPress={() => runIfUnlocked(() => navigation.navigate('AddProvider'))}
+          />
+        </>
+      }
+    >
+      <PauseNotice grants={grants} />
+      {currentGrants.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          palette="meadow"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
+      )}
+      {currentGrants.map((grant) => (
+        <GrantCard key={grant.id} grant={grant} />
+      ))}
+      <RowGroup>
+        <ListRow
+          icon="document-text-outline"
+          title={t('list.exportTitle')}
+          subtitle={t('list.exportSubtitle')}
+          onPress={() => navigation.navigate('ExportPdf')}
+        />
+      </RowGroup>
+      <Footnote>{t('notMonitored')}</Footnote>
+      {revokedGrants.length > 0 && <SectionHeader title={t('list.revoked')} />}
+      {revokedGrants.map((grant) => (
+        <GrantCard key={grant.id} grant={grant} />
+      ))}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,148 @@
+import { DAY_MS } from '@midpath/core';
+import { act, screen } from '@testing-library/react-native';
+import { BackendError } from '@/services';
+import { getCurrentRoute, navigateTo, pressControl, typeText } from '@tests/support/launchApp';
+import { createDeferred } from '@tests/support/waitUntil';
+import { launchSharingApp, PROVIDER_ROUTE } from './launchSharingApp';
+
+const CARD_SWITCH = /^Diary card/;
+
+async function openProvider(grant = {}, accountOptions = {}) {
+  const app = await launchSharingApp({ grant, ...accountOptions });
+  await navigateTo('Provider', PROVIDER_ROUTE);
+  return app;
+}
+
+function openInvite(expiresAt = Date.now() + DAY_MS) {
+  const invite = { code: 'ABCDE12345', message: 'The invite text', expiresAt };
+  return openProvider({ status: 'pending', invite });
+}
+
+describe('changing access', () => {
+  it('shows a scope as off only once the server has the change', async () => {
+    const { services } = await openProvider();
+    const response = createDeferred();
+    services.requests.intercept = (_name, sendRequest) => response.promise.then(sendRequest);
+
+    await pressControl(CARD_SWITCH, 'switch');
+    expect(screen.getByRole('switch', { name: 'Diary card, Saving…' })).toBeChecked();
+
+    await act(async () => response.resolve());
+    expect(await screen.findByRole('switch', { name: /^Diary card, Mood/ })).not.toBeChecked();
+  });
+
+  it('says that access has not changed when a scope is turned off offline', async () => {
+    const { services } = await openProvider();
+    act(() => services.network.setOnline(false));
+
+    await pressControl(CARD_SWITCH, 'switch');
+
+    expect(screen.getByText('Their access hasn’t changed yet')).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(screen.getByRole('switch', { name: CARD_SWITCH })).toBeChecked();
+  });
+
+  it('says that access has not changed when sharing is stopped offline', async () => {
+    const { services } = await openProvider();
+    act(() => services.network.setOnline(false));
+
+    await pressControl('Stop sharing');
+    await pressControl('Yes, stop sharing');
+
+    expect(screen.getByText('Their access hasn’t changed yet')).toBeOnTheScreen();
+  });
+
+  it('shows the server’s state after a response is lost', async () => {
+    const { services } = await openProvider();
+    services.requests.intercept = async (name, sendRequest) => {
+      const response = await sendRequest();
+      if (name === 'changeShareSetting') throw new BackendError('timeout');
+      return response;
+    };
+
+    await pressControl(/^Journal/, 'switch');
+    await screen.findByText('We couldn’t confirm that');
+    await pressControl('Close');
+
+    expect(
+      await screen.findByRole('switch', { name: /^Journal/, checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lets an expired subscriber turn a scope off', async () => {
+    const { readGrant } = await openProvider({}, { subscription: 'expired' });
+
+    await pressControl(CARD_SWITCH, 'switch');
+
+    expect(readGrant().scopes.card).toBe(false);
+  });
+
+  it('leads an expired subscriber who turns a scope on to the paywall', async () => {
+    await openProvider({}, { subscription: 'expired' });
+
+    await pressControl(/^Journal/, 'switch');
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  });
+});
+
+describe('"Send now"', () => {
+  it('is absent while the link is live', async () => {
+    await openProvider();
+
+    expect(screen.queryByRole('button', { name: 'Send now' })).toBeNull();
+  });
+
+  it('uploads queued edits before the server makes the copy', async () => {
+    const { server, services, uid, today } = await launchSharingApp({ grant: { live: false } });
+    const { intercept } = services.requests;
+    services.requests.intercept = () => Promise.reject(new BackendError('unreachable'));
+    await pressControl('Mood 3, Okay', 'radio');
+    await navigateTo('Provider', PROVIDER_ROUTE);
+    services.requests.intercept = intercept;
+    let copiedEntry;
+    server.callables.sendCopies = async () => {
+      copiedEntry = server.readRow(uid, 'diaryEntries', today);
+    };
+
+    await pressControl('Send now');
+
+    await screen.findByText('Sent');
+    expect(copiedEntry).toMatchObject({ mood: 3 });
+  });
+});
+
+describe('a pending invite', () => {
+  it('goes to the share sheet', async () => {
+    const { services } = await openInvite();
+
+    await pressControl('Share it another way');
+
+    expect(services.links.shareText).toHaveBeenCalledWith('The invite text');
+  });
+
+  it('is mailed to the address as cleaned', async () => {
+    const { server } = await openInvite();
+    server.callables.mailClientInvite = jest.fn();
+
+    await pressControl('Email the invite');
+    await typeText('Their email', ' Office@Example.test ');
+    await pressControl('Send invite');
+
+    await screen.findByText('Invite sent');
+    expect(server.callables.mailClientInvite).toHaveBeenCalledWith({
+      ...PROVIDER_ROUTE,
+      email: 'office@example.test',
+    });
+  });
+
+  it('gets a new code after it expires', async () => {
+    const { server, updateGrant } = await openInvite(Date.now() - DAY_MS);
+    const invite = { code: 'FGHJK67890', message: '', expiresAt: Date.now() + DAY_MS };
+    server.callables.renewClientInvite = () => updateGrant({ invite });
+
+    await pressControl('Get a new code');
+
+    expect(await screen.findByText('FGHJK-67890')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,30 @@
+import { applyShareSetting } from '@midpath/core';
+import { SAMPLE_THERAPIST } from '@dev/sharing/sampleProviders';
+import { buildSampleGrantRow } from '@dev/sharing/sampleRows';
+import { launchApp } from '@tests/support/launchApp';
+
+export const PROVIDER_ROUTE = { providerId: SAMPLE_THERAPIST.id };
+
+/** Launches a subscriber's app. `grant` holds overrides for a grant to the sample therapist. */
+export async function launchSharingApp({ grant, buildExtraRows, ...accountOptions } = {}) {
+  const app = await launchApp({
+    account: {
+      subscription: 'active',
+      ...accountOptions,
+      buildExtraRows: (context) => [
+        ...(grant ? [buildSampleGrantRow(context, SAMPLE_THERAPIST, grant)] : []),
+        ...(buildExtraRows?.(context) ?? []),
+      ],
+    },
+  });
+  const { server, uid } = app;
+  const readGrant = () => server.readRow(uid, 'shareGrants', SAMPLE_THERAPIST.id);
+  const updateGrant = async (changes) =>
+    server.writeRow('shareGrants', { ...readGrant(), ...changes });
+
+  Object.assign(server.callables, {
+    changeShareSetting: ({ name, isOn }) => updateGrant(applyShareSetting(readGrant(), name, isOn)),
+    revokeGrant: () => updateGrant({ status: 'revoked', invite: null }),
+  });
+  return { ...app, readGrant, updateGrant };
+}

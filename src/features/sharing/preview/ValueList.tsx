@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { HStack, Separator, Text, VStack } from '@/components/ui';
+import { useIsLargeText, type Tone } from '@/theme';
+
+export interface LabeledValue {
+  label: string;
+  value: string;
+  /** A caption below both. */
+  details?: string;
+}
+
+function ValueRow({
+  label,
+  value,
+  details = '',
+  tone,
+}: LabeledValue & { tone: Tone }): ReactElement {
+  return (
+    <VStack accessible>
+      <HStack justify="space-between" align="flex-start" gap="sm" wrap={useIsLargeText()}>
+        <Text variant="label" font="regular">
+          {label}
+        </Text>
+        <Text
+          variant="label"
+          font="semibold"
+          tone={tone}
+          style={{ flexShrink: 0, maxWidth: '100%' }}
+        >
+          {value}
+        </Text>
+      </HStack>
+      {details !== '' && (
+        <Text variant="caption" tone="secondary">
+          {details}
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+/** A section of a card, below a separator. It renders nothing without `values`. */
+export function ValueList({
+  title,
+  tone,
+  values,
+}: {
+  title?: string;
+  tone: Tone;
+  values: LabeledValue[];
+}): ReactElement | null {
+  if (values.length === 0) return null;
+  return (
+    <>
+      <Separator />
+      <VStack gap="sm">
+        {title !== undefined && (
+          <Text variant="overline" tone="secondary">
+            {title}
+          </Text>
+        )}
+        {values.map((value, index) => (
+          <ValueRow key={index} tone={tone} {...value} />
+        ))}
+      </VStack>
+    </>
+  );
+}
