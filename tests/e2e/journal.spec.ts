@@ -117,7 +117,7 @@ test('a draft survives a reload', async ({ app, page }) => {
   await page.keyboard.type('Half a thought');
   await waitForDraft(app, uid, 'thought');
 
-  await page.reload();
+  await page.goto('/');
   await app.pressControl('Journal', 'tab');
   await app.pressControl(/^Sample, Draft/);
 
