@@ -1,7 +1,7 @@
 import { hasRiskAnswer, listAssessmentQuestions, type Assessment } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StepScreen } from '@/components/layout/StepScreen';
+import { StepScreen } from '@/components/layout';
 import { OptionRow, Text, VStack } from '@/components/ui';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';

@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
-import { StepScreen } from '@/components/layout/StepScreen';
+import { StepScreen } from '@/components/layout';
 import { Card, TextField, useToast, type ButtonProps } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { useAppNavigation, useRequest, useSaveEdits } from '@/hooks';

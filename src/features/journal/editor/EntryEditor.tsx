@@ -31,6 +31,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height: windowHeight } = useWindowDimensions();
   const isSpaceLimited = useIsLargeText() || windowHeight < MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD;
+  const areDetailsVisible = !(isKeyboardVisible && isSpaceLimited);
   const form = useEntryForm(options);
   const { control } = form;
   const body = useController({ control, name: 'body' });
@@ -69,7 +70,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
           gap="md"
           style={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
         >
-          {!(isKeyboardVisible && isSpaceLimited) && <EntryDetails control={control} />}
+          {areDetailsVisible && <EntryDetails control={control} />}
           <Card style={{ flex: 1, gap: 0, padding: 0 }}>
             <TitleField control={control} />
             <RichTextEditor
@@ -77,14 +78,15 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
               label={t('editor.body')}
               placeholder={t('editor.bodyPlaceholder')}
               html={body.field.value}
-              autoFocus={form.isNewEntry}
+              // The keyboard must not hide who can see the entry before the user has read it.
+              autoFocus={form.isNewEntry && !isSpaceLimited}
               onChangeHtml={body.field.onChange}
               onChangeFormats={setActiveFormats}
             />
           </Card>
           {isBlankSubmission && <Notice message={t('editor.blank')} />}
           <BodyNotices bodyLength={body.field.value.length} hasDraftWriteFailed={hasWriteFailed} />
-          {!isKeyboardVisible && <SharedWithNotice scope="journal" date={date} />}
+          {areDetailsVisible && <SharedWithNotice scope="journal" date={date} />}
           <HStack justify="space-between" gap="sm">
             <FormatToolbar
               activeFormats={activeFormats}

@@ -12,8 +12,6 @@ import {
   Skeleton,
   VStack,
 } from '@/components/ui';
-import { SharedWithNotice } from '@/features/sharing';
-import { useToday } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { useAccount } from '@/store';
 import { spacing } from '@/theme';
@@ -38,7 +36,6 @@ function buildListItems(entries: readonly JournalEntry[]): ListItem[] {
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
   const account = useAccount();
-  const today = useToday();
   const listPadding = useListPadding();
   const refreshControl = useRefreshControl(() => account.syncNow(['journalEntries']));
   const { entries, deletedEntries, status, retry } = useJournalEntries();
@@ -62,7 +59,6 @@ export function JournalScreen(): ReactElement {
           {!isSearching && <NewEntryButtons />}
         </>
       )}
-      {!isSearching && <SharedWithNotice scope="journal" date={today} />}
       {!isSearching && <DraftList />}
     </VStack>
   );
