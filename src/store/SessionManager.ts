@@ -76,7 +76,7 @@ export class SessionManager {
   /** Removes everything that this phone stores for a signed-out account, unsynced edits included. */
   async eraseAccountData(uid: string): Promise<void> {
     await this.signOutCleanup;
-    await getAccountStorage(this.services.encryptedStorage, uid).root.removeAllValues();
+    await getAccountStorage(this.services.encryptedStorage, uid).root.eraseScope();
   }
 
   /** Removes values that can never be decrypted, and downloads the affected accounts again. */

@@ -220,6 +220,12 @@ it.each([
   'signInIdentities',
   'rateLimits',
   'accountDeletions',
+  'providerCodes',
+  'pushDevices',
+  'voiceTokens',
+  'voiceLinkCodes',
+  'voiceReceipts',
+  `users/${OWNER_UID}/purchases`,
   `users/${OWNER_UID}/unknown`,
 ])('closes %s to clients', async (path) => {
   const reference = doc(getDatabase(OWNER_UID), path, OWNER_UID);

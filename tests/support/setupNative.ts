@@ -34,10 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const { nodeGlobals } = globalThis;
 
 /** A kept-alive socket that the emulator has closed fails with "other side closed". */
-function fetchWithoutKeepAlive(url, options = {}) {
+async function fetchWithoutKeepAlive(url, options = {}) {
   const headers = new nodeGlobals.Headers(options.headers);
   headers.set('connection', 'close');
-  return nodeGlobals.fetch(url, { ...options, headers });
+  const response = await nodeGlobals.fetch(url, { ...options, headers });
+  // Node's own json() returns arrays of another realm, which Firestore refuses to write back.
+  return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
 }
 
 for (const [name, value] of Object.entries({ ...nodeGlobals, fetch: fetchWithoutKeepAlive })) {

@@ -15,11 +15,18 @@ export class EncryptedStorage {
     private readonly cipher: Cipher,
     private readonly prefix = 'midpath/',
     private readonly mutex = new Mutex(),
+    private readonly erasedPrefixes: string[] = [],
   ) {}
 
   /** Returns the part of this storage whose keys start with `name/`. */
   createScope(name: string): EncryptedStorage {
-    return new EncryptedStorage(this.storage, this.cipher, `${this.prefix}${name}/`, this.mutex);
+    return new EncryptedStorage(
+      this.storage,
+      this.cipher,
+      `${this.prefix}${name}/`,
+      this.mutex,
+      this.erasedPrefixes,
+    );
   }
 
   async listKeys(): Promise<string[]> {
@@ -54,7 +61,8 @@ export class EncryptedStorage {
   }
 
   async writeValues(entries: readonly (readonly [string, unknown])[]): Promise<void> {
-    if (entries.length === 0) return;
+    const isErased = this.erasedPrefixes.some((prefix) => this.prefix.startsWith(prefix));
+    if (entries.length === 0 || isErased) return;
     await this.mutex.runExclusive(async () => {
       const encodedEntries = entries.map(async ([key, value]): Promise<[string, string]> => [
         this.prefix + key,
@@ -73,6 +81,12 @@ export class EncryptedStorage {
 
   async removeAllValues(): Promise<void> {
     await this.removeValues(await this.listKeys());
+  }
+
+  /** Removes every value and ignores later writes, such as a draft that a closing screen saves. */
+  eraseScope(): Promise<void> {
+    this.erasedPrefixes.push(this.prefix);
+    return this.removeAllValues();
   }
 
   /** Returns the keys whose values are corrupt or were encrypted under a key that is lost. */
