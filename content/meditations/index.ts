@@ -12,8 +12,9 @@ type PracticeScript = Pick<BuiltInPractice, 'id' | 'title' | 'theme' | 'captions
 // A test validates the files, so the app does not at launch.
 const SCRIPTS = [...skills, ...calming, ...acceptance, ...attention] as PracticeScript[];
 
+/** Shortest first. */
 export const BUILT_IN_PRACTICES: BuiltInPractice[] = SCRIPTS.map((script) => ({
   ...script,
   teacher: 'Midpath',
   audioPath: TRACK_FILE_NAMES[script.durationSec],
-}));
+})).sort((left, right) => left.durationSec - right.durationSec);

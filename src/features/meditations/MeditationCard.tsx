@@ -32,7 +32,7 @@ export function MeditationCard({
     <>
       {!isLargeText && <ThemeArtwork theme={theme} size={ARTWORK_SIZE} />}
       <VStack fill>
-        <Text variant="heading" numberOfLines={isLargeText ? undefined : 2}>
+        <Text variant="heading" numberOfLines={isLargeText ? undefined : 3}>
           {title}
         </Text>
         <Text variant="caption" tone="secondary">

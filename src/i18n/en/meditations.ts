@@ -1,6 +1,6 @@
 export const meditations = {
   row: { title: 'Meditations', subtitle: 'By theme, teacher or length' },
-  minutes: '{{minuteCount}} min',
+  minutes: '{{minuteCount}}\u00a0min',
   meditationCount_one: '1 meditation',
   meditationCount_other: '{{count, number}} meditations',
   library: {
@@ -75,6 +75,7 @@ export const meditations = {
     play: 'Play',
     pause: 'Pause',
     playAgain: 'Play again',
+    restart: 'Start from the beginning',
     playDownload: 'Play the download',
     stop: 'Close the player',
     back: 'Back {{seconds}} seconds',

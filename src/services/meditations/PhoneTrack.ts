@@ -7,9 +7,12 @@ import {
 import { BUNDLED_TRACKS } from './bundledTracks';
 import type { Track, TrackOptions, TrackStatus } from './MeditationServices';
 
-function getTrackStatus({ didJustFinish, isBuffering, playing }: AudioStatus): TrackStatus {
+function getTrackStatus(
+  { didJustFinish, isBuffering, playing }: AudioStatus,
+  shouldPlay: boolean,
+): TrackStatus {
   if (didJustFinish) return 'finished';
-  if (isBuffering) return 'loading';
+  if (isBuffering && shouldPlay) return 'loading';
   return playing ? 'playing' : 'paused';
 }
 
@@ -68,11 +71,11 @@ export class PhoneTrack implements Track {
       this.reportFailure();
     } else if (this.phase === 'loading' && status.isLoaded) {
       this.preparePlayback().catch(() => this.reportFailure());
-    } else if (this.phase === 'ready' && (this.pendingSeekCount === 0 || status.didJustFinish)) {
-      // A status sent during a seek can still hold the previous position.
+    } else if (this.phase === 'ready') {
       this.options.onStateChange({
-        status: getTrackStatus({ ...status, isBuffering: status.isBuffering && this.shouldPlay }),
-        positionSec: status.currentTime,
+        status: getTrackStatus(status, this.shouldPlay),
+        // A status sent during a seek can still hold the previous position.
+        positionSec: this.pendingSeekCount > 0 ? this.requestedPositionSec : status.currentTime,
         durationSec: status.duration,
       });
     }

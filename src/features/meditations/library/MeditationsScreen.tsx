@@ -62,6 +62,8 @@ export function MeditationsScreen(): ReactElement {
 
   const isLoading = !isCacheLoaded || (!isComplete && isOnline && !hasRefreshFailed);
   const isFiltered = !isEqualValue(filter, EMPTY_MEDITATION_FILTER);
+  // During a search, the results need the room above the keyboard.
+  const hasThemePicker = filter.query === '' || filter.theme !== null;
   const emptyReason = scope === 'all' || index.length > 0 ? 'noMatch' : scope;
 
   function showAllMeditations(): void {
@@ -85,7 +87,7 @@ export function MeditationsScreen(): ReactElement {
       />
       {index.length > 0 && (
         <>
-          <ThemePicker selectedTheme={filter.theme} onChange={updateFilter} />
+          {hasThemePicker && <ThemePicker selectedTheme={filter.theme} onChange={updateFilter} />}
           <HStack gap="sm" wrap>
             <LengthFilter selectedLength={filter.length} onChange={updateFilter} />
             <TeacherFilter index={index} filter={filter} onChange={updateFilter} />
@@ -105,7 +107,8 @@ export function MeditationsScreen(): ReactElement {
           action={
             isFiltered && (
               <TextButton
-                label={t('library.clearFilters')}
+                label={t('common:clear')}
+                aria-label={t('library.clearFilters')}
                 onPress={() => setFilter(EMPTY_MEDITATION_FILTER)}
               />
             )

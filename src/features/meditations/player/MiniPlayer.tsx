@@ -64,7 +64,13 @@ function StatusText(): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(() => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    backgroundColor: colors.info.tint,
+  },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HStack, Text, Touchable, VStack } from '@/components/ui';
+import { Button, HStack, Text, Touchable, VStack } from '@/components/ui';
 import { createStyleHook, radii, sizes } from '@/theme';
 import { useMeditationStores, usePlayback } from '../state/hooks';
 import { PlayPauseButton } from './PlayPauseButton';
@@ -9,8 +9,20 @@ import { SeekBar, SKIP_INTERVAL_SEC } from './SeekBar';
 const PLAY_BUTTON_SIZE = 78;
 
 export function PlayerControls(): ReactElement {
+  const { t } = useTranslation('meditations');
+  const { player } = useMeditationStores();
+  const canRestart = usePlayback(({ isResumed, status }) => isResumed && status !== 'finished');
   return (
     <VStack gap="xs">
+      {canRestart && (
+        <Button
+          isCompact
+          variant="plain"
+          tone="info"
+          label={t('player.restart')}
+          onPress={() => player.seekTo(0)}
+        />
+      )}
       <SeekBar />
       <HStack justify="center" gap="xxl">
         <SkipButton direction="back" />

@@ -18,6 +18,8 @@ export interface Playback {
   durationSec: number;
   startedAt: number;
   isFromDownload: boolean;
+  /** True from a start at a saved position until the first seek. */
+  isResumed: boolean;
 }
 
 type PlayerServices = Pick<Services, 'audioOutput' | 'clock' | 'crashReporter' | 'createId'>;
@@ -75,7 +77,7 @@ export class Player extends ObservableState<Playback | null> {
     if (!this.state || this.state.status === 'finished') return;
     // A player that is moved to the very end may never report that it finished.
     const positionSec = Math.max(0, Math.min(requestedSec, this.state.durationSec - 1));
-    this.updatePlayback({ positionSec });
+    this.updatePlayback({ positionSec, isResumed: false });
     this.track?.seekTo(positionSec);
   }
 
@@ -111,6 +113,7 @@ export class Player extends ObservableState<Playback | null> {
       durationSec: meditation.durationSec,
       startedAt,
       isFromDownload: file !== undefined,
+      isResumed: startSec > 0,
     });
     this.track = this.services.audioOutput.startTrack({
       audioPath: file?.uri ?? meditation.audioPath,

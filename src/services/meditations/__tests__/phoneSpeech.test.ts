@@ -1,0 +1,16 @@
+import { speak, stop } from 'expo-speech';
+import { phoneSpeech } from '../phoneSpeech';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+
+it('speaks slowly in an English voice', () => {
+  phoneSpeech.speakText('Breathe in.');
+
+  expect(speak).toHaveBeenCalledWith('Breathe in.', { language: 'en', rate: 0.85 });
+});
+
+it('interrupts the current utterance', () => {
+  phoneSpeech.stopSpeaking();
+
+  expect(stop).toHaveBeenCalled();
+});
