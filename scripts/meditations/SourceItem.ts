@@ -15,13 +15,3 @@ export interface SourceItem {
   publisher: string;
   license: string;
 }
-
-/** Returns a string or number as one trimmed line, and any other value as an empty string. */
-export function readText(value: unknown): string {
-  if (typeof value !== 'string' && typeof value !== 'number') return '';
-  return String(value)
-    .normalize('NFC')
-    .replace(/[\u00ad\u200b]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-}

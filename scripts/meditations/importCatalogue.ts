@@ -78,7 +78,14 @@ export async function importCatalogue(options: ImportOptions): Promise<void> {
   const { recordings, skippedItems } = selection;
   for (const { item, reason } of skippedItems)
     writeLine(`Skipped "${item.title || item.id}": ${reason}`);
-  if (recordings.length === 0)
+
+  // The recordings of an unreadable source would look unlisted.
+  const { added, updated, removed } = computeChanges(
+    storedDocuments,
+    selection,
+    shouldPrune && failures.length === 0,
+  );
+  if (recordings.length === 0 && removed.length === 0)
     throw new CommandError(
       [...failures, 'No meditation to import. Nothing was changed.'].join('\n'),
     );
@@ -90,12 +97,6 @@ export async function importCatalogue(options: ImportOptions): Promise<void> {
     );
   }
 
-  // The recordings of an unreadable source would look unlisted.
-  const { added, updated, removed } = computeChanges(
-    storedDocuments,
-    selection,
-    shouldPrune && failures.length === 0,
-  );
   const documents = [...added, ...updated, ...removed];
   if (isDryRun)
     documents.forEach((document) => writeLine(`Would write ${JSON.stringify(document)}`));

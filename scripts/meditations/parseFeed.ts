@@ -1,5 +1,6 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { readText, type SourceItem } from './SourceItem';
+import { readHtmlText, readText } from './readText';
+import type { SourceItem } from './SourceItem';
 
 /** Publishers whose channel titles name a teacher, by the host of the channel's link. */
 const PUBLISHER_PATTERNS = [
@@ -28,12 +29,6 @@ function readChildText(parent: XmlElement, tagName: string): string {
   return readText(listChildren(parent, tagName)[0]?.['#text']);
 }
 
-/** RSS text is HTML inside XML, so its entities are escaped twice: `Q&amp;amp;A`. */
-function convertHtmlToText(html: string): string {
-  const content = html.replace(/<\/?[a-z][^<>]*>/gi, ' ').replaceAll('<', '&lt;');
-  return readChildText(parser.parse(`<text>${content}</text>`), 'text');
-}
-
 /** Throws unless `text` is a well-formed RSS document. */
 export function parseFeed(text: string): SourceItem[] {
   const validation = XMLValidator.validate(text);
@@ -53,8 +48,8 @@ export function parseFeed(text: string): SourceItem[] {
     return {
       format: 'feed',
       id: readChildText(item, 'guid'),
-      title: convertHtmlToText(readChildText(item, 'title')),
-      description: convertHtmlToText(
+      title: readHtmlText(readChildText(item, 'title')),
+      description: readHtmlText(
         ['description', 'itunes:summary', 'itunes:subtitle', 'content:encoded']
           .map((tagName) => readChildText(item, tagName))
           .join(' '),

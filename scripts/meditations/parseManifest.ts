@@ -1,4 +1,5 @@
-import { readText, type SourceItem } from './SourceItem';
+import { readHtmlText, readText } from './readText';
+import type { SourceItem } from './SourceItem';
 
 /** Throws unless `text` is a JSON array. */
 export function parseManifest(text: string): SourceItem[] {
@@ -7,8 +8,8 @@ export function parseManifest(text: string): SourceItem[] {
   return entries.map((entry: Record<string, unknown> | null) => ({
     format: 'manifest',
     id: readText(entry?.id),
-    title: readText(entry?.title),
-    description: readText(entry?.description),
+    title: readHtmlText(entry?.title),
+    description: readHtmlText(entry?.description),
     teacher: readText(entry?.teacher),
     theme: readText(entry?.theme),
     duration: readText(entry?.durationSec),

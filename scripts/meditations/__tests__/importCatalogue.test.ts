@@ -136,9 +136,7 @@ it.each([
 it('removes a stored recording that now fails screening', async () => {
   await importSources([[buildManifestEntry('a')]]);
 
-  await importSources([
-    buildFeed(buildFeedItem('a', { description: 'On dying.' }), buildFeedItem('b')),
-  ]);
+  await importSources([buildFeed(buildFeedItem('a', { description: 'On dying.' }))]);
 
   expect(await readLiveTitles()).toEqual(['Breath b']);
 });

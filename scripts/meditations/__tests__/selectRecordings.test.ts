@@ -94,6 +94,12 @@ it.each([
   ]);
 });
 
+it('removes markup and control characters from a manifest title', () => {
+  const entry = buildManifestEntry('a', { title: '<b>Rest</b> &amp;\nEase\0' });
+
+  expect(selectFromManifest(entry).recordings[0].title).toBe('Rest & Ease');
+});
+
 it('keeps the valid entries beside a null one', () => {
   expect(selectFromManifest(null, buildManifestEntry('a')).recordings).toHaveLength(1);
 });
