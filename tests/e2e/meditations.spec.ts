@@ -22,7 +22,7 @@ const test = appTest.extend({
 
 async function searchLibrary(app, title) {
   await app.navigateTo('Meditations');
-  await app.getControl('Search meditations', 'searchbox').fill(title);
+  await app.getControl('Search meditations', 'searchbox').pressSequentially(title);
 }
 
 async function openMeditation(app, title) {

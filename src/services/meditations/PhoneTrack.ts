@@ -12,7 +12,8 @@ function getTrackStatus(
   shouldPlay: boolean,
 ): TrackStatus {
   if (didJustFinish) return 'finished';
-  if (isBuffering && shouldPlay) return 'loading';
+  // During buffering, `playing` is always false on iOS, and ignores a pause on Android.
+  if (isBuffering) return shouldPlay ? 'loading' : 'paused';
   return playing ? 'playing' : 'paused';
 }
 
@@ -72,6 +73,8 @@ export class PhoneTrack implements Track {
     } else if (this.phase === 'loading' && status.isLoaded) {
       this.preparePlayback().catch(() => this.reportFailure());
     } else if (this.phase === 'ready') {
+      // The lock screen plays and pauses without calling this class.
+      if (!status.isBuffering) this.shouldPlay = status.playing;
       this.options.onStateChange({
         status: getTrackStatus(status, this.shouldPlay),
         // A status sent during a seek can still hold the previous position.

@@ -48,6 +48,7 @@ export class Player extends ObservableState<Playback | null> {
       this.resumePoints.readPosition(meditation.id).catch(this.services.crashReporter.reportError),
       this.downloads.loadFiles(),
     ]);
+    // Another start, or a sign-out, can happen during the reads.
     if (this.requestedMeditation !== meditation) return;
     if (this.state?.meditation.id === meditation.id) return this.play();
     this.saveResumePoint();

@@ -111,6 +111,16 @@ it.each([
   expect(onStateChange.mock.calls).toEqual([[{ status, positionSec: 7, durationSec: 120 }]]);
 });
 
+it('reports a pause that was made during buffering', async () => {
+  const { track, emitStatus, onStateChange } = startTrack();
+  await emitStatus();
+
+  track.pause();
+  await emitStatus({ playing: true, isBuffering: true });
+
+  expect(onStateChange).toHaveBeenCalledWith(expect.objectContaining({ status: 'paused' }));
+});
+
 it('reports the requested position while a seek is pending', async () => {
   const { track, player, emitStatus, onStateChange } = startTrack();
   await emitStatus();
