@@ -9,9 +9,9 @@ import {
 } from '@midpath/core';
 import { error as logError } from 'firebase-functions/logger';
 import type { ServerContext } from '../shared/ServerContext';
-import { generateInviteCode } from './codes';
 import { createGrant } from './createGrant';
 import { createSharingError } from './errors';
+import { generateInviteCode } from './generateInviteCode';
 import { readGrant, requireEntitlement, updateGrant, type GrantKey } from './grants';
 import { enforceCallerLimit } from './rateLimits';
 import { searchProviders } from './searchProviders';

@@ -9,7 +9,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { getRowCollection } from '../shared/rows';
 import { createSharingError } from './errors';
 import { getCopyCollection } from './sentCopies';
-import { loadSharedItems } from './sharedItems';
+import { loadSharedItems, omitSyncFields } from './sharedItems';
 import type { TransactionContext } from './SharingContext';
 
 /**
@@ -36,7 +36,8 @@ export async function listReadableItems<Scope extends ShareScope>(
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(limit);
   const { docs } = await transaction.get(cursor ? query.startAfter(cursor.date, cursor.id) : query);
-  return grant.live
-    ? loadSharedItems(context, grant.userId, scope, docs)
-    : docs.map((copy) => copy.data() as SharedItem<Scope>);
+  if (!grant.live) return docs.map((copy) => copy.data() as SharedItem<Scope>);
+
+  const liveEntries = docs.map((entry) => omitSyncFields(entry.data()));
+  return loadSharedItems(context, grant.userId, scope, liveEntries);
 }

@@ -5,10 +5,11 @@ import {
   type ProviderProfile,
 } from '@midpath/core';
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import { computeSha256 } from '../shared/computeSha256';
 import type { ServerContext } from '../shared/ServerContext';
-import { computeSha256, generateInviteCode } from './codes';
 import { createGrant } from './createGrant';
 import { createSharingError } from './errors';
+import { generateInviteCode } from './generateInviteCode';
 import { getProviderReference } from './providers';
 import { enforceCallerLimit } from './rateLimits';
 import { runReadTransaction, runWriteTransaction, type TransactionContext } from './SharingContext';

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@midpath/core';
+import { computeSha256 } from '../shared/computeSha256';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import type { ServerContext } from '../shared/ServerContext';
-import { computeSha256 } from './codes';
 
 const LIMITS_PER_CALLER = {
   codeAttempt: { maxCount: 30, windowMs: HOUR_MS },

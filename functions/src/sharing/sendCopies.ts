@@ -1,64 +1,33 @@
 import {
   canHoldCopies,
-  CARD_COLLECTIONS,
   ENTRY_COLLECTIONS,
   listEnabledScopes,
-  MINUTE_MS,
   type CallableRequest,
+  type SharedItem,
   type ShareGrant,
-  type ShareScope,
 } from '@midpath/core';
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { getRowCollection } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 import { getAnalyticsStartDate } from './analytics';
 import { createSharingError } from './errors';
 import { readGrant, readLocalDate, requireActiveGrant, updateGrant } from './grants';
-import { deleteCopies, getCopyCollection } from './sentCopies';
-import { loadSharedItems } from './sharedItems';
+import { listUnsentDates, type ScopeSend } from './listUnsentDates';
+import { deleteCopies, getCopyCollection, isWithdrawn } from './sentCopies';
+import { listRowsOnDates, loadSharedItems } from './sharedItems';
 import { runReadTransaction, runWriteTransaction, type TransactionContext } from './SharingContext';
-import { splitIntoChunks } from './splitIntoChunks';
 
 /** Keeps a commit of the longest journal entries under Firestore's 10 MiB limit. */
-const ENTRIES_PER_TRANSACTION = 25;
-const CONCURRENT_TRANSACTION_COUNT = 8;
-/** `sentAt` and `syncedAt` come from different clocks, so each send overlaps the last by this much. */
-const SEND_OVERLAP_MS = MINUTE_MS;
+const COPIES_PER_COMMIT = 25;
 
-/** One scope's part of a "Send now". */
-interface ScopeSend {
-  /** The grant as it was when the send started. */
-  grant: ShareGrant;
-  scope: ShareScope;
-  startDate: string;
-  startedAt: number;
+function groupDatesByYear(dates: string[]): string[][] {
+  const years = new Set(dates.map((date) => date.slice(0, 4)));
+  return [...years].map((year) => dates.filter((date) => date.startsWith(year)));
 }
 
-/** Returns the ids of the entries that changed since the last send, or of all entries before the first. */
-async function listUnsentEntryIds(
-  database: Firestore,
-  { grant, scope, startDate }: ScopeSend,
-): Promise<string[]> {
-  const entryCollection = ENTRY_COLLECTIONS[scope];
-  const sentAt = grant.sentAt[scope];
-  if (sentAt === undefined) {
-    const entries = getRowCollection(database, grant.userId, entryCollection);
-    const snapshot = await entries.where('date', '>=', startDate).select().get();
-    return snapshot.docs.map(({ id }) => id);
-  }
-
-  const changedSince = Timestamp.fromMillis(sentAt - SEND_OVERLAP_MS);
-  const collections = entryCollection === 'diaryEntries' ? CARD_COLLECTIONS : [entryCollection];
-  const snapshots = await Promise.all(
-    collections.map((collection) =>
-      getRowCollection(database, grant.userId, collection)
-        .where('syncedAt', '>', changedSince)
-        .select('entryId')
-        .get(),
-    ),
+function splitIntoCommits(items: SharedItem[]): SharedItem[][] {
+  return Array.from({ length: Math.ceil(items.length / COPIES_PER_COMMIT) }, (_, index) =>
+    items.slice(index * COPIES_PER_COMMIT, (index + 1) * COPIES_PER_COMMIT),
   );
-  const rows = snapshots.flatMap((snapshot) => snapshot.docs);
-  return [...new Set<string>(rows.map((row) => row.get('entryId') ?? row.id))];
 }
 
 /** Throws if the client has withdrawn the scope's copies since the send started. */
@@ -71,19 +40,23 @@ async function requireSendableGrant(
   return grant;
 }
 
-/** Reads and copies in one transaction, so a concurrent deletion cannot leave a copy behind. */
-function copyEntries(server: ServerContext, send: ScopeSend, entryIds: string[]): Promise<void> {
-  const { grant, scope, startDate } = send;
-  const entries = getRowCollection(server.database, grant.userId, ENTRY_COLLECTIONS[scope]);
-  const copies = getCopyCollection(server.database, grant, scope);
+/** Reads each entry again as it commits, so a deletion during the send cannot leave a copy behind. */
+function writeCopies(server: ServerContext, send: ScopeSend, items: SharedItem[]): Promise<void> {
+  const entries = getRowCollection(
+    server.database,
+    send.grant.userId,
+    ENTRY_COLLECTIONS[send.scope],
+  );
+  const copies = getCopyCollection(server.database, send.grant, send.scope);
+  const entryReferences = items.map(({ entry }) => entries.doc(entry.id));
   return runWriteTransaction(server, async (context) => {
-    await requireSendableGrant(context, send);
-    const snapshots = await context.transaction.getAll(...entryIds.map((id) => entries.doc(id)));
-    const sharedEntries = snapshots.filter(
-      (entry) => entry.get('deletedAt') === null && entry.get('date') >= startDate,
-    );
-    for (const item of await loadSharedItems(context, grant.userId, scope, sharedEntries))
-      context.transaction.set(copies.doc(item.entry.id), item);
+    const grant = await requireSendableGrant(context, send);
+    const currentEntries = await context.transaction.getAll(...entryReferences);
+    items.forEach((item, index) => {
+      const entry = currentEntries[index]?.data();
+      if (entry && !isWithdrawn(entry, item, grant))
+        context.transaction.set(copies.doc(entry.id), item);
+    });
   });
 }
 
@@ -92,10 +65,14 @@ async function sendScope(server: ServerContext, send: ScopeSend): Promise<void> 
   // An interrupted request can leave unreadable copies, which setting `sentAt` would expose.
   if (grant.sentAt[scope] === undefined) await deleteCopies(server.database, grant, [scope]);
 
-  const entryIds = await listUnsentEntryIds(server.database, send);
-  const chunks = splitIntoChunks(entryIds, ENTRIES_PER_TRANSACTION);
-  for (const concurrentChunks of splitIntoChunks(chunks, CONCURRENT_TRANSACTION_COUNT))
-    await Promise.all(concurrentChunks.map((chunk) => copyEntries(server, send, chunk)));
+  // One year at a time bounds the memory in use, and the range that an edit to an old entry spans.
+  for (const dates of groupDatesByYear(await listUnsentDates(server.database, send))) {
+    const items = await runReadTransaction(server, async (context) => {
+      const entries = await listRowsOnDates(context, grant.userId, ENTRY_COLLECTIONS[scope], dates);
+      return loadSharedItems(context, grant.userId, scope, entries);
+    });
+    await Promise.all(splitIntoCommits(items).map((chunk) => writeCopies(server, send, chunk)));
+  }
 
   await runWriteTransaction(server, async (context) => {
     const { sentAt } = await requireSendableGrant(context, send);

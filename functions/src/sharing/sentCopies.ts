@@ -32,7 +32,7 @@ export async function deleteCopies(
 }
 
 /** True if `entry` is deleted, was moved before the start date, or is a new card in place of the copied one. */
-function isWithdrawn(entry: DocumentData, copy: DocumentData, grant: ShareGrant): boolean {
+export function isWithdrawn(entry: DocumentData, copy: DocumentData, grant: ShareGrant): boolean {
   return (
     entry.deletedAt !== null ||
     entry.date < grant.startDate ||

@@ -5,32 +5,31 @@ import {
   type SharedItem,
   type ShareScope,
 } from '@midpath/core';
-import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentData } from 'firebase-admin/firestore';
 import { getRowCollection } from '../shared/rows';
 import type { TransactionContext } from './SharingContext';
-import { splitIntoChunks } from './splitIntoChunks';
 
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
-
-function omitSyncFields(snapshot: DocumentSnapshot): DocumentData {
-  const { syncedAt, fieldUpdatedAt, ...row } = snapshot.data() ?? {};
+export function omitSyncFields({ syncedAt, fieldUpdatedAt, ...row }: DocumentData): DocumentData {
   return row;
 }
 
-async function listRowsOnDates(
+/** Returns the rows of `dates` that are not deleted. It reads the whole range that `dates` span. */
+export async function listRowsOnDates(
   { database, transaction }: TransactionContext,
   uid: string,
   collection: DatedCollection,
-  dates: string[],
+  dates: readonly string[],
 ): Promise<DocumentData[]> {
-  const liveRows = getRowCollection(database, uid, collection).where('deletedAt', '==', null);
-  const snapshots = await Promise.all(
-    splitIntoChunks(dates, MAX_FILTER_VALUE_COUNT).map((chunk) =>
-      transaction.get(liveRows.where('date', 'in', chunk)),
-    ),
+  if (dates.length === 0) return [];
+  const sortedDates = [...dates].sort();
+  const { docs } = await transaction.get(
+    getRowCollection(database, uid, collection)
+      .where('deletedAt', '==', null)
+      .where('date', '>=', sortedDates.at(0))
+      .where('date', '<=', sortedDates.at(-1))
+      .orderBy('date', 'desc'),
   );
-  return snapshots.flatMap((snapshot) => snapshot.docs.map(omitSyncFields));
+  return docs.map((row) => omitSyncFields(row.data())).filter(({ date }) => dates.includes(date));
 }
 
 /** Returns one item per entry. A card has every row that a live link can read, cleared answers included. */
@@ -38,9 +37,9 @@ export async function loadSharedItems<Scope extends ShareScope>(
   context: TransactionContext,
   uid: string,
   scope: Scope,
-  entries: DocumentSnapshot[],
+  entries: DocumentData[],
 ): Promise<SharedItem<Scope>[]> {
-  const items = entries.map(omitSyncFields).map((entry) => ({ date: entry.date, entry }));
+  const items = entries.map((entry) => ({ date: entry.date, entry }));
   if (ENTRY_COLLECTIONS[scope] !== 'diaryEntries') return items as SharedItem<Scope>[];
 
   const dates = items.map(({ date }) => date);

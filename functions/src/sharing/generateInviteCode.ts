@@ -1,4 +1,4 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import {
   DAY_MS,
   INVITE_CODE_ALPHABET,
@@ -11,8 +11,4 @@ export function generateInviteCode(now: number): { code: string; expiresAt: numb
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   );
   return { code: characters.join(''), expiresAt: now + INVITE_LIFETIME_DAY_COUNT * DAY_MS };
-}
-
-export function computeSha256(value: string): string {
-  return createHash('sha256').update(value).digest('hex');
 }
