@@ -38,6 +38,13 @@ export function listenToLiveRows(
     where('date', '>=', grant.startDate),
     orderBy('date', 'desc'),
   );
-  onSnapshot(liveRowQuery, ({ docs }) => onRows(docs.map((row) => row.data())), onError);
-  return () => deleteApp(app);
+  const unsubscribe = onSnapshot(
+    liveRowQuery,
+    ({ docs }) => onRows(docs.map((row) => row.data())),
+    onError,
+  );
+  return () => {
+    unsubscribe();
+    return deleteApp(app);
+  };
 }
