@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { buildNewUserFields, getRowPath } from '@midpath/core';
+import express from 'express';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
+import { issueLinkToken } from '../../functions/src/voice/linkTokens';
+
+/** Creates a user that has linked `assistant`. */
+export async function createVoiceAccount(context, assistant, timezone = 'UTC') {
+  const { database } = context;
+  const uid = randomUUID();
+
+  function writeRow(collection, id, fields) {
+    const { row } = buildSeedRow({ uid, now: context.getNow() }, collection, id, fields);
+    return database.doc(getRowPath(uid, collection, id)).set(row, { merge: true });
+  }
+
+  async function listRows(collection) {
+    const { docs } = await database.collection(`users/${uid}/${collection}`).get();
+    return docs.map((document) => document.data());
+  }
+
+  function issueToken(linkedAssistant) {
+    return database.runTransaction((transaction) =>
+      issueLinkToken(context, transaction, uid, linkedAssistant),
+    );
+  }
+
+  await writeRow('users', uid, { ...buildNewUserFields(uid), timezone });
+  return { uid, token: await issueToken(assistant), writeRow, listRows, issueToken };
+}
+
+/** Serves `handler` on loopback for this test file, with the body parsing of Cloud Functions. Returns `getUrl`. */
+export function serveHandler(handler) {
+  const options = { verify: (request, _response, rawBody) => Object.assign(request, { rawBody }) };
+  let server;
+  beforeAll(async () => {
+    server = express()
+      .use(express.json(options), express.urlencoded(options), handler)
+      .listen(0, '127.0.0.1');
+    await once(server, 'listening');
+  });
+  afterAll(() => server.close().closeAllConnections());
+  return () => `http://127.0.0.1:${server.address().port}`;
+}
