@@ -100,6 +100,20 @@ it('asks for each missing rating in turn', async () => {
   ]);
 });
 
+it('asks about an unknown skill, then about a missing rating', async () => {
+  const firstReply = await sendRequest(
+    buildIntent('CheckInIntent', {
+      firstSkill: 'stop',
+      secondSkill: 'juggling',
+      secondRating: '6',
+    }),
+  );
+  const secondReply = await sendRequest(WISE_MIND_CHECK_IN, firstReply);
+
+  expect(firstReply.speech).toContain('Which one did you mean?');
+  expect(secondReply.speech).toContain('What rating would you give STOP');
+});
+
 it('keeps a custom skill’s name as text in SSML', async () => {
   await account.writeRow('skills', 'rest', {
     name: 'Rest & <reset>',

@@ -7,7 +7,8 @@ import {
 } from '@midpath/core';
 import { AFFIRMATIONS } from '..';
 
-const THERAPY_PATTERN = /therap|dbt|diary|skill|urges?\b|crisis|harm|mental|symptom|recover|wise mind/i;
+const THERAPY_PATTERN =
+  /therap|dbt|diary|skill|urges?\b|crisis|harm|mental|symptom|recover|wise mind/i;
 
 it('has at least 150 affirmations, each with its own id and text', () => {
   expect(AFFIRMATIONS.length).toBeGreaterThanOrEqual(150);

@@ -48,5 +48,5 @@ const useStyles = createStyleHook(({ scheme }) => ({
     // Text can overlap the artwork's edge, and light text needs the dimmer glow.
     opacity: scheme === 'dark' ? 0.5 : 0.75,
   },
-  text: { marginRight: ARTWORK_SIZE / 3 },
+  text: { marginRight: ARTWORK_SIZE * 0.4 },
 }));

@@ -16,7 +16,7 @@ export const affirmations = {
   },
   schedule: {
     name: 'Schedule',
-    title: 'When they arrive',
+    title: 'Your schedule',
     off: 'Off. Have up to three sent to you each day.',
     locked: 'Subscribe to have up to three sent to you each day.',
     perDay: 'How many',

@@ -1,6 +1,6 @@
 export const voice = {
   title: 'Voice assistant',
-  subtitle: 'Say the skills you used, and they go on today’s card.',
+  subtitle: 'Add skills to today’s card by saying them.',
   linked: 'Linked',
   notLinked: 'Not linked',
   exampleLabel: 'You could say',
@@ -81,7 +81,7 @@ export const voice = {
       key: {
         title: 'Add your key',
         instruction:
-          'Under Headers, add one named “Authorization” and paste in your key. It’s shown only once, so keep it to yourself.',
+          'Under Headers, add one named “Authorization” and paste in your key. Keep it to yourself. It’s shown only once.',
       },
       reply: {
         title: 'Hear the reply',

@@ -1,9 +1,11 @@
 import { PUNCTUATION } from './splitWords';
 import { findNeighbor, type Token } from './tokenize';
 import {
+  CONTEXT_WORDS,
   DETERMINERS,
   EVERYDAY_WORDS,
   LINKING_WORDS,
+  PHRASE_MARKERS,
   RATING_PREPOSITIONS,
   USE_VERBS,
   VERB_MARKERS,
@@ -24,6 +26,12 @@ function isNamedAsSkill(tokens: readonly Token[], index: number): boolean {
     /^skills?$/.test(tokens[index + 1]?.text ?? '') ||
     (isAfterRating && tokens[index + 1]?.type !== 'unknown')
   );
+}
+
+/** True for "bus stop" and "a walk". */
+function isPartOfPhrase(tokens: readonly Token[], index: number): boolean {
+  const precedingToken = findNeighbor(tokens, index, -1, ({ type }) => type === 'filler');
+  return precedingToken?.type === 'unknown' || tokens[index - 1]?.text === 'a';
 }
 
 /** True for "give a 5 to Wise Mind". */
@@ -51,12 +59,10 @@ function classifyEverydayWord(
   const isBeforeRating =
     findNeighbor(tokens, index, 1, ({ text }) => LINKING_WORDS.has(text) || text === PUNCTUATION)
       ?.type === 'number';
-  if (!isBeforeRating) {
-    const isListItem =
-      (isClauseBoundary(previous) || previous?.type === 'number') && isClauseBoundary(next);
-    return isListItem && word !== 'please' ? 'skill' : 'filler';
+  if (!isBeforeRating && (word === 'please' || word === 'give')) {
+    if (CONTEXT_WORDS.has(next?.text ?? '')) return 'unknown';
+    return word === 'give' && isClauseBoundary(next) ? 'skill' : 'filler';
   }
-
   if (word === 'give' && hasRecipient(tokens, index)) return 'filler';
   if (word === 'stop' && previous?.type === 'skill') return 'skill';
 
@@ -68,7 +74,9 @@ function classifyEverydayWord(
     -1,
     ({ type, text }) => type === 'filler' || (isParenthetical && text === PUNCTUATION),
   );
-  return precedingToken?.type === 'skill' || previous?.text === 'to' ? 'unknown' : 'skill';
+  return precedingToken?.type === 'skill' || PHRASE_MARKERS.has(previous?.text ?? '')
+    ? 'unknown'
+    : 'skill';
 }
 
 /** Demotes each one-word skill name that is used as an ordinary word, as in "bus stop" or "give it a 5". */
@@ -79,12 +87,10 @@ export function resolveAmbiguousWords(tokens: readonly Token[]): Token[] {
     const wordType = EVERYDAY_WORDS.has(text)
       ? classifyEverydayWord(resolvedTokens, index, text)
       : 'skill';
-    const isInUnknownPhrase =
-      tokens[index - 1]?.text === 'a' ||
-      findNeighbor(resolvedTokens, index, -1, (token) => token.type === 'filler')?.type ===
-        'unknown';
+
     if (wordType !== 'skill') resolvedTokens[index] = { type: wordType, text };
-    else if (isInUnknownPhrase) resolvedTokens[index] = { type: 'skill', text, skillIds: [] };
+    else if (isPartOfPhrase(resolvedTokens, index))
+      resolvedTokens[index] = { type: 'skill', text, skillIds: [] };
   });
   return resolvedTokens;
 }

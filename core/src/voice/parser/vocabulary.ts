@@ -27,7 +27,8 @@ export const USE_VERBS = defineWords(`use used using practice practiced practici
   practised practising tried did rate rated log record add`);
 
 /** These can stand between a skill and its rating: "STOP was a 4". */
-export const LINKING_WORDS = defineWords('a an is was at as of skill skills rating rated today');
+export const LINKING_WORDS = defineWords(`a an is was at as of skill skills rating rated today gets
+  got maybe probably about score scored level equals number really helped worked`);
 
 /** These introduce a rating: "it was a 4". */
 export const RATING_CUES = defineWords('it rating rated score scored level');
@@ -59,6 +60,9 @@ export const EVERYDAY_WORDS = defineWords('stop give please fast improve accepts
 
 /** An everyday word is a verb after these: "I'd give". */
 export const VERB_MARKERS = defineWords('i id ill we you would will could should can lets please');
+
+/** An everyday word may continue a phrase after these: "to stop", "really fast". */
+export const PHRASE_MARKERS = defineWords('to it me really so very quite pretty');
 
 /** These never belong to the name of an unknown skill. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set([

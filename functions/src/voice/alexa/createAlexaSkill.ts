@@ -18,7 +18,7 @@ import { buildCheckInSpeech, SPEECH } from '../speech';
 import { CHECK_IN_INTENT, CHECK_IN_SLOTS, RATING_INTENT, RATING_SLOT } from './interactionModel';
 
 interface SessionAttributes {
-  /** The skills that still need a rating. Alexa has just asked about the first. */
+  /** The spoken names that are not yet saved. Alexa has just asked about the first. */
   pendingSkillNames?: string[];
 }
 
@@ -56,10 +56,11 @@ function buildUtterance(envelope: RequestEnvelope, pendingSkillNames: string[]):
   return [...clauses, ...otherSkillNames.map((name) => buildClause(name))].join('; ');
 }
 
-function listUnratedSkillNames(parseErrors: VoiceParseError[], skills: Skill[]): string[] {
-  return parseErrors.flatMap((error) =>
-    'skillId' in error ? (skills.find(({ id }) => id === error.skillId)?.name ?? []) : [],
-  );
+function listPendingSkillNames(parseErrors: VoiceParseError[], skills: Skill[]): string[] {
+  return parseErrors.flatMap((error) => {
+    if ('phrase' in error) return error.phrase;
+    return 'skillId' in error ? (skills.find(({ id }) => id === error.skillId)?.name ?? []) : [];
+  });
 }
 
 async function handleCheckIn(context: ServerContext, input: HandlerInput): Promise<Response> {
@@ -74,11 +75,11 @@ async function handleCheckIn(context: ServerContext, input: HandlerInput): Promi
   if (result.status === 'cardDeleted') return buildStatement(input, SPEECH.cardDeleted);
 
   const { savedCount, parseErrors, skills } = result;
-  // One question per turn, and ratings first, so that a bare number answers the first pending skill.
-  const nextError = parseErrors.find((error) => 'skillId' in error) ?? parseErrors[0];
+  // One question per turn, so that a bare number answers the first pending skill.
+  const [nextError] = parseErrors;
   if (!nextError) return buildStatement(input, buildCheckInSpeech(savedCount, [], skills));
   attributesManager.setSessionAttributes({
-    pendingSkillNames: listUnratedSkillNames(parseErrors, skills),
+    pendingSkillNames: listPendingSkillNames(parseErrors, skills),
   } satisfies SessionAttributes);
   return buildPrompt(input, buildCheckInSpeech(savedCount, [nextError], skills));
 }
