@@ -40,7 +40,9 @@ export class SessionManager {
     const { encryptedStorage, backend, crashReporter } = this.services;
     try {
       const stored = await encryptedStorage.readValue<StoredSession>(STORAGE_KEY);
-      this.switchAccount(stored ?? { uid: null, isLockEnabled: false });
+      const isLockEnabled = stored?.isLockEnabled ?? false;
+      this.store.dispatch(updateSession({ isLockEnabled, isLocked: isLockEnabled }));
+      this.switchAccount(stored?.uid ?? null);
     } catch (error) {
       crashReporter.reportError(error);
       this.store.dispatch(updateSession({ status: 'failed' }));
@@ -49,10 +51,12 @@ export class SessionManager {
     this.unsubscribeFromAuth?.();
     this.unsubscribeFromAuth = backend.auth.observeUid((uid) => {
       if (uid === this.store.getState().session.uid) return;
-      const session = { uid, isLockEnabled: false };
       this.startSignOutCleanup();
-      this.switchAccount(session);
-      encryptedStorage.writeValue(STORAGE_KEY, session).catch(crashReporter.reportError);
+      this.switchAccount(uid);
+      // The lock outlives a lost sign-in, because the copy of the crisis content does.
+      this.persistSession(this.store.getState().session.isLockEnabled).catch(
+        crashReporter.reportError,
+      );
     });
   }
 
@@ -63,20 +67,21 @@ export class SessionManager {
 
   /** The setting is stored with the session, because a reset of the preferences must not unlock the app. */
   async setLockEnabled(isLockEnabled: boolean): Promise<void> {
-    const { uid } = this.store.getState().session;
-    await this.services.encryptedStorage.writeValue(STORAGE_KEY, { uid, isLockEnabled });
+    await this.persistSession(isLockEnabled);
     this.store.dispatch(updateSession({ isLockEnabled, isLocked: false }));
   }
 
   async signOut(): Promise<void> {
     await this.services.backend.auth.signOut();
     await this.signOutCleanup;
+    await this.setLockEnabled(false);
   }
 
   /** Removes everything that this phone stores for a signed-out account, unsynced edits included. */
   async eraseAccountData(uid: string): Promise<void> {
     await this.signOutCleanup;
     await getAccountStorage(this.services.encryptedStorage, uid).root.eraseScope();
+    await this.setLockEnabled(false);
   }
 
   /** Removes values that can never be decrypted, and downloads the affected accounts again. */
@@ -91,7 +96,12 @@ export class SessionManager {
     await this.start();
   }
 
-  private switchAccount({ uid, isLockEnabled }: StoredSession): void {
+  private persistSession(isLockEnabled: boolean): Promise<void> {
+    const session: StoredSession = { uid: this.store.getState().session.uid, isLockEnabled };
+    return this.services.encryptedStorage.writeValue(STORAGE_KEY, session);
+  }
+
+  private switchAccount(uid: string | null): void {
     this.closeAccount();
     this.store.dispatch(accountActions.resetAccount());
     if (uid !== null) {
@@ -99,7 +109,7 @@ export class SessionManager {
       this.current = { account: new Account(uid, this.services, accountStore), detachStore };
     }
     const status = uid === null ? 'signedOut' : 'signedIn';
-    this.store.dispatch(updateSession({ status, uid, isLockEnabled, isLocked: isLockEnabled }));
+    this.store.dispatch(updateSession({ status, uid }));
     const { account } = this;
     void this.signOutCleanup.then(() => account?.open());
   }

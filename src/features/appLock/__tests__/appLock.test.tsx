@@ -35,6 +35,15 @@ it('starts locked after a restart', async () => {
   expect(screen.getByRole('heading', { name: 'Midpath is locked' })).toBeOnTheScreen();
 });
 
+it('stays on after a lost sign-in', async () => {
+  const services = await enableAppLock();
+  await act(() => services.backend.auth.signOut());
+
+  await restartApp(services);
+
+  expect(screen.getByRole('heading', { name: 'Midpath is locked' })).toBeOnTheScreen();
+});
+
 it('covers the card and an open sheet in the app switcher', async () => {
   const services = await enableAppLock();
   await pressControl('STOP, not rated');
