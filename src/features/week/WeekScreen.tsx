@@ -68,6 +68,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const isCurrentWeek = endDate >= today;
   const lastDate = isCurrentWeek ? today : endDate;
   const elapsedRange = { startDate, endDate: lastDate };
+  const nextEndDate = addDays(endDate, table.dates.length);
 
   const isCurrentYear = lastDate.slice(0, 4) === today.slice(0, 4);
   const period = formatDateRange({ startDate, endDate });
@@ -106,7 +107,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
           icon="arrow-forward"
           label={t('nextWeek')}
           disabled={isCurrentWeek}
-          onPress={() => setSelectedDate(addDays(endDate, 1))}
+          onPress={() => setSelectedDate(nextEndDate < today ? nextEndDate : today)}
         />
       </HStack>
       {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}

@@ -139,6 +139,17 @@ it('does not go past the current week', async () => {
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
 });
 
+it('stays on the current week when the therapy day changes after paging back and forward', async () => {
+  await openWeek([]);
+  await pressControl('Previous week');
+  await pressControl('Next week');
+
+  await pressControl('Therapy day, No set day');
+  await pressControl('Tuesday', 'radio');
+
+  expect(await screen.findByText('Mar 11 – 17')).toBeOnTheScreen();
+});
+
 describe('with Tuesday as the therapy day', () => {
   async function openWeekEndingOnTuesday() {
     const app = await openWeek([{ mood: 3 }], { subscription: 'active' });
