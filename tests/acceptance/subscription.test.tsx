@@ -32,5 +32,5 @@ it('an expiry in the store reaches the phone through the server', async () => {
   await restartApp(services);
   await navigateTo('Subscription');
 
-  expect(await screen.findByText(/^Subscription ended on/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Plan ended on/)).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ test('the skills library', async ({ app, page }) => {
   await app.pressControl('See all skills');
   await app.captureScreen('skills-library');
 
-  const searchField = app.getControl('Search by skill or feeling', 'searchbox');
+  const searchField = app.getControl('Search skills', 'searchbox');
   await searchField.fill('xylophone');
   await app.captureScreen('skills-no-results');
   await searchField.fill('anger');

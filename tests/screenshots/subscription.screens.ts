@@ -14,6 +14,7 @@ test('the paywall and its failures', async ({ app, page }) => {
   await app.navigateTo('Paywall', { feature: 'advancedAnalytics' });
   await app.pressControl(/^Six months/, 'radio');
   await app.captureScreen('paywall');
+  await app.captureScreen('paywall-whole-page', { height: 2000 });
 
   for (const [failure, name, title] of [
     ['purchaseFailed', 'failed', 'That didn’t go through'],

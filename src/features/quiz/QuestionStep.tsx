@@ -96,7 +96,7 @@ export function QuestionStep({
         <Text variant="overline" tone="secondary">
           {progressLabel}
         </Text>
-        <Text variant="lead" role="heading">
+        <Text variant="subtitle" role="heading">
           {prompt}
         </Text>
       </VStack>

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, HStack, Icon, Text, VStack } from '@/components/ui';
+import { Artwork, Card, HStack, Icon, Text, VStack } from '@/components/ui';
+
+const GLOW_SIZE = 170;
+const GLOW_STYLE = { position: 'absolute', top: -95, right: -55, opacity: 0.75 } as const;
 
 const BENEFITS = [
   { name: 'analytics', icon: 'stats-chart-outline', tone: 'info' },
@@ -14,7 +17,11 @@ const BENEFITS = [
 export function BenefitsCard({ isSubscribed }: { isSubscribed: boolean }): ReactElement {
   const { t } = useTranslation('subscription');
   return (
-    <Card title={isSubscribed ? t('benefits.unlocked') : t('benefits.locked')}>
+    <Card
+      title={isSubscribed ? t('benefits.unlocked') : t('benefits.locked')}
+      style={{ overflow: 'hidden' }}
+    >
+      <Artwork size={GLOW_SIZE} style={GLOW_STYLE} />
       <VStack gap="sm">
         {BENEFITS.map(({ name, icon, tone }) => (
           <HStack key={name} gap="md">

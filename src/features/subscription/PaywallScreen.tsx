@@ -77,7 +77,11 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
           />
           {offer && (
             <Button
-              label={purchaseRequest.isPending ? t('purchasing') : t('subscribe', { price })}
+              label={
+                purchaseRequest.isPending
+                  ? t('purchasing')
+                  : t(`subscribe.${offer.plan}`, { price })
+              }
               isLoading={purchaseRequest.isPending}
               disabled={!isOnline || isBusy}
               onPress={purchasePlan}

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { useAppNavigation } from '@/hooks';
 import { useSubscription } from './useSubscription';
 
-export interface PaidFeatureAccess {
+interface PaidFeatureAccess {
   isUnlocked: boolean;
   openPaywall: () => void;
   /**

@@ -3,8 +3,7 @@ export const quiz = {
   rowHint: 'Ten questions on one module',
   lastScore: 'Last time: {{score}} out of {{total}}',
   title: 'Skills quiz',
-  subtitle:
-    'Pick a module for ten everyday situations. There’s no timer, and every answer is explained.',
+  subtitle: 'Pick a module for ten questions. There’s no timer, and every answer is explained.',
   topics: {
     mindfulness: 'Wise Mind, observing, describing',
     distressTolerance: 'STOP, TIPP, radical acceptance',

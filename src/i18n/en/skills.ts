@@ -1,12 +1,13 @@
 export const skills = {
   title: 'Skills library',
-  subtitle: 'Open a skill to learn it, or tap + to put it on your card.',
-  search: 'Search by skill or feeling',
+  subtitle: 'Tap + to put a skill on your card.',
+  search: 'Search skills',
   resultCount_one: '{{count}} skill',
   resultCount_other: '{{count}} skills',
   noResults: {
     title: 'No skills found',
-    message: 'Try a feeling or a situation, such as “anger”, “panic” or “saying no”.',
+    message:
+      'Try a feeling or a situation, such as “anger”, “panic” or “saying no”. If you need help right now, tap Crisis.',
   },
   moduleIntros: {
     mindfulness: 'Notice this moment as it is. Every other skill starts here.',

@@ -41,8 +41,8 @@ export const subscription = {
   benefits: {
     locked: 'A subscription adds',
     unlocked: 'Included in your plan',
-    analytics: '90-day trends and links with your mood',
-    sharing: 'Live sharing, set for each provider',
+    analytics: '90-day trends and mood links',
+    sharing: 'Live sharing, set per provider',
     pdfExport: 'Your card as a PDF',
     customization: 'Your own skills, targets and activities',
     crisisItems: 'Your own crisis items',
@@ -54,13 +54,16 @@ export const subscription = {
     label: 'Plans',
     saving: 'Save {{percent}}%',
     month: 'Billed every month',
-    sixMonth: '{{monthlyPrice}} a month, billed every six months',
+    sixMonth: 'Works out at {{monthlyPrice}} a month',
   },
   renewalTerms: {
     month: 'Renews at {{price}} every month until you cancel in your app store.',
     sixMonth: 'Renews at {{price}} every six months until you cancel in your app store.',
   },
-  subscribe: 'Subscribe for {{price}}',
+  subscribe: {
+    month: 'Subscribe for {{price}}/month',
+    sixMonth: 'Subscribe for {{price}}/6 months',
+  },
   purchasing: 'Confirming your purchase',
   activated: 'Your subscription is active.',
   restore: 'Restore purchases',
@@ -107,7 +110,7 @@ export const subscription = {
     free: 'No subscription',
     renewing: 'Renews on {{date}}',
     ending: 'Ends on {{date}}',
-    expired: 'Subscription ended on {{date}}',
+    expired: 'Plan ended on {{date}}',
   },
   expiredNotice:
     'Everything you made is still here, and you can keep using it. Sharing is paused until you subscribe again.',

@@ -10,7 +10,7 @@ import {
   waitForServerRows,
 } from '@tests/support/launchApp';
 
-const SEARCH_LABEL = 'Search by skill or feeling';
+const SEARCH_LABEL = 'Search skills';
 
 it('lists only the chosen module', async () => {
   await launchApp();
