@@ -4,6 +4,7 @@ import {
   buildUpdateEdit,
   DEFAULT_SHARE_SETTINGS,
   ENTRY_COLLECTIONS,
+  getRowPath,
 } from '@midpath/core';
 import { createEmulatorToken } from '@dev/backend/createEmulatorToken';
 import { getLocalAddress } from '@dev/ports';
@@ -169,8 +170,8 @@ describe('a grant that is not live', () => {
       const { portal, client, grant } = await connectAndSend();
       const [copy, ...otherCopies] = await portal.listSentCopies(grant, scope);
 
-      const row = { ...copy.entry, deletedAt: Date.now(), fieldUpdatedAt: {} };
-      await client.server.seedRows([{ collection: ENTRY_COLLECTIONS[scope], row }]);
+      const entryPath = getRowPath(client.uid, ENTRY_COLLECTIONS[scope], copy.entry.id);
+      await createSharedContext().database.doc(entryPath).update({ deletedAt: Date.now() });
 
       await waitUntil(async () =>
         expect(await portal.listSentCopies(grant, scope)).toEqual(otherCopies),
