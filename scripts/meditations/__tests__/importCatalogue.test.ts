@@ -138,7 +138,7 @@ it('removes a stored recording that now fails screening', async () => {
 
   await importSources([buildFeed(buildFeedItem('a', { description: 'On dying.' }))]);
 
-  expect(await readLiveTitles()).toEqual(['Breath b']);
+  expect(await readLiveTitles()).toEqual([]);
 });
 
 it('writes nothing in a dry run', async () => {
