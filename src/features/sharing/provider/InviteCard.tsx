@@ -9,6 +9,7 @@ import { formatDate, getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
 import { createStyleHook, radii, spacing } from '@/theme';
+import { useGrantPolling } from '../useGrantRefresh';
 import { ChangeFailureDialog } from './ChangeFailureDialog';
 import { MailInviteSheet } from './MailInviteSheet';
 import { useGrantChange } from './useGrantChange';
@@ -46,6 +47,7 @@ function ValidInviteCard({ providerId, invite }: InviteCardProps): ReactElement 
   const [isMailSheetOpen, setIsMailSheetOpen] = useState(false);
   const share = useRequest(() => links.shareText(invite.message));
   const expiryDate = getLocalDate(new Date(invite.expiresAt), clock.getTimeZone());
+  useGrantPolling();
 
   return (
     <Card
