@@ -6,28 +6,30 @@ import { createAuthPersistence } from '@/services/backend/createAuthPersistence'
 import type { FirebaseBackend } from '@/services/backend/createFirebaseBackend';
 import { createPhoneDeviceServices } from '@/services/device/createPhoneDeviceServices';
 import { phoneDeviceLock } from '@/services/deviceLock/phoneDeviceLock';
+import { phoneDocuments } from '@/services/documents/phoneDocuments';
+import { PhoneRichTextEditor } from '@/services/editor/PhoneRichTextEditor';
 import { createAesCipher } from '@/services/storage/createAesCipher';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { phoneSecretStorage } from '@/services/storage/phoneSecretStorage';
 import { createAdminFirestore, createEmulatorBackend } from './backend/createEmulatorBackend';
-import { createDevDocumentServices } from './documents/devServices';
-import { createDevEditorServices } from './editor/devServices';
+import { browserDocuments } from './documents/browserDocuments';
+import { PreviewRichTextEditor } from './editor/PreviewRichTextEditor';
 import { getBackendAddress, IS_BROWSER } from './environment';
 import { FakeDeviceLock, FakeNetwork } from './fakes/fakeDevice';
 import { failRequestsWhileOffline } from './fakes/interceptRequests';
 import { createDevMeditationServices } from './meditations/devServices';
 import { PreviewTimePicker } from './preview/PreviewTimePicker';
-import { createFakePushServices } from './reminders/fakeServices';
-import { createFakeBillingServices } from './subscription/fakeServices';
+import { FakePush } from './reminders/FakePush';
+import { FakeBilling } from './subscription/FakeBilling';
 
 /** `Services`, with the controls that the dev panel uses. */
-export type DevServices = Services &
-  ReturnType<typeof createFakeBillingServices> &
-  ReturnType<typeof createFakePushServices> & {
-    backend: FirebaseBackend;
-    network: FakeNetwork;
-    adminFirestore: Firestore;
-  };
+export interface DevServices extends Services {
+  adminFirestore: Firestore;
+  backend: FirebaseBackend;
+  billing: FakeBilling;
+  network: FakeNetwork;
+  push: FakePush;
+}
 
 export function createDevServices(): DevServices {
   const address = getBackendAddress();
@@ -42,6 +44,7 @@ export function createDevServices(): DevServices {
   const backend = failRequestsWhileOffline(createEmulatorBackend(address, persistence), network);
   const deviceServices = createPhoneDeviceServices();
   deviceServices.network.observeOnline((isOnline) => network.setOnline(isOnline));
+  const push = new FakePush();
 
   return {
     ...deviceServices,
@@ -53,10 +56,11 @@ export function createDevServices(): DevServices {
     crashReporter: { reportError: (error) => console.error(error) },
     deviceLock: IS_BROWSER ? new FakeDeviceLock() : phoneDeviceLock,
     TimePicker: IS_BROWSER ? PreviewTimePicker : deviceServices.TimePicker,
-    ...createFakeBillingServices(backend),
-    ...createFakePushServices(),
-    ...createDevDocumentServices(),
-    ...createDevEditorServices(),
+    RichTextEditor: IS_BROWSER ? PreviewRichTextEditor : PhoneRichTextEditor,
+    documents: IS_BROWSER ? browserDocuments : phoneDocuments,
+    billing: new FakeBilling(backend),
+    push,
+    notificationCenter: push,
     ...createDevMeditationServices(backend),
   };
 }

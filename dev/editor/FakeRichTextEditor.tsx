@@ -1,6 +1,6 @@
 import { useImperativeHandle, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
-import type { RichTextEditorProps } from '@/services/editor';
+import type { RichTextEditorProps } from '@/services/editor/RichTextEditor';
 
 /** A plain field whose text is the editor's markup. It reports a toggled format as the active one. */
 export function FakeRichTextEditor({

@@ -9,7 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import { createHTML } from 'react-native-pell-rich-editor';
-import type { RichTextEditorProps } from '@/services/editor';
+import type { RichTextEditorProps } from '@/services/editor/RichTextEditor';
 import {
   buildFontScript,
   buildSetupScript,

@@ -1,5 +1,5 @@
 import type { NotificationData, PushToken, ScheduledReminder } from '@midpath/core';
-import type { NotificationCenter, NotificationPermission, Push } from '@/services/push';
+import type { NotificationCenter, NotificationPermission, Push } from '@/services/push/Push';
 
 /** Records what the app schedules, and delivers nothing. */
 export class FakePush implements Push, NotificationCenter {

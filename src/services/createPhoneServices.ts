@@ -5,14 +5,14 @@ import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { createAuthPersistence } from './backend/createAuthPersistence';
 import { createFirebaseBackend } from './backend/createFirebaseBackend';
-import { createPhoneBillingServices } from './billing';
+import { ServerBilling } from './billing/ServerBilling';
 import { startSentry } from './crashReports/startSentry';
 import { createPhoneDeviceServices } from './device/createPhoneDeviceServices';
 import { phoneDeviceLock } from './deviceLock/phoneDeviceLock';
-import { createPhoneDocumentServices } from './documents';
-import { createPhoneEditorServices } from './editor';
+import { phoneDocuments } from './documents/phoneDocuments';
+import { PhoneRichTextEditor } from './editor/PhoneRichTextEditor';
 import { createPhoneMeditationServices } from './meditations';
-import { createPhonePushServices } from './push';
+import { PhonePush } from './push/PhonePush';
 import type { AppConfig } from './readAppConfig';
 import type { Services } from './Services';
 import { createAesCipher } from './storage/createAesCipher';
@@ -31,6 +31,7 @@ export function createPhoneServices(config: AppConfig): Services {
     functions,
     functionsUrl: `https://${functions.region}-${config.firebase.projectId}.cloudfunctions.net`,
   });
+  const push = new PhonePush();
 
   return {
     backend,
@@ -38,11 +39,12 @@ export function createPhoneServices(config: AppConfig): Services {
     deviceLock: phoneDeviceLock,
     encryptedStorage,
     plainStorage: AsyncStorage,
+    billing: new ServerBilling(backend.callFunction),
+    documents: phoneDocuments,
+    push,
+    notificationCenter: push,
+    RichTextEditor: PhoneRichTextEditor,
     ...createPhoneDeviceServices(),
-    ...createPhoneBillingServices(backend),
-    ...createPhoneDocumentServices(),
-    ...createPhoneEditorServices(),
     ...createPhoneMeditationServices(backend),
-    ...createPhonePushServices(),
   };
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
-import { createFakeDocumentServices } from '@dev/documents/fakeServices';
-import { createFakeEditorServices } from '@dev/editor/fakeServices';
+import { FakeDocuments } from '@dev/documents/FakeDocuments';
+import { FakeRichTextEditor } from '@dev/editor/FakeRichTextEditor';
 import { createHeadlessServices } from '@dev/fakes/createHeadlessServices';
 import { FakeDeviceLock } from '@dev/fakes/fakeDevice';
 import { createFakeMeditationServices } from '@dev/meditations/fakeServices';
-import { createFakePushServices } from '@dev/reminders/fakeServices';
-import { createFakeBillingServices } from '@dev/subscription/fakeServices';
+import { FakePush } from '@dev/reminders/FakePush';
+import { FakeBilling } from '@dev/subscription/FakeBilling';
 import { createNodeCipher } from './createNodeCipher';
 
 /** Pick a time with `typeText('Time picker', '07:30')`. */
@@ -18,6 +18,7 @@ function FakeTimePicker({ time, onConfirm }) {
 export function createTestServices(server) {
   const headlessServices = createHeadlessServices(server.createBackend(), createNodeCipher());
   const { backend } = headlessServices;
+  const push = new FakePush();
   return {
     ...headlessServices,
     appVersion: '1.0.0',
@@ -31,10 +32,11 @@ export function createTestServices(server) {
     },
     locale: { getRegionCode: () => 'US', uses24HourClock: () => false },
     TimePicker: FakeTimePicker,
-    ...createFakeBillingServices(backend),
-    ...createFakeDocumentServices(),
-    ...createFakeEditorServices(),
+    RichTextEditor: FakeRichTextEditor,
+    documents: new FakeDocuments(),
+    billing: new FakeBilling(backend),
+    push,
+    notificationCenter: push,
     ...createFakeMeditationServices(backend),
-    ...createFakePushServices(),
   };
 }

@@ -1,35 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
+import './nativeModuleMocks';
 import { configure } from '@testing-library/react-native';
-
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}));
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
-// FlashList renders nothing until it has measured itself.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const viewport = { x: 0, y: 0, width: 390, height: 844 };
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => viewport,
-    measureFirstChildLayout: () => viewport,
-    measureItemLayout: () => ({ ...viewport, height: 80 }),
-  };
-});
 
 const { nodeGlobals } = globalThis;
 

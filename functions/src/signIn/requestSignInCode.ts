@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   DAY_MS,
   HOUR_MS,
@@ -10,6 +9,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { createCallableError } from '../shared/callables';
+import { generateCode } from '../shared/generateCode';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import { computeHmac, type SignInContext } from './SignInContext';
 
@@ -43,7 +43,7 @@ export async function requestSignInCode(
   );
   await enforceRateLimit(context, `signInSend_${emailHash}`, SEND_LIMITS_PER_ADDRESS);
 
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const code = generateCode('0123456789', SIGN_IN_CODE_LENGTH);
   const expiresAt = context.getNow() + SIGN_IN_CODE_LIFETIME_MS;
   await context.database.doc(`signInCodes/${emailHash}`).set({
     codeHash: computeHmac(context, 'code', `${emailHash}:${code}`),

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { HOUR_MS, purchaseReceiptSchema } from '@midpath/core';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { parseRequest, requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { computeSha256 } from '../shared/computeSha256';
 import { enforceRateLimit } from '../shared/rateLimit';
 import type { ServerContext } from '../shared/ServerContext';
 import { readEntitlement } from './purchaseRecords';
@@ -16,7 +16,7 @@ export type { SubscriptionDependencies };
 const STORE_REQUEST_LIMITS = [{ maxCount: 60, windowMs: HOUR_MS }];
 
 function limitStoreRequests(server: ServerContext, uid: string): Promise<void> {
-  const uidHash = createHash('sha256').update(uid).digest('hex');
+  const uidHash = computeSha256(uid);
   return enforceRateLimit(server, `storeRequest-${uidHash}`, STORE_REQUEST_LIMITS);
 }
 

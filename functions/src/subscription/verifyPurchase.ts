@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { Entitlement, PurchaseReceipt } from '@midpath/core';
 import { logger } from 'firebase-functions/logger';
 import { createCallableError } from '../shared/callables';
+import { computeSha256 } from '../shared/computeSha256';
 import {
   computeNextCheckAt,
   getPurchaseCollection,
@@ -33,7 +33,7 @@ async function recordPurchase(
 ): Promise<void> {
   const { purchaseId, plan, active, expiresAt, willRenew, acknowledgePurchase } = purchase;
   await savePurchaseRecord(context, {
-    id: createHash('sha256').update(`${store}:${purchaseId}`).digest('hex'),
+    id: computeSha256(`${store}:${purchaseId}`),
     uid,
     store,
     token,

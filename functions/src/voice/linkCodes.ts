@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   normalizeVoiceLinkCode,
   VOICE_LINK_CODE_ALPHABET,
@@ -9,6 +8,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import { isAccountDeleted } from '../shared/callables';
 import { computeSha256 } from '../shared/computeSha256';
+import { generateCode } from '../shared/generateCode';
 import type { ServerContext } from '../shared/ServerContext';
 import { issueLinkToken } from './linkTokens';
 
@@ -17,9 +17,7 @@ export async function createLinkCode(
   { database, getNow }: ServerContext,
   uid: string,
 ): Promise<CallableResponse<'createVoiceLinkCode'>> {
-  const code = Array.from({ length: VOICE_LINK_CODE_LENGTH }, () =>
-    VOICE_LINK_CODE_ALPHABET.charAt(randomInt(VOICE_LINK_CODE_ALPHABET.length)),
-  ).join('');
+  const code = generateCode(VOICE_LINK_CODE_ALPHABET, VOICE_LINK_CODE_LENGTH);
   const expiresAt = getNow() + VOICE_LINK_CODE_LIFETIME_MS;
   const codes = database.collection('voiceLinkCodes');
 

@@ -2,7 +2,7 @@ export { ActivityFormSheet } from './ActivityFormSheet';
 export { defineUniqueLabel } from './defineUniqueLabel';
 export type { ItemFormProps } from './ItemFormProps';
 export { LabelField } from './LabelField';
-export type { StarterPickerProps } from './StarterItemPicker';
+export { StarterItemSheet } from './StarterItemSheet';
 export {
   describeActivity,
   describeTarget,

@@ -1,16 +1,9 @@
-import {
-  buildStarterActivityEdits,
-  buildStarterTargetEdits,
-  type ActivityDetails,
-  type TargetDetails,
-} from '@midpath/core';
+import { type ActivityDetails, type TargetDetails } from '@midpath/core';
 import type { ReactElement } from 'react';
 import {
   ActivityFormSheet,
   describeActivity,
   describeTarget,
-  StarterActivityPicker,
-  StarterTargetPicker,
   TargetFormSheet,
 } from '@/features/cardItems';
 import type { ScreenProps } from '@/hooks';
@@ -31,8 +24,6 @@ export function CustomizeCardScreen({ route }: ScreenProps<'CustomizeCard'>): Re
           rows={targets}
           describeItem={describeTarget}
           FormComponent={TargetFormSheet}
-          StarterPicker={StarterTargetPicker}
-          buildStarterEdits={buildStarterTargetEdits}
         />
       );
     case 'skills':
@@ -45,8 +36,6 @@ export function CustomizeCardScreen({ route }: ScreenProps<'CustomizeCard'>): Re
           rows={activities}
           describeItem={describeActivity}
           FormComponent={ActivityFormSheet}
-          StarterPicker={StarterActivityPicker}
-          buildStarterEdits={buildStarterActivityEdits}
         />
       );
   }

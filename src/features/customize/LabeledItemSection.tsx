@@ -4,18 +4,12 @@ import {
   getNextOrder,
   sortByOrder,
   type Row,
-  type RowEdit,
-  type User,
 } from '@midpath/core';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FormSheet } from '@/components/forms';
-import { Button } from '@/components/ui';
-import type { ItemFormProps, StarterPickerProps } from '@/features/cardItems';
+import { StarterItemSheet, type ItemFormProps } from '@/features/cardItems';
 import { usePaidFeature } from '@/features/subscription';
 import { useSaveEdits } from '@/hooks';
 import { useServices } from '@/services';
-import { useUser } from '@/store';
 import { SectionEditor } from './SectionEditor';
 
 type LabeledCollection = 'targets' | 'activities';
@@ -26,8 +20,6 @@ interface LabeledItemSectionProps<Details> {
   rows: LabeledRow<Details>[];
   describeItem: (item: Details) => string;
   FormComponent: ComponentType<ItemFormProps<Details>>;
-  StarterPicker: ComponentType<StarterPickerProps<Details>>;
-  buildStarterEdits: (user: User, items: Details[], createId: () => string) => RowEdit[];
 }
 
 /** Edits targets or activities. A section that has never had an item offers the free starter items. */
@@ -36,22 +28,18 @@ export function LabeledItemSection<Details extends { label: string }>({
   rows,
   describeItem,
   FormComponent,
-  StarterPicker,
-  buildStarterEdits,
 }: LabeledItemSectionProps<Details>): ReactElement {
-  const { t } = useTranslation('customize');
   const { createId } = useServices();
-  const user = useUser();
   const saveEdits = useSaveEdits();
   const hasHadItems = rows.length > 0;
   const access = usePaidFeature(hasHadItems ? 'customization' : 'starterItems');
   // A new item gets its id when the form opens, so that retrying a failed save cannot add it twice.
   const [form, setForm] = useState<{ id: string; row?: LabeledRow<Details> } | null>(null);
-  const [starterItems, setStarterItems] = useState<Details[] | null>(null);
+  const [isChoosingStarters, setIsChoosingStarters] = useState(false);
 
   function startAdding(): void {
     if (hasHadItems) setForm({ id: createId() });
-    else setStarterItems([]);
+    else setIsChoosingStarters(true);
   }
 
   async function saveItem(details: Details): Promise<void> {
@@ -84,21 +72,8 @@ export function LabeledItemSection<Details extends { label: string }>({
           onClose={() => setForm(null)}
         />
       )}
-      {starterItems && !hasHadItems && (
-        <FormSheet
-          title={t(`${section}.add`)}
-          hasChanges={starterItems.length > 0}
-          onClose={() => setStarterItems(null)}
-          footer={
-            <Button
-              label={t('addToCard')}
-              disabled={starterItems.length === 0}
-              onPress={() => saveEdits(buildStarterEdits(user, starterItems, createId))}
-            />
-          }
-        >
-          <StarterPicker selectedItems={starterItems} onChange={setStarterItems} />
-        </FormSheet>
+      {isChoosingStarters && (
+        <StarterItemSheet section={section} onClose={() => setIsChoosingStarters(false)} />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import { Artwork, Button, Icon, Notice, OptionRow, VStack } from '@/components/u
 import { useCardTableBuilder } from '@/features/week';
 import { useRequest, useToday } from '@/hooks';
 import { useServices } from '@/services';
-import type { TextDocument } from '@/services/documents';
+import type { TextDocument } from '@/services/documents/Documents';
 import { useAccount, useAppSelector, useAppStore } from '@/store';
 import { areRowsRestored } from '@/sync';
 import { ON_ARTWORK_COLOR } from '@/theme';

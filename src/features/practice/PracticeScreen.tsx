@@ -7,16 +7,10 @@ import { AffirmationCard } from '@/features/affirmations';
 import { AssessmentsRow } from '@/features/assessments';
 import { MeditationsRow } from '@/features/meditations';
 import { QuizRow } from '@/features/quiz';
+import { MODULE_APPEARANCES } from '@/features/skills';
 import { useAppNavigation } from '@/hooks';
 import { useAccount } from '@/store';
 import { useIsLargeText } from '@/theme';
-
-const MODULE_ICONS = {
-  mindfulness: { name: 'eye-outline', tone: 'info' },
-  distressTolerance: { name: 'umbrella-outline', tone: 'accent' },
-  emotionRegulation: { name: 'pulse-outline', tone: 'success' },
-  interpersonalEffectiveness: { name: 'chatbubbles-outline', tone: 'danger' },
-} as const;
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation('practice');
@@ -50,6 +44,7 @@ function ModuleTile({ module }: { module: SkillModule }): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const { icon, tone } = MODULE_APPEARANCES[module];
   const name = t(`common:modules.${module}`);
   return (
     <Card
@@ -61,7 +56,7 @@ function ModuleTile({ module }: { module: SkillModule }): ReactElement {
         justifyContent: 'space-between',
       }}
     >
-      <IconBadge {...MODULE_ICONS[module]} />
+      <IconBadge name={icon} tone={tone} />
       <VStack>
         <Text variant="heading">{name}</Text>
         <Text variant="caption" tone="secondary">

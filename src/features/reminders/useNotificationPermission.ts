@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
-import type { NotificationPermission } from '@/services/push';
+import type { NotificationPermission } from '@/services/push/Push';
 
 /** Returns null until the permission is known. It is read again on return from the system settings. */
 export function useNotificationPermission(): NotificationPermission | null {

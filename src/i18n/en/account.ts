@@ -19,7 +19,7 @@ export const account = {
     title: 'Your name',
     label: 'Name',
     notSet: 'Not set',
-    hint: 'Providers you share with see this name. It can be left empty.',
+    hint: 'It goes on your PDF card, and is suggested when you add a provider. It can be empty.',
   },
   appearance: { title: 'Appearance', system: 'Match my phone', light: 'Light', dark: 'Dark' },
   signOut: {

@@ -22,6 +22,8 @@ export const cardItems = {
   },
   name: 'Name',
   add: 'Add',
+  choose: { targets: 'Choose targets', activities: 'Choose activities' },
+  addToCard: 'Add to my card',
   addOwn: 'Write my own',
   chosenCount: '{{count}} of {{limit}} chosen',
   safetyRelatedKind: '{{kind}} · safety-related',

@@ -8,7 +8,6 @@ export const customize = {
   deactivate: 'Take {{label}} off my card',
   edit: 'Edit {{label}}',
   full: 'This section has room for {{limit}}. Take one off your card first.',
-  addToCard: 'Add to my card',
   targets: {
     name: 'Targets',
     add: 'Add a target',

@@ -22,7 +22,6 @@ export const today = {
     actedYes: '{{label}}, acted on it',
     actedNo: '{{label}}, didn’t act on it',
     empty: 'Keep an eye on urges, thoughts, feelings or behaviours.',
-    choose: 'Choose targets',
   },
   crisisOffer: {
     title: 'That’s a strong urge',
@@ -50,9 +49,7 @@ export const today = {
     increase: '{{label}}, 5 minutes more',
     invalidMinutes: 'Enter whole minutes, from 0 to {{limit}}.',
     empty: 'Track the small things that keep you steady.',
-    choose: 'Choose activities',
   },
-  addToCard: 'Add to my card',
   note: {
     title: 'Note',
     placeholder: 'Anything you want to remember about the day',

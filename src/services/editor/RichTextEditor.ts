@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { Ref } from 'react';
 
 /** The values are pell's action names. */
 export type TextFormat = 'bold' | 'italic' | 'unorderedList' | 'orderedList';
@@ -18,9 +18,4 @@ export interface RichTextEditorProps {
   onChangeHtml: (html: string) => void;
   /** Receives the formats at the caret. Only the `TextFormat` values are of use. */
   onChangeFormats: (formats: readonly unknown[]) => void;
-}
-
-export interface EditorServices {
-  /** Fills its parent, and scrolls its own content. */
-  RichTextEditor: ComponentType<RichTextEditorProps>;
 }

@@ -26,8 +26,3 @@ export interface NotificationCenter {
   /** Stops remote notifications until the next `Push.getToken`. On Android it needs a connection. */
   revokeToken(): Promise<void>;
 }
-
-export interface PushServices {
-  push: Push;
-  notificationCenter: NotificationCenter;
-}

@@ -8,7 +8,7 @@ export const SKILL_APPEARANCE: Record<
 > = {
   'paced-breathing': { icon: 'radio-button-on', tone: 'info', palette: 'sky' },
   grounding: { icon: 'hand-left-outline', tone: 'success', palette: 'meadow' },
-  stop: { icon: 'pause-outline', tone: 'accent', palette: 'sunrise' },
+  stop: { icon: 'stop-circle-outline', tone: 'accent', palette: 'sunrise' },
   'cold-water': { icon: 'water-outline', tone: 'info', palette: 'sky' },
   'intense-exercise': { icon: 'walk-outline', tone: 'success', palette: 'meadow' },
   'muscle-relaxation': { icon: 'body-outline', tone: 'accent', palette: 'sunrise' },

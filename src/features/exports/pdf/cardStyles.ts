@@ -1,4 +1,4 @@
-import type { PageLayout } from '@/services/documents';
+import type { PageLayout } from '@/services/documents/Documents';
 
 /** US Letter, landscape. */
 export const CARD_PAGE: PageLayout = { width: 792, height: 612, verticalMargin: 24 };

@@ -12,7 +12,7 @@ import { StackScreen } from '@/components/layout';
 import { Button, Card, HStack, IconButton, Notice, VStack } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { useServices } from '@/services';
-import type { RichTextEditorHandle } from '@/services/editor';
+import type { RichTextEditorHandle } from '@/services/editor/RichTextEditor';
 import { spacing, useIsLargeText } from '@/theme';
 import { BodyNotices } from '../BodyNotices';
 import { DeleteEntryButton } from './DeleteEntryButton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, Icon, Text, Touchable } from '@/components/ui';
-import type { TextFormat } from '@/services/editor';
+import type { TextFormat } from '@/services/editor/RichTextEditor';
 import { createStyleHook, radii, sizes, useTheme } from '@/theme';
 
 const FORMATS: TextFormat[] = ['bold', 'italic', 'unorderedList', 'orderedList'];

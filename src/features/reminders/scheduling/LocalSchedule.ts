@@ -1,6 +1,6 @@
 import type { NotificationPlan } from '@midpath/core';
 import { Mutex } from 'async-mutex';
-import type { PushServices } from '@/services/push';
+import type { Services } from '@/services';
 
 /** The phone's pending notifications. Calls take effect in the order in which they are made. */
 export class LocalSchedule {
@@ -8,7 +8,7 @@ export class LocalSchedule {
   /** In memory only: Android drops alarms on a force stop, so each launch schedules everything again. */
   private signaturesById = new Map<string, string>();
 
-  constructor(private readonly services: PushServices) {}
+  constructor(private readonly services: Pick<Services, 'push' | 'notificationCenter'>) {}
 
   /** Makes the pending notifications equal to `plan`, changing only those that differ. */
   applyPlan({ scheduledReminders, timeZone }: NotificationPlan): Promise<void> {

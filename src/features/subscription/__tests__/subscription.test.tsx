@@ -1,6 +1,6 @@
 import { DAY_MS, NO_ENTITLEMENT } from '@midpath/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPhoneBillingServices } from '@/services/billing';
+import { ServerBilling } from '@/services/billing/ServerBilling';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
@@ -138,7 +138,7 @@ describe('the paywall', () => {
   it('reports that the store is unavailable with the production Billing', async () => {
     await openPaywall({
       configure: (services) =>
-        Object.assign(services, createPhoneBillingServices(services.backend)),
+        (services.billing = new ServerBilling(services.backend.callFunction)),
     });
 
     expect(await screen.findByText('The store isn’t available')).toBeOnTheScreen();

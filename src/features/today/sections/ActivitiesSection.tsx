@@ -1,13 +1,7 @@
-import {
-  buildStarterActivityEdits,
-  getEntryItemId,
-  isEqualValue,
-  type ActivityItem,
-} from '@midpath/core';
+import { getEntryItemId, isEqualValue, type ActivityItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, HStack, Separated, Switch, Text } from '@/components/ui';
-import { StarterActivityPicker } from '@/features/cardItems';
 import { selectRow, useAppSelector } from '@/store';
 import { sizes } from '@/theme';
 import { selectActivityItems, type CardDay } from '../selectors';
@@ -19,13 +13,7 @@ export function ActivitiesSection(day: CardDay): ReactElement {
   const { t } = useTranslation('today');
   const activities = useAppSelector((state) => selectActivityItems(state, day), isEqualValue);
   if (activities.length === 0) {
-    return (
-      <StarterSection
-        section="activities"
-        Picker={StarterActivityPicker}
-        buildEdits={buildStarterActivityEdits}
-      />
-    );
+    return <StarterSection section="activities" />;
   }
   return (
     <Card title={t('activities.title')}>

@@ -1,14 +1,7 @@
-import {
-  buildStarterTargetEdits,
-  getEntryItemId,
-  isEqualValue,
-  MAX_TARGET_RATING,
-  type TargetItem,
-} from '@midpath/core';
+import { getEntryItemId, isEqualValue, MAX_TARGET_RATING, type TargetItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, HStack, RatingScale, Separated, Text, VStack } from '@/components/ui';
-import { StarterTargetPicker } from '@/features/cardItems';
 import { selectRow, useAppSelector } from '@/store';
 import { selectTargetItems, type CardDay } from '../selectors';
 import { useSaveAnswer } from '../useSaveAnswer';
@@ -18,13 +11,7 @@ export function TargetsSection(day: CardDay): ReactElement {
   const { t } = useTranslation('today');
   const targets = useAppSelector((state) => selectTargetItems(state, day), isEqualValue);
   if (targets.length === 0) {
-    return (
-      <StarterSection
-        section="targets"
-        Picker={StarterTargetPicker}
-        buildEdits={buildStarterTargetEdits}
-      />
-    );
+    return <StarterSection section="targets" />;
   }
   return (
     <Card title={t('targets.title')} accessory={t('targets.scale')}>

@@ -5,10 +5,6 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { phoneDocuments } from '../phoneDocuments';
 
-// jest-expo backs expo-file-system with that package's own in-memory file system.
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const CSV = { baseName: 'cards', format: 'csv', content: 'Date,Note' };
 const PDF = {
   baseName: 'card',

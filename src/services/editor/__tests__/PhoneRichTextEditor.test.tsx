@@ -1,26 +1,19 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
 import { WebView } from 'react-native-webview';
 import { ServicesContext } from '@/services';
 import { createThemes, darkColors, defaultThemes, ThemeContext } from '@/theme';
 import { PhoneRichTextEditor } from '../PhoneRichTextEditor';
 
-// pell itself runs. Only the native modules under it are replaced.
-jest.mock('react-native-webview', () => ({
-  WebView: class extends jest.requireActual('react').Component {
-    messages = [];
-    postMessage = (json) => this.messages.push(JSON.parse(json));
-    render = () => null;
-  },
-}));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///font.ttf' }) }) },
-}));
-jest.mock('expo-file-system', () => ({
-  File: class {
-    base64 = async () => 'Zm9udA==';
-  },
-}));
+beforeAll(() => {
+  const fontFile = new File(Paths.cache, 'font.ttf');
+  fontFile.write('font');
+  jest
+    .spyOn(Asset, 'fromModule')
+    .mockReturnValue({ downloadAsync: async () => ({ localUri: fontFile.uri }) });
+});
 
 const services = { crashReporter: { reportError: jest.fn() } };
 

@@ -2,28 +2,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { PhonePush } from '../PhonePush';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: {
-    CALENDAR: 'calendar',
-    DAILY: 'daily',
-    DATE: 'date',
-    WEEKLY: 'weekly',
-  },
-  addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 const CONTENT = { title: 'Midpath', body: 'Hello', data: { type: 'diary' } };
 
 let push;

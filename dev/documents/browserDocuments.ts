@@ -1,9 +1,4 @@
-import {
-  createPhoneDocumentServices,
-  type Documents,
-  type DocumentServices,
-} from '@/services/documents';
-import { IS_BROWSER } from '../environment';
+import type { Documents } from '@/services/documents/Documents';
 
 const PRINT_FRAME_ID = 'print-frame';
 
@@ -12,7 +7,7 @@ async function removePrintFrame(): Promise<void> {
 }
 
 /** Opens the browser's print dialog for a PDF, and downloads a text file. */
-const browserDocuments: Documents = {
+export const browserDocuments: Documents = {
   async sharePdf({ html }) {
     await removePrintFrame();
     const frame = Object.assign(document.createElement('iframe'), {
@@ -31,7 +26,3 @@ const browserDocuments: Documents = {
   removeExpiredFiles: async () => undefined,
   removeAllFiles: removePrintFrame,
 };
-
-export function createDevDocumentServices(): DocumentServices {
-  return IS_BROWSER ? { documents: browserDocuments } : createPhoneDocumentServices();
-}

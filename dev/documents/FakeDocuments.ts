@@ -1,7 +1,7 @@
-import type { Documents, PdfDocument, TextDocument } from '@/services/documents';
+import type { Documents, PdfDocument, TextDocument } from '@/services/documents/Documents';
 
 /** Keeps shared documents in memory until they are removed, as Android keeps their files. */
-class FakeDocuments implements Documents {
+export class FakeDocuments implements Documents {
   files: (PdfDocument | TextDocument)[] = [];
   areFilesExpired = false;
 
@@ -20,8 +20,4 @@ class FakeDocuments implements Documents {
   async removeAllFiles(): Promise<void> {
     this.files = [];
   }
-}
-
-export function createFakeDocumentServices(): { documents: FakeDocuments } {
-  return { documents: new FakeDocuments() };
 }
