@@ -7,7 +7,7 @@ import {
   type Provider,
   type ShareGrant,
 } from '@midpath/core';
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import type { ServerContext } from '../shared/ServerContext';
 import { createGrant } from './createGrant';
 import { createSharingError } from './errors';
@@ -81,7 +81,7 @@ export async function mailClientInvite(
   const mail = { to: email, subject: 'A client has invited you to Midpath', text: invite.message };
   await server.mailer.sendMail(mail).catch(({ code }: NodeJS.ErrnoException) => {
     // An SMTP error message can quote the recipient, so only its code is logged.
-    logError('sendMail failed', { code });
+    logger.error('sendMail failed', { code });
     throw createSharingError('mailFailed');
   });
   return null;

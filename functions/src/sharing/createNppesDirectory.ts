@@ -1,5 +1,5 @@
 import type { ProviderSearch } from '@midpath/core';
-import { warn as logWarning } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { convertNppesRecord, type NppesRecord } from './convertNppesRecord';
 import { createSharingError } from './errors';
 import type { ProviderDirectory } from './ProviderDirectory';
@@ -44,10 +44,10 @@ async function fetchResponse(url: string, timeoutMs: number): Promise<NppesRespo
   try {
     const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
     if (response.ok) return (await response.json()) as NppesResponse;
-    logWarning('NPPES request failed', { status: response.status });
+    logger.warn('NPPES request failed', { status: response.status });
   } catch (error) {
     // An error message can quote the search terms, so only its name is logged.
-    logWarning('NPPES request failed', { errorName: (error as Error).name });
+    logger.warn('NPPES request failed', { errorName: (error as Error).name });
   }
   return null;
 }

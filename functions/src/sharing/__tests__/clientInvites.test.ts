@@ -1,4 +1,5 @@
 import { DAY_MS, formatInviteCode } from '@midpath/core';
+import { logger } from 'firebase-functions/logger';
 import { SAMPLE_PSYCHIATRIST } from '@dev/sharing/sampleProviders';
 import {
   acceptClientInvite,
@@ -16,8 +17,6 @@ import {
   TODAY,
   UID,
 } from './sharingFixture';
-
-jest.mock('firebase-functions/logger');
 
 const EMAIL = 'provider@example.test';
 
@@ -111,6 +110,7 @@ it('refuses a sixth mail in one day', async () => {
 
 it('reports a mail that the SMTP server refuses', async () => {
   const { server, mailInvite } = await createInvite();
+  jest.spyOn(logger, 'error').mockImplementation();
   server.mailer.sendMail.mockRejectedValue({ code: 'EENVELOPE' });
 
   await expectRefusal(mailInvite(), 'mailFailed');

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { providerSearchSchema } from '@midpath/core';
+import { logger } from 'firebase-functions/logger';
 import { createNppesDirectory } from '../createNppesDirectory';
-
-jest.mock('firebase-functions/logger');
 
 const PERSON = {
   number: '0000000014',
@@ -32,6 +31,7 @@ let requestedParameters;
 let sendResponse;
 
 beforeEach(async () => {
+  jest.spyOn(logger, 'warn').mockImplementation();
   server = createServer((request, response) => {
     requestedParameters = Object.fromEntries(new URL(request.url, apiUrl).searchParams);
     sendResponse(response);
