@@ -21,8 +21,11 @@ export const EMPTY_MEDITATION_FILTER: MeditationFilter = {
   length: null,
 };
 
+/** Holds every field that a search reads, so that a scan does not touch `meditation`. */
 export interface MeditationIndexEntry {
   meditation: Meditation;
+  theme: MeditationTheme;
+  teacher: string;
   length: MeditationLength;
   searchText: string;
 }
@@ -40,24 +43,37 @@ function classifyLength(durationSec: number): MeditationLength {
   return minuteCount <= 30 ? 'upTo30' : 'over30';
 }
 
+function sortMeditations(meditations: readonly Meditation[]): Meditation[] {
+  const recordings = meditations
+    .filter((meditation) => !isBuiltInPractice(meditation))
+    .map((meditation) => ({
+      meditation,
+      sortKey: meditation.title.replace(/^["“‘«(. ]+/, '').toLowerCase(),
+    }))
+    .sort((left, right) =>
+      left.sortKey < right.sortKey ? -1 : Number(left.sortKey > right.sortKey),
+    )
+    .map(({ meditation }) => meditation);
+  return [...meditations.filter(isBuiltInPractice), ...recordings];
+}
+
 /** Normalizes the searchable text once. Built-in practices come first, then recordings by title. */
 export function buildMeditationIndex(
   meditations: readonly Meditation[],
   themeLabels: Record<MeditationTheme, string>,
 ): MeditationIndexEntry[] {
-  const entries = meditations.map((meditation) => ({
-    meditation,
-    length: classifyLength(meditation.durationSec),
-    // Without its hyphen, "loving-kindness" also matches the query "lovingkindness".
-    searchText: normalizeText(
-      `${meditation.title} ${meditation.teacher} ${themeLabels[meditation.theme]}`,
-    ).replace(/^["“«( ]+|['-]/g, ''),
-  }));
-  const practiceEntries = entries.filter(({ meditation }) => isBuiltInPractice(meditation));
-  const recordingEntries = entries
-    .filter(({ meditation }) => !isBuiltInPractice(meditation))
-    .sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
-  return practiceEntries.concat(recordingEntries);
+  // Entries that are allocated in scan order stay adjacent in memory, which a large catalogue needs.
+  return sortMeditations(meditations).map((meditation) => {
+    const { title, theme, teacher, durationSec } = meditation;
+    return {
+      meditation,
+      theme,
+      teacher,
+      length: classifyLength(durationSec),
+      // Without its hyphen, "loving-kindness" also matches the query "lovingkindness".
+      searchText: normalizeText(`${title} ${teacher} ${themeLabels[theme]}`).replace(/['-]/g, ''),
+    };
+  });
 }
 
 /** Every word of `query` must occur in the title, teacher or theme, ignoring case and accents. */
@@ -71,8 +87,8 @@ export function searchMeditations(
     .filter((word) => word !== '');
   let entries = index.filter(
     (entry) =>
-      (theme === null || entry.meditation.theme === theme) &&
-      (teacher === null || entry.meditation.teacher === teacher) &&
+      (theme === null || entry.theme === theme) &&
+      (teacher === null || entry.teacher === teacher) &&
       (length === null || entry.length === length),
   );
   for (const word of new Set(words)) {
