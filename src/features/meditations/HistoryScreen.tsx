@@ -21,6 +21,7 @@ import {
   Text,
   VStack,
 } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import { useAppNavigation, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { useRowsInRange } from '@/store';
@@ -55,6 +56,7 @@ export function HistoryScreen(): ReactElement {
         renderItem={({ item }) => (
           <SessionCard session={item} meditation={meditationsById.get(item.meditationId)} />
         )}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listPadding}
         ListHeaderComponent={

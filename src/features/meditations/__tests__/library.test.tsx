@@ -37,6 +37,17 @@ it('searches without regard to case or accents', async () => {
   expect(listVisibleTitles()).toEqual([STREAM.title]);
 });
 
+it('ignores a late layout event of a row that a search removed', async () => {
+  await openLibrary();
+  const { onLayout } = screen.root.find(
+    ({ type, props }) => type === 'View' && props.index === 3,
+  ).props;
+
+  await typeText('Search meditations', 'xylophone');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
+});
+
 it('filters by theme', async () => {
   await openLibrary();
 

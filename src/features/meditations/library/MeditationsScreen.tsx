@@ -21,6 +21,7 @@ import {
   TextButton,
   VStack,
 } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import { useAppNavigation } from '@/hooks';
 import { useIsOnline } from '@/store';
 import { spacing } from '@/theme';
@@ -145,6 +146,7 @@ export function MeditationsScreen(): ReactElement {
         data={results}
         keyExtractor={(meditation) => meditation.id}
         renderItem={renderMeditation}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         // Otherwise the list scrolls to follow a row when the results change.
