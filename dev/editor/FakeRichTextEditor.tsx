@@ -10,6 +10,9 @@ export function FakeRichTextEditor({
   onChangeHtml,
   onChangeFormats,
 }: RichTextEditorProps): ReactElement {
-  useImperativeHandle(ref, () => ({ toggleFormat: (format) => onChangeFormats([format]) }));
+  useImperativeHandle(ref, () => ({
+    dismissKeyboard: () => undefined,
+    toggleFormat: (format) => onChangeFormats([format]),
+  }));
   return <TextInput multiline aria-label={label} value={html} onChangeText={onChangeHtml} />;
 }

@@ -57,7 +57,10 @@ export function PreviewRichTextEditor({
     return () => window.removeEventListener('message', handleMessage);
   }, []);
 
-  useImperativeHandle(ref, () => ({ toggleFormat: (format) => sendAction(format, 'result') }));
+  useImperativeHandle(ref, () => ({
+    dismissKeyboard: () => sendAction('content', 'blur'),
+    toggleFormat: (format) => sendAction(format, 'result'),
+  }));
 
   return (
     <iframe

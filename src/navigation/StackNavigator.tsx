@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { OverlayHost } from '@/components/layout';
 import { useTheme } from '@/theme';
 
 const Stack = createNativeStackNavigator();
@@ -16,7 +17,10 @@ interface StackNavigatorProps {
 
 export function StackNavigator({ home, screens }: StackNavigatorProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+    >
       <Stack.Screen name="Home">{() => home}</Stack.Screen>
       {Object.entries(screens).map(([name, { component, options }]) => (
         // ScreenDefinitions has already checked each component against its route's parameters.

@@ -7,3 +7,4 @@ export { StackScreen } from './StackScreen';
 export { StepScreen } from './StepScreen';
 export { TabScreen } from './TabScreen';
 export { EdgeFade } from './EdgeFade';
+export { OverlayHost } from './OverlayHost';

@@ -1,41 +1,33 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useTheme } from '@/theme';
+import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 
-/** A native modal draws above everything, so the app lock hides overlays through this context. */
-export const OverlayVisibilityContext = createContext(true);
-
-interface OverlayProps {
+export interface OverlayProps {
+  /** Called by a tap on the scrim, and by Android's back button. */
   onClose: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The scrim behind sheets and dialogs. A tap on it, and Android's back button, call `onClose`. */
-export function Overlay({ onClose, style, children }: OverlayProps): ReactElement {
-  const { colors } = useTheme();
-  const isVisible = useContext(OverlayVisibilityContext);
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={isVisible}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[{ flex: 1, backgroundColor: colors.scrim }, style]}
-      >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
-    </Modal>
-  );
+/** Shows the overlay with `id`, or removes it if `overlay` is null. */
+export const OverlayHostContext = createContext<(id: string, overlay: OverlayProps | null) => void>(
+  () => {
+    throw new Error('Overlay requires an OverlayHost');
+  },
+);
+
+/**
+ * Renders its children above the whole screen, in the nearest `OverlayHost`. A native modal would draw
+ * above toasts and the app lock, and iOS cannot dismiss two of them at once.
+ *
+ * The children get new props one render late, so a text input's state must live inside them.
+ */
+export function Overlay(props: OverlayProps): null {
+  const id = useId();
+  const setOverlay = useContext(OverlayHostContext);
+  useLayoutEffect(() => setOverlay(id, props), [id, props, setOverlay]);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setOverlay(id, null);
+  }, [id, setOverlay]);
+  return null;
 }

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { createStyleHook, sizes, spacing } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { VStack } from './Stack';
 import { Touchable } from './Touchable';
+
+const DRAG_DELAY_MS = 150;
 
 interface ReorderableRowsProps<Item> {
   items: Item[];
@@ -30,6 +33,8 @@ export function ReorderableRows<Item extends { id: string }>({
   contentContainerStyle,
 }: ReorderableRowsProps<Item>): ReactElement {
   const styles = useStyles();
+  // An unconstrained pan would take scrolling and the back swipe. It starts just after the handle's drag.
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
 
   function moveItem(fromIndex: number, toIndex: number): void {
     if (toIndex >= 0 && toIndex < items.length) onReorder(reorderItems(items, fromIndex, toIndex));
@@ -38,6 +43,7 @@ export function ReorderableRows<Item extends { id: string }>({
   return (
     <ReorderableList
       data={items}
+      panGesture={panGesture}
       keyExtractor={(item) => item.id}
       onReorder={({ from, to }) => moveItem(from, to)}
       ListHeaderComponent={header}
@@ -77,7 +83,8 @@ function DragHandle({
       onAccessibilityAction={({ nativeEvent }) =>
         onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
-      onPressIn={startDrag}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={startDrag}
       style={styles.handle}
     >
       <Icon name="reorder-two-outline" tone="secondary" size={22} />

@@ -7,10 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, sizes, spacing, useTheme } from '@/theme';
-import { OverlayVisibilityContext } from './Overlay';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useEnterAnimation } from './useEnterAnimation';
@@ -34,7 +34,6 @@ export function useToast(): (toast: ToastOptions) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const isVisible = useContext(OverlayVisibilityContext);
 
   useEffect(() => {
     if (!toast) return;
@@ -49,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && isVisible && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
@@ -61,36 +60,39 @@ function ToastView({
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   const color = useTheme().colors.neutral.onFill;
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
   const enterStyle = useEnterAnimation();
   return (
-    <Animated.View style={[styles.toast, { bottom }, enterStyle]}>
-      <Text variant="label" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          style={styles.action}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        >
-          <Text variant="label" font="bold" color={color}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View style={[styles.toast, enterStyle]}>
+        <Text variant="label" color={color} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" font="bold" color={color}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  position: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.card,

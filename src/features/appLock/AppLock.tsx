@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Background } from '@/components/layout';
-import { OverlayVisibilityContext, VStack } from '@/components/ui';
+import { VStack } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
 import { updateSession, useAppDispatch, useAppSelector } from '@/store';
@@ -25,8 +24,7 @@ export function AppLock({
   useLifecycle((state) => {
     setIsActive(state === 'active');
     if (state === 'background' && isLockEnabled) {
-      // React Native's own Keyboard.dismiss does not close the journal editor's keyboard.
-      void KeyboardController.dismiss();
+      Keyboard.dismiss();
       dispatch(updateSession({ isLocked: true }));
     }
   });
@@ -37,10 +35,8 @@ export function AppLock({
 
   return (
     <VStack fill>
-      <VStack fill aria-hidden={isLocked || isCovered}>
-        <OverlayVisibilityContext value={!isLocked && !isCovered}>
-          {children}
-        </OverlayVisibilityContext>
+      <VStack fill collapsable={false} aria-hidden={isLocked || isCovered}>
+        {children}
       </VStack>
       {(isLocked || isCovered) && (
         <View style={StyleSheet.absoluteFill}>

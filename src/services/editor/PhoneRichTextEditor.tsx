@@ -37,6 +37,7 @@ export function PhoneRichTextEditor({
   const [restartCount, setRestartCount] = useState(0);
 
   useImperativeHandle(ref, () => ({
+    dismissKeyboard: () => editorRef.current?.dismissKeyboard(),
     toggleFormat(format) {
       editorRef.current?.focusContentEditor();
       editorRef.current?.sendAction(format, 'result');

@@ -5,6 +5,8 @@ export type TextFormat = 'bold' | 'italic' | 'unorderedList' | 'orderedList';
 
 export interface RichTextEditorHandle {
   toggleFormat(format: TextFormat): void;
+  /** Unlike `Keyboard.dismiss`, this also closes the keyboard of the editor's web view. */
+  dismissKeyboard(): void;
 }
 
 export interface RichTextEditorProps {

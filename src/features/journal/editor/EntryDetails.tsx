@@ -2,15 +2,19 @@ import type { JournalFormValues } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { DateSheet } from '@/components/forms';
 import { Button, Chip, HStack, MoodScale, Sheet } from '@/components/ui';
 import { useToday } from '@/hooks';
 import { formatDateWithContext, getMoodLabel } from '@/i18n';
 import { useServices } from '@/services';
 
+interface EntryDetailsProps {
+  control: Control<JournalFormValues>;
+  onOpenSheet: () => void;
+}
+
 /** The entry's date and mood, each a chip that opens a sheet. */
-export function EntryDetails({ control }: { control: Control<JournalFormValues> }): ReactElement {
+export function EntryDetails({ control, onOpenSheet }: EntryDetailsProps): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
   const { haptics } = useServices();
   const date = useController({ control, name: 'date' }).field;
@@ -20,8 +24,7 @@ export function EntryDetails({ control }: { control: Control<JournalFormValues> 
   const moodLabel = mood.value === null ? null : getMoodLabel(mood.value);
 
   function openSheet(name: 'date' | 'mood'): void {
-    // Unlike React Native's Keyboard.dismiss, this also closes a web view's keyboard.
-    void KeyboardController.dismiss();
+    onOpenSheet();
     setSheet(name);
   }
 

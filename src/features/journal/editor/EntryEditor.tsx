@@ -2,15 +2,12 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardController,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, HStack, IconButton, Notice, VStack } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
+import { useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
 import type { RichTextEditorHandle } from '@/services/editor/RichTextEditor';
 import { spacing, useIsLargeText } from '@/theme';
@@ -42,6 +39,13 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
   const isBlankSubmission =
     body.formState.isSubmitted && body.fieldState.error?.type === 'notBlank';
 
+  function dismissKeyboard(): void {
+    editorRef.current?.dismissKeyboard();
+  }
+
+  // The keyboard would otherwise stay above the lock screen.
+  useLifecycle((state) => state === 'background' && dismissKeyboard());
+
   return (
     <StackScreen
       isScrollable={false}
@@ -51,7 +55,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
             <IconButton
               icon="chevron-down"
               label={t('editor.hideKeyboard')}
-              onPress={() => KeyboardController.dismiss()}
+              onPress={dismissKeyboard}
             />
           )}
           {!form.isNewEntry && <DeleteEntryButton onDelete={form.deleteEntry} />}
@@ -70,7 +74,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
           gap="md"
           style={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
         >
-          {areDetailsVisible && <EntryDetails control={control} />}
+          {areDetailsVisible && <EntryDetails control={control} onOpenSheet={dismissKeyboard} />}
           <Card style={{ flex: 1, gap: 0, padding: 0 }}>
             <TitleField control={control} />
             <RichTextEditor
@@ -101,7 +105,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
           </HStack>
         </VStack>
       </KeyboardAvoidingView>
-      <UnsavedEntryGuard form={form} canKeepDraft={!hasWriteFailed} />
+      <UnsavedEntryGuard form={form} canKeepDraft={!hasWriteFailed} onOpen={dismissKeyboard} />
     </StackScreen>
   );
 }

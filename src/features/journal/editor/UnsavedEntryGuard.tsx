@@ -1,7 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { Dialog, type ButtonProps } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import type { EntryForm } from './useEntryForm';
@@ -9,19 +8,21 @@ import type { EntryForm } from './useEntryForm';
 interface UnsavedEntryGuardProps {
   form: EntryForm;
   canKeepDraft: boolean;
+  onOpen: () => void;
 }
 
 /** Asks whether to save, keep or discard unsaved changes before the screen closes. */
 export function UnsavedEntryGuard({
   form,
   canKeepDraft,
+  onOpen,
 }: UnsavedEntryGuardProps): ReactElement | null {
   const { t } = useTranslation(['journal', 'common']);
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
-    void KeyboardController.dismiss();
+    onOpen();
     setBlockedAction(data.action);
   });
 

@@ -1,12 +1,16 @@
-import '@/i18n';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { PublicNavigator } from '@/navigation/PublicNavigator';
 import { PhoneTimePicker } from '../PhoneTimePicker';
 
 function renderPicker() {
   const handlers = { onConfirm: jest.fn(), onDismiss: jest.fn() };
-  render(<PhoneTimePicker label="Reminder time" time="20:00" {...handlers} />);
+  render(
+    <PublicNavigator>
+      <PhoneTimePicker label="Reminder time" time="20:00" {...handlers} />
+    </PublicNavigator>,
+  );
   const nativeProps =
     Platform.OS === 'ios'
       ? screen.UNSAFE_getByType(DateTimePicker).props

@@ -1,0 +1,56 @@
+import { useCallback, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useAppNavigation, useHardwareBack } from '@/hooks';
+import { useTheme } from '@/theme';
+import { OverlayHostContext, VStack, type OverlayProps } from '../ui';
+
+/** Wraps a stack screen, and draws its open sheets and dialogs above it in the order that they opened. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const [overlays, setOverlays] = useState<ReadonlyMap<string, OverlayProps>>(new Map());
+  const [topId, topOverlay] = [...overlays].pop() ?? [];
+  const hasOverlay = topId !== undefined;
+
+  const setOverlay = useCallback((id: string, overlay: OverlayProps | null) => {
+    setOverlays((previousOverlays) => {
+      const nextOverlays = new Map(previousOverlays);
+      if (overlay) nextOverlays.set(id, overlay);
+      else nextOverlays.delete(id);
+      return nextOverlays;
+    });
+  }, []);
+
+  useHardwareBack(hasOverlay, () => topOverlay?.onClose());
+  useLayoutEffect(() => {
+    if (!hasOverlay) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasOverlay, navigation]);
+
+  return (
+    <OverlayHostContext value={setOverlay}>
+      {/* Without collapsable={false}, a change of aria-hidden would reattach the screen's native views. */}
+      <VStack fill collapsable={false} aria-hidden={hasOverlay}>
+        {children}
+      </VStack>
+      {Array.from(overlays, ([id, overlay]) => (
+        <KeyboardAvoidingView
+          key={id}
+          aria-hidden={id !== topId}
+          behavior="padding"
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, overlay.style]}
+        >
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={overlay.onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {overlay.children}
+        </KeyboardAvoidingView>
+      ))}
+    </OverlayHostContext>
+  );
+}
