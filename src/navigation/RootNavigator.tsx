@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
-import { TimeZoneSync } from '@/features/account';
+import { DeletedAccountCleanup, TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
@@ -54,6 +54,7 @@ export function RootNavigator(): ReactElement {
         <StackNavigator home={<HomeScreen />} screens={screens} />
       </PlayerProvider>
       <CrisisCopySync />
+      <DeletedAccountCleanup />
       <ExportCleanup />
       <ReminderCleanup />
       {hasAccount && <TimeZoneSync />}

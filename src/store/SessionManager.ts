@@ -4,23 +4,22 @@ import {
   getAccountStorage,
   removeDownloadedRows,
   type AccountServices,
-  type AccountStore,
 } from '@/sync';
+import { createAccountStore } from './createAccountStore';
 import type { AppStore } from './createAppStore';
-import { updateSession } from './sessionSlice';
+import { updateSession, type SessionState } from './sessionSlice';
 
 const STORAGE_KEY = 'session';
 
-interface StoredSession {
-  uid: string | null;
-  isLockEnabled: boolean;
-}
+type StoredSession = Pick<SessionState, 'uid' | 'lastUid' | 'isLockEnabled'>;
+
+const EMPTY_SESSION: StoredSession = { uid: null, lastUid: null, isLockEnabled: false };
 
 /** Opens and closes the `Account` as the signed-in user changes. */
 export class SessionManager {
   private current: { account: Account; detachStore: () => void } | null = null;
-  /** Settles when the last account that signed out has no downloaded rows left. */
-  private signOutCleanup = Promise.resolve();
+  /** Settles when earlier accounts have closed and their requested cleanup is done. */
+  private cleanup: Promise<unknown> = Promise.resolve();
   private unsubscribeFromAuth: (() => void) | undefined;
 
   constructor(
@@ -33,31 +32,23 @@ export class SessionManager {
   }
 
   /**
-   * Opens the last account without waiting for Firebase Auth, which tries the network before it
+   * Opens the stored account without waiting for Firebase Auth, which tries the network before it
    * reports a user. Auth's answer follows, and closes the account if the sign-in was lost.
    */
   async start(): Promise<void> {
     const { encryptedStorage, backend, crashReporter } = this.services;
     try {
-      const stored = await encryptedStorage.readValue<StoredSession>(STORAGE_KEY);
-      const isLockEnabled = stored?.isLockEnabled ?? false;
-      this.store.dispatch(updateSession({ isLockEnabled, isLocked: isLockEnabled }));
-      this.switchAccount(stored?.uid ?? null);
+      const { uid, ...session } =
+        (await encryptedStorage.readValue<StoredSession>(STORAGE_KEY)) ?? EMPTY_SESSION;
+      this.store.dispatch(updateSession({ ...session, isLocked: session.isLockEnabled }));
+      this.switchAccount(uid);
     } catch (error) {
       crashReporter.reportError(error);
       this.store.dispatch(updateSession({ status: 'failed' }));
       return;
     }
     this.unsubscribeFromAuth?.();
-    this.unsubscribeFromAuth = backend.auth.observeUid((uid) => {
-      if (uid === this.store.getState().session.uid) return;
-      this.startSignOutCleanup();
-      this.switchAccount(uid);
-      // The lock outlives a lost sign-in, because the copy of the crisis content does.
-      this.persistSession(this.store.getState().session.isLockEnabled).catch(
-        crashReporter.reportError,
-      );
-    });
+    this.unsubscribeFromAuth = backend.auth.observeUid((uid) => this.handleAuthChange(uid));
   }
 
   stop(): void {
@@ -67,20 +58,21 @@ export class SessionManager {
 
   /** The setting is stored with the session, because a reset of the preferences must not unlock the app. */
   async setLockEnabled(isLockEnabled: boolean): Promise<void> {
-    await this.persistSession(isLockEnabled);
+    await this.persistSession({ isLockEnabled });
     this.store.dispatch(updateSession({ isLockEnabled, isLocked: false }));
   }
 
+  /** Signs out and removes the downloaded rows. Unsynced edits and drafts wait for the account's next sign-in. */
   async signOut(): Promise<void> {
     await this.services.backend.auth.signOut();
-    await this.signOutCleanup;
-    await this.setLockEnabled(false);
+    await this.removeLastAccountRows();
+    await this.setLockEnabled(false).catch(this.services.crashReporter.reportError);
   }
 
   /** Removes everything that this phone stores for a signed-out account, unsynced edits included. */
   async eraseAccountData(uid: string): Promise<void> {
-    await this.signOutCleanup;
     await getAccountStorage(this.services.encryptedStorage, uid).root.eraseScope();
+    this.store.dispatch(updateSession({ lastUid: this.store.getState().session.uid }));
     await this.setLockEnabled(false);
   }
 
@@ -96,55 +88,55 @@ export class SessionManager {
     await this.start();
   }
 
-  private persistSession(isLockEnabled: boolean): Promise<void> {
-    const session: StoredSession = { uid: this.store.getState().session.uid, isLockEnabled };
-    return this.services.encryptedStorage.writeValue(STORAGE_KEY, session);
+  /** A lost sign-in keeps the downloaded rows and the app lock. Another account's sign-in removes the rows. */
+  private handleAuthChange(uid: string | null): void {
+    const { session } = this.store.getState();
+    if (uid === session.uid) return;
+    this.closeAccount();
+    if (uid !== null && uid !== session.lastUid) void this.removeLastAccountRows();
+    this.switchAccount(uid);
+    this.persistSession().catch(this.services.crashReporter.reportError);
+  }
+
+  private persistSession(changes: Partial<StoredSession> = {}): Promise<void> {
+    const { uid, lastUid, isLockEnabled } = this.store.getState().session;
+    return this.services.encryptedStorage.writeValue(STORAGE_KEY, {
+      uid,
+      lastUid,
+      isLockEnabled,
+      ...changes,
+    });
   }
 
   private switchAccount(uid: string | null): void {
     this.closeAccount();
     this.store.dispatch(accountActions.resetAccount());
-    if (uid !== null) {
-      const { accountStore, detachStore } = createAccountStore(this.store);
-      this.current = { account: new Account(uid, this.services, accountStore), detachStore };
+    if (uid === null) {
+      this.store.dispatch(updateSession({ status: 'signedOut', uid }));
+      return;
     }
-    const status = uid === null ? 'signedOut' : 'signedIn';
-    this.store.dispatch(updateSession({ status, uid }));
-    const { account } = this;
-    void this.signOutCleanup.then(() => account?.open());
-  }
-
-  /** Removes the open account's downloaded rows. Its unsynced edits and drafts wait for its next sign-in. */
-  private startSignOutCleanup(): void {
-    const { account } = this;
-    if (!account) return;
-    this.signOutCleanup = Promise.all([this.signOutCleanup, account.close()])
-      .then(() => removeDownloadedRows(account.storage))
-      .catch(this.services.crashReporter.reportError);
+    const { accountStore, detachStore } = createAccountStore(this.store);
+    const account = new Account(uid, this.services, accountStore);
+    this.current = { account, detachStore };
+    this.store.dispatch(updateSession({ status: 'signedIn', uid, lastUid: uid }));
+    void this.cleanup.then(() => account.open());
   }
 
   private closeAccount(): void {
     this.current?.detachStore();
-    void this.account?.close();
+    this.cleanup = Promise.all([this.cleanup, this.account?.close()]);
     this.current = null;
   }
-}
 
-/** After `detachStore`, an account's unfinished work can neither read nor change the next account's state. */
-function createAccountStore(store: AppStore): {
-  accountStore: AccountStore;
-  detachStore: () => void;
-} {
-  let detachedState: ReturnType<AccountStore['getState']> | null = null;
-  return {
-    accountStore: {
-      getState: () => detachedState ?? store.getState().account,
-      dispatch(action) {
-        if (!detachedState) store.dispatch(action);
-      },
-    },
-    detachStore() {
-      detachedState = store.getState().account;
-    },
-  };
+  private removeLastAccountRows(): Promise<unknown> {
+    const { encryptedStorage, crashReporter } = this.services;
+    const { lastUid } = this.store.getState().session;
+    if (lastUid !== null) {
+      const storage = getAccountStorage(encryptedStorage, lastUid);
+      this.cleanup = this.cleanup
+        .then(() => removeDownloadedRows(storage))
+        .catch(crashReporter.reportError);
+    }
+    return this.cleanup;
+  }
 }

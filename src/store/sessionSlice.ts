@@ -4,6 +4,8 @@ export interface SessionState {
   /** `failed` means that the stored session could not be read. */
   status: 'starting' | 'failed' | 'signedOut' | 'signedIn';
   uid: string | null;
+  /** The account that is or was last signed in, until it is erased from this phone. */
+  lastUid: string | null;
   isLockEnabled: boolean;
   /** While true, no personal content may be shown. */
   isLocked: boolean;
@@ -12,6 +14,7 @@ export interface SessionState {
 const initialState: SessionState = {
   status: 'starting',
   uid: null,
+  lastUid: null,
   isLockEnabled: false,
   isLocked: false,
 };

@@ -10,6 +10,7 @@ import {
 } from '@midpath/core';
 import { BackendError, type RemoteRows } from '@/services/backend/Backend';
 import type { Services } from '@/services/Services';
+import { DecryptionError } from '@/services/storage/Cipher';
 import { accountActions, type AccountStore } from './accountSlice';
 import { getAccountStorage, type AccountStorage } from './accountStorage';
 import { LocalDatabase } from './LocalDatabase';
@@ -63,6 +64,7 @@ export class Account {
       onSuccess: () => store.dispatch(accountActions.updateStatus({ hasSyncError: false })),
       onError: (error) => {
         store.dispatch(accountActions.updateStatus({ hasSyncError: true }));
+        this.flagDamagedStorage(error);
         if (!(error instanceof BackendError)) services.crashReporter.reportError(error);
       },
     });
@@ -133,7 +135,10 @@ export class Account {
 
   /** Brings the stored rows of `range` into Redux. Rejects if a shard cannot be read. */
   loadRowsInRange(collections: readonly DatedCollection[], range: DateRange): Promise<void> {
-    return this.database.loadRowsInRange(collections, range);
+    return this.database.loadRowsInRange(collections, range).catch((error: unknown) => {
+      this.flagDamagedStorage(error);
+      throw error;
+    });
   }
 
   /** Pushes the queue, then pulls `collections`. Resolves with false when offline or on a failure. */
@@ -153,6 +158,11 @@ export class Account {
     void this.retryRefusedOperations();
   }
 
+  private flagDamagedStorage(error: unknown): void {
+    if (error instanceof DecryptionError)
+      this.store.dispatch(accountActions.updateStatus({ hasDamagedStorage: true }));
+  }
+
   private startSyncing(): void {
     const { network, lifecycle } = this.services;
     this.subscriptions = [
@@ -169,12 +179,10 @@ export class Account {
   }
 
   private async runSyncCycle(): Promise<boolean> {
-    await this.database.persistEdits();
-    let hasWork = true;
-    while (hasWork) {
-      await this.serverClock.refreshOffset();
-      hasWork = (await this.pusher.pushNextBatch()) || (await this.puller.pullRequestedPages());
-    }
+    // Edits made during a long pull are sent between its pages.
+    do {
+      await this.pusher.pushOperations();
+    } while (await this.puller.pullRequestedPages());
     return this.puller.pullHistoryPages();
   }
 

@@ -114,15 +114,20 @@ export class LocalDatabase {
     return this.queue.listOperations();
   }
 
-  /** Replaces the queued operations that `update` returns, and resolves with them once they are durable. */
-  updateOperations<Result extends Operation>(
+  /**
+   * Replaces the queued operations that `update` returns, and stores them if it can. With full
+   * storage the server is the only durable place left, so a failed write does not reject.
+   */
+  async updateOperations<Result extends Operation>(
     update: (operations: Operation[]) => Result[],
   ): Promise<Result[]> {
-    return this.mutex.runExclusive(async () => {
-      const operations = update(this.queue.listOperations());
-      await this.queue.persistOperations(operations);
-      return operations;
+    const operations = await this.mutex.runExclusive(() => {
+      const updatedOperations = update(this.queue.listOperations());
+      this.queue.replaceOperations(updatedOperations);
+      return updatedOperations;
     });
+    await this.persistEdits().catch(() => undefined);
+    return operations;
   }
 
   /**

@@ -1,4 +1,4 @@
-import type { Operation, StampedOperation } from '@midpath/core';
+import type { MergedRow, Operation, StampedOperation } from '@midpath/core';
 import { getErrorReason, type RemoteRows } from '@/services/backend/Backend';
 import { accountActions, type AccountStore } from './accountSlice';
 import type { LocalDatabase } from './LocalDatabase';
@@ -21,15 +21,28 @@ export class OperationPusher {
     private readonly store: AccountStore,
   ) {}
 
-  /** Sends the next batch. Returns false if there was nothing to send. */
-  async pushNextBatch(): Promise<boolean> {
-    const batch = await this.database.updateOperations((operations) =>
-      this.selectBatch(operations).map((operation) => this.serverClock.stampOperation(operation)),
-    );
-    if (batch.length === 0) return false;
-    await this.serverClock.persistState();
-    await this.commitBatch(batch);
-    return true;
+  /** Sends every operation that is not held back. If storing a result fails, it sends the rest and then rejects. */
+  async pushOperations(): Promise<void> {
+    const storageErrors: unknown[] = [];
+    let lastCommittedSequence = 0;
+    for (;;) {
+      await this.serverClock.refreshOffset();
+      const batch = await this.database.updateOperations((operations) =>
+        this.selectBatch(operations, lastCommittedSequence).map((operation) =>
+          this.serverClock.stampOperation(operation),
+        ),
+      );
+      if (batch.length === 0) break;
+      await this.serverClock.persistState();
+
+      const mergedRows = await this.commitBatch(batch);
+      if (!mergedRows) continue;
+      lastCommittedSequence = Math.max(...batch.map(({ sequence }) => sequence));
+      await this.database
+        .applyServerRows(mergedRows, batch)
+        .catch((error: unknown) => storageErrors.push(error));
+    }
+    if (storageErrors.length > 0) throw storageErrors[0];
   }
 
   clearRefusals(): void {
@@ -37,25 +50,29 @@ export class OperationPusher {
     this.publishRefusals();
   }
 
-  private async commitBatch(batch: StampedOperation[]): Promise<void> {
+  /** Returns null if the rules deny the batch. */
+  private async commitBatch(batch: StampedOperation[]): Promise<MergedRow[] | null> {
     try {
-      await this.database.applyServerRows(await this.remoteRows.commitOperations(batch), batch);
+      return await this.remoteRows.commitOperations(batch);
     } catch (error) {
       if (getErrorReason(error) !== 'refused') throw error;
       for (const operation of batch)
         this.refusalCounts.set(operation.sequence, this.countRefusals(operation) + 1);
       this.publishRefusals();
+      return null;
     }
   }
 
   /** Skips refused operations, and later ones on the same rows, so that unrelated rows keep syncing. */
-  private selectBatch(operations: Operation[]): Operation[] {
+  private selectBatch(operations: Operation[], lastCommittedSequence: number): Operation[] {
     const blockedRowKeys = new Set<string>();
     const batch: Operation[] = [];
     for (const operation of operations) {
       const rowKeys = operation.writes.map(getWriteKey);
       if (this.isRefused(operation) || rowKeys.some((key) => blockedRowKeys.has(key))) {
         rowKeys.forEach((key) => blockedRowKeys.add(key));
+      } else if (operation.sequence <= lastCommittedSequence) {
+        continue;
       } else if (this.countRefusals(operation) > 0) {
         // The operations of a denied batch are sent alone, to find the one at fault.
         return batch.length > 0 ? batch : [operation];

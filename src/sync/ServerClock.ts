@@ -1,5 +1,5 @@
 import { computeUpdatedAt, MINUTE_MS, type Operation, type StampedOperation } from '@midpath/core';
-import type { CallFunction } from '@/services/backend/Backend';
+import { BackendError, REQUEST_TIMEOUT_MS, type CallFunction } from '@/services/backend/Backend';
 import type { Clock } from '@/services/device/DeviceServices';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 
@@ -27,8 +27,9 @@ export class ServerClock {
     this.state = (await this.storage.readValue<ClockState>(STORAGE_KEY)) ?? this.state;
   }
 
+  /** Never rejects: the state only refines later edit times, and full storage must not stop an upload. */
   persistState(): Promise<void> {
-    return this.storage.writeValue(STORAGE_KEY, this.state);
+    return this.storage.writeValue(STORAGE_KEY, this.state).catch(() => undefined);
   }
 
   getNow(): number {
@@ -38,7 +39,10 @@ export class ServerClock {
   /** Measures the offset unless a recent measurement holds. A change of the phone's clock also expires it. */
   async refreshOffset(): Promise<void> {
     if (Math.abs(this.clock.getNow() - this.measuredAtDeviceTime) < MEASUREMENT_LIFETIME_MS) return;
+    const sentAt = this.clock.getNow();
     const { now } = await this.callFunction('getServerTime', null);
+    // A response that waited while the app was suspended would turn the suspension into an offset.
+    if (this.clock.getNow() - sentAt > REQUEST_TIMEOUT_MS) throw new BackendError('timeout');
     // A cold start delays the request, not the response, so the arrival time is the closer match.
     this.measuredAtDeviceTime = this.clock.getNow();
     this.state.offsetMs = now - this.measuredAtDeviceTime;

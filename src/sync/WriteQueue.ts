@@ -45,21 +45,20 @@ export class WriteQueue {
     this.indexOperation({ sequence: this.nextSequence, deviceTime, updatedAt: null, writes });
   }
 
-  async persistUnsavedOperations(): Promise<void> {
-    await this.persistOperations(
-      [...this.unsavedSequences].flatMap((sequence) => this.operations.get(sequence) ?? []),
-    );
-  }
-
-  /** Stores new versions of operations that are still queued. */
-  async persistOperations(operations: readonly Operation[]): Promise<void> {
-    await this.storage.writeValues(
-      operations.map((operation) => [String(operation.sequence), operation]),
-    );
+  /** Replaces queued operations in memory. The new versions are also stored by `persistUnsavedOperations`. */
+  replaceOperations(operations: readonly Operation[]): void {
     for (const operation of operations) {
       this.operations.set(operation.sequence, operation);
-      this.unsavedSequences.delete(operation.sequence);
+      this.unsavedSequences.add(operation.sequence);
     }
+  }
+
+  async persistUnsavedOperations(): Promise<void> {
+    const sequences = [...this.unsavedSequences];
+    await this.storage.writeValues(
+      sequences.map((sequence) => [String(sequence), this.operations.get(sequence)]),
+    );
+    sequences.forEach((sequence) => this.unsavedSequences.delete(sequence));
   }
 
   async removeOperations(operations: readonly Operation[]): Promise<void> {

@@ -24,6 +24,8 @@ export interface AccountStatus {
   isOnline: boolean;
   /** True from a failed sync attempt until the next successful one. */
   hasSyncError: boolean;
+  /** True once a stored value has failed to decrypt. Only a repair fixes that. */
+  hasDamagedStorage: boolean;
   pendingOperationCount: number;
   refusedOperations: Operation[];
   /** True once this phone has every undated collection of the account. */
@@ -45,6 +47,7 @@ const initialState: AccountState = {
   saveStatus: 'saved',
   isOnline: true,
   hasSyncError: false,
+  hasDamagedStorage: false,
   pendingOperationCount: 0,
   refusedOperations: [],
   hasConfiguration: false,

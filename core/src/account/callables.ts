@@ -2,6 +2,8 @@ export interface AccountCallables {
   getServerTime: { request: null; response: { now: number } };
   /** The token gives the recent sign-in that Firebase Auth's `deleteUser` requires. */
   deleteAccount: { request: null; response: { customToken: string } };
+  /** Needs no sign-in, because a deleted account has none. A uid is random, so it cannot be guessed. */
+  isAccountDeleted: { request: { uid: string }; response: boolean };
   requestSignInCode: { request: { email: string }; response: null };
   verifySignInCode: { request: { email: string; code: string }; response: { customToken: string } };
 }

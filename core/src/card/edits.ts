@@ -46,7 +46,8 @@ function buildItemEdits(date: string, answer: CardAnswer): RowEdit[] {
         rating: null,
         acted: null,
       };
-      return [buildUpsertEdit('entryTargets', getEntryItemId(date, id), defaults, answer.changes)];
+      const changes = { label, kind, isSafetyRelated, ...answer.changes };
+      return [buildUpsertEdit('entryTargets', getEntryItemId(date, id), defaults, changes)];
     }
     case 'skill': {
       const { skill, rating } = answer;

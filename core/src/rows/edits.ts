@@ -7,7 +7,8 @@ export interface RowEdit {
   /** The row's fields if it does not exist yet. They never overwrite another phone's values. */
   defaults: Record<string, unknown>;
   changes: Record<string, unknown>;
-  isDeleted: boolean;
+  /** False also restores a row that another phone deleted earlier. Null leaves that as it is. */
+  isDeleted: boolean | null;
 }
 
 /** Changes a row whose id two phones can both derive, creating it from `defaults` if needed. */
@@ -61,6 +62,8 @@ export function buildReorderEdits(
   orderedRows: readonly Row<OrderedCollection>[],
 ): RowEdit[] {
   return orderedRows.flatMap((row, order) =>
-    row.order === order ? [] : [buildUpdateEdit(collection, row, { order })],
+    row.order === order
+      ? []
+      : [{ ...buildUpdateEdit(collection, row, { order }), isDeleted: null }],
   );
 }

@@ -44,6 +44,8 @@ function createServerRow(write: RowWrite, updatedAt: number): ServerRow {
   const row: ServerRow = { ...write.row, createdAt: updatedAt, updatedAt, fieldUpdatedAt: {} };
   // Only the server adds check-ins, so a row recreated after a purge starts without them.
   if (write.collection === 'entrySkills') row.voiceCheckIns = [];
+  // The purge has already discarded what an earlier clearedAt would.
+  if (write.collection === 'diaryEntries') row.clearedAt = null;
   return applyNewerFields(row, write, updatedAt);
 }
 
@@ -54,8 +56,10 @@ function mergeWrite(
 ): ServerRow {
   if (!serverRow) return createServerRow(write, updatedAt);
   if (isTombstone(serverRow)) {
-    const isNewerEdit = write.row.deletedAt === null && updatedAt > serverRow.updatedAt;
-    return isNewerEdit ? createServerRow(write, updatedAt) : serverRow;
+    const restoresRow = write.changedFields.includes('deletedAt') && write.row.deletedAt === null;
+    return restoresRow && updatedAt > serverRow.updatedAt
+      ? createServerRow(write, updatedAt)
+      : serverRow;
   }
   const mergedRow = applyNewerFields(serverRow, write, updatedAt);
   const overrides = MERGE_RULES[write.collection]?.({ mergedRow, serverRow, phoneRow: write.row });

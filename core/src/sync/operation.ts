@@ -55,11 +55,10 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     editedFields.forEach((field) => schema.validateSyncAt(field, row, { strict: true }));
   else schema.validateSync(row, { strict: true });
 
-  // Every write sets deletedAt, so an edit made after another phone's deletion restores the row.
   return {
     collection: edit.collection,
     row,
-    changedFields: [...editedFields, 'deletedAt'],
+    changedFields: edit.isDeleted === null ? editedFields : [...editedFields, 'deletedAt'],
     baseUpdatedAt,
   };
 }

@@ -36,7 +36,10 @@ function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
 
   const signOut = useRequest(async () => {
     await cancelAllReminders(services);
+    // The copy goes first, so that a failure or a kill cannot leave it readable while signed out.
+    if (!keepsCrisisCopy) await removeCrisisCopy(services);
     await sessionManager.signOut();
+    // A pull in between can have written it again.
     if (!keepsCrisisCopy) await removeCrisisCopy(services);
   });
 

@@ -1,8 +1,7 @@
-import { removeCrisisCopy } from '@/features/crisis';
-import { removeAllDownloads } from '@/features/meditations';
 import { cancelAllReminders } from '@/features/reminders';
 import type { Services } from '@/services';
 import type { SessionManager } from '@/store';
+import { eraseFromPhone } from './eraseFromPhone';
 
 const DELETION_TIMEOUT_MS = 60_000;
 
@@ -17,24 +16,14 @@ export async function deleteAccount(
     timeoutMs: DELETION_TIMEOUT_MS,
   });
 
-  async function deleteAuthUser(): Promise<void> {
-    try {
-      // Firebase deletes a user only after a recent sign-in.
-      await backend.auth.signInWithToken(customToken);
-      await backend.auth.deleteUser();
-    } catch {
-      // The server's erasure job also deletes the Auth user.
-      await backend.auth.signOut();
-    }
+  await cancelAllReminders(services).catch(crashReporter.reportError);
+  try {
+    // Firebase deletes a user only after a recent sign-in.
+    await backend.auth.signInWithToken(customToken);
+    await backend.auth.deleteUser();
+  } catch {
+    // The server's erasure job also deletes the Auth user.
+    await backend.auth.signOut().catch(crashReporter.reportError);
   }
-
-  const cleanupSteps = [
-    () => cancelAllReminders(services),
-    deleteAuthUser,
-    () => sessionManager.eraseAccountData(uid),
-    () => removeCrisisCopy(services),
-    () => removeAllDownloads(services),
-  ];
-  // The account is already gone, so one failed step must not skip the others.
-  for (const runStep of cleanupSteps) await runStep().catch(crashReporter.reportError);
+  await eraseFromPhone(services, sessionManager, uid);
 }

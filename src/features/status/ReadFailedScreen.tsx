@@ -1,29 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '@/components/layout';
-import { Button, Dialog, EmptyState } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { Button, EmptyState } from '@/components/ui';
 import { useSessionManager } from '@/store';
+import { RepairStorageDialog } from './RepairStorageDialog';
 
 /** Shown when the launch cannot read storage. Nothing is overwritten unless the user asks for a repair. */
 export function ReadFailedScreen(): ReactElement {
   const { t } = useTranslation(['status', 'common']);
   const sessionManager = useSessionManager();
   const [isConfirming, setIsConfirming] = useState(false);
-  const repair = useRequest(async () => {
-    setIsConfirming(false);
-    await sessionManager.repairStorage();
-  });
 
   return (
     <MessageScreen
-      actions={
-        <Button
-          label={t('common:retry')}
-          isLoading={repair.isPending}
-          onPress={() => sessionManager.start()}
-        />
-      }
+      actions={<Button label={t('common:retry')} onPress={() => sessionManager.start()} />}
       footnote={
         <Button
           isCompact
@@ -39,14 +29,7 @@ export function ReadFailedScreen(): ReactElement {
         title={t('startup.readFailedTitle')}
         message={t('startup.readFailedMessage')}
       />
-      {isConfirming && (
-        <Dialog
-          title={t('startup.repairTitle')}
-          message={t('startup.repairMessage')}
-          actions={[{ label: t('startup.repairConfirm'), onPress: () => repair.run() }]}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <RepairStorageDialog onClose={() => setIsConfirming(false)} />}
     </MessageScreen>
   );
 }

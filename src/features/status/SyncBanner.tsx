@@ -5,6 +5,7 @@ import { HStack, Icon, Notice, Text, type IconName } from '@/components/ui';
 import { formatDate } from '@/i18n';
 import { useAccount, useAppSelector, useIsOnline, type RootState } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
+import { DamagedStorageNotice } from './DamagedStorageNotice';
 import { RefusedWritesNotice } from './RefusedWritesNotice';
 
 /** Returns the date back to which every collection is restored, or undefined once the restore is complete. */
@@ -21,6 +22,7 @@ export function SyncBanner(): ReactElement | null {
   const account = useAccount();
   const isOnline = useIsOnline();
   const hasSaveFailed = useAppSelector((state) => state.account.saveStatus === 'failed');
+  const hasDamagedStorage = useAppSelector((state) => state.account.hasDamagedStorage);
   const refusedOperations = useAppSelector((state) => state.account.refusedOperations);
   const isPushFailing = useAppSelector(
     (state) => state.account.hasSyncError && state.account.pendingOperationCount > 0,
@@ -37,6 +39,7 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
+  if (hasDamagedStorage) return <DamagedStorageNotice />;
   if (refusedOperations.length > 0) return <RefusedWritesNotice operations={refusedOperations} />;
   if (!isOnline) return <StatusLine icon="cloud-offline-outline" message={t('offline')} />;
   if (isPushFailing) return <StatusLine icon="cloud-offline-outline" message={t('unreachable')} />;

@@ -37,7 +37,7 @@ export function CardEditor({ date }: { date: string }): ReactElement {
       <SupportOffers date={date} />
       <SkillsSection date={date} isPast={isPast} />
       <ActivitiesSection date={date} isPast={isPast} />
-      <NoteAndActions date={date} />
+      <NoteAndActions date={date} isRestoring={status === 'restoring'} />
     </>
   );
 }

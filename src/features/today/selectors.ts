@@ -13,7 +13,7 @@ import {
   type SkillItem,
   type TargetItem,
 } from '@midpath/core';
-import { selectRowsInRange, type RootState } from '@/store';
+import { selectRow, selectRowsInRange, type RootState } from '@/store';
 import { listRowsInRange, listUndatedRows } from '@/sync';
 
 export interface CardDay {
@@ -29,6 +29,10 @@ function selectCardRows(state: RootState, date: string): CardRows {
 
 export function selectCard(state: RootState, date: string): DiaryCard | undefined {
   return assembleCards(selectCardRows(state, date))[0];
+}
+
+export function selectNote(state: RootState, date: string): string {
+  return selectRow(state, 'diaryEntries', date)?.note ?? '';
 }
 
 export function selectDeletedCard(state: RootState, date: string): DiaryCard | undefined {

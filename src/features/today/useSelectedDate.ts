@@ -1,7 +1,10 @@
-import { getLocalDate } from '@midpath/core';
-import { useState } from 'react';
+import { getLocalDate, MINUTE_MS } from '@midpath/core';
+import { useRef, useState } from 'react';
 import { useLifecycle, useToday } from '@/hooks';
 import { useServices } from '@/services';
+
+/** A shorter absence is an interruption, after which the user carries on with the same card. */
+const MIN_ABSENCE_MS = 10 * MINUTE_MS;
 
 interface SelectedDate {
   today: string;
@@ -17,10 +20,18 @@ export function useSelectedDate(): SelectedDate {
   const { clock } = useServices();
   const today = useToday();
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const leftForegroundAt = useRef<number>(null);
 
   useLifecycle((state) => {
-    const currentDate = getLocalDate(new Date(clock.getNow()), clock.getTimeZone());
-    if (state === 'active' && currentDate !== selection.selectedOn)
+    const now = clock.getNow();
+    if (state !== 'active') {
+      leftForegroundAt.current ??= now;
+      return;
+    }
+    const absenceMs = Math.abs(now - (leftForegroundAt.current ?? 0));
+    leftForegroundAt.current = null;
+    const currentDate = getLocalDate(new Date(now), clock.getTimeZone());
+    if (currentDate !== selection.selectedOn && absenceMs >= MIN_ABSENCE_MS)
       setSelection({ date: currentDate, selectedOn: currentDate });
   });
 

@@ -57,10 +57,17 @@ export const status = {
     readFailedTitle: 'We couldn’t open your entries',
     readFailedMessage: 'Your phone didn’t let us read them. Nothing has been changed or removed.',
     repair: 'Still not working?',
-    repairTitle: 'Download your entries again?',
-    repairMessage:
+  },
+  damaged: {
+    title: 'Some entries on this phone can’t be read',
+    message: 'Your account still has them, and can send them again.',
+    repair: 'Repair',
+  },
+  repair: {
+    title: 'Download your entries again?',
+    message:
       'This removes anything on this phone that is damaged beyond reading, and restores your entries from your account. Damaged changes that never synced can’t be recovered.',
-    repairConfirm: 'Download again',
+    confirm: 'Download again',
   },
   crash: {
     title: 'Something went wrong',

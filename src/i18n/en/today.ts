@@ -91,5 +91,6 @@ export const today = {
     emptyTitle: 'Nothing here',
     emptyMessage: 'If you delete a card, you can bring it back from here.',
   },
-  restoring: 'This day hasn’t been restored to this phone yet. What you add now is merged with it.',
+  restoring:
+    'This day hasn’t been restored to this phone yet. You can rate it now, and write in its note once it’s here.',
 };

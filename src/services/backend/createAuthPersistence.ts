@@ -10,12 +10,27 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-/** Keeps Firebase Auth's refresh token encrypted like the rest of the app's data. */
+/**
+ * Keeps Firebase Auth's refresh token encrypted like the rest of the app's data. The SDK deletes the
+ * token after any storage error at launch, so this adapter keeps such errors from causing that.
+ */
 export function createAuthPersistence(storage: EncryptedStorage): Persistence {
   const authStorage = storage.createScope('auth');
+  const unreadKeys = new Set<string>();
   return getReactNativePersistence({
-    getItem: async (key) => (await authStorage.readValue<string>(key)) ?? null,
-    setItem: (key, value) => authStorage.writeValue(key, value),
-    removeItem: (key) => authStorage.removeValues([key]),
+    async getItem(key) {
+      unreadKeys.add(key);
+      const value = await authStorage.readValue<string>(key);
+      unreadKeys.delete(key);
+      return value ?? null;
+    },
+    async setItem(key, value) {
+      unreadKeys.delete(key);
+      // After a failed write the SDK still has the session in memory, and the stored token stays valid.
+      await authStorage.writeValue(key, value).catch(() => undefined);
+    },
+    async removeItem(key) {
+      if (!unreadKeys.has(key)) await authStorage.removeValues([key]);
+    },
   });
 }

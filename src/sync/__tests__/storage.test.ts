@@ -7,6 +7,7 @@ import {
   CARD_COLLECTIONS,
   DATED_COLLECTIONS,
   getMonth,
+  HOUR_MS,
 } from '@midpath/core';
 import { selectRow, selectRowsInRange } from '@/store/rowSelectors';
 import { FakeServer } from '@dev/fakes/FakeServer';
@@ -162,6 +163,18 @@ describe('a failed write', () => {
     expect((await phone.loadCard(today)).entry.mood).toBe(2);
   });
 
+  it('still sends every edit to the server', async () => {
+    const { server, phone, uid, today, storage } = await startRestoredPhone();
+    storage.beforeWrite = failOnKeys('');
+    for (let daysAgo = 0; daysAgo < 30; daysAgo += 1)
+      await phone.saveAnswer(addDays(today, -daysAgo), { type: 'mood', mood: 2 });
+
+    phone.services.network.setOnline(true);
+    await phone.account.syncNow();
+
+    expect(await server.listRows(uid, 'diaryEntries')).toHaveLength(30);
+  });
+
   it('becomes durable on a retry', async () => {
     const { phone, today, storage } = await failToSaveMood();
     storage.beforeWrite = undefined;
@@ -254,4 +267,26 @@ it('removes downloaded rows at sign-out', async () => {
   await phone.sessionManager.signOut();
 
   expect([...storage.values.keys()].filter((key) => key.includes('/rows/'))).toEqual([]);
+});
+
+it('keeps downloaded rows through a lost sign-in', async () => {
+  const { phone, uid } = await startRestoredPhone({ historyDayCount: 3 });
+  await phone.services.backend.auth.signOut();
+
+  await phone.signIn(uid);
+
+  expect(await phone.loadCards(ALL_DATES)).toHaveLength(3);
+});
+
+it('ignores a server time that arrives after the app was suspended', async () => {
+  const { phone } = await startRestoredPhone();
+  const { clock, requests, network } = phone.services;
+  clock.offsetMs = HOUR_MS;
+  requests.intercept = (_name, sendRequest) =>
+    sendRequest().finally(() => (clock.offsetMs += 8 * HOUR_MS));
+
+  network.setOnline(true);
+  await phone.account.syncNow();
+
+  expect(Math.abs(phone.account.getServerNow() - clock.getNow())).toBeLessThan(HOUR_MS / 2);
 });

@@ -1,7 +1,7 @@
 import { buildValidRow, ROW_DATE } from '@tests/support/validRows';
-import { buildTombstone, getRowKey } from '../../rows';
+import { buildReorderEdits, buildTombstone, getRowKey } from '../../rows';
 import { mergeOperations } from '../merge';
-import { computeUpdatedAt } from '../operation';
+import { buildRowWrite, computeUpdatedAt } from '../operation';
 
 function buildWrite(collection, changes, seenFields = {}) {
   return {
@@ -100,6 +100,40 @@ describe('a deleted card', () => {
       deletedAt: null,
     });
   });
+});
+
+it('keeps the answers of a replaced card that is restored after its purge', () => {
+  const tombstone = {
+    collection: 'diaryEntries',
+    row: buildTombstone(buildValidRow('diaryEntries', { updatedAt: 200 })),
+  };
+
+  const [{ row }] = mergeWrites(
+    [tombstone],
+    300,
+    buildWrite('diaryEntries', {}, { mood: 4, clearedAt: 100 }),
+  );
+
+  expect(row.mood).toBe(4);
+});
+
+it('does not restore a deleted item that a stale phone reorders', () => {
+  const currentRow = buildValidRow('crisisItems', { order: 3 });
+  const [edit] = buildReorderEdits('crisisItems', [currentRow]);
+  const write = buildRowWrite(edit, {
+    userId: currentRow.userId,
+    now: 300,
+    currentRow,
+    baseUpdatedAt: 0,
+  });
+
+  const [{ row }] = mergeWrites(
+    [buildServerRow('crisisItems', { deletedAt: 200 }, 200)],
+    300,
+    write,
+  );
+
+  expect(row.deletedAt).toBe(200);
 });
 
 describe('a voice rating of 6', () => {

@@ -85,3 +85,16 @@ it('keeps everything on the phone when the server does not confirm a deletion', 
 
   expect(screen.getByRole('button', { name: /filled in$/ })).toBeOnTheScreen();
 });
+
+it('erases an account that another phone deleted, once its sign-in is lost', async () => {
+  const { services, server } = await launchApp({
+    account: { historyDayCount: 1, hasWriting: true },
+  });
+  server.callables.isAccountDeleted = async () => true;
+
+  await act(() => services.backend.auth.signOut());
+
+  await waitFor(async () =>
+    expect(await services.encryptedStorage.listKeys()).toEqual(['session']),
+  );
+});

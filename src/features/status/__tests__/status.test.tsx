@@ -1,7 +1,13 @@
-import { DAY_MS } from '@midpath/core';
+import { addDays, DAY_MS, getMonth } from '@midpath/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '@dev/fakes/FakeServer';
-import { launchApp, pressControl, restartApp, waitForServerRows } from '@tests/support/launchApp';
+import {
+  launchApp,
+  navigateTo,
+  pressControl,
+  restartApp,
+  waitForServerRows,
+} from '@tests/support/launchApp';
 
 function failStorage() {
   throw new Error('simulated storage failure');
@@ -15,7 +21,7 @@ it('says that the phone is offline', async () => {
   expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
 });
 
-it('shows how far back a new phone has restored', async () => {
+function launchWithStalledRestore() {
   const server = Object.assign(new FakeServer(), { pageSize: 10 });
   let historyRequestCount = 0;
   const stallOlderPages = (name, sendRequest) =>
@@ -23,13 +29,46 @@ it('shows how far back a new phone has restored', async () => {
       ? new Promise(() => undefined)
       : sendRequest();
 
-  await launchApp({
+  return launchApp({
     server,
     account: { historyDayCount: 60 },
     configure: ({ requests }) => (requests.intercept = stallOlderPages),
   });
+}
+
+it('shows how far back a new phone has restored', async () => {
+  await launchWithStalledRestore();
 
   expect(screen.getByText(/^Restoring your history, now back to/)).toBeOnTheScreen();
+});
+
+it('does not let typing replace a note that is not restored yet', async () => {
+  const { today } = await launchWithStalledRestore();
+
+  await navigateTo('Card', { date: addDays(today, -50) });
+
+  await screen.findByText(/^This day hasn’t been restored/);
+  expect(screen.getByLabelText('Note')).toHaveProp('readOnly', true);
+});
+
+it('offers a repair when an older month cannot be decrypted', async () => {
+  const { services, today } = await launchApp({ account: { historyDayCount: 100 } });
+  const date = addDays(today, -100);
+  const { values } = services.plainStorage;
+  values.set(
+    [...values.keys()].find((key) => key.endsWith(`diaryEntries/${getMonth(date)}`)),
+    '1:corrupt',
+  );
+  await navigateTo('Card', { date });
+  await screen.findByText('That didn’t load');
+  await pressControl('Back');
+
+  await pressControl('Repair');
+  await pressControl('Download again');
+  await screen.findByRole('heading', { name: 'Today’s card' });
+  await navigateTo('Card', { date });
+
+  expect(await screen.findByRole('radio', { name: /^Mood/, checked: true })).toBeOnTheScreen();
 });
 
 describe('a failed save', () => {

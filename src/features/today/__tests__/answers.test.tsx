@@ -101,6 +101,24 @@ describe('the offer of crisis help', () => {
   });
 });
 
+it('offers crisis help for a target that became safety-related after its first rating', async () => {
+  const app = await launchApp();
+  const target = {
+    label: 'Despair',
+    kind: 'feeling',
+    isSafetyRelated: true,
+    active: true,
+    order: 1,
+  };
+  await pressControl('Shame, 1 of 5', 'radio');
+  await app.server.seedRows([buildSeedRow(app, 'targets', 'shame', target)]);
+  act(() => app.services.network.setOnline(true));
+
+  await pressControl('Despair, 5 of 5', 'radio');
+
+  expect(screen.getByText('Want help getting through it?')).toBeOnTheScreen();
+});
+
 it('offers a chain analysis of the behaviour after "acted"', async () => {
   const { today } = await launchApp();
   await pressControl('Self-harm, acted on it', 'radio');

@@ -63,6 +63,16 @@ it('advances overnight, and leaves a half-typed note on its own date', async () 
   await waitForServerRows(app, 'diaryEntries', [{ date: '2026-03-09', note: 'Half a thou' }]);
 });
 
+it('stays on the same card after a short interruption at midnight', async () => {
+  const { services } = await launchAt('2026-03-09T23:58:00Z', 'UTC');
+
+  act(() => services.lifecycle.setState('background'));
+  services.clock.setNow('2026-03-10T00:01:00Z');
+  act(() => services.lifecycle.setState('active'));
+
+  expect(screen.getByRole('button', { name: 'Choose a date, Monday, March 9' })).toBeOnTheScreen();
+});
+
 describe('the offer of yesterday’s card', () => {
   it('opens yesterday before 04:00', async () => {
     await launchAt('2026-03-10T03:30:00Z', 'UTC');

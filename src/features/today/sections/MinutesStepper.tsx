@@ -59,7 +59,6 @@ export function MinutesStepper({ label, minutes, onChange }: MinutesStepperProps
             placeholder="–"
             inputMode="numeric"
             returnKeyType="done"
-            selectTextOnFocus
             style={[styles.input, isLargeText && styles.wideInput]}
           />
           <IconButton

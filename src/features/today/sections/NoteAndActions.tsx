@@ -16,7 +16,13 @@ import { CardSummarySheet } from './CardSummarySheet';
 import { useNoteDraft } from './useNoteDraft';
 
 /** The note, with the actions that have to commit it first. */
-export function NoteAndActions({ date }: { date: string }): ReactElement {
+export function NoteAndActions({
+  date,
+  isRestoring,
+}: {
+  date: string;
+  isRestoring: boolean;
+}): ReactElement {
   const { t } = useTranslation('today');
   const navigation = useAppNavigation();
   const note = useNoteDraft(date);
@@ -30,7 +36,8 @@ export function NoteAndActions({ date }: { date: string }): ReactElement {
           label={t('note.title')}
           placeholder={t('note.placeholder')}
           value={note.text}
-          readOnly={note.isLoading}
+          // Typing before the day is restored would replace a note that is still on the server.
+          readOnly={note.isLoading || isRestoring}
           onChangeText={note.setText}
           onBlur={note.commitText}
           error={

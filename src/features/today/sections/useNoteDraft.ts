@@ -1,7 +1,8 @@
-import { MAX_NOTE_LENGTH } from '@midpath/core';
+import { MAX_NOTE_LENGTH, mergeNoteDraft, type NoteDraft } from '@midpath/core';
 import { useCallback, useEffect, useRef } from 'react';
 import { useLifecycle } from '@/hooks';
-import { selectRow, useAppSelector, useLocalValue } from '@/store';
+import { useAccount, useAppSelector, useAppStore, useLocalValue } from '@/store';
+import { selectNote } from '../selectors';
 import { useSaveAnswer } from '../useSaveAnswer';
 
 export const NOTE_DRAFT_SCOPE = 'noteDrafts';
@@ -9,7 +10,7 @@ export const NOTE_DRAFT_SCOPE = 'noteDrafts';
 /** A pause in typing this long puts the note on the card. */
 const COMMIT_DELAY_MS = 5000;
 
-export interface NoteDraft {
+interface NoteField {
   text: string;
   isLoading: boolean;
   isTooLong: boolean;
@@ -22,36 +23,46 @@ export interface NoteDraft {
  * Each keystroke is stored as a local draft, which survives a killed app and is never replaced by a
  * pull. The draft becomes the card's note after a pause, on leaving the day, and in the background.
  */
-export function useNoteDraft(date: string): NoteDraft {
+export function useNoteDraft(date: string): NoteField {
+  const store = useAppStore();
+  const { uid } = useAccount();
   const saveAnswer = useSaveAnswer(date);
-  const savedNote = useAppSelector((state) => selectRow(state, 'diaryEntries', date)?.note ?? '');
+  const savedNote = useAppSelector((state) => selectNote(state, date));
   const {
     value: draft,
     setValue: setDraft,
     status,
-  } = useLocalValue<string>(`${NOTE_DRAFT_SCOPE}/${date}`);
-  const uncommittedText = useRef(draft);
+  } = useLocalValue<NoteDraft>(`${NOTE_DRAFT_SCOPE}/${date}`);
+  const uncommittedDraft = useRef(draft);
 
   const commitText = useCallback(async () => {
-    const note = uncommittedText.current;
-    if (note === undefined) return true;
-    if (note.length > MAX_NOTE_LENGTH) return false;
-    uncommittedText.current = undefined;
+    const state = store.getState();
+    // After the session has ended, the store no longer has this card, and the draft waits for the next sign-in.
+    if (!uncommittedDraft.current || state.session.uid !== uid) return true;
+    const baseNote = selectNote(state, date);
+    const note = mergeNoteDraft(uncommittedDraft.current, baseNote);
+    if (note.length > MAX_NOTE_LENGTH) {
+      if (note !== uncommittedDraft.current.text) await setDraft({ text: note, baseNote });
+      return false;
+    }
+
+    uncommittedDraft.current = undefined;
     const isSaved = await saveAnswer({ type: 'note', note });
-    if (!isSaved) uncommittedText.current ??= note;
+    if (!isSaved) uncommittedDraft.current ??= { text: note, baseNote: note };
     // Text typed during the save stays as the draft.
-    if (uncommittedText.current === undefined) await setDraft(undefined);
+    if (uncommittedDraft.current === undefined) await setDraft(undefined);
     return isSaved;
-  }, [saveAnswer, setDraft]);
+  }, [date, saveAnswer, setDraft, store, uid]);
 
   function setText(text: string): void {
-    uncommittedText.current = text;
-    void setDraft(text);
+    const baseNote = uncommittedDraft.current?.baseNote ?? selectNote(store.getState(), date);
+    uncommittedDraft.current = { text, baseNote };
+    void setDraft(uncommittedDraft.current);
   }
 
   useEffect(() => {
     if (draft === undefined) return;
-    uncommittedText.current = draft;
+    uncommittedDraft.current = draft;
     const timer = setTimeout(commitText, COMMIT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [commitText, draft]);
@@ -59,7 +70,7 @@ export function useNoteDraft(date: string): NoteDraft {
   useEffect(() => () => void commitText(), [commitText]);
   useLifecycle(() => void commitText());
 
-  const text = draft ?? savedNote;
+  const text = draft?.text ?? savedNote;
   return {
     text,
     isLoading: status === 'loading',
