@@ -29,7 +29,7 @@ export function PreviewTimePicker({
       <input
         type="time"
         aria-label={label}
-        value={value}
+        defaultValue={time}
         onChange={(event) => setValue(event.target.value)}
         style={style}
       />

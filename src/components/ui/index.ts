@@ -9,6 +9,7 @@ export * from './EmptyState';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';
+export * from './ListCell';
 export * from './ListRow';
 export * from './MonthCalendar';
 export * from './MoodScale';

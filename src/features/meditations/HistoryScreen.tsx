@@ -16,12 +16,12 @@ import {
   EmptyState,
   ErrorState,
   HStack,
+  ListCell,
   SectionHeader,
   Skeleton,
   Text,
   VStack,
 } from '@/components/ui';
-import { ListCell } from '@/components/ui/ListCell';
 import { useAppNavigation, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { useRowsInRange } from '@/store';

@@ -3,7 +3,7 @@ import { WeekScreen } from './WeekScreen';
 
 export { buildGridSections, type GridCell, type GridSection } from './gridSections';
 export { TherapyDayRow } from './TherapyDayRow';
-export { useCardTable, useCardTableBuilder, type CardTableBuilder } from './useCardTable';
+export { useCardTable, useCardTableBuilder } from './useCardTable';
 export { useWeekRange } from './useWeekRange';
 
 export type WeekRoutes = { WeekGrid: { date: string } | undefined };

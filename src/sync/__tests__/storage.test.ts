@@ -165,7 +165,7 @@ describe('a failed write', () => {
 
   it('still sends every edit to the server', async () => {
     const { server, phone, uid, today, storage } = await startRestoredPhone();
-    storage.beforeWrite = failOnKeys('');
+    storage.beforeWrite = failOnKeys('midpath/');
     for (let daysAgo = 0; daysAgo < 30; daysAgo += 1)
       await phone.saveAnswer(addDays(today, -daysAgo), { type: 'mood', mood: 2 });
 

@@ -6,6 +6,7 @@ import { TabScreen, useListPadding, useRefreshControl } from '@/components/layou
 import {
   EmptyState,
   ErrorState,
+  ListCell,
   Notice,
   SearchField,
   SectionHeader,
@@ -91,6 +92,7 @@ export function JournalScreen(): ReactElement {
       action={deletedEntries.length > 0 && <DeletedEntries entries={deletedEntries} />}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={items}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item: { entry, isFirstOfMonth } }) => (

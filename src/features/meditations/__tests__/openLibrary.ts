@@ -22,7 +22,7 @@ export async function openLibrary() {
 export async function playMeditation(title) {
   await typeText('Search meditations', title);
   await pressControl(new RegExp(`^${title},`));
-  await screen.findByRole('slider', { name: 'Position' });
+  await screen.findByRole('adjustable', { name: 'Position' });
 }
 
 export function reportTrackState({ audioOutput }, changes) {

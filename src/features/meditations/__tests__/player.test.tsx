@@ -48,11 +48,11 @@ describe('controls', () => {
 
     act(() =>
       screen
-        .getByRole('slider')
+        .getByRole('adjustable')
         .props.onAccessibilityAction({ nativeEvent: { actionName: 'increment' } }),
     );
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:15 of 5:00' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:15 of 5:00' });
   });
 
   it('links a recording’s publisher and licence to its source', async () => {

@@ -14,6 +14,7 @@ import {
   EmptyState,
   HStack,
   IconButton,
+  ListCell,
   Notice,
   SearchField,
   SectionHeader,
@@ -21,7 +22,6 @@ import {
   TextButton,
   VStack,
 } from '@/components/ui';
-import { ListCell } from '@/components/ui/ListCell';
 import { useAppNavigation } from '@/hooks';
 import { useIsOnline } from '@/store';
 import { spacing } from '@/theme';

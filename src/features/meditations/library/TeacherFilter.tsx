@@ -28,13 +28,17 @@ export function TeacherFilter(props: TeacherFilterProps): ReactElement {
         isSelected={teacher !== null}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <TeacherSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <Sheet title={t('teachers.title')} onClose={() => setIsSheetOpen(false)}>
+          <TeacherList {...props} onClose={() => setIsSheetOpen(false)} />
+        </Sheet>
+      )}
     </>
   );
 }
 
 /** Lists the teachers who have a meditation within the other filters. */
-function TeacherSheet({
+function TeacherList({
   index,
   filter,
   onChange,
@@ -54,7 +58,7 @@ function TeacherSheet({
   }
 
   return (
-    <Sheet title={t('teachers.title')} onClose={onClose}>
+    <>
       <SearchField label={t('teachers.search')} value={query} onChangeText={setQuery} />
       <VStack gap="sm">
         <OptionRow
@@ -85,6 +89,6 @@ function TeacherSheet({
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </Sheet>
+    </>
   );
 }

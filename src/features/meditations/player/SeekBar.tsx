@@ -44,7 +44,8 @@ export function SeekBar(): ReactElement {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps only this role name to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}

@@ -2,8 +2,6 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { BUNDLED_TRACKS } from '../bundledTracks';
 import { PhoneTrack } from '../PhoneTrack';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
-
 const LOADED_STATUS = {
   isLoaded: true,
   playing: false,

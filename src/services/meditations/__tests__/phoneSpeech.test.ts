@@ -1,8 +1,6 @@
 import { speak, stop } from 'expo-speech';
 import { phoneSpeech } from '../phoneSpeech';
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
-
 it('speaks slowly in an English voice', () => {
   phoneSpeech.speakText('Breathe in.');
 
