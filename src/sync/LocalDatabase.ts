@@ -14,7 +14,7 @@ import {
   type UntypedRow,
 } from '@midpath/core';
 import { Mutex } from 'async-mutex';
-import { accountActions, type AccountStore } from './accountSlice';
+import { accountActions, type AccountStatus, type AccountStore } from './accountSlice';
 import { getPartition, isMonthInRange, isPartitionLoaded, isRangeLoaded } from './partitions';
 import { buildRowChanges, findLoadedRow } from './loadedRows';
 import type { CollectionRow, RowStorage } from './RowStorage';
@@ -92,8 +92,10 @@ export class LocalDatabase {
       return buildRowWrite(edit, { userId: this.uid, now, currentRow, baseUpdatedAt });
     });
     this.queue.appendOperation(writes, deviceTime);
-    this.store.dispatch(accountActions.updateStatus({ saveStatus: 'saving' }));
-    this.publishRows(writes.map(({ collection, row }) => ({ collection, id: row.id, row })));
+    this.publishRows(
+      writes.map(({ collection, row }) => ({ collection, id: row.id, row })),
+      { saveStatus: 'saving' },
+    );
   }
 
   /** Makes every queued edit durable. After a failure the edits stay in memory for the next call. */
@@ -205,15 +207,16 @@ export class LocalDatabase {
     );
   }
 
-  private publishRows(rows: readonly ConfirmedRow[]): void {
+  private publishRows(
+    rows: readonly ConfirmedRow[],
+    statusChanges: Partial<AccountStatus> = {},
+  ): void {
     const state = this.store.getState();
     const changes = rows.flatMap(({ collection, id, row }) =>
       buildRowChanges(state, collection, id, row),
     );
-    if (changes.length > 0) this.store.dispatch(accountActions.applyRowChanges(changes));
-    this.store.dispatch(
-      accountActions.updateStatus({ pendingOperationCount: this.queue.operationCount }),
-    );
+    const status = { ...statusChanges, pendingOperationCount: this.queue.operationCount };
+    this.store.dispatch(accountActions.applyRowChanges({ changes, status }));
   }
 }
 

@@ -81,8 +81,13 @@ export const accountSlice = createSlice({
     updateStatus(state, { payload }: PayloadAction<Partial<AccountStatus>>) {
       Object.assign(state, payload);
     },
-    applyRowChanges(state, { payload }: PayloadAction<RowChange[]>) {
-      state.rows = copyWithChanges(original(state.rows) ?? {}, payload);
+    // The status comes in the same action, because every action runs every mounted selector.
+    applyRowChanges(
+      state,
+      { payload }: PayloadAction<{ changes: RowChange[]; status: Partial<AccountStatus> }>,
+    ) {
+      Object.assign(state, payload.status);
+      state.rows = copyWithChanges(original(state)?.rows ?? {}, payload.changes);
     },
     markRangeLoaded(
       state,
