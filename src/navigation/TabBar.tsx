@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { EdgeFade } from '@/components/layout';
 import { HStack, Icon, Text, Touchable, VStack } from '@/components/ui';
 import { MiniPlayer } from '@/features/meditations';
@@ -16,15 +17,25 @@ const TAB_ICONS = {
   You: 'person',
 } as const;
 
+const MAX_BANNER_SHARE = 0.35;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
 
   return (
-    <VStack gap="sm" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <VStack gap="xs" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       <EdgeFade />
-      <SyncBanner />
-      <MiniPlayer />
+      {/* With large text a banner could fill the screen. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ maxHeight: windowHeight * MAX_BANNER_SHARE }}
+        contentContainerStyle={{ gap: spacing.sm }}
+      >
+        <SyncBanner />
+        <MiniPlayer />
+      </ScrollView>
       <HStack role="tablist">
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -63,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createStyleHook(({ colors }) => ({
   bar: {
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
+
     backgroundColor: colors.background,
   },
   tab: {

@@ -32,6 +32,10 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale * useTheme().textScale >= 1.4;
 }
 
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < 370;
+}
+
 export function getTextStyle(
   theme: Theme,
   variant: TextVariant,

@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { spacing, useIsLargeText } from '@/theme';
+import { spacing, useIsLargeText, useIsNarrowScreen } from '@/theme';
 import { HStack, VStack } from '../ui';
 import { Background } from './Background';
 import { CrisisButton } from './CrisisButton';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
-
-const MIN_WIDTH_FOR_TITLE_AND_ACTION = 370;
 
 interface TabScreenProps
   extends Pick<ScreenTitleProps, 'title' | 'overline'>, Omit<ScreenBodyProps, 'footer'> {
@@ -17,8 +14,7 @@ interface TabScreenProps
 
 /** The frame of a tab. The header with the Crisis button is pinned; a title that does not fit in it scrolls. */
 export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenProps): ReactElement {
-  const isHeaderCrowded =
-    useWindowDimensions().width < MIN_WIDTH_FOR_TITLE_AND_ACTION && Boolean(action);
+  const isHeaderCrowded = useIsNarrowScreen() && Boolean(action);
   const isTitleBelowHeader = useIsLargeText() || isHeaderCrowded;
   const heading = <ScreenTitle title={title} overline={overline} />;
   return (

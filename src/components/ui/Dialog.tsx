@@ -66,6 +66,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   overlay: { justifyContent: 'center' },
   dialog: {
     flexShrink: 1,
+    overflow: 'hidden',
     marginHorizontal: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.sheet,

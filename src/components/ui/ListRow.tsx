@@ -1,6 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
-import { createStyleHook, sizes, spacing, useIsLargeText, type Tone } from '@/theme';
+import {
+  createStyleHook,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useIsNarrowScreen,
+  type Tone,
+} from '@/theme';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Separated } from './Separator';
@@ -34,13 +41,14 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isValueBelowTitle = (useIsNarrowScreen() && icon !== undefined) || isLargeText;
   const valueText = value !== undefined && (
     <Text
       variant="label"
       font="regular"
       tone="secondary"
-      numberOfLines={isLargeText ? undefined : 1}
-      style={!isLargeText && styles.value}
+      numberOfLines={isValueBelowTitle ? undefined : 1}
+      style={!isValueBelowTitle && styles.value}
     >
       {value}
     </Text>
@@ -55,9 +63,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {isLargeText && valueText}
+        {isValueBelowTitle && valueText}
       </VStack>
-      {!isLargeText && valueText}
+      {!isValueBelowTitle && valueText}
       {trailing ?? (onPress && <Icon name="chevron-forward" tone="secondary" size={18} />)}
     </>
   );

@@ -1,5 +1,6 @@
 import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import { useToast } from './Toast';
 
 export interface OverlayProps {
   /** Called by a tap on the scrim, and by Android's back button. */
@@ -23,11 +24,13 @@ export const OverlayHostContext = createContext<(id: string, overlay: OverlayPro
  */
 export function Overlay(props: OverlayProps): null {
   const id = useId();
+  const showToast = useToast();
   const setOverlay = useContext(OverlayHostContext);
   useLayoutEffect(() => setOverlay(id, props), [id, props, setOverlay]);
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    showToast(null);
     return () => setOverlay(id, null);
-  }, [id, setOverlay]);
+  }, [id, setOverlay, showToast]);
   return null;
 }

@@ -14,6 +14,7 @@ export function SectionHeader({
     <HStack
       justify="space-between"
       gap="md"
+      wrap
       style={{ marginTop: spacing.sm, paddingHorizontal: spacing.xs }}
     >
       <Text variant="overline" tone="secondary" role="heading">

@@ -25,10 +25,10 @@ const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar and a pinned footer button. */
 const BOTTOM_OFFSET = 76;
 
-const ToastContext = createContext<(toast: ToastOptions) => void>(() => undefined);
+const ToastContext = createContext<(toast: ToastOptions | null) => void>(() => undefined);
 
-/** Returns `showToast`. */
-export function useToast(): (toast: ToastOptions) => void {
+/** Returns `showToast`. Null dismisses the current toast. */
+export function useToast(): (toast: ToastOptions | null) => void {
   return useContext(ToastContext);
 }
 

@@ -6,11 +6,17 @@ import { Artwork, BrandMark, Button, SerifText, Text, TextButton, VStack } from 
 import { useAppNavigation } from '@/hooks';
 import { spacing } from '@/theme';
 
+const MIN_ARTWORK_SIZE = 140;
+const TEXT_AND_BUTTONS_HEIGHT = 450;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
   const { width, height } = useWindowDimensions();
-  const artworkSize = Math.min(width - 2 * spacing.lg, height * 0.43);
+  const artworkSize = Math.min(
+    width - 2 * spacing.lg,
+    Math.max(MIN_ARTWORK_SIZE, height - TEXT_AND_BUTTONS_HEIGHT),
+  );
 
   return (
     <MessageScreen

@@ -10,7 +10,7 @@ import { QuizRow } from '@/features/quiz';
 import { MODULE_APPEARANCES } from '@/features/skills';
 import { useAppNavigation } from '@/hooks';
 import { useAccount } from '@/store';
-import { useIsLargeText } from '@/theme';
+import { useIsLargeText, useIsNarrowScreen } from '@/theme';
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation('practice');
@@ -44,6 +44,7 @@ function ModuleTile({ module }: { module: SkillModule }): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { icon, tone } = MODULE_APPEARANCES[module];
   const name = t(`common:modules.${module}`);
   return (
@@ -58,7 +59,9 @@ function ModuleTile({ module }: { module: SkillModule }): ReactElement {
     >
       <IconBadge name={icon} tone={tone} />
       <VStack>
-        <Text variant="heading">{name}</Text>
+        <Text variant={isNarrowScreen ? 'label' : 'heading'} font="semibold">
+          {name}
+        </Text>
         <Text variant="caption" tone="secondary">
           {t(`moduleTaglines.${module}`)}
         </Text>
