@@ -46,6 +46,16 @@ export function getLocalTime(instant: Date, timeZone: string): string {
   return formatZonedTime(instant, timeZone);
 }
 
+/** True if this JavaScript engine knows `timeZone`. */
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    getLocalDate(new Date(0), timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 // The arithmetic below reads a local date as UTC midnight, where every day lasts 24 hours.
 
 export function addDays(date: string, dayCount: number): string {

@@ -92,3 +92,8 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
   jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'),
 );
+
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
+  getLocales: () => [{ regionCode: 'US' }],
+}));

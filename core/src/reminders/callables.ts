@@ -1,15 +1,7 @@
 import { array, object, string, type InferType } from 'yup';
+import { isTimeZone } from '../dates';
 import { defineEnum, idField, instantField } from '../rows/fields';
 import { MAX_SCHEDULED_NOTIFICATION_COUNT } from './notificationPlan';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const pushTokenSchema = object({
   service: defineEnum(['apns', 'fcm']),

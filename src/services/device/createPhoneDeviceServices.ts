@@ -1,3 +1,4 @@
+import { isTimeZone } from '@midpath/core';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
@@ -14,6 +15,14 @@ const HAPTIC_FEEDBACK = {
   soft: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
 };
 
+/** The native id follows travel at once, but Hermes refuses some of them, such as a renamed or custom zone. */
+function getTimeZone(): string {
+  const { timeZone } = getCalendars()[0];
+  return timeZone && isTimeZone(timeZone)
+    ? timeZone
+    : new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 function convertAppState(state: AppStateStatus): LifecycleState {
   return state === 'active' || state === 'background' ? state : 'inactive';
 }
@@ -25,8 +34,7 @@ export function createPhoneDeviceServices(): DeviceServices {
   return {
     clock: {
       getNow: () => Date.now(),
-      // The native value follows travel at once; the JavaScript engine can keep its start-up zone.
-      getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+      getTimeZone,
     },
     network: {
       observeOnline(listener) {
