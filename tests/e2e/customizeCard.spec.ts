@@ -7,8 +7,10 @@ test('dragging a skill by its handle changes the order of the card', async ({ ap
   const destination = await app.getControl('Reorder STOP').boundingBox();
 
   await page.mouse.down();
-  // A drag starts with a long press.
-  await page.waitForTimeout(1000);
+  // A long press lifts the row, which enlarges it.
+  await expect
+    .poll(async () => (await app.getControl('Reorder Wise Mind').boundingBox()).height)
+    .toBeGreaterThan(destination.height + 1);
   await page.mouse.move(destination.x + 20, destination.y + destination.height / 2, { steps: 20 });
   await page.mouse.up();
 

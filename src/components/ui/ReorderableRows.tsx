@@ -33,8 +33,8 @@ export function ReorderableRows<Item extends { id: string }>({
   contentContainerStyle,
 }: ReorderableRowsProps<Item>): ReactElement {
   const styles = useStyles();
-  // An unconstrained pan would take scrolling and the back swipe. It starts just after the handle's drag.
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
+  // The library's default pan also takes horizontal movement, and with it the back swipe.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-spacing.sm, spacing.sm]), []);
 
   function moveItem(fromIndex: number, toIndex: number): void {
     if (toIndex >= 0 && toIndex < items.length) onReorder(reorderItems(items, fromIndex, toIndex));
