@@ -1,5 +1,7 @@
-import { DAY_MS } from '@midpath/core';
+import { addDays, DAY_MS } from '@midpath/core';
+import { createEmulatorToken } from '@dev/backend/createEmulatorToken';
 import { expect, test } from '@tests/support/browserApp';
+import { seedAccount } from '@tests/support/seedAccount';
 
 test('a failed save', async ({ app, page }) => {
   await app.signIn();
@@ -54,4 +56,55 @@ test('a crash', async ({ app, page }) => {
   await app.pressControl('Analytics', 'tab');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await app.captureScreen('status-crash');
+});
+
+test('the first sync', async ({ app, page }) => {
+  const { uid } = await seedAccount(app.server);
+  await page.route(/getServerTime/, () => undefined);
+  await app.open();
+  await page.evaluate(
+    (token) => midpathDev.services.backend.auth.signInWithToken(token),
+    createEmulatorToken(uid),
+  );
+  await expect(page.getByText('Getting things ready')).toBeVisible();
+  await app.captureScreen('status-loading');
+  await app.setOnline(false);
+  await app.captureScreen('status-first-sync-offline');
+});
+
+async function captureHistoryScreens(app, stateName, pastDate) {
+  for (const tabName of ['Journal', 'Analytics']) {
+    await app.pressControl(tabName, 'tab');
+    if (tabName === 'Analytics') await app.pressControl('90 days', 'radio');
+    await app.captureScreen(`${tabName.toLowerCase()}-${stateName}`);
+  }
+  for (const routeName of ['Card', 'WeekGrid', 'ExportData', 'Assessments']) {
+    await app.navigateTo(routeName, { date: pastDate });
+    await app.captureScreen(`${routeName.toLowerCase()}-${stateName}`);
+  }
+}
+
+const LONG_HISTORY = { historyDayCount: 200, subscription: 'active', hasWriting: true };
+
+test('a history that is still restoring', async ({ app, page }) => {
+  // Only a request for a later page has a cursor.
+  await page.route(
+    /runQuery/,
+    (route) => route.request().postData()?.includes('startAt') || route.continue(),
+  );
+  const { today } = await app.signIn(LONG_HISTORY);
+  await captureHistoryScreens(app, 'restoring', addDays(today, -150));
+});
+
+test('a history that cannot be read', async ({ app, page }) => {
+  const { today } = await app.signIn(LONG_HISTORY);
+  await expect(page.getByText(/^Restoring your history/)).toBeHidden();
+  await app.pressControl('Analytics', 'tab');
+  await expect(app.getControl('90 days', 'radio')).toBeVisible();
+  await page.evaluate(() => {
+    midpathDev.services.crashReporter.reportError = () => undefined;
+    midpathDev.services.plainStorage.getAllKeys = () =>
+      Promise.reject(new Error('storage is unavailable'));
+  });
+  await captureHistoryScreens(app, 'read-failed', addDays(today, -150));
 });
