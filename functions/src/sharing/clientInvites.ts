@@ -7,7 +7,7 @@ import {
   type Provider,
   type ShareGrant,
 } from '@midpath/core';
-import { logger } from 'firebase-functions/logger';
+import { sendCallableMail } from '../shared/Mailer';
 import type { ServerContext } from '../shared/ServerContext';
 import { createGrant } from './createGrant';
 import { createSharingError } from './errors';
@@ -79,11 +79,7 @@ export async function mailClientInvite(
   if (invite.expiresAt <= server.getNow()) throw createSharingError('invalidCode');
   await enforceCallerLimit(server, 'inviteMail', userId);
   const mail = { to: email, subject: 'A client has invited you to Midpath', text: invite.message };
-  await server.mailer.sendMail(mail).catch(({ code }: NodeJS.ErrnoException) => {
-    // An SMTP error message can quote the recipient, so only its code is logged.
-    logger.error('sendMail failed', { code });
-    throw createSharingError('mailFailed');
-  });
+  await sendCallableMail(server.mailer, mail);
   return null;
 }
 

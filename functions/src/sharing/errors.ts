@@ -14,7 +14,6 @@ const ERRORS = {
   grantChanged: ['failed-precondition', 'the grant is not in the state that the request needs'],
   searchRefused: ['invalid-argument', 'the registry refused the search terms'],
   directoryUnavailable: ['unavailable', 'the registry returned no usable response'],
-  mailFailed: ['unavailable', 'the SMTP server did not accept the message'],
 } satisfies Record<string, [FunctionsErrorCode, string]>;
 
 export function createSharingError(reason: keyof typeof ERRORS): HttpsError {

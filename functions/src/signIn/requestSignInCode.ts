@@ -7,9 +7,8 @@ import {
   SIGN_IN_RESEND_INTERVAL_MS,
 } from '@midpath/core';
 import { Timestamp } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
-import { createCallableError } from '../shared/callables';
 import { generateCode } from '../shared/generateCode';
+import { sendCallableMail } from '../shared/Mailer';
 import { enforceRateLimit, type RateLimit } from '../shared/rateLimit';
 import { computeHmac, type SignInContext } from './SignInContext';
 
@@ -52,17 +51,9 @@ export async function requestSignInCode(
     deleteAfter: Timestamp.fromMillis(expiresAt),
   });
 
-  try {
-    await context.mailer.sendMail({
-      to: email,
-      subject: 'Your Midpath sign-in code',
-      text: buildMessageText(code),
-    });
-  } catch (error) {
-    // An SMTP error message can quote the recipient, so only its code is logged.
-    logError('sendMail failed', { code: (error as NodeJS.ErrnoException).code });
-    throw createCallableError('unavailable', 'the SMTP server did not accept the message', {
-      reason: 'mailFailed',
-    });
-  }
+  await sendCallableMail(context.mailer, {
+    to: email,
+    subject: 'Your Midpath sign-in code',
+    text: buildMessageText(code),
+  });
 }

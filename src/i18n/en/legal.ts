@@ -5,7 +5,7 @@ export const legal = {
     sections: [
       {
         heading: 'What we store',
-        body: 'Your cards, journal, assessments, safety plan, crisis items, quiz results, meditation history, reminders and settings, with your time zone, your subscription and a name if you give one. They’re kept under a random account number in Google’s Firebase.',
+        body: 'Your cards, journal, assessments, safety plan, crisis items, quiz results, meditation history, reminders and settings, with your time zone, your subscription, who you share with, a name if you give one, and a notification address for your phone if your reminders need it. They’re kept under a random account number in Google’s Firebase.',
       },
       {
         heading: 'Your email address',
@@ -29,7 +29,7 @@ export const legal = {
       },
       {
         heading: 'Deleting and exporting',
-        body: 'Anything you delete is erased from our servers after 30 days. Deleting your account stops all sharing at once and erases everything within 30 days; only the random account number remains, so that it can’t be used again. You can export all your data at any time, free.',
+        body: 'An entry or item that you delete is erased from our servers after 30 days. A skill, target or activity that you remove is archived, so that past cards still make sense. Deleting your account stops all sharing at once and erases everything within 30 days; only the random account number remains, so that it can’t be used again. You can export all your data at any time, free.',
       },
     ],
   },
