@@ -36,7 +36,17 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  { ignores: ['**/lib/', '**/.expo/', '.cache/', 'dist/', 'screenshots/', 'test-results/'] },
+  {
+    ignores: [
+      '**/lib/',
+      '**/.expo/',
+      '.cache/',
+      'dev/.cache/',
+      'dist/',
+      'screenshots/',
+      'test-results/',
+    ],
+  },
   eslint.configs.recommended,
   {
     languageOptions: { globals: globals.node },
