@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@midpath/core';
+import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
@@ -16,10 +17,7 @@ async function eraseAccount({ database, auth }: ServerContext, uid: string): Pro
 
 /** Erases every account whose deletion is not complete. An interrupted or failed run resumes at the next. */
 export async function eraseDeletedAccounts(context: ServerContext): Promise<void> {
-  const markers = await context.database
-    .collection('accountDeletions')
-    .where('completedAt', '==', null)
-    .get();
+  const markers = await getDeletionMarkers(context.database).where('completedAt', '==', null).get();
   const errors: unknown[] = [];
   for (const marker of markers.docs) {
     try {

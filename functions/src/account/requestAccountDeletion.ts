@@ -1,4 +1,5 @@
 import { SINGLETON_ROW_ID } from '@midpath/core';
+import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 import { revokeAllGrants } from '../sharing/revokeAllGrants';
@@ -9,7 +10,7 @@ export async function requestAccountDeletion(context: ServerContext, uid: string
   const { database, getNow } = context;
   await revokeAllGrants(context, uid);
   // The rules and every callable refuse a uid that has this marker.
-  await database.doc(`accountDeletions/${uid}`).set({ requestedAt: getNow(), completedAt: null });
+  await getDeletionMarkers(database).doc(uid).set({ requestedAt: getNow(), completedAt: null });
   await deleteOwnedDocuments(database, uid);
   await getRowReference(database, uid, 'voiceLinks', SINGLETON_ROW_ID).delete();
 }

@@ -8,6 +8,7 @@ import {
   type Request,
 } from 'firebase-functions/https';
 import { ValidationError, type Schema } from 'yup';
+import { getDeletionMarkers } from './deletionMarkers';
 
 /** A group of functions in which each named callable returns the response type that `core` declares. */
 export type CallableFunctions<Names extends CallableName> = {
@@ -36,7 +37,7 @@ export function parseRequest<Value>(schema: Schema<Value>, data: unknown): Value
 
 /** A deleted user's ID token stays valid for up to an hour, so every caller is checked against the marker. */
 export async function isAccountDeleted(database: Firestore, uid: string): Promise<boolean> {
-  return (await database.doc(`accountDeletions/${uid}`).get()).exists;
+  return (await getDeletionMarkers(database).doc(uid).get()).exists;
 }
 
 export function getCallerUid(request: Pick<CallableRequest, 'auth'>): string {

@@ -8,6 +8,7 @@ import {
   type PurchaseReceipt,
 } from '@midpath/core';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { addSyncedAt, buildRowDocument, getRowReference, readRow } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 
@@ -58,7 +59,7 @@ export function savePurchaseRecord(
 
   return database.runTransaction(async (transaction) => {
     const [deletionMarker, storedEntitlement, purchases] = await Promise.all([
-      transaction.get(database.doc(`accountDeletions/${uid}`)),
+      transaction.get(getDeletionMarkers(database).doc(uid)),
       transaction.get(entitlementReference),
       transaction.get(collection),
     ]);

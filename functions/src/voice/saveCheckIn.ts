@@ -9,6 +9,7 @@ import {
 } from '@midpath/core';
 import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 import { computeSha256 } from '../shared/computeSha256';
+import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { addSyncedAt, getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 
@@ -43,7 +44,7 @@ export function saveCheckIn(
       `voiceReceipts/${computeSha256(JSON.stringify([uid, requestId]))}`,
     );
     const [deletionMarker, receipt, entry, ...skillRows] = await transaction.getAll(
-      database.doc(`accountDeletions/${uid}`),
+      getDeletionMarkers(database).doc(uid),
       receiptReference,
       getRowReference(database, uid, 'diaryEntries', date),
       ...ratings.map(({ skill }) =>
