@@ -1,6 +1,7 @@
-import { getLocalDate, MINUTE_MS } from '@midpath/core';
+import { MINUTE_MS } from '@midpath/core';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '@/services';
+import { getToday } from '@/services/device/getToday';
 
 /** Returns a primitive that depends on the time. It is read again every `intervalMs` and on return to the foreground. */
 export function useClockValue<Value extends string | number | boolean>(
@@ -25,5 +26,5 @@ export function useClockValue<Value extends string | number | boolean>(
 /** Returns the phone's local date. */
 export function useToday(): string {
   const { clock } = useServices();
-  return useClockValue(() => getLocalDate(new Date(clock.getNow()), clock.getTimeZone()));
+  return useClockValue(() => getToday(clock));
 }

@@ -1,6 +1,5 @@
 import {
   COLLECTIONS,
-  getLocalDate,
   getRangeEndingOn,
   type CollectionName,
   type DatedCollection,
@@ -9,6 +8,7 @@ import {
   type RowEdit,
 } from '@midpath/core';
 import { BackendError, type RemoteRows } from '@/services/backend/Backend';
+import { getToday } from '@/services/device/getToday';
 import type { Services } from '@/services/Services';
 import { DecryptionError } from '@/services/storage/Cipher';
 import { accountActions, type AccountStore } from './accountSlice';
@@ -75,7 +75,7 @@ export class Account {
     const { clock, crashReporter } = this.services;
     this.store.dispatch(accountActions.updateStatus({ loadStatus: 'loading' }));
     try {
-      const today = getLocalDate(new Date(clock.getNow()), clock.getTimeZone());
+      const today = getToday(clock);
       await this.serverClock.loadState();
       await this.puller.loadState();
       await this.database.loadInitialRows(getRangeEndingOn(today, LAUNCH_DAY_COUNT));

@@ -1,6 +1,7 @@
-import { buildCreateEdit, getLocalDate, type Meditation } from '@midpath/core';
+import { buildCreateEdit, type Meditation } from '@midpath/core';
 import { i18n } from '@/i18n';
 import type { Services } from '@/services';
+import { getToday } from '@/services/device/getToday';
 import type { Track, TrackState, TrackStatus } from '@/services/meditations';
 import type { Account } from '@/sync';
 import type { Downloads } from './Downloads';
@@ -149,7 +150,7 @@ export class Player extends ObservableState<Playback | null> {
     this.releaseTrack();
     this.setPlayback({ ...playback, positionSec: durationSec });
     const edit = buildCreateEdit('meditationSessions', createId(), {
-      date: getLocalDate(new Date(clock.getNow()), clock.getTimeZone()),
+      date: getToday(clock),
       meditationId: meditation.id,
       title: meditation.title,
       durationSec: meditation.durationSec,
