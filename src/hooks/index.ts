@@ -1,5 +1,6 @@
 export * from './useAppNavigation';
 export * from './useClockValue';
+export * from './useCloseScreen';
 export * from './useDeleteRow';
 export * from './useHardwareBack';
 export * from './useLifecycle';

@@ -9,7 +9,7 @@ import {
   reminderSchema,
   type Reminder,
 } from '@midpath/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -17,7 +17,7 @@ import { DiscardChangesGuard, TimeRow } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, FormTextField, IconButton, RowGroup, Separator } from '@/components/ui';
 import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, useDeleteRow, useSaveEdits, type ScreenProps } from '@/hooks';
+import { useCloseScreen, useDeleteRow, useSaveEdits, type ScreenProps } from '@/hooks';
 import { WEEKDAYS } from '@/i18n';
 import { useServices } from '@/services';
 import { useRows } from '@/store';
@@ -33,7 +33,7 @@ type FormValues = InferType<typeof formSchema>;
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
   const { t } = useTranslation('reminders');
-  const navigation = useAppNavigation();
+  const { isClosing, closeScreen } = useCloseScreen();
   const { createId } = useServices();
   const saveEdits = useSaveEdits();
   const deleteRow = useDeleteRow();
@@ -41,7 +41,6 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   const reminder = useRows('reminders').find(({ id }) => id === route.params?.reminderId);
   // One id per editor, so that saving again after a storage failure adds no second reminder.
   const [newReminderId] = useState(() => createId());
-  const [isFinished, setIsFinished] = useState(false);
 
   const { control, handleSubmit, formState } = useForm<FormValues>({
     resolver: yupResolver(formSchema),
@@ -57,11 +56,6 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
   const days = useController({ control, name: 'days' }).field;
   const access = usePaidFeature(getReminderFeature(type.value));
 
-  // Leaving in an effect lets DiscardChangesGuard release the screen first.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
   async function saveReminder(values: FormValues): Promise<void> {
     if (!access.isUnlocked && values.type !== reminder?.type) return access.openPaywall();
     const fields = { ...values, message: values.message || null };
@@ -70,11 +64,11 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
       : buildCreateEdit('reminders', newReminderId, { ...fields, enabled: true });
     if (!(await saveEdits([edit]))) return;
     requestPermission();
-    setIsFinished(true);
+    closeScreen();
   }
 
   async function deleteReminder(row: Reminder): Promise<void> {
-    if (await deleteRow('reminders', row, t('editor.deleted'))) setIsFinished(true);
+    if (await deleteRow('reminders', row, t('editor.deleted'))) closeScreen();
   }
 
   return (
@@ -131,7 +125,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
           multiline
         />
       </Card>
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isFinished} />
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isClosing} />
     </StackScreen>
   );
 }

@@ -8,7 +8,7 @@ import {
   parsePracticeIdeas,
   SKILL_MODULES,
 } from '@midpath/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
@@ -16,14 +16,14 @@ import { StackScreen } from '@/components/layout';
 import { Button, Card, ChipGroup, FieldLabel, FormTextField, useToast } from '@/components/ui';
 import { LabelField } from '@/features/cardItems';
 import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, useSaveEdits, type ScreenProps } from '@/hooks';
+import { useCloseScreen, useSaveEdits, type ScreenProps } from '@/hooks';
 import { useAccount, useRow, useRows } from '@/store';
 import { defineSkillForm, type SkillFormValues } from './defineSkillForm';
 import { useSkillsById } from './useSkillsById';
 
 export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
-  const navigation = useAppNavigation();
+  const { isClosing, closeScreen } = useCloseScreen();
   const { uid } = useAccount();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
@@ -46,12 +46,6 @@ export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactE
   });
   const moduleField = useController({ control, name: 'module' }).field;
 
-  // Leaving in an effect lets the guard see `isSaved` first.
-  const [isSaved, setIsSaved] = useState(false);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   const saveSkill = handleSubmit(async ({ practiceText, ...values }) => {
     const details = { ...values, practiceIdeas: parsePracticeIdeas(practiceText) };
     const edits = skill
@@ -59,7 +53,7 @@ export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactE
       : buildSkillCreateEdits({ ...details, id: skillId, ownerId: uid }, cardSkills);
     if (!(await saveEdits(edits))) return;
     showToast({ message: t('editor.saved') });
-    setIsSaved(true);
+    closeScreen();
   });
 
   return (
@@ -105,7 +99,7 @@ export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactE
           }}
         />
       </Card>
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isClosing} />
     </StackScreen>
   );
 }

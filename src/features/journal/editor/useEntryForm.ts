@@ -12,7 +12,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
-import { useAppNavigation, useDeleteRow, useSaveEdits } from '@/hooks';
+import { useCloseScreen, useDeleteRow, useSaveEdits } from '@/hooks';
 import { useRow } from '@/store';
 import type { DraftStore, EntryDraft } from '../drafts';
 import { getEntryName } from '../getEntryName';
@@ -37,13 +37,12 @@ export interface EntryForm {
 /** Holds the typed values and stores each change as a draft. A pull never replaces them. */
 export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): EntryForm {
   const { t } = useTranslation('journal');
-  const navigation = useAppNavigation();
+  const { isClosing, closeScreen } = useCloseScreen();
   const saveEdits = useSaveEdits();
   const deleteRow = useDeleteRow();
   const showToast = useToast();
   const entry = useRow('journalEntries', entryId);
   const [isNewEntry] = useState(entry === undefined);
-  const [isClosing, setIsClosing] = useState(false);
   const [initialValues] = useState<JournalFormValues>(() => ({
     date: entry?.date ?? date,
     title: entry?.title ?? '',
@@ -68,14 +67,9 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
   );
   useEffect(() => void updateDraft(), [values.date, values.title, values.body, values.mood]);
 
-  // Navigation waits for a render, so that the guard is off by then.
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
-
   async function closeWithoutDraft(): Promise<void> {
     await draftStore.storeDraft(undefined);
-    setIsClosing(true);
+    closeScreen();
   }
 
   async function saveValues(validValues: JournalFormValues): Promise<void> {
