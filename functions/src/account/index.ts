@@ -1,13 +1,8 @@
 import { idField } from '@midpath/core';
-import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { object } from 'yup';
-import {
-  getCallerUid,
-  isAccountDeleted,
-  parseRequest,
-  type CallableFunctions,
-} from '../shared/callables';
+import { getCallerUid, isAccountDeleted, type CallableFunctions } from '../shared/callables';
+import { allowAnyCaller, defineCallable, emptyRequestSchema } from '../shared/defineCallable';
 import type { ServerContext } from '../shared/ServerContext';
 import { eraseDeletedAccounts } from './eraseDeletedAccounts';
 import { requestAccountDeletion } from './requestAccountDeletion';
@@ -17,14 +12,19 @@ export function createAccountFunctions(
 ): CallableFunctions<'deleteAccount' | 'isAccountDeleted'> {
   return {
     // A blocked uid may call this, so that a phone can retry after a lost response.
-    deleteAccount: onCall(async (request) => {
-      const uid = getCallerUid(request);
-      await requestAccountDeletion(context, uid);
-      return { customToken: await context.auth.createCustomToken(uid) };
+    deleteAccount: defineCallable(context, {
+      authorize: async (_database, request) => getCallerUid(request),
+      schema: emptyRequestSchema,
+      handleRequest: async ({ auth }, uid) => {
+        await requestAccountDeletion(context, uid);
+        return { customToken: await auth.createCustomToken(uid) };
+      },
     }),
-    isAccountDeleted: onCall((request) =>
-      isAccountDeleted(context.database, parseRequest(object({ uid: idField }), request.data).uid),
-    ),
+    isAccountDeleted: defineCallable(context, {
+      authorize: allowAnyCaller,
+      schema: object({ uid: idField }),
+      handleRequest: ({ database }, _caller, { uid }) => isAccountDeleted(database, uid),
+    }),
     eraseDeletedAccounts: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 1800 }, () =>
       eraseDeletedAccounts(context),
     ),

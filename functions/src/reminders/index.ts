@@ -1,7 +1,7 @@
 import { pushRegistrationSchema, pushTokenSchema } from '@midpath/core';
-import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { parseRequest, requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { allowAnyCaller, defineCallable } from '../shared/defineCallable';
 import type { Secrets, ServerContext } from '../shared/ServerContext';
 import { registerPushDevice, unregisterPushDevice } from './pushDevices';
 import type { PushSender } from './PushSender';
@@ -17,17 +17,23 @@ export function createReminderFunctions(
   { pushSender, secrets }: ReminderDependencies,
 ): CallableFunctions<'registerPushDevice' | 'unregisterPushDevice'> {
   return {
-    registerPushDevice: onCall(async (request) => {
-      const uid = await requireActiveUser(context.database, request);
-      await registerPushDevice(context, uid, parseRequest(pushRegistrationSchema, request.data));
-      return null;
+    registerPushDevice: defineCallable(context, {
+      authorize: requireActiveUser,
+      schema: pushRegistrationSchema,
+      handleRequest: async (_context, uid, registration) => {
+        await registerPushDevice(context, uid, registration);
+        return null;
+      },
     }),
 
     // A phone that signed out offline calls this later without a session. The token is the credential.
-    unregisterPushDevice: onCall(async (request) => {
-      const { token } = parseRequest(pushTokenSchema, request.data);
-      await unregisterPushDevice(context.database, token);
-      return null;
+    unregisterPushDevice: defineCallable(context, {
+      authorize: allowAnyCaller,
+      schema: pushTokenSchema,
+      handleRequest: async ({ database }, _caller, { token }) => {
+        await unregisterPushDevice(database, token);
+        return null;
+      },
     }),
 
     sendDueNotifications: onSchedule(

@@ -9,9 +9,8 @@ import {
   sharedDataRequestSchema,
   type ClientSharingCallables,
 } from '@midpath/core';
-import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
-import type { Schema } from 'yup';
-import { parseRequest, requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { defineCallable } from '../shared/defineCallable';
 import { changeShareSetting } from './changeShareSetting';
 import { createClientInvite, mailClientInvite, renewClientInvite } from './clientInvites';
 import { previewSharedData } from './previewSharedData';
@@ -25,29 +24,57 @@ import type { SharingContext } from './SharingContext';
 export function createClientCallables(
   server: SharingContext,
 ): CallableFunctions<keyof ClientSharingCallables> {
-  function defineCallable<Request, Response>(
-    schema: Schema<Request>,
-    handler: (server: SharingContext, uid: string, request: Request) => Promise<Response>,
-    options: CallableOptions = {},
-  ): CallableFunction<unknown, Promise<Response>> {
-    return onCall(options, async (request) => {
-      const uid = await requireActiveUser(server.database, request);
-      return handler(server, uid, parseRequest(schema, request.data));
-    });
-  }
-
   return {
-    lookUpProviderCode: defineCallable(inviteCodeRequestSchema, lookUpProviderCode),
-    redeemProviderCode: defineCallable(codeRedemptionSchema, redeemProviderCode),
-    searchProviders: defineCallable(providerSearchSchema, searchProviders),
-    createClientInvite: defineCallable(providerInviteSchema, createClientInvite),
-    renewClientInvite: defineCallable(grantRequestSchema, renewClientInvite),
-    mailClientInvite: defineCallable(inviteMailSchema, mailClientInvite, {
-      secrets: server.mailer.secrets,
+    lookUpProviderCode: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: inviteCodeRequestSchema,
+      handleRequest: lookUpProviderCode,
     }),
-    changeShareSetting: defineCallable(settingChangeSchema, changeShareSetting),
-    revokeGrant: defineCallable(grantRequestSchema, revokeGrant),
-    sendCopies: defineCallable(grantRequestSchema, sendCopies),
-    previewSharedData: defineCallable(sharedDataRequestSchema, previewSharedData),
+    redeemProviderCode: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: codeRedemptionSchema,
+      handleRequest: redeemProviderCode,
+    }),
+    searchProviders: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: providerSearchSchema,
+      handleRequest: searchProviders,
+    }),
+    createClientInvite: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: providerInviteSchema,
+      handleRequest: createClientInvite,
+    }),
+    renewClientInvite: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: grantRequestSchema,
+      handleRequest: renewClientInvite,
+    }),
+    mailClientInvite: defineCallable(server, {
+      secrets: server.mailer.secrets,
+      authorize: requireActiveUser,
+      schema: inviteMailSchema,
+      handleRequest: mailClientInvite,
+    }),
+    changeShareSetting: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: settingChangeSchema,
+      handleRequest: changeShareSetting,
+    }),
+    revokeGrant: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: grantRequestSchema,
+      handleRequest: revokeGrant,
+    }),
+    sendCopies: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: grantRequestSchema,
+      handleRequest: sendCopies,
+    }),
+    previewSharedData: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: sharedDataRequestSchema,
+      handleRequest: previewSharedData,
+    }),
   };
 }

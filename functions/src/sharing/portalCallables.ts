@@ -3,11 +3,9 @@ import {
   clientRequestSchema,
   inviteCodeRequestSchema,
   type PortalCallables,
-  type Provider,
 } from '@midpath/core';
-import { onCall, type CallableFunction } from 'firebase-functions/https';
-import type { Schema } from 'yup';
-import { parseRequest, type CallableFunctions } from '../shared/callables';
+import type { CallableFunctions } from '../shared/callables';
+import { defineCallable, emptyRequestSchema } from '../shared/defineCallable';
 import type { ServerContext } from '../shared/ServerContext';
 import { getClientAnalytics } from './analytics';
 import { assignAssessment } from './assignments';
@@ -19,22 +17,26 @@ import { requireProvider } from './providers';
 export function createPortalCallables(
   server: ServerContext,
 ): CallableFunctions<keyof PortalCallables> {
-  function defineCallable<Request, Response>(
-    schema: Schema<Request>,
-    handler: (server: ServerContext, provider: Provider, request: Request) => Promise<Response>,
-  ): CallableFunction<unknown, Promise<Response>> {
-    return onCall(async (request) => {
-      const provider = await requireProvider(server.database, request);
-      return handler(server, provider, parseRequest(schema, request.data));
-    });
-  }
-
   return {
-    createProviderCode: onCall(async (request) =>
-      createProviderCode(server, await requireProvider(server.database, request)),
-    ),
-    acceptClientInvite: defineCallable(inviteCodeRequestSchema, acceptClientInvite),
-    assignAssessment: defineCallable(assignmentRequestSchema, assignAssessment),
-    getClientAnalytics: defineCallable(clientRequestSchema, getClientAnalytics),
+    createProviderCode: defineCallable(server, {
+      authorize: requireProvider,
+      schema: emptyRequestSchema,
+      handleRequest: createProviderCode,
+    }),
+    acceptClientInvite: defineCallable(server, {
+      authorize: requireProvider,
+      schema: inviteCodeRequestSchema,
+      handleRequest: acceptClientInvite,
+    }),
+    assignAssessment: defineCallable(server, {
+      authorize: requireProvider,
+      schema: assignmentRequestSchema,
+      handleRequest: assignAssessment,
+    }),
+    getClientAnalytics: defineCallable(server, {
+      authorize: requireProvider,
+      schema: clientRequestSchema,
+      handleRequest: getClientAnalytics,
+    }),
   };
 }

@@ -1,6 +1,6 @@
 import { signInCodeRequestSchema, signInCodeVerificationSchema } from '@midpath/core';
-import { onCall } from 'firebase-functions/https';
-import { getClientIpAddress, parseRequest, type CallableFunctions } from '../shared/callables';
+import { getClientIpAddress, type CallableFunctions } from '../shared/callables';
+import { allowAnyCaller, defineCallable } from '../shared/defineCallable';
 import type { ServerContext } from '../shared/ServerContext';
 import { requestSignInCode } from './requestSignInCode';
 import type { SignInDependencies } from './SignInContext';
@@ -15,16 +15,20 @@ export function createSignInFunctions(
   const context = { ...server, ...dependencies };
   const { secrets, mailer } = dependencies;
   return {
-    requestSignInCode: onCall({ secrets: [...secrets, ...mailer.secrets] }, async (request) => {
-      const { email } = parseRequest(signInCodeRequestSchema, request.data);
-      await requestSignInCode(context, {
-        email,
-        ipAddress: getClientIpAddress(request.rawRequest),
-      });
-      return null;
+    requestSignInCode: defineCallable(context, {
+      secrets: [...secrets, ...mailer.secrets],
+      authorize: async (_database, { rawRequest }) => getClientIpAddress(rawRequest),
+      schema: signInCodeRequestSchema,
+      handleRequest: async (_context, ipAddress, { email }) => {
+        await requestSignInCode(context, { email, ipAddress });
+        return null;
+      },
     }),
-    verifySignInCode: onCall({ secrets }, (request) =>
-      verifySignInCode(context, parseRequest(signInCodeVerificationSchema, request.data)),
-    ),
+    verifySignInCode: defineCallable(context, {
+      secrets,
+      authorize: allowAnyCaller,
+      schema: signInCodeVerificationSchema,
+      handleRequest: (_context, _caller, request) => verifySignInCode(context, request),
+    }),
   };
 }

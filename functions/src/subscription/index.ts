@@ -1,7 +1,7 @@
 import { HOUR_MS, purchaseReceiptSchema } from '@midpath/core';
-import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { parseRequest, requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { defineCallable, emptyRequestSchema } from '../shared/defineCallable';
 import { computeSha256 } from '../shared/computeSha256';
 import { enforceRateLimit } from '../shared/rateLimit';
 import type { ServerContext } from '../shared/ServerContext';
@@ -25,22 +25,31 @@ export function createSubscriptionFunctions(
   dependencies: SubscriptionDependencies,
 ): CallableFunctions<'verifyPurchase' | 'restorePurchases' | 'getEntitlement'> {
   const context = { ...server, ...dependencies };
-  const { database, secrets } = context;
+  const { secrets } = context;
   return {
-    verifyPurchase: onCall({ secrets }, async (request) => {
-      const uid = await requireActiveUser(database, request);
-      const receipt = parseRequest(purchaseReceiptSchema, request.data);
-      await limitStoreRequests(server, uid);
-      return verifyPurchase(context, uid, receipt);
+    verifyPurchase: defineCallable(context, {
+      secrets,
+      authorize: requireActiveUser,
+      schema: purchaseReceiptSchema,
+      handleRequest: async (_context, uid, receipt) => {
+        await limitStoreRequests(server, uid);
+        return verifyPurchase(context, uid, receipt);
+      },
     }),
-    restorePurchases: onCall({ secrets }, async (request) => {
-      const uid = await requireActiveUser(database, request);
-      await limitStoreRequests(server, uid);
-      return restorePurchases(context, uid);
+    restorePurchases: defineCallable(context, {
+      secrets,
+      authorize: requireActiveUser,
+      schema: emptyRequestSchema,
+      handleRequest: async (_context, uid) => {
+        await limitStoreRequests(server, uid);
+        return restorePurchases(context, uid);
+      },
     }),
-    getEntitlement: onCall(async (request) =>
-      readEntitlement(server, await requireActiveUser(database, request)),
-    ),
+    getEntitlement: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: emptyRequestSchema,
+      handleRequest: (_context, uid) => readEntitlement(server, uid),
+    }),
     renewEntitlements: onSchedule(
       { schedule: 'every 5 minutes', timeoutSeconds: 540, secrets },
       () => renewEntitlements(context),

@@ -1,8 +1,8 @@
 import { needsCardReconciliation } from '@midpath/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { CallableFunctions } from '../shared/callables';
+import { allowAnyCaller, defineCallable, emptyRequestSchema } from '../shared/defineCallable';
 import type { ServerContext } from '../shared/ServerContext';
 import { deleteWithdrawnCopies } from '../sharing/sentCopies';
 import { purgeDeletedRows } from './purgeDeletedRows';
@@ -10,7 +10,11 @@ import { reconcileCard } from './reconcileCard';
 
 export function createSyncFunctions(context: ServerContext): CallableFunctions<'getServerTime'> {
   return {
-    getServerTime: onCall(async () => ({ now: context.getNow() })),
+    getServerTime: defineCallable(context, {
+      authorize: allowAnyCaller,
+      schema: emptyRequestSchema,
+      handleRequest: async () => ({ now: context.getNow() }),
+    }),
 
     purgeDeletedRows: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 1800 }, () =>
       purgeDeletedRows(context),

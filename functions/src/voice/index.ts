@@ -1,5 +1,6 @@
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 import { requireActiveUser, type CallableFunctions } from '../shared/callables';
+import { defineCallable, emptyRequestSchema } from '../shared/defineCallable';
 import type { ServerContext } from '../shared/ServerContext';
 import { handleAccountLinking } from './alexa/handleAccountLinking';
 import { handleAlexaRequest } from './alexa/handleAlexaRequest';
@@ -15,21 +16,29 @@ export function createVoiceFunctions(
   dependencies: VoiceDependencies,
 ): CallableFunctions<'createVoiceLinkCode' | 'createVoiceShortcutToken' | 'unlinkVoiceAssistants'> {
   const context = { ...server, ...dependencies };
-  const { database } = server;
   return {
-    createVoiceLinkCode: onCall(async (request) =>
-      createLinkCode(context, await requireActiveUser(database, request)),
-    ),
-    createVoiceShortcutToken: onCall(async (request) => {
-      const uid = await requireActiveUser(database, request);
-      const token = await database.runTransaction((transaction) =>
-        issueLinkToken(context, transaction, uid, 'shortcut'),
-      );
-      return { token };
+    createVoiceLinkCode: defineCallable(context, {
+      authorize: requireActiveUser,
+      schema: emptyRequestSchema,
+      handleRequest: createLinkCode,
     }),
-    unlinkVoiceAssistants: onCall(async (request) => {
-      await revokeLinkTokens(context, await requireActiveUser(database, request));
-      return null;
+    createVoiceShortcutToken: defineCallable(context, {
+      authorize: requireActiveUser,
+      schema: emptyRequestSchema,
+      handleRequest: async ({ database }, uid) => {
+        const token = await database.runTransaction((transaction) =>
+          issueLinkToken(context, transaction, uid, 'shortcut'),
+        );
+        return { token };
+      },
+    }),
+    unlinkVoiceAssistants: defineCallable(context, {
+      authorize: requireActiveUser,
+      schema: emptyRequestSchema,
+      handleRequest: async (_context, uid) => {
+        await revokeLinkTokens(context, uid);
+        return null;
+      },
     }),
 
     voiceCheckIn: onRequest({ cors: true }, (request, response) =>
