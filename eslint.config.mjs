@@ -22,6 +22,12 @@ const FEATURE_INTERNAL_IMPORTS = {
   regex: '^(@/features/[^/]+/|\\.\\./\\.\\./)',
   message: "Import another feature through its index: '@/features/<name>'.",
 };
+// In a feature's top directory, any `../` leaves the feature.
+const PARENT_IMPORTS = { regex: '^\\.\\./', message: FEATURE_INTERNAL_IMPORTS.message };
+const COMPONENT_IMPORTS = {
+  regex: '^(@/|(\\.\\./)+)components',
+  message: 'src/components may import this layer, so this layer must not import src/components.',
+};
 const FRAMEWORK_IMPORTS = {
   regex: '^(react|expo|firebase|@firebase|@/)',
   message: 'core must not import React, Expo, Firebase or the app.',
@@ -80,8 +86,13 @@ export default defineConfig(
   restrictImports(['src/App.tsx', 'src/navigation/**'], [FEATURE_INTERNAL_IMPORTS]),
   restrictImports(['src/features/**'], [NAVIGATION_IMPORTS, FEATURE_INTERNAL_IMPORTS]),
   restrictImports(
-    ['src/{components,hooks,i18n,services,store,sync,theme}/**'],
-    [NAVIGATION_IMPORTS, FEATURE_IMPORTS],
+    ['src/features/*/*'],
+    [NAVIGATION_IMPORTS, FEATURE_INTERNAL_IMPORTS, PARENT_IMPORTS],
+  ),
+  restrictImports(['src/{components,services}/**'], [NAVIGATION_IMPORTS, FEATURE_IMPORTS]),
+  restrictImports(
+    ['src/{hooks,i18n,store,sync,theme}/**'],
+    [NAVIGATION_IMPORTS, FEATURE_IMPORTS, COMPONENT_IMPORTS],
   ),
   restrictImports(['core/**'], [FRAMEWORK_IMPORTS]),
 );

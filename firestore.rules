@@ -35,6 +35,16 @@ service cloud.firestore {
           && request.time.toMillis() >= getEntitlement(uid).expiresAt);
     }
 
+    // The standard card is free. These ids mirror content/cardItems.
+    function isStandardTarget(id) {
+      return id in ['suicide', 'self-harm', 'quit-therapy', 'alcohol-or-drugs',
+        'sadness', 'fear', 'anger', 'shame', 'guilt', 'joy'];
+    }
+
+    function isStandardActivity(id) {
+      return id in ['medication', 'sleep'];
+    }
+
     function isStarterItem(uid, listName, id) {
       return id in getAfter(/databases/$(database)/documents/users/$(uid)).data[listName];
     }
@@ -102,6 +112,10 @@ service cloud.firestore {
       return value is string && value.matches('[\\w-]{1,128}');
     }
 
+    function isOptionalId(value) {
+      return value == null || isId(value);
+    }
+
     function isOrder(value) {
       return isInteger(value, 0, 1000000);
     }
@@ -111,16 +125,27 @@ service cloud.firestore {
       return isInteger(value, 0, request.time.toMillis() + 300000);
     }
 
+    function hasDateFormat(value) {
+      return value is string && value.matches('\\d{4}-\\d{2}-\\d{2}');
+    }
+
+    function hasOptionalDateFormat(value) {
+      return value == null || hasDateFormat(value);
+    }
+
     // The first time zone to reach a date, UTC+14, reaches it less than a day before UTC.
     function isDate(value) {
-      return value is string
-        && value.matches('\\d{4}-\\d{2}-\\d{2}')
+      return hasDateFormat(value)
         && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10]))
           <= request.time + duration.value(1, 'd');
     }
 
     function isTimeOfDay(value) {
       return value is string && value.matches('([01]\\d|2[0-3]):[0-5]\\d');
+    }
+
+    function isOptionalTimeOfDay(value) {
+      return value == null || isTimeOfDay(value);
     }
 
     function isListOf(value, allowedValues, maxSize) {
@@ -141,12 +166,15 @@ service cloud.firestore {
       return value in ['mindfulness', 'distressTolerance', 'emotionRegulation', 'interpersonalEffectiveness'];
     }
 
-    function isTargetKind(value) {
-      return value in ['urge', 'thought', 'feeling', 'behaviour'];
+    // A field that an earlier release does not write is read with get() and its default.
+    function hasTargetDetails(row) {
+      return row.kind in ['urge', 'thought', 'feeling', 'behaviour']
+        && row.isSafetyRelated is bool
+        && row.get('isTherapyInterfering', false) is bool;
     }
 
-    function isActivityUnit(value) {
-      return value in ['toggle', 'minutes'];
+    function hasActivityDetails(row) {
+      return row.unit in ['toggle', 'minutes'] && row.get('displayUnit', null) in [null, 'hours'];
     }
 
     // Rows
@@ -158,6 +186,15 @@ service cloud.firestore {
 
     function isUnchanged(field) {
       return isNewRow() || request.resource.data[field] == resource.data[field];
+    }
+
+    // Rules cannot loop, so the values are padded and summed: only integers sum to an integer.
+    function hasOnlyIntegerValues(fieldUpdatedAt) {
+      let times = fieldUpdatedAt.values().concat([0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
+      return fieldUpdatedAt.size() <= 16
+        && (times[0] + times[1] + times[2] + times[3] + times[4] + times[5] + times[6] + times[7]
+          + times[8] + times[9] + times[10] + times[11] + times[12] + times[13] + times[14]
+          + times[15]) is int;
     }
 
     function isOwnRowWrite(uid, id, fields) {
@@ -174,7 +211,8 @@ service cloud.firestore {
         && isEditTime(row.updatedAt)
         && (resource == null || row.updatedAt >= resource.data.updatedAt)
         && (row.deletedAt == null || (isEditTime(row.deletedAt) && row.deletedAt > 0))
-        && row.fieldUpdatedAt.keys().hasOnly(fields.concat(['deletedAt']));
+        && row.fieldUpdatedAt.keys().hasOnly(fields.concat(['deletedAt']))
+        && hasOnlyIntegerValues(row.fieldUpdatedAt);
     }
 
     function isEntryItem(row, itemId) {
@@ -192,13 +230,18 @@ service cloud.firestore {
 
       function isValidUser(row) {
         return isOwnRowWrite(uid, uid, ['authId', 'displayName', 'timezone', 'onboardingDone',
-            'therapyDay', 'starterTargetIds', 'starterActivityIds'])
+            'therapyDay', 'groupDay', 'treatmentStartDate', 'homeworkReminderTime',
+            'agendaReminderTime', 'starterTargetIds', 'starterActivityIds'])
           && row.authId == uid
           && row.deletedAt == null
           && isOptionalText(row.displayName, 60)
           && isRequiredText(row.timezone, 64)
           && row.onboardingDone is bool
           && isRating(row.therapyDay, 6)
+          && isRating(row.get('groupDay', null), 6)
+          && hasOptionalDateFormat(row.get('treatmentStartDate', null))
+          && isOptionalTimeOfDay(row.get('homeworkReminderTime', null))
+          && isOptionalTimeOfDay(row.get('agendaReminderTime', null))
           && isStarterList('starterTargetIds')
           && isStarterList('starterActivityIds');
       }
@@ -211,7 +254,8 @@ service cloud.firestore {
           'skills', 'cardSkills', 'targets', 'activities',
           'diaryEntries', 'entryTargets', 'entrySkills', 'entryActivities',
           'journalEntries', 'crisisItems', 'safetyPlanItems', 'assessmentResponses', 'quizAttempts',
-          'meditationSessions', 'meditationFavorites', 'reminders', 'affirmationSchedules',
+          'meditationSessions', 'meditationFavorites', 'hiddenMeditations', 'homeworkItems',
+          'sessionTopics', 'reminders', 'affirmationSchedules',
           'entitlements', 'assessmentAssignments', 'shareGrants', 'voiceLinks'];
       }
 
@@ -271,13 +315,14 @@ service cloud.firestore {
 
       match /targets/{id} {
         function isValidTarget(row) {
-          return isOwnRowWrite(uid, id, ['kind', 'label', 'isSafetyRelated', 'active', 'order'])
-            && isTargetKind(row.kind)
+          return isOwnRowWrite(uid, id,
+              ['kind', 'label', 'isSafetyRelated', 'isTherapyInterfering', 'active', 'order'])
+            && hasTargetDetails(row)
             && isRequiredText(row.label, 60)
-            && row.isSafetyRelated is bool
             && row.active is bool
             && isOrder(row.order)
             && (!isNewRow()
+              || isStandardTarget(id)
               || isStarterItem(uid, 'starterTargetIds', id)
               || canCreatePaidItem(uid, row.createdAt));
         }
@@ -286,12 +331,13 @@ service cloud.firestore {
 
       match /activities/{id} {
         function isValidActivity(row) {
-          return isOwnRowWrite(uid, id, ['label', 'unit', 'active', 'order'])
+          return isOwnRowWrite(uid, id, ['label', 'unit', 'displayUnit', 'active', 'order'])
             && isRequiredText(row.label, 60)
-            && isActivityUnit(row.unit)
+            && hasActivityDetails(row)
             && row.active is bool
             && isOrder(row.order)
             && (!isNewRow()
+              || isStandardActivity(id)
               || isStarterItem(uid, 'starterActivityIds', id)
               || canCreatePaidItem(uid, row.createdAt));
         }
@@ -315,13 +361,13 @@ service cloud.firestore {
 
       match /entryTargets/{id} {
         function isValidEntryTarget(row) {
-          return isOwnRowWrite(uid, id,
-              ['entryId', 'date', 'label', 'targetId', 'kind', 'isSafetyRelated', 'rating', 'acted'])
+          return isOwnRowWrite(uid, id, ['entryId', 'date', 'label', 'targetId', 'kind',
+              'isSafetyRelated', 'isTherapyInterfering', 'rating', 'acted', 'count'])
             && isEntryItem(row, row.targetId)
-            && isTargetKind(row.kind)
-            && row.isSafetyRelated is bool
+            && hasTargetDetails(row)
             && isRating(row.rating, 5)
-            && (row.acted == null || row.acted is bool);
+            && (row.acted == null || row.acted is bool)
+            && (row.get('count', null) == null || isInteger(row.count, 1, 999));
         }
         allow create, update: if isValidEntryTarget(request.resource.data);
       }
@@ -347,9 +393,10 @@ service cloud.firestore {
 
       match /entryActivities/{id} {
         function isValidEntryActivity(row) {
-          return isOwnRowWrite(uid, id, ['entryId', 'date', 'label', 'activityId', 'unit', 'value'])
+          return isOwnRowWrite(uid, id,
+              ['entryId', 'date', 'label', 'activityId', 'unit', 'displayUnit', 'value'])
             && isEntryItem(row, row.activityId)
-            && isActivityUnit(row.unit)
+            && hasActivityDetails(row)
             && isRating(row.value, 1440);
         }
         allow create, update: if isValidEntryActivity(request.resource.data);
@@ -359,12 +406,17 @@ service cloud.firestore {
 
       match /journalEntries/{id} {
         function isValidJournalEntry(row) {
-          return isOwnRowWrite(uid, id, ['date', 'kind', 'title', 'body', 'mood'])
+          return isOwnRowWrite(uid, id, ['date', 'kind', 'title', 'body', 'mood',
+              'worksheetId', 'worksheetAnswers', 'targetId', 'isPinnedToCrisis'])
             && isDate(row.date)
             && row.kind in ['freeText', 'chainAnalysis']
             && isText(row.title, 80)
             && isText(row.body, 100000)
-            && isRating(row.mood, 5);
+            && isRating(row.mood, 5)
+            && isOptionalId(row.get('worksheetId', null))
+            && isOptionalText(row.get('worksheetAnswers', null), 60000)
+            && isOptionalId(row.get('targetId', null))
+            && row.get('isPinnedToCrisis', false) is bool;
         }
         allow create, update: if isValidJournalEntry(request.resource.data);
       }
@@ -384,11 +436,14 @@ service cloud.firestore {
 
       match /safetyPlanItems/{id} {
         function isValidSafetyPlanItem(row) {
-          return isOwnRowWrite(uid, id, ['step', 'text', 'contact', 'order'])
+          return isOwnRowWrite(uid, id,
+              ['step', 'text', 'contact', 'isTherapist', 'coachingHours', 'order'])
             && row.step in ['warningSigns', 'copingStrategies', 'distractions', 'supporters',
               'professionals', 'environment']
             && isRequiredText(row.text, 300)
             && isOptionalText(row.contact, 40)
+            && row.get('isTherapist', null) in [null, true, false]
+            && isOptionalText(row.get('coachingHours', null), 120)
             && isOrder(row.order);
         }
         allow create, update: if isValidSafetyPlanItem(request.resource.data);
@@ -446,12 +501,13 @@ service cloud.firestore {
       match /meditationSessions/{id} {
         function isValidMeditationSession(row) {
           return isOwnRowWrite(uid, id,
-              ['date', 'meditationId', 'title', 'durationSec', 'startedAt', 'completed'])
+              ['date', 'meditationId', 'title', 'durationSec', 'listenedSec', 'startedAt', 'completed'])
             && isDate(row.date)
             && isUnchanged('date')
             && isId(row.meditationId)
             && isRequiredText(row.title, 200)
             && isInteger(row.durationSec, 0, 86400)
+            && isRating(row.get('listenedSec', null), 86400)
             && row.startedAt is int
             && row.completed is bool;
         }
@@ -461,6 +517,39 @@ service cloud.firestore {
       match /meditationFavorites/{id} {
         allow create, update: if isOwnRowWrite(uid, id, ['meditationId'])
           && request.resource.data.meditationId == id;
+      }
+
+      match /hiddenMeditations/{id} {
+        allow create, update: if isOwnRowWrite(uid, id, ['meditationId'])
+          && request.resource.data.meditationId == id;
+      }
+
+      // Preparation for group and therapy. No provider can read these.
+
+      match /homeworkItems/{id} {
+        function isValidHomeworkItem(row) {
+          return isOwnRowWrite(uid, id,
+              ['date', 'kind', 'contentId', 'title', 'dueDate', 'completedDate', 'journalEntryId'])
+            && isDate(row.date)
+            && isUnchanged('date')
+            && row.kind in ['worksheet', 'lesson', 'custom']
+            && isOptionalId(row.contentId)
+            && isRequiredText(row.title, 200)
+            && hasDateFormat(row.dueDate)
+            && hasOptionalDateFormat(row.completedDate)
+            && isOptionalId(row.journalEntryId);
+        }
+        allow create, update: if isValidHomeworkItem(request.resource.data);
+      }
+
+      match /sessionTopics/{id} {
+        function isValidSessionTopic(row) {
+          return isOwnRowWrite(uid, id, ['text', 'sourceDate', 'journalEntryId'])
+            && isRequiredText(row.text, 500)
+            && hasOptionalDateFormat(row.sourceDate)
+            && isOptionalId(row.journalEntryId);
+        }
+        allow create, update: if isValidSessionTopic(request.resource.data);
       }
 
       // Reminders

@@ -55,6 +55,9 @@ export function createDevServices(): DevServices {
     adminFirestore: createAdminFirestore(address),
     crashReporter: { reportError: (error) => console.error(error) },
     deviceLock: IS_BROWSER ? new FakeDeviceLock() : phoneDeviceLock,
+    screenReader: IS_BROWSER
+      ? { focusElement: (element) => element.focus() }
+      : deviceServices.screenReader,
     TimePicker: IS_BROWSER ? PreviewTimePicker : deviceServices.TimePicker,
     RichTextEditor: IS_BROWSER ? PreviewRichTextEditor : PhoneRichTextEditor,
     documents: IS_BROWSER ? browserDocuments : phoneDocuments,

@@ -21,10 +21,12 @@ export const LARGE_CARD_ITEMS: CardItems = {
         : `Target ${index + 1}`,
     kind: index % 3 === 0 ? 'behaviour' : 'urge',
     isSafetyRelated: index === 1,
+    isTherapyInterfering: false,
   })),
   activities: Array.from({ length: 10 }, (_, index) => ({
     id: `activity-${index}`,
     label: `Activity ${index + 1}`,
     unit: index % 2 === 0 ? 'minutes' : 'toggle',
+    displayUnit: null,
   })),
 };

@@ -19,8 +19,20 @@ export interface CardItems {
 
 export const SAMPLE_CARD_ITEMS: CardItems = {
   targets: [
-    { id: 'self-harm', label: 'Self-harm', kind: 'behaviour', isSafetyRelated: true },
-    { id: 'shame', label: 'Shame', kind: 'feeling', isSafetyRelated: false },
+    {
+      id: 'self-harm',
+      label: 'Self-harm',
+      kind: 'behaviour',
+      isSafetyRelated: true,
+      isTherapyInterfering: false,
+    },
+    {
+      id: 'shame',
+      label: 'Shame',
+      kind: 'feeling',
+      isSafetyRelated: false,
+      isTherapyInterfering: false,
+    },
   ],
   skills: [
     { id: 'wise-mind', name: 'Wise Mind', module: 'mindfulness' },
@@ -31,8 +43,8 @@ export const SAMPLE_CARD_ITEMS: CardItems = {
     { id: 'self-soothe', name: 'Self-Soothe', module: 'distressTolerance' },
   ],
   activities: [
-    { id: 'medication', label: 'Took medication', unit: 'toggle' },
-    { id: 'walk', label: 'Walk', unit: 'minutes' },
+    { id: 'medication', label: 'Took medication', unit: 'toggle', displayUnit: null },
+    { id: 'walk', label: 'Walk', unit: 'minutes', displayUnit: null },
   ],
 };
 

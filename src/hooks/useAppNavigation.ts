@@ -17,7 +17,8 @@ export interface ScreenProps<Name extends keyof AppRoutes> {
 /** A feature's stack screens, by route name. */
 export type ScreenDefinitions<Routes> = {
   [Name in keyof Routes & keyof AppRoutes]: {
-    component: ComponentType<ScreenProps<Name>>;
+    /** A function, so that inline requires evaluate the screen's module only when it first opens. */
+    getComponent: () => ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
 };

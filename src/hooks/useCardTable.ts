@@ -8,8 +8,8 @@ import {
 } from '@midpath/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSkillsById } from '@/features/skills';
-import { useCardsInRange, useRows, type RangeLoad } from '@/store';
+import { useCardsInRange, useRows, type Load } from '@/store';
+import { useSkillsById } from './useSkillsById';
 
 export type CardTableBuilder = (cards: readonly DiaryCard[], dates: string[]) => CardTable;
 
@@ -38,7 +38,7 @@ export function useCardTableBuilder(): CardTableBuilder {
   );
 }
 
-export function useCardTable({ startDate, endDate }: DateRange): RangeLoad & { table: CardTable } {
+export function useCardTable({ startDate, endDate }: DateRange): Load & { table: CardTable } {
   const { cards, ...load } = useCardsInRange({ startDate, endDate });
   const buildTable = useCardTableBuilder();
   const table = useMemo(

@@ -5,8 +5,8 @@ import {
   type Row,
 } from '@midpath/core';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/ui';
 import { useSaveEdits } from './useSaveEdits';
+import { useToast } from './useToast';
 
 type DeleteRow = <Name extends EditableCollection>(
   collection: Name,

@@ -1,12 +1,14 @@
 import { requiresSubscription, type Feature } from '@midpath/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation } from './useAppNavigation';
 import { useSubscription } from './useSubscription';
 
 interface PaidFeatureAccess {
   isUnlocked: boolean;
   openPaywall: () => void;
+  /** Returns `isUnlocked`, after opening the paywall if it is false. */
+  requireUnlocked: () => boolean;
   /**
    * Runs `action` if the feature is unlocked. Otherwise it opens the paywall, and runs `action` only
    * if the user returns from it with a subscription.
@@ -38,5 +40,10 @@ export function usePaidFeature(feature: Feature): PaidFeatureAccess {
     openPaywall();
   }
 
-  return { isUnlocked, openPaywall, runIfUnlocked };
+  function requireUnlocked(): boolean {
+    if (!isUnlocked) openPaywall();
+    return isUnlocked;
+  }
+
+  return { isUnlocked, openPaywall, requireUnlocked, runIfUnlocked };
 }

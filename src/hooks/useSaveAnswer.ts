@@ -1,8 +1,8 @@
 import { buildAnswerEdits, type CardAnswer } from '@midpath/core';
 import { useCallback } from 'react';
-import { useSaveEdits } from '@/hooks';
 import { useServices } from '@/services';
 import { selectRow, useAppStore } from '@/store';
+import { useSaveEdits } from './useSaveEdits';
 
 /** Returns a function that saves one answer on the card of `date`. It does not subscribe to the card. */
 export function useSaveAnswer(date: string): (answer: CardAnswer) => Promise<boolean> {

@@ -1,20 +1,28 @@
-import type { RowEdit } from '@midpath/core';
+import { UnsupportedRowError, type RowEdit } from '@midpath/core';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/ui';
+import { i18n } from '@/i18n';
+import { useServices } from '@/services';
 import { useAccount } from '@/store';
+import { useToast } from './useToast';
 
-/** Returns `Account.saveEdits`, which here also tells the user when storage fails. On false, keep the form open. */
+/** Returns a function that saves `edits`, or tells the user why it could not. On false, keep the form open. */
 export function useSaveEdits(): (edits: readonly RowEdit[]) => Promise<boolean> {
-  const { t } = useTranslation('common');
   const account = useAccount();
+  const { crashReporter } = useServices();
   const showToast = useToast();
   return useCallback(
     async (edits) => {
-      const isSaved = await account.saveEdits(edits);
-      if (!isSaved) showToast({ message: t('saveFailed') });
-      return isSaved;
+      try {
+        const isSaved = await account.saveEdits(edits);
+        if (!isSaved) showToast({ message: i18n.t('saveFailed') });
+        return isSaved;
+      } catch (error) {
+        const needsUpdate = error instanceof UnsupportedRowError;
+        if (!needsUpdate) crashReporter.reportError(error);
+        showToast({ message: i18n.t(needsUpdate ? 'update.editRejected' : 'saveRejected') });
+        return false;
+      }
     },
-    [account, showToast, t],
+    [account, crashReporter, showToast],
   );
 }

@@ -5,8 +5,8 @@ import {
   type Entitlement,
   type SubscriptionStatus,
 } from '@midpath/core';
-import { useClockValue } from '@/hooks';
 import { useAccount, useRow } from '@/store';
+import { useClockValue } from './useClockValue';
 
 interface Subscription {
   entitlement: Entitlement;

@@ -33,8 +33,9 @@ export function describeDay(date: string, isFilled: boolean): string {
   return isFilled ? i18n.t('filledDay', { date: name }) : name;
 }
 
-/** Returns "Jan 3 – 9" or "Dec 28 – Jan 3". */
+/** Returns "Jan 3", "Jan 3 – 9" or "Dec 28 – Jan 3". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) return formatDate(startDate, 'monthDay');
   const endFormat = dayjs(startDate).isSame(endDate, 'month') ? 'day' : 'monthDay';
   return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endFormat)}`;
 }
@@ -51,6 +52,13 @@ export function formatTime(time: string, uses24HourClock: boolean): string {
   return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm A');
 }
 
+/** Formats `value` with exactly `fractionDigitCount` decimals or, without it, with up to two. */
+export function formatNumber(value: number, fractionDigitCount?: number): string {
+  return fractionDigitCount === undefined
+    ? String(Number(value.toFixed(2)))
+    : value.toFixed(fractionDigitCount);
+}
+
 export function getMoodLabel(mood: number): string {
   return i18n.t('moodLabels', { returnObjects: true })[mood] ?? '';
 }
@@ -63,6 +71,8 @@ export function getSkillRatingLabel(rating: number): string {
 export function getRequestErrorMessage(error: unknown): string {
   if (!(error instanceof BackendError)) return i18n.t('requestErrors.unexpected');
   switch (error.reason) {
+    case 'offline':
+      return i18n.t('requestErrors.unreachable');
     case 'timeout':
     case 'unreachable':
       return i18n.t(`requestErrors.${error.reason}`);

@@ -4,13 +4,14 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
-import { DeletedAccountCleanup, TimeZoneSync } from '@/features/account';
+import { TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
 import { PlayerProvider } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
 import { ReminderCleanup, ReminderSync } from '@/features/reminders';
+import { DeletedAccountCleanup } from '@/features/session';
 import { FirstSyncScreen, LoadingScreen, ReadFailedScreen } from '@/features/status';
 import type { AppRoutes } from '@/hooks';
 import { useAppSelector } from '@/store';

@@ -12,7 +12,7 @@ const Stack = createNativeStackNavigator();
 interface StackNavigatorProps {
   /** The content of the first route, `Home`. */
   home: ReactElement;
-  screens: Record<string, { component: unknown; options?: NativeStackNavigationOptions }>;
+  screens: Record<string, { getComponent: () => unknown; options?: NativeStackNavigationOptions }>;
 }
 
 export function StackNavigator({ home, screens }: StackNavigatorProps): ReactElement {
@@ -22,12 +22,12 @@ export function StackNavigator({ home, screens }: StackNavigatorProps): ReactEle
       screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
     >
       <Stack.Screen name="Home">{() => home}</Stack.Screen>
-      {Object.entries(screens).map(([name, { component, options }]) => (
+      {Object.entries(screens).map(([name, { getComponent, options }]) => (
         // ScreenDefinitions has already checked each component against its route's parameters.
         <Stack.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
           options={options}
         />
       ))}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { EdgeFade } from '@/components/layout';
-import { HStack, Icon, Text, Touchable, VStack } from '@/components/ui';
+import { HStack, Icon, Text, Touchable, useToastClearance, VStack } from '@/components/ui';
 import { MiniPlayer } from '@/features/meditations';
 import { SyncBanner } from '@/features/status';
 import { createStyleHook, sizes, spacing } from '@/theme';
@@ -17,20 +17,25 @@ const TAB_ICONS = {
   You: 'person',
 } as const;
 
-const MAX_BANNER_SHARE = 0.35;
+const MAX_BANNER_HEIGHT_RATIO = 0.35;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
+  const updateToastClearance = useToastClearance();
 
   return (
-    <VStack gap="xs" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <VStack
+      gap="xs"
+      onLayout={updateToastClearance}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       <EdgeFade />
       {/* With large text a banner could fill the screen. */}
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ maxHeight: windowHeight * MAX_BANNER_SHARE }}
+        style={{ maxHeight: windowHeight * MAX_BANNER_HEIGHT_RATIO }}
         contentContainerStyle={{ gap: spacing.sm }}
       >
         <SyncBanner />
@@ -74,7 +79,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createStyleHook(({ colors }) => ({
   bar: {
     paddingHorizontal: spacing.md,
-
     backgroundColor: colors.background,
   },
   tab: {

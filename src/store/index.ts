@@ -1,8 +1,10 @@
+export * from './cardSelectors';
 export { createAppStore, type AppStore, type RootState } from './createAppStore';
+export * from './draftHooks';
 export * from './hooks';
+export * from './Load';
 export { updatePreferences, type Preferences } from './preferencesSlice';
 export * from './rowHooks';
 export * from './rowSelectors';
 export { SessionManager } from './SessionManager';
 export { updateSession } from './sessionSlice';
-export * from './useLocalValue';

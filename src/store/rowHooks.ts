@@ -16,6 +16,7 @@ import { useServices } from '@/services';
 import { areRowsLoaded, areRowsRestored, listPartitionsInRange, listUndatedRows } from '@/sync';
 import type { RootState } from './createAppStore';
 import { useAccount, useAppSelector } from './hooks';
+import type { Load } from './Load';
 import { selectRow, selectRowsInRange, selectUser, type RowsByCollection } from './rowSelectors';
 
 export function useRow<Name extends CollectionName>(
@@ -40,17 +41,11 @@ export function useRows<Name extends UndatedCollection>(collection: Name): Row<N
   );
 }
 
-export interface RangeLoad {
-  /** Only `ready` means complete. With `restoring`, a new phone is still downloading part of the range. */
-  status: 'loading' | 'failed' | 'restoring' | 'ready';
-  retry: () => void;
-}
-
 /** Loads `range` from storage without subscribing to its rows. `collections` must be a constant. */
 export function useRangeLoad(
   collections: readonly DatedCollection[],
   { startDate, endDate }: DateRange,
-): RangeLoad {
+): Load {
   const account = useAccount();
   const { crashReporter } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
@@ -98,7 +93,7 @@ function createRangeSelector<Name extends DatedCollection>(
 export function useRowsInRange<Name extends DatedCollection>(
   collections: readonly Name[],
   { startDate, endDate }: DateRange,
-): RangeLoad & { rows: RowsByCollection<Name> } {
+): Load & { rows: RowsByCollection<Name> } {
   const selectRows = useMemo(
     () => createRangeSelector(collections, { startDate, endDate }),
     [collections, startDate, endDate],
@@ -107,7 +102,7 @@ export function useRowsInRange<Name extends DatedCollection>(
 }
 
 /** Loads and returns the filled-in cards of `range`, oldest first. Deleted cards are left out. */
-export function useCardsInRange(range: DateRange): RangeLoad & { cards: DiaryCard[] } {
+export function useCardsInRange(range: DateRange): Load & { cards: DiaryCard[] } {
   const { rows, ...load } = useRowsInRange(CARD_COLLECTIONS, range);
   return { ...load, cards: useMemo(() => assembleCards(rows), [rows]) };
 }

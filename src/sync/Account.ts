@@ -13,6 +13,7 @@ import type { Services } from '@/services/Services';
 import { DecryptionError } from '@/services/storage/Cipher';
 import { accountActions, type AccountStore } from './accountSlice';
 import { getAccountStorage, type AccountStorage } from './accountStorage';
+import { DraftStore } from './DraftStore';
 import { LocalDatabase } from './LocalDatabase';
 import { OperationPusher } from './OperationPusher';
 import { RowPuller } from './RowPuller';
@@ -34,6 +35,7 @@ export type AccountServices = Pick<
 /** One signed-in account's data on this phone: the entry point for every read, edit and sync. */
 export class Account {
   readonly storage: AccountStorage;
+  readonly drafts: DraftStore;
   private readonly database: LocalDatabase;
   private readonly serverClock: ServerClock;
   private readonly pusher: OperationPusher;
@@ -50,6 +52,10 @@ export class Account {
     const storage = getAccountStorage(services.encryptedStorage, uid);
     const remoteRows = this.dropResponsesAfterClose(services.backend.createRemoteRows(uid));
     this.storage = storage;
+    this.drafts = new DraftStore(storage.local, (error) => {
+      this.flagDamagedStorage(error);
+      services.crashReporter.reportError(error);
+    });
     this.database = new LocalDatabase(
       uid,
       store,
@@ -78,6 +84,7 @@ export class Account {
       const today = getToday(clock);
       await this.serverClock.loadState();
       await this.puller.loadState();
+      await this.drafts.loadDrafts();
       await this.database.loadInitialRows(getRangeEndingOn(today, LAUNCH_DAY_COUNT));
     } catch (error) {
       crashReporter.reportError(error);
@@ -104,7 +111,7 @@ export class Account {
   /**
    * Shows `edits` at once and queues them for the server. Resolves with true once they are durable,
    * or with false if storage failed: the edits then stay in memory behind the save banner.
-   * Rejects only for an edit that breaks its collection's schema.
+   * Rejects, and saves nothing, if an edit breaks its schema or changes a later release's row.
    */
   async saveEdits(edits: readonly RowEdit[]): Promise<boolean> {
     if (edits.length === 0) return true;

@@ -1,4 +1,5 @@
 import {
+  applyFieldDefaults,
   applyPendingWrites,
   buildRowWrite,
   COLLECTIONS,
@@ -213,7 +214,7 @@ export class LocalDatabase {
   ): void {
     const state = this.store.getState();
     const changes = rows.flatMap(({ collection, id, row }) =>
-      buildRowChanges(state, collection, id, row),
+      buildRowChanges(state, collection, id, row && applyFieldDefaults(collection, row)),
     );
     const status = { ...statusChanges, pendingOperationCount: this.queue.operationCount };
     this.store.dispatch(accountActions.applyRowChanges({ changes, status }));

@@ -1,7 +1,6 @@
 import {
   addDays,
   ALL_DATES,
-  COLLECTIONS,
   DATED_COLLECTIONS,
   isDatedCollection,
   type CollectionName,
@@ -25,7 +24,25 @@ interface CollectionProgress {
   historyCursor: HistoryCursor | null;
 }
 
-type PullState = Partial<Record<CollectionName, CollectionProgress>>;
+type PullState = Partial<Record<CollectionName, CollectionProgress>> & {
+  /** True from the first stored page until each of `FIRST_SYNC_COLLECTIONS` has one. */
+  isFirstSyncPending?: boolean;
+};
+
+/** What a new phone needs before it can show the card, Crisis and a true sharing status. */
+const FIRST_SYNC_COLLECTIONS: CollectionName[] = [
+  'users',
+  'targets',
+  'activities',
+  'skills',
+  'cardSkills',
+  'crisisItems',
+  'safetyPlanItems',
+  'entitlements',
+  'shareGrants',
+];
+
+const INITIAL_STATE: PullState = { isFirstSyncPending: true };
 
 interface PulledPage {
   collection: CollectionName;
@@ -38,7 +55,7 @@ interface PulledPage {
  * later change arrives through the `(syncedAt, id)` cursor.
  */
 export class RowPuller {
-  private state: PullState = {};
+  private state = INITIAL_STATE;
   private readonly requestedCollections = new Set<CollectionName>();
 
   constructor(
@@ -50,7 +67,7 @@ export class RowPuller {
   ) {}
 
   async loadState(): Promise<void> {
-    this.state = (await this.storage.readValue<PullState>(PULL_STATE_KEY)) ?? {};
+    this.state = (await this.storage.readValue<PullState>(PULL_STATE_KEY)) ?? INITIAL_STATE;
     this.publishProgress();
   }
 
@@ -63,14 +80,7 @@ export class RowPuller {
     const collections = [...this.requestedCollections];
     if (collections.length === 0) return false;
     this.requestedCollections.clear();
-    try {
-      await this.applyPages(
-        await Promise.all(collections.map((collection) => this.fetchRequestedPage(collection))),
-      );
-    } catch (error) {
-      this.requestPull(collections);
-      throw error;
-    }
+    await this.pullPages(collections, (collection) => this.fetchRequestedPage(collection));
     return true;
   }
 
@@ -80,10 +90,25 @@ export class RowPuller {
       (collection) => this.state[collection]?.historyCursor,
     );
     if (collections.length === 0) return false;
-    await this.applyPages(
-      await Promise.all(collections.map((collection) => this.fetchHistoryPage(collection))),
-    );
+    await this.pullPages(collections, (collection) => this.fetchHistoryPage(collection));
     return true;
+  }
+
+  /** Stores the pages that arrive, requests the other collections again, and then rejects if there are any. */
+  private async pullPages<Name extends CollectionName>(
+    collections: Name[],
+    fetchPage: (collection: Name) => Promise<PulledPage>,
+  ): Promise<void> {
+    const results = await Promise.allSettled(collections.map(fetchPage));
+    this.requestPull(collections.filter((_, index) => results[index]?.status === 'rejected'));
+    await this.applyPages(
+      results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
+    ).catch((error: unknown) => {
+      this.requestPull(collections);
+      throw error;
+    });
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   }
 
   private getCurrentCursor(): ChangeCursor {
@@ -128,6 +153,7 @@ export class RowPuller {
       ...this.state,
       ...Object.fromEntries(pages.map((page) => [page.collection, page.progress])),
     };
+    state.isFirstSyncPending &&= !FIRST_SYNC_COLLECTIONS.every((collection) => state[collection]);
     await this.storage.writeValue(PULL_STATE_KEY, state);
     this.state = state;
     this.publishProgress();
@@ -143,7 +169,7 @@ export class RowPuller {
         ? addDays(progress.historyCursor.date, 1)
         : ALL_DATES.startDate;
     }
-    const hasConfiguration = COLLECTIONS.every((collection) => this.state[collection]);
+    const hasConfiguration = !this.state.isFirstSyncPending;
     this.store.dispatch(accountActions.updateStatus({ hasConfiguration, restoredFromDates }));
   }
 }

@@ -1,9 +1,10 @@
-import type {
-  CollectionName,
-  DatedCollection,
-  DateRange,
-  Operation,
-  UntypedRow,
+import {
+  isSupportedRow,
+  type CollectionName,
+  type DatedCollection,
+  type DateRange,
+  type Operation,
+  type UntypedRow,
 } from '@midpath/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -38,11 +39,14 @@ export interface AccountStatus {
 export interface AccountState extends AccountStatus {
   rows: Partial<Record<CollectionName, Record<string, RowsById>>>;
   loadedRanges: Partial<Record<CollectionName, DateRange[]>>;
+  /** The collections in which a row from a later release has been loaded. */
+  unsupportedCollections: CollectionName[];
 }
 
 const initialState: AccountState = {
   rows: {},
   loadedRanges: {},
+  unsupportedCollections: [],
   loadStatus: 'loading',
   saveStatus: 'saved',
   isOnline: true,
@@ -88,6 +92,14 @@ export const accountSlice = createSlice({
     ) {
       Object.assign(state, payload.status);
       state.rows = copyWithChanges(original(state)?.rows ?? {}, payload.changes);
+      for (const { collection, row } of payload.changes) {
+        if (
+          row &&
+          !isSupportedRow(collection, row) &&
+          !state.unsupportedCollections.includes(collection)
+        )
+          state.unsupportedCollections.push(collection);
+      }
     },
     markRangeLoaded(
       state,

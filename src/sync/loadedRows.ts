@@ -1,8 +1,11 @@
 import {
+  ALL_DATES,
   getMonth,
   isCardCollection,
+  isDatedCollection,
   isDateInRange,
   isEqualValue,
+  isSupportedRow,
   type CollectionName,
   type DatedCollection,
   type DateRange,
@@ -25,12 +28,37 @@ export function findLoadedRow(
   return Object.values(partitions).find((rows) => id in rows)?.[id];
 }
 
-/** Returns every row of an undated collection, soft-deleted rows included. */
+/** Returns every loaded row of `collection`, soft-deleted and unsupported rows included. */
+export function listLoadedRows(
+  state: AccountState,
+  collection: CollectionName,
+  range = ALL_DATES,
+): UntypedRow[] {
+  if (!isDatedCollection(collection))
+    return Object.values(state.rows[collection]?.[UNDATED_PARTITION] ?? {});
+  return listPartitionsInRange(state, collection, range)
+    .flatMap((partition) => Object.values(partition))
+    .filter((row) => isDateInRange(row.date as string, range));
+}
+
+function listSupportedRows<Name extends CollectionName>(
+  state: AccountState,
+  collection: Name,
+  range?: DateRange,
+): Row<Name>[] {
+  const rows = listLoadedRows(state, collection, range);
+  const supportedRows = state.unsupportedCollections.includes(collection)
+    ? rows.filter((row) => isSupportedRow(collection, row))
+    : rows;
+  return supportedRows as unknown as Row<Name>[];
+}
+
+/** Returns the supported rows of an undated collection, soft-deleted rows included. */
 export function listUndatedRows<Name extends UndatedCollection>(
   state: AccountState,
   collection: Name,
 ): Row<Name>[] {
-  return Object.values(state.rows[collection]?.[UNDATED_PARTITION] ?? {}) as unknown as Row<Name>[];
+  return listSupportedRows(state, collection);
 }
 
 export function listPartitionsInRange(
@@ -43,16 +71,13 @@ export function listPartitionsInRange(
     .map(([, rows]) => rows);
 }
 
-/** Returns the loaded rows in `range` in no particular order, soft-deleted rows included. */
+/** Returns the supported rows in `range` in no particular order, soft-deleted rows included. */
 export function listRowsInRange<Name extends DatedCollection>(
   state: AccountState,
   collection: Name,
   range: DateRange,
 ): Row<Name>[] {
-  const rows = listPartitionsInRange(state, collection, range).flatMap((partition) =>
-    Object.values(partition),
-  );
-  return (rows as unknown as Row<Name>[]).filter((row) => isDateInRange(row.date, range));
+  return listSupportedRows(state, collection, range);
 }
 
 export function areRowsLoaded(

@@ -1,5 +1,5 @@
-/** `accent` marks targets, `info` mood and links, `success` skills, and `danger` crisis and deletion. */
-export type Tone = 'neutral' | 'accent' | 'info' | 'success' | 'danger';
+/** `accent` marks urges, `emotion` emotions, `info` mood and links, `success` skills, and `danger` crisis and deletion. */
+export type Tone = 'neutral' | 'accent' | 'emotion' | 'info' | 'success' | 'danger';
 
 export interface ToneColors {
   fill: string;
@@ -36,6 +36,7 @@ export const lightColors: Colors = {
   shadow: 'rgba(60, 84, 130, 0.08)',
   neutral: { fill: '#14171A', onFill: '#FFFFFF', text: '#14171A', tint: 'rgba(20, 23, 26, 0.07)' },
   accent: { fill: '#C2460A', onFill: '#FFFFFF', text: '#A63C06', tint: '#FCE9DE' },
+  emotion: { fill: '#6141B8', onFill: '#FFFFFF', text: '#6141B8', tint: '#E9E3F9' },
   info: { fill: '#2F55B8', onFill: '#FFFFFF', text: '#2F55B8', tint: '#DFE7FA' },
   success: { fill: '#1C6B45', onFill: '#FFFFFF', text: '#1C6B45', tint: '#DCF0E4' },
   danger: { fill: '#B3261E', onFill: '#FFFFFF', text: '#B3261E', tint: '#FBE0DD' },
@@ -60,10 +61,23 @@ export const darkColors: Colors = {
     tint: 'rgba(255, 255, 255, 0.07)',
   },
   accent: { fill: '#F08A52', onFill: '#1D0E05', text: '#F7A070', tint: '#3A2A21' },
+  emotion: { fill: '#B9A5F5', onFill: '#14171A', text: '#B9A5F5', tint: '#2F2947' },
   info: { fill: '#93AEF5', onFill: '#14171A', text: '#93AEF5', tint: '#242E47' },
   success: { fill: '#7FD3A5', onFill: '#14171A', text: '#7FD3A5', tint: '#1D3328' },
   danger: { fill: '#F59A92', onFill: '#14171A', text: '#F59A92', tint: '#3F2423' },
 };
+
+/** Returns the colour at `ratio`, from 0 to 1, between two `#RRGGBB` colours. */
+export function mixColors(startColor: string, endColor: string, ratio: number): string {
+  const channels = [1, 3, 5].map((index) => {
+    const start = parseInt(startColor.slice(index, index + 2), 16);
+    const end = parseInt(endColor.slice(index, index + 2), 16);
+    return Math.round(start + (end - start) * ratio)
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
 
 /** Artwork is the same in both themes. */
 export const artworkPalettes = {

@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './metrics';
+export * from './targetTones';
 export * from './Theme';
 export * from './typography';

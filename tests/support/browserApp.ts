@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/useTapGuard';
 import { createEmulatorToken } from '@dev/backend/createEmulatorToken';
 import { EmulatorServer } from './EmulatorServer';
 import { seedAccount } from './seedAccount';
@@ -26,6 +27,7 @@ const ANIMATION_SETTLE_MS = 300;
 /** Drives the dev entry in Chromium. */
 class BrowserApp {
   server = new EmulatorServer();
+  lastPressTime = 0;
 
   constructor(page, devToolsSession, timeZone) {
     Object.assign(this, { page, devToolsSession, timeZone });
@@ -56,8 +58,13 @@ class BrowserApp {
     return this.page.getByRole(role, { name, exact: true });
   }
 
-  pressControl(name, role) {
-    return this.getControl(name, role).click();
+  /** Waits until the press cannot count as the second tap of a double tap. */
+  async pressControl(name, role) {
+    await this.page.waitForTimeout(
+      Math.max(0, this.lastPressTime + DOUBLE_TAP_INTERVAL_MS - Date.now()),
+    );
+    await this.getControl(name, role).click();
+    this.lastPressTime = Date.now();
   }
 
   navigateTo(routeName, params) {

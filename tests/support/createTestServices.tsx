@@ -31,6 +31,7 @@ export function createTestServices(server) {
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     locale: { getRegionCode: () => 'US', uses24HourClock: () => false },
+    screenReader: { focusElement: jest.fn() },
     TimePicker: FakeTimePicker,
     RichTextEditor: FakeRichTextEditor,
     documents: new FakeDocuments(),

@@ -72,6 +72,23 @@ export async function pressControl(name, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
+let touchTimestamp = 0;
+
+/** Touches each control in turn at one point, 150 ms apart, as a double tap does. */
+export async function doubleTapControl(firstName, secondName = firstName, role = 'button') {
+  touchTimestamp += 10_000;
+  for (const name of [firstName, secondName]) {
+    const control = await screen.findByRole(role, { name });
+    touchTimestamp += 150;
+    await act(async () => {
+      fireEvent(control, 'pressIn', {
+        nativeEvent: { pageX: 9, pageY: 9, timestamp: touchTimestamp },
+      });
+      fireEvent.press(control);
+    });
+  }
+}
+
 export function openTab(name) {
   return pressControl(name, 'tab');
 }

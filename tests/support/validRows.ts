@@ -97,6 +97,17 @@ const VALID_FIELDS = {
     completed: true,
   },
   meditationFavorites: { id: 'breath', meditationId: 'breath' },
+  hiddenMeditations: { id: 'breath', meditationId: 'breath' },
+  homeworkItems: {
+    date: ROW_DATE,
+    kind: 'worksheet',
+    contentId: 'check-the-facts',
+    title: 'Check the Facts',
+    dueDate: '2026-03-12',
+    completedDate: null,
+    journalEntryId: null,
+  },
+  sessionTopics: { text: 'Sunday evenings', sourceDate: null, journalEntryId: null },
   reminders: { type: 'diary', time: '20:00', days: [0, 6], message: null, enabled: true },
   affirmationSchedules: {
     id: 'current',
@@ -107,7 +118,7 @@ const VALID_FIELDS = {
   },
 };
 
-/** Returns a row of an editable collection that its schema and the rules accept. */
+/** Returns a row of an editable collection that the rules accept, without its optional fields. */
 export function buildValidRow(collection, overrides = {}) {
   const baseRow = {
     id: 'row-1',

@@ -1,5 +1,13 @@
-import { array, boolean, object, type InferType } from 'yup';
-import { defineInteger, defineRequiredText, defineText, idField } from '../rows/fields';
+import { array, boolean, object } from 'yup';
+import type { RowFields } from '../rows/collections';
+import {
+  defineInteger,
+  defineRequiredText,
+  defineText,
+  idField,
+  localDateField,
+  timeOfDayField,
+} from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
 /** How many targets, and how many activities, an account can create without a subscription. */
@@ -15,6 +23,14 @@ export const userSchema = object({
   onboardingDone: boolean().required(),
   /** The weekday, 0 (Sunday) to 6, on which the week grid ends. */
   therapyDay: defineInteger(0, 6).nullable(),
+  /** The weekday of the skills group, by which homework is due. */
+  groupDay: defineInteger(0, 6).nullable(),
+  /** The start of "Since I started". Null means the first card made in Midpath. */
+  treatmentStartDate: localDateField.nullable(),
+  /** The time of the reminder on the evening before homework is due. Null means off. */
+  homeworkReminderTime: timeOfDayField.nullable(),
+  /** The time of the reminder on the evening before `therapyDay`. Null means off. */
+  agendaReminderTime: timeOfDayField.nullable(),
   starterTargetIds: starterIdsField,
   starterActivityIds: starterIdsField,
 });
@@ -23,7 +39,7 @@ export const userSchema = object({
 export type User = RowOf<typeof userSchema>;
 
 /** The phone replaces `timezone` as soon as it opens the account. */
-export function buildNewUserFields(uid: string): InferType<typeof userSchema> {
+export function buildNewUserFields(uid: string): RowFields<'users'> {
   return {
     authId: uid,
     displayName: null,

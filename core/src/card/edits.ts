@@ -5,6 +5,8 @@ import type { DiaryCard } from './assemble';
 import {
   getEntryItemId,
   MAX_NOTE_LENGTH,
+  pickActivityDetails,
+  pickTargetDetails,
   type ActivityDetails,
   type DiaryEntry,
   type EntryTarget,
@@ -19,7 +21,11 @@ export type SkillItem = Pick<Skill, 'id' | 'name' | 'module'>;
 export type CardAnswer =
   | { type: 'mood'; mood: number | null }
   | { type: 'note'; note: string }
-  | { type: 'target'; target: TargetItem; changes: Partial<Pick<EntryTarget, 'rating' | 'acted'>> }
+  | {
+      type: 'target';
+      target: TargetItem;
+      changes: Partial<Pick<EntryTarget, 'rating' | 'acted' | 'count'>>;
+    }
   | { type: 'skill'; skill: SkillItem; rating: number | null }
   | { type: 'activity'; activity: ActivityItem; value: number | null };
 
@@ -32,37 +38,28 @@ export function buildEmptySkillFields(date: string, skill: SkillItem): RowFields
   return { entryId: date, date, skillId, label, module, rating: null, voiceCheckIns: [] };
 }
 
+/** An answer is written together with the label, kind and unit that the user saw. */
 function buildItemEdits(date: string, answer: CardAnswer): RowEdit[] {
   switch (answer.type) {
     case 'target': {
-      const { id, label, kind, isSafetyRelated } = answer.target;
-      const defaults = {
-        entryId: date,
-        date,
-        targetId: id,
-        label,
-        kind,
-        isSafetyRelated,
-        rating: null,
-        acted: null,
-      };
-      const changes = { label, kind, isSafetyRelated, ...answer.changes };
+      const { id } = answer.target;
+      const details = pickTargetDetails(answer.target);
+      const defaults = { ...details, entryId: date, date, targetId: id, rating: null, acted: null };
+      const changes = { ...details, ...answer.changes };
       return [buildUpsertEdit('entryTargets', getEntryItemId(date, id), defaults, changes)];
     }
     case 'skill': {
       const { skill, rating } = answer;
       const defaults = buildEmptySkillFields(date, skill);
-      return [buildUpsertEdit('entrySkills', getEntryItemId(date, skill.id), defaults, { rating })];
+      const changes = { label: skill.name, module: skill.module, rating };
+      return [buildUpsertEdit('entrySkills', getEntryItemId(date, skill.id), defaults, changes)];
     }
     case 'activity': {
-      const { id, label, unit } = answer.activity;
-      const defaults = { entryId: date, date, activityId: id, label, unit, value: null };
-      return [
-        buildUpsertEdit('entryActivities', getEntryItemId(date, id), defaults, {
-          unit,
-          value: answer.value,
-        }),
-      ];
+      const { id } = answer.activity;
+      const details = pickActivityDetails(answer.activity);
+      const defaults = { ...details, entryId: date, date, activityId: id, value: null };
+      const changes = { ...details, value: answer.value };
+      return [buildUpsertEdit('entryActivities', getEntryItemId(date, id), defaults, changes)];
     }
     default:
       return [];
@@ -108,7 +105,7 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
       clearedAt: now,
     }),
     ...card.targets.map((row) =>
-      buildUpdateEdit('entryTargets', row, { rating: null, acted: null }),
+      buildUpdateEdit('entryTargets', row, { rating: null, acted: null, count: null }),
     ),
     ...card.skills.map((row) => buildUpdateEdit('entrySkills', row, { rating: null })),
     ...card.activities.map((row) => buildUpdateEdit('entryActivities', row, { value: null })),
@@ -117,19 +114,19 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
 
 function listItemAnswers(card: DiaryCard): CardAnswer[] {
   return [
-    ...card.targets.map(({ rating, acted, ...row }): CardAnswer => ({
+    ...card.targets.map(({ rating, acted, count, ...row }): CardAnswer => ({
       type: 'target',
       target: { ...row, id: row.targetId },
-      changes: { ...(rating !== null && { rating }), ...(acted !== null && { acted }) },
+      changes: { ...(rating !== null && { rating }), ...(acted !== null && { acted, count }) },
     })),
     ...card.skills.map(({ skillId, label, module, rating }): CardAnswer => ({
       type: 'skill',
       skill: { id: skillId, name: label, module },
       rating,
     })),
-    ...card.activities.map(({ activityId, label, unit, value }): CardAnswer => ({
+    ...card.activities.map(({ value, ...row }): CardAnswer => ({
       type: 'activity',
-      activity: { id: activityId, label, unit },
+      activity: { ...row, id: row.activityId },
       value,
     })),
   ];

@@ -5,7 +5,7 @@ import type { VoiceCheckIn } from './schemas';
 
 const ANSWER_FIELDS: Record<CardCollection, string[]> = {
   diaryEntries: ['mood', 'note'],
-  entryTargets: ['rating', 'acted'],
+  entryTargets: ['rating', 'acted', 'count'],
   entrySkills: ['rating'],
   entryActivities: ['value'],
 };

@@ -16,12 +16,14 @@ export const MAX_MOOD = 5;
 export const MAX_TARGET_RATING = 5;
 export const MAX_SKILL_RATING = 7;
 export const MAX_ACTIVITY_MINUTES = 1440;
+export const MAX_ACTED_COUNT = 999;
 export const MAX_NOTE_LENGTH = 5000;
 /** Active items per card section. It keeps a month of rows under Android's 2 MB value limit. */
 export const MAX_CARD_SECTION_ITEM_COUNT = 75;
 
 export const TARGET_KINDS = ['urge', 'thought', 'feeling', 'behaviour'] as const;
 export const ACTIVITY_UNITS = ['toggle', 'minutes'] as const;
+export const ACTIVITY_DISPLAY_UNITS = ['hours'] as const;
 
 export type TargetKind = (typeof TARGET_KINDS)[number];
 export type ActivityUnit = (typeof ACTIVITY_UNITS)[number];
@@ -36,17 +38,30 @@ export const cardSkillSchema = object({
   active: boolean().required(),
 });
 
-export const targetSchema = object({
-  kind: defineEnum(TARGET_KINDS),
+const targetDetailFields = {
   label: labelField,
+  kind: defineEnum(TARGET_KINDS),
+  /** Life-threatening, the first rank of the target hierarchy. */
   isSafetyRelated: boolean().required(),
+  /** The second rank. A target with neither flag concerns quality of life. */
+  isTherapyInterfering: boolean().required(),
+};
+
+const activityDetailFields = {
+  label: labelField,
+  unit: defineEnum(ACTIVITY_UNITS),
+  /** How a `minutes` value is entered and shown. The stored value stays in minutes. */
+  displayUnit: defineEnum(ACTIVITY_DISPLAY_UNITS).nullable(),
+};
+
+export const targetSchema = object({
+  ...targetDetailFields,
   active: boolean().required(),
   order: orderField,
 });
 
 export const activitySchema = object({
-  label: labelField,
-  unit: defineEnum(ACTIVITY_UNITS),
+  ...activityDetailFields,
   active: boolean().required(),
   order: orderField,
 });
@@ -62,15 +77,16 @@ export const diaryEntrySchema = object({
 });
 
 // Each answer copies its item's label and kind, so that reading a card needs no card configuration.
-const entryItemFields = { entryId: localDateField, date: localDateField, label: labelField };
+const entryItemFields = { entryId: localDateField, date: localDateField };
 
 export const entryTargetSchema = object({
   ...entryItemFields,
+  ...targetDetailFields,
   targetId: idField,
-  kind: defineEnum(TARGET_KINDS),
-  isSafetyRelated: boolean().required(),
   rating: defineInteger(0, MAX_TARGET_RATING).nullable(),
   acted: boolean().defined().nullable(),
+  /** How many times, or how many drinks. It has no meaning unless `acted` is true. */
+  count: defineInteger(1, MAX_ACTED_COUNT).nullable(),
 });
 
 const voiceCheckInSchema = object({
@@ -82,6 +98,7 @@ const voiceCheckInSchema = object({
 export const entrySkillSchema = object({
   ...entryItemFields,
   skillId: idField,
+  label: labelField,
   module: skillModuleField,
   rating: skillRatingField.nullable(),
   /** Appended by the server only, with strictly increasing `checkedInAt`. */
@@ -90,9 +107,9 @@ export const entrySkillSchema = object({
 
 export const entryActivitySchema = object({
   ...entryItemFields,
+  ...activityDetailFields,
   activityId: idField,
-  unit: defineEnum(ACTIVITY_UNITS),
-  /** Minutes, or 1 for a toggle that is on. */
+  /** Minutes, or a toggle's 1 for yes and 0 for no. */
   value: defineInteger(0, MAX_ACTIVITY_MINUTES).nullable(),
 });
 
@@ -105,8 +122,21 @@ export type EntrySkill = RowOf<typeof entrySkillSchema>;
 export type EntryActivity = RowOf<typeof entryActivitySchema>;
 export type VoiceCheckIn = InferType<typeof voiceCheckInSchema>;
 
-export type TargetDetails = Pick<Target, 'label' | 'kind' | 'isSafetyRelated'>;
-export type ActivityDetails = Pick<Activity, 'label' | 'unit'>;
+export type TargetDetails = Pick<Target, keyof typeof targetDetailFields>;
+export type ActivityDetails = Pick<Activity, keyof typeof activityDetailFields>;
+
+export function pickTargetDetails(target: TargetDetails): TargetDetails {
+  const { label, kind, isSafetyRelated, isTherapyInterfering } = target;
+  return { label, kind, isSafetyRelated, isTherapyInterfering };
+}
+
+export function pickActivityDetails({
+  label,
+  unit,
+  displayUnit,
+}: ActivityDetails): ActivityDetails {
+  return { label, unit, displayUnit };
+}
 
 export function getEntryItemId(date: string, itemId: string): string {
   return `${date}_${itemId}`;

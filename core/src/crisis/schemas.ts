@@ -6,6 +6,7 @@ export const MAX_CRISIS_TITLE_LENGTH = 80;
 export const MAX_CRISIS_STEPS_LENGTH = 5000;
 export const MAX_CONTACT_LENGTH = 40;
 export const MAX_SAFETY_PLAN_TEXT_LENGTH = 300;
+export const MAX_COACHING_HOURS_LENGTH = 120;
 
 export const SAFETY_PLAN_STEPS = [
   'warningSigns',
@@ -33,6 +34,10 @@ export const safetyPlanItemSchema = object({
   step: defineEnum(SAFETY_PLAN_STEPS),
   text: defineRequiredText(MAX_SAFETY_PLAN_TEXT_LENGTH),
   contact: contactField,
+  /** Whether this professional is the therapist to call for coaching. Null until the user says. */
+  isTherapist: boolean().defined().nullable(),
+  /** When they take calls, in the user's words. */
+  coachingHours: defineText(MAX_COACHING_HOURS_LENGTH).nullable(),
   order: orderField,
 });
 

@@ -1,5 +1,5 @@
 import { string, type InferType } from 'yup';
-import { buildUpsertEdit, type RowEdit } from '../rows/edits';
+import { buildUpsertEdit, pickChangedFields, type RowEdit } from '../rows/edits';
 import { convertHtmlToText } from './html';
 import {
   journalEntrySchema,
@@ -29,29 +29,15 @@ export function isBlankJournalEntry({
   return title.trim() === '' && convertHtmlToText(body) === '';
 }
 
-export function pickChangedJournalValues(
-  values: JournalFormValues,
-  initialValues: JournalFormValues,
-): Partial<JournalFormValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => value !== initialValues[field as keyof JournalFormValues],
-    ),
-  );
-}
-
 /** Writes only the fields that differ from `initialValues`, so another phone's edit to the rest survives. */
 export function buildJournalEdit(
   entryId: string,
   values: JournalFormValues,
   initialValues: JournalFormValues,
 ): RowEdit {
-  return buildUpsertEdit(
-    'journalEntries',
-    entryId,
-    { ...values, kind: 'freeText' },
-    pickChangedJournalValues(values, initialValues),
-  );
+  const changes = pickChangedFields(values, initialValues);
+  const edit = buildUpsertEdit('journalEntries', entryId, { ...values, kind: 'freeText' }, changes);
+  return { ...edit, shownFields: initialValues };
 }
 
 /** Returns `entries` with the latest date first, and within a date the latest created. */

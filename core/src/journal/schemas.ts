@@ -1,18 +1,29 @@
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 import { moodField } from '../card/schemas';
-import { defineEnum, defineText, localDateField } from '../rows/fields';
+import { defineEnum, defineText, idField, localDateField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
 export const MAX_JOURNAL_TITLE_LENGTH = 80;
 /** Characters of HTML, markup included. */
 export const MAX_JOURNAL_BODY_LENGTH = 100_000;
+/** Characters of JSON. */
+export const MAX_WORKSHEET_ANSWERS_LENGTH = 60_000;
+
+export const JOURNAL_ENTRY_KINDS = ['freeText', 'chainAnalysis'] as const;
 
 export const journalEntrySchema = object({
   date: localDateField,
-  kind: defineEnum(['freeText', 'chainAnalysis']),
+  kind: defineEnum(JOURNAL_ENTRY_KINDS),
   title: defineText(MAX_JOURNAL_TITLE_LENGTH),
   body: defineText(MAX_JOURNAL_BODY_LENGTH),
   mood: moodField,
+  /** Set on a finished worksheet or chain analysis, whose `body` is rendered from its answers. */
+  worksheetId: idField.nullable(),
+  /** `WorksheetAnswers` as JSON, because the rules can limit the size of a string but not of a map. */
+  worksheetAnswers: defineText(MAX_WORKSHEET_ANSWERS_LENGTH).nullable(),
+  /** The target that a chain analysis is about. */
+  targetId: idField.nullable(),
+  isPinnedToCrisis: boolean().required(),
 });
 
 export type JournalEntry = RowOf<typeof journalEntrySchema>;

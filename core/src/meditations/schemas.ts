@@ -16,11 +16,13 @@ export const meditationSessionSchema = object({
   meditationId: idField,
   title: defineRequiredText(MAX_MEDITATION_TITLE_LENGTH),
   durationSec: defineInteger(0, 86_400),
+  /** The time really listened to. Null if the session did not record it. */
+  listenedSec: defineInteger(0, 86_400).nullable(),
   startedAt: instantField,
   completed: boolean().required(),
 });
 
-/** The row id is `meditationId`. */
-export const meditationFavoriteSchema = object({ meditationId: idField });
+/** A favourite or hidden meditation. The row id is `meditationId`. */
+export const meditationReferenceSchema = object({ meditationId: idField });
 
 export type MeditationSession = RowOf<typeof meditationSessionSchema>;

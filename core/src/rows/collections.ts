@@ -1,5 +1,6 @@
 import { userSchema } from '../account/schemas';
 import { affirmationScheduleSchema } from '../affirmations/schemas';
+import { sessionTopicSchema } from '../agenda/schemas';
 import { assessmentResponseSchema, type AssessmentAssignment } from '../assessments/schemas';
 import {
   activitySchema,
@@ -11,14 +12,16 @@ import {
   targetSchema,
 } from '../card/schemas';
 import { crisisItemSchema, safetyPlanItemSchema } from '../crisis/schemas';
+import { homeworkItemSchema } from '../homework/schemas';
 import { journalEntrySchema } from '../journal/schemas';
-import { meditationFavoriteSchema, meditationSessionSchema } from '../meditations/schemas';
+import { meditationReferenceSchema, meditationSessionSchema } from '../meditations/schemas';
 import { quizAttemptSchema } from '../quiz/schemas';
 import { reminderSchema } from '../reminders/schemas';
 import type { ShareGrant } from '../sharing/schemas';
 import { customSkillSchema } from '../skills/schemas';
 import type { Entitlement } from '../subscription/entitlement';
 import type { VoiceLink } from '../voice/schemas';
+import type { OptionalField } from './defaults';
 import type { BaseRow, RowOf } from './row';
 
 /** The collections that a user edits through the write queue. `firestore.rules` mirrors each schema. */
@@ -38,7 +41,10 @@ export const ROW_SCHEMAS = {
   assessmentResponses: assessmentResponseSchema,
   quizAttempts: quizAttemptSchema,
   meditationSessions: meditationSessionSchema,
-  meditationFavorites: meditationFavoriteSchema,
+  meditationFavorites: meditationReferenceSchema,
+  hiddenMeditations: meditationReferenceSchema,
+  homeworkItems: homeworkItemSchema,
+  sessionTopics: sessionTopicSchema,
   reminders: reminderSchema,
   affirmationSchedules: affirmationScheduleSchema,
 };
@@ -57,7 +63,12 @@ type Rows = { [Name in EditableCollection]: RowOf<(typeof ROW_SCHEMAS)[Name]> } 
 
 export type CollectionName = keyof Rows;
 export type Row<Name extends CollectionName> = Rows[Name];
-export type RowFields<Name extends CollectionName> = Omit<Row<Name>, keyof BaseRow>;
+
+type OwnFields<Name extends CollectionName> = Omit<Row<Name>, keyof BaseRow>;
+
+/** The fields that a writer supplies. It may leave out those that have a default. */
+export type RowFields<Name extends CollectionName> = Omit<OwnFields<Name>, OptionalField<Name>> &
+  Partial<OwnFields<Name>>;
 
 export const EDITABLE_COLLECTIONS = Object.keys(ROW_SCHEMAS) as EditableCollection[];
 
@@ -81,6 +92,7 @@ export const DATED_COLLECTIONS = [
   'assessmentResponses',
   'quizAttempts',
   'meditationSessions',
+  'homeworkItems',
 ] as const;
 
 export type DatedCollection = (typeof DATED_COLLECTIONS)[number];

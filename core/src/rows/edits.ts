@@ -1,4 +1,5 @@
 import type { EditableCollection, Row, RowFields } from './collections';
+import { isEqualValue } from './row';
 
 /** A requested change to one row. Edits saved together reach the server together. */
 export interface RowEdit {
@@ -7,6 +8,8 @@ export interface RowEdit {
   /** The row's fields if it does not exist yet. They never overwrite another phone's values. */
   defaults: Record<string, unknown>;
   changes: Record<string, unknown>;
+  /** What the editor showed before `changes`, where a pull can have changed the row since. */
+  shownFields?: Record<string, unknown>;
   /** False also restores a row that another phone deleted earlier. Null leaves that as it is. */
   isDeleted: boolean | null;
 }
@@ -35,7 +38,31 @@ export function buildUpdateEdit<Name extends EditableCollection>(
   row: Row<Name>,
   changes: Partial<RowFields<Name>>,
 ): RowEdit {
-  return buildUpsertEdit(collection, row.id, row, changes);
+  return { collection, id: row.id, defaults: { ...row }, changes, isDeleted: false };
+}
+
+/** Returns the entries of `fields` that differ from `shownFields`. */
+export function pickChangedFields<Fields extends object>(
+  fields: Fields,
+  shownFields: Fields,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([field, value]) => !isEqualValue(value, shownFields[field as keyof Fields]),
+    ),
+  ) as Partial<Fields>;
+}
+
+/** Saves an editor that opened with `shownFields`. It writes only the `fields` that the user changed. */
+export function buildFormEdit<Name extends EditableCollection>(
+  collection: Name,
+  row: Row<Name>,
+  { fields, shownFields }: Record<'fields' | 'shownFields', Partial<RowFields<Name>>>,
+): RowEdit {
+  return {
+    ...buildUpdateEdit(collection, row, pickChangedFields(fields, shownFields)),
+    shownFields,
+  };
 }
 
 /** Soft-deletes `row`. Its content is purged after `DELETED_ROW_RETENTION_MS`. */

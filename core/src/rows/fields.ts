@@ -32,9 +32,12 @@ export const orderField = defineInteger(0, 1_000_000);
 /** Milliseconds since the Unix epoch. */
 export const instantField = defineInteger(0, Number.MAX_SAFE_INTEGER);
 
-export const localDateField = string()
-  .required()
-  .test('localDate', '${path} must be a YYYY-MM-DD date', isLocalDate);
+export const localDateField = string().required().test({
+  name: 'localDate',
+  message: '${path} must be a YYYY-MM-DD date',
+  skipAbsent: true,
+  test: isLocalDate,
+});
 
 /** `HH:mm` on a 24-hour clock. */
 export const timeOfDayField = string()

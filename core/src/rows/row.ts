@@ -52,6 +52,11 @@ export function isLiveRow(row: BaseRow): boolean {
   return row.deletedAt === null;
 }
 
+/** Returns what the user called a row of any collection, if it has a name. */
+export function getRowName({ label, name, title }: UntypedRow): string | undefined {
+  return (label ?? name ?? (title || undefined)) as string | undefined;
+}
+
 export function sortByOrder<Item extends { order: number; id: string }>(
   items: readonly Item[],
 ): Item[] {

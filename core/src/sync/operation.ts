@@ -1,6 +1,8 @@
 import { ROW_SCHEMAS, type EditableCollection } from '../rows/collections';
+import { applyFieldDefaults } from '../rows/defaults';
 import type { RowEdit } from '../rows/edits';
 import { isEqualValue, type UntypedRow } from '../rows/row';
+import { isSupportedRow, UnsupportedRowError } from '../rows/support';
 
 export interface RowWrite {
   collection: EditableCollection;
@@ -30,9 +32,14 @@ interface WriteContext {
   baseUpdatedAt: number;
 }
 
-/** Resolves `edit` against the current row. Throws yup's `ValidationError` for an invalid result. */
+/**
+ * Resolves `edit` against the current row. Throws yup's `ValidationError` for an invalid result, and
+ * `UnsupportedRowError` if the current row is from a later release.
+ */
 export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
   const { userId, now, currentRow, baseUpdatedAt } = context;
+  if (currentRow && !isSupportedRow(edit.collection, currentRow))
+    throw new UnsupportedRowError(edit.collection);
   const previousRow: UntypedRow = currentRow ?? {
     createdAt: now,
     ...edit.defaults,
@@ -41,14 +48,14 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     updatedAt: now,
     deletedAt: null,
   };
-  const row = {
+  const row: UntypedRow = applyFieldDefaults(edit.collection, {
     ...previousRow,
     ...edit.changes,
     updatedAt: now,
     deletedAt: edit.isDeleted ? now : null,
-  };
+  });
   const editedFields = Object.keys(edit.changes).filter(
-    (field) => !currentRow || !isEqualValue(currentRow[field], edit.changes[field]),
+    (field) => !currentRow || !isEqualValue(currentRow[field], row[field]),
   );
   const schema = ROW_SCHEMAS[edit.collection];
   if (currentRow)

@@ -1,4 +1,5 @@
 import {
+  applyFieldDefaults,
   getCollectionPath,
   getRowPath,
   type CollectionName,
@@ -36,8 +37,8 @@ export async function readRow<Name extends CollectionName>(
   collection: Name,
   id: string,
 ): Promise<Row<Name> | undefined> {
-  return (await getRowReference(database, uid, collection, id).get()).data() as
-    Row<Name> | undefined;
+  const row = (await getRowReference(database, uid, collection, id).get()).data();
+  return row && (applyFieldDefaults(collection, row) as Row<Name>);
 }
 
 /** Phones pull by `syncedAt`, so every server write to a user's row must pass through this function. */

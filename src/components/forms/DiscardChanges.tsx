@@ -1,8 +1,7 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/hooks';
-import { Dialog } from '../ui';
+import { useLeaveGuard } from '@/hooks';
+import { ConfirmDialog } from '../ui';
 
 export function DiscardChangesDialog({
   onDiscard,
@@ -13,26 +12,25 @@ export function DiscardChangesDialog({
 }): ReactElement {
   const { t } = useTranslation('common');
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('discardChanges.title')}
       message={t('discardChanges.message')}
-      actions={[{ label: t('discardChanges.discard'), tone: 'danger', onPress: onDiscard }]}
+      confirmLabel={t('discardChanges.discard')}
       closeLabel={t('discardChanges.keepEditing')}
+      onConfirm={onDiscard}
       onClose={onClose}
     />
   );
 }
 
-/** Asks before the back button, the back gesture or Android's back key leaves a screen with unsaved input. */
+/** Asks before any navigation removes a screen with unsaved input. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const blocked = useLeaveGuard(hasChanges);
   return (
-    blockedAction && (
+    blocked && (
       <DiscardChangesDialog
-        onDiscard={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+        onDiscard={blocked.resumeNavigation}
+        onClose={blocked.cancelNavigation}
       />
     )
   );

@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Sheet } from '../ui';
-import { DiscardChangesDialog } from './DiscardChanges';
+import { DiscardChangesDialog, DiscardChangesGuard } from './DiscardChanges';
 
-/** A `Sheet` that asks before it closes with unsaved input. */
+/** A `Sheet` that asks before it, or its screen, closes with unsaved input. */
 export function FormSheet({
   hasChanges,
   onClose,
@@ -13,6 +13,7 @@ export function FormSheet({
   return (
     <Sheet {...props} onClose={hasChanges ? () => setIsConfirming(true) : onClose}>
       {children}
+      <DiscardChangesGuard hasChanges={hasChanges} />
       {isConfirming && (
         <DiscardChangesDialog onDiscard={onClose} onClose={() => setIsConfirming(false)} />
       )}

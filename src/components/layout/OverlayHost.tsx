@@ -1,9 +1,9 @@
 import { useCallback, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppNavigation, useHardwareBack } from '@/hooks';
 import { useTheme } from '@/theme';
-import { OverlayHostContext, VStack, type OverlayProps } from '../ui';
+import { OverlayHostContext, Touchable, VStack, type OverlayProps } from '../ui';
 
 /** Wraps a stack screen, and draws its open sheets and dialogs above it in the order that they opened. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
@@ -42,7 +42,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           behavior="padding"
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, overlay.style]}
         >
-          <Pressable
+          <Touchable
             aria-hidden
             focusable={false}
             onPress={overlay.onClose}

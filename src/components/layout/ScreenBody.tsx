@@ -3,8 +3,8 @@ import { RefreshControl, type RefreshControlProps, type ViewStyle } from 'react-
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useIsLargeText, useTheme } from '@/theme';
-import { VStack } from '../ui';
-import { EdgeFade } from './EdgeFade';
+import { useToastClearance, VStack } from '../ui';
+import { EdgeFade, HEADER_FADE_HEIGHT } from './EdgeFade';
 
 export interface ScreenBodyProps {
   /** Pass false when the children bring their own list; pad it with `useListPadding`. */
@@ -16,9 +16,16 @@ export interface ScreenBodyProps {
   children?: ReactNode;
 }
 
-/** The gutters of a screen's scrolling content, clear of the home bar. */
-export function useListPadding(): Pick<ViewStyle, 'paddingHorizontal' | 'paddingBottom'> {
-  return { paddingHorizontal: spacing.lg, paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+/** The gutters of a screen's scrolling content, clear of the header and the home bar. */
+export function useListPadding(): Pick<
+  ViewStyle,
+  'paddingTop' | 'paddingHorizontal' | 'paddingBottom'
+> {
+  return {
+    paddingTop: HEADER_FADE_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: useSafeAreaInsets().bottom + spacing.lg,
+  };
 }
 
 /** Returns the `refreshControl` of a list, which spins until `onRefresh` settles. */
@@ -47,13 +54,10 @@ export function ScreenBody({
   footer,
   children,
 }: ScreenBodyProps & { heading: ReactNode }): ReactElement {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const listPadding = useListPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const isFooterInline = useIsLargeText() && isScrollable;
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = Math.max(insets.bottom, spacing.lg);
   const hasPinnedFooter = Boolean(footer) && !isFooterInline;
 
   return (
@@ -79,29 +83,41 @@ export function ScreenBody({
         </KeyboardAwareScrollView>
       ) : (
         <VStack fill gap="md">
-          {heading && <VStack style={{ paddingHorizontal: spacing.lg }}>{heading}</VStack>}
+          {heading && <VStack style={[listPadding, { paddingBottom: 0 }]}>{heading}</VStack>}
           {children}
         </VStack>
       )}
-      {hasPinnedFooter && (
-        <KeyboardStickyView
-          offset={{ opened: bottomPadding - spacing.sm }}
-          style={{ backgroundColor: colors.background }}
-        >
-          <EdgeFade />
-          <VStack
-            gap="sm"
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={{
-              paddingHorizontal: spacing.lg,
-              paddingTop: spacing.sm,
-              paddingBottom: bottomPadding,
-            }}
-          >
-            {footer}
-          </VStack>
-        </KeyboardStickyView>
-      )}
+      {hasPinnedFooter && <PinnedFooter onResize={setFooterHeight}>{footer}</PinnedFooter>}
     </>
+  );
+}
+
+function PinnedFooter({
+  onResize,
+  children,
+}: {
+  onResize: (height: number) => void;
+  children: ReactNode;
+}): ReactElement {
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const updateToastClearance = useToastClearance();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: paddingBottom - spacing.sm }}
+      style={{ backgroundColor: colors.background }}
+    >
+      <EdgeFade />
+      <VStack
+        gap="sm"
+        style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom }}
+        onLayout={(event) => {
+          onResize(event.nativeEvent.layout.height);
+          updateToastClearance(event);
+        }}
+      >
+        {children}
+      </VStack>
+    </KeyboardStickyView>
   );
 }

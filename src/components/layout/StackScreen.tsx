@@ -5,6 +5,7 @@ import { spacing } from '@/theme';
 import { HStack, IconButton, VStack } from '../ui';
 import { Background } from './Background';
 import { CrisisButton } from './CrisisButton';
+import { HeaderFade } from './EdgeFade';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
@@ -35,7 +36,7 @@ export function StackScreen({
   const navigation = useAppNavigation();
   return (
     <Background>
-      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}>
+      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
         {backIcon && (
           <IconButton
             icon={backIcon}
@@ -47,6 +48,7 @@ export function StackScreen({
         {actions}
         {hasCrisisButton && <CrisisButton />}
       </HStack>
+      <HeaderFade />
       <ScreenBody
         heading={
           title !== undefined && <ScreenTitle {...{ title, serifWordCount, overline, subtitle }} />

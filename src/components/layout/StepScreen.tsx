@@ -33,8 +33,8 @@ export function StepScreen({
         <VStack style={{ paddingHorizontal: spacing.sm }}>
           <SegmentedBar
             label={progressLabel}
-            segmentCount={20}
-            progress={Math.min(1, (stepIndex + 1) / stepCount)}
+            segmentCount={stepCount}
+            filledCount={Math.min(stepCount, stepIndex + 1)}
           />
         </VStack>
       }

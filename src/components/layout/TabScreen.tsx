@@ -3,6 +3,7 @@ import { spacing, useIsLargeText, useIsNarrowScreen } from '@/theme';
 import { HStack, VStack } from '../ui';
 import { Background } from './Background';
 import { CrisisButton } from './CrisisButton';
+import { HeaderFade } from './EdgeFade';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
@@ -19,11 +20,12 @@ export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenPr
   const heading = <ScreenTitle title={title} overline={overline} />;
   return (
     <Background>
-      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}>
+      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
         <VStack fill>{!isTitleBelowHeader && heading}</VStack>
         {action}
         <CrisisButton />
       </HStack>
+      <HeaderFade />
       <ScreenBody heading={isTitleBelowHeader && heading} {...bodyProps} />
     </Background>
   );

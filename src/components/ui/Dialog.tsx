@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { Button, type ButtonProps } from './Button';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayFocus } from './Overlay';
 import { VStack } from './Stack';
 import { Text } from './Text';
 import { useEnterAnimation } from './useEnterAnimation';
@@ -20,7 +20,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A confirmation that is open while mounted. */
+/** A message or a choice that is open while mounted. For one action, use `ConfirmDialog`. */
 export function Dialog({
   title,
   message,
@@ -33,15 +33,16 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const enterStyle = useEnterAnimation();
+  const headingRef = useOverlayFocus();
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[styles.dialog, { marginVertical: insets.top + spacing.lg }, enterStyle]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <VStack gap="sm">
+          <VStack ref={headingRef} accessible gap="sm">
             <Text variant="subtitle" role="heading" align="center">
               {title}
             </Text>

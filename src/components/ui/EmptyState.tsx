@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ON_ARTWORK_COLOR, spacing, type ArtworkPalette } from '@/theme';
 import { Artwork } from './Artwork';
 import { Button, type ButtonProps } from './Button';
@@ -42,25 +41,5 @@ export function EmptyState({
         <Button style={{ marginTop: spacing.md, paddingHorizontal: spacing.xxl }} {...action} />
       )}
     </VStack>
-  );
-}
-
-/** What went wrong, and Retry. The default message is for a failed read of stored rows. */
-export function ErrorState({
-  message,
-  onRetry,
-}: {
-  message?: string;
-  onRetry: () => void;
-}): ReactElement {
-  const { t } = useTranslation('common');
-  return (
-    <EmptyState
-      icon="cloudy-outline"
-      palette="sky"
-      title={t('loadFailed.title')}
-      message={message ?? t('loadFailed.message')}
-      action={{ label: t('retry'), onPress: onRetry }}
-    />
   );
 }

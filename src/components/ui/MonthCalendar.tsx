@@ -60,6 +60,7 @@ export function MonthCalendar({
     <VStack gap="sm">
       <HStack justify="space-between" gap="sm">
         <IconButton
+          isRepeatable
           icon="chevron-back"
           tone="neutral"
           label={t('previousMonth')}
@@ -69,6 +70,7 @@ export function MonthCalendar({
           {formatDate(visibleDate, 'monthYear')}
         </Text>
         <IconButton
+          isRepeatable
           icon="chevron-forward"
           tone="neutral"
           label={t('nextMonth')}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/hooks';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';
@@ -10,6 +11,8 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** For a fixed part of a screen, such as a caution, which a screen reader should not announce. */
+  isStatic?: boolean;
   actions?: { label: string; onPress: () => void }[];
 }
 
@@ -19,13 +22,14 @@ export function Notice({
   message,
   tone = 'info',
   icon,
+  isStatic = false,
   actions = [],
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors[tone].tint;
   const defaultIcon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline';
+  useAnnouncement(isStatic ? undefined : [title, message].filter(Boolean).join('. '));
   return (
     <HStack
-      aria-live="polite"
       align="flex-start"
       gap="md"
       style={{ padding: spacing.md + 2, borderRadius: radii.control, backgroundColor }}

@@ -1,6 +1,16 @@
-import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
-import { useToast } from './Toast';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { useToast } from '@/hooks';
+import { useServices } from '@/services';
+import { getLastPressedControl } from './Touchable';
 
 export interface OverlayProps {
   /** Called by a tap on the scrim, and by Android's back button. */
@@ -33,4 +43,17 @@ export function Overlay(props: OverlayProps): null {
     return () => setOverlay(id, null);
   }, [id, setOverlay, showToast]);
   return null;
+}
+
+/** Returns the ref of an overlay's heading. It takes the screen reader's focus, which goes back on closing. */
+export function useOverlayFocus(): (heading: View | null) => void {
+  const { screenReader } = useServices();
+  const [opener] = useState(getLastPressedControl);
+  return useCallback(
+    (heading) => {
+      const element = heading ?? opener?.current;
+      if (element) screenReader.focusElement(element);
+    },
+    [opener, screenReader],
+  );
 }

@@ -4,7 +4,7 @@ import { HStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface RatingScaleProps {
+export interface RatingScaleProps {
   label: string;
   maxRating: number;
   value: number | null;
@@ -12,6 +12,8 @@ interface RatingScaleProps {
   onChange: (rating: number | null) => void;
   getRatingLabel: (rating: number) => string;
   tone: Tone;
+  /** Lower cells that sit closer together, for a `RatingRow`. */
+  isCompact?: boolean;
   /** Replaces the digits. Without it, the ratings below the selected one are tinted like a meter. */
   renderRating?: (rating: number, color: string) => ReactElement;
 }
@@ -24,6 +26,11 @@ const CELL_STYLE = {
   borderRadius: radii.control,
 } as const;
 
+const COMPACT_CELL_STYLE = {
+  minHeight: sizes.touchTarget - spacing.xs,
+  borderRadius: radii.cell + 2,
+};
+
 /** One tap sets a rating from 0 to `maxRating`. */
 export function RatingScale({
   label,
@@ -32,11 +39,15 @@ export function RatingScale({
   onChange,
   getRatingLabel,
   tone,
+  isCompact = false,
   renderRating,
 }: RatingScaleProps): ReactElement {
   const { colors } = useTheme();
+  const gap = isCompact ? spacing.xs : spacing.xs + 2;
 
   function getCellColors(rating: number): { backgroundColor: string; color: string } {
+    if (!renderRating && rating === 0 && value === 0)
+      return { backgroundColor: colors.secondaryText, color: colors.neutral.onFill };
     if (rating === value) return { backgroundColor: colors[tone].fill, color: colors[tone].onFill };
     if (!renderRating && value !== null && rating < value)
       return { backgroundColor: colors[tone].tint, color: colors[tone].text };
@@ -44,7 +55,7 @@ export function RatingScale({
   }
 
   return (
-    <HStack role="radiogroup" aria-label={label} style={{ gap: spacing.xs + 2 }}>
+    <HStack role="radiogroup" aria-label={label} style={{ gap }}>
       {Array.from({ length: maxRating + 1 }, (_, rating) => {
         const { backgroundColor, color } = getCellColors(rating);
         return (
@@ -53,12 +64,17 @@ export function RatingScale({
             role="radio"
             aria-label={getRatingLabel(rating)}
             aria-checked={rating === value}
-            hitSlop={3}
+            hitSlop={gap / 2}
             onPress={() => onChange(rating === value ? null : rating)}
-            style={[CELL_STYLE, { backgroundColor }]}
+            style={[CELL_STYLE, isCompact && COMPACT_CELL_STYLE, { backgroundColor }]}
           >
             {renderRating?.(rating, color) ?? (
-              <Text variant="heading" color={color} maxScale={1.5}>
+              <Text
+                variant={isCompact ? 'label' : 'heading'}
+                font="semibold"
+                color={color}
+                maxScale={1.5}
+              >
                 {rating}
               </Text>
             )}

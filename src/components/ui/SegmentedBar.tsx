@@ -1,46 +1,69 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radii, useTheme } from '@/theme';
+import { View, type ViewProps } from 'react-native';
+import { radii, spacing, useTheme } from '@/theme';
 import { HStack } from './Stack';
 
-interface SegmentedBarProps {
+interface BarProps {
   label: string;
-  /** From 0 to 1. */
-  progress: number;
-  segmentCount?: number;
-  /** Never red or orange: thin strokes in those colours can evoke self-harm. */
+  /** Never red or orange: strokes in those colours can evoke self-harm. */
   tone?: 'info' | 'success';
 }
 
+function getProgressProps(label: string, proportion: number): ViewProps {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(proportion * 100),
+  };
+}
+
+/** One segment per thing counted, such as the steps of a form or the days of a week. */
 export function SegmentedBar({
   label,
-  progress,
-  segmentCount = 30,
+  filledCount,
+  segmentCount,
   tone = 'info',
-}: SegmentedBarProps): ReactElement {
+}: BarProps & { filledCount: number; segmentCount: number }): ReactElement {
   const { colors } = useTheme();
-  const filledCount = progress > 0 ? Math.max(1, Math.round(progress * segmentCount)) : 0;
   return (
     <HStack
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(progress * 100)}
-      justify="space-between"
+      {...getProgressProps(label, filledCount / segmentCount)}
+      style={{ gap: segmentCount > 10 ? 2 : spacing.xs }}
     >
       {Array.from({ length: segmentCount }, (_, index) => (
         <View
           key={index}
           style={{
-            width: 3,
-            height: 18,
+            flex: 1,
+            height: 6,
             borderRadius: radii.pill,
             backgroundColor: index < filledCount ? colors[tone].fill : colors.separator,
           }}
         />
       ))}
     </HStack>
+  );
+}
+
+/** A solid bar that is filled to `proportion`, from 0 to 1. */
+export function ProportionBar({
+  label,
+  proportion,
+  tone = 'info',
+}: BarProps & { proportion: number }): ReactElement {
+  const { colors } = useTheme();
+  const shape = { height: spacing.md, borderRadius: radii.pill };
+  return (
+    <View
+      {...getProgressProps(label, proportion)}
+      style={[shape, { overflow: 'hidden', backgroundColor: colors.track }]}
+    >
+      <View
+        style={[shape, { width: `${proportion * 100}%`, backgroundColor: colors[tone].fill }]}
+      />
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { Overlay, useOverlayFocus } from './Overlay';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { Title } from './Title';
@@ -26,18 +26,19 @@ export function Sheet({ title, overline, onClose, footer, children }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const enterStyle = useEnterAnimation();
+  const headingRef = useOverlayFocus();
   return (
     <Overlay
       onClose={onClose}
       style={{ justifyContent: 'flex-end', paddingTop: insets.top + spacing.md }}
     >
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, enterStyle]}
       >
         <HStack gap="md" style={styles.header}>
-          <VStack fill>
+          <VStack ref={headingRef} accessible fill>
             {overline !== undefined && (
               <Text variant="overline" tone="secondary">
                 {overline}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing, type Spacing } from '@/theme';
 
@@ -9,6 +9,7 @@ interface StackProps extends ViewProps {
   /** Takes the free space of its parent. */
   fill?: boolean;
   wrap?: boolean;
+  ref?: Ref<View>;
 }
 
 export function VStack({

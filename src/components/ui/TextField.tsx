@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks';
 import {
   createStyleHook,
   getTextStyle,
@@ -22,8 +23,9 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
-    <Text role="alert" aria-live="polite" variant="caption" font="medium" tone="danger">
+    <Text role="alert" variant="caption" font="medium" tone="danger">
       {message}
     </Text>
   ) : null;

@@ -1,39 +1,59 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
+  useId,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastContext, useAppNavigation, type ToastOptions } from '@/hooks';
 import { createStyleHook, radii, sizes, spacing, useTheme } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useEnterAnimation } from './useEnterAnimation';
 
-export interface ToastOptions {
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
-
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-/** Clears the tab bar and a pinned footer button. */
-const BOTTOM_OFFSET = 76;
 
-const ToastContext = createContext<(toast: ToastOptions | null) => void>(() => undefined);
+/** Sets the height of the bottom bar with `id`, or removes it if `height` is null. */
+const BarHeightContext = createContext<(id: string, height: number | null) => void>(
+  () => undefined,
+);
 
-/** Returns `showToast`. Null dismisses the current toast. */
-export function useToast(): (toast: ToastOptions | null) => void {
-  return useContext(ToastContext);
+/** Returns the `onLayout` of a bar at the bottom of the screen. Toasts appear above it while its screen has focus. */
+export function useToastClearance(): (event: LayoutChangeEvent) => void {
+  const id = useId();
+  const navigation = useAppNavigation();
+  const setBarHeight = useContext(BarHeightContext);
+  const height = useRef(0);
+  useFocusEffect(
+    useCallback(() => {
+      setBarHeight(id, height.current);
+      return () => setBarHeight(id, null);
+    }, [id, setBarHeight]),
+  );
+  return ({ nativeEvent }) => {
+    height.current = nativeEvent.layout.height;
+    if (navigation.isFocused()) setBarHeight(id, height.current);
+  };
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [barHeights, setBarHeights] = useState<Record<string, number>>({});
+  const setBarHeight = useCallback((id: string, height: number | null) => {
+    setBarHeights(({ [id]: previousHeight, ...otherHeights }) =>
+      height === null ? otherHeights : { ...otherHeights, [id]: height },
+    );
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -47,8 +67,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      <BarHeightContext value={setBarHeight}>{children}</BarHeightContext>
+      {toast && (
+        <ToastView
+          {...toast}
+          barHeight={Math.max(0, ...Object.values(barHeights))}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
@@ -56,8 +82,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 function ToastView({
   message,
   action,
+  barHeight,
   onDismiss,
-}: ToastOptions & { onDismiss: () => void }): ReactElement {
+}: ToastOptions & { barHeight: number; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   const color = useTheme().colors.neutral.onFill;
   const insets = useSafeAreaInsets();
@@ -65,7 +92,7 @@ function ToastView({
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.position, { bottom: Math.max(insets.bottom, barHeight) + spacing.sm }]}
     >
       <Animated.View style={[styles.toast, enterStyle]}>
         <Text variant="label" color={color} style={styles.message}>

@@ -1,16 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import {
-  Button,
-  Dialog,
-  ListRow,
-  Notice,
-  RowGroup,
-  SectionHeader,
-  useToast,
-} from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { Button, ConfirmDialog, ListRow, Notice, RowGroup, SectionHeader } from '@/components/ui';
+import { useRequest, useToast } from '@/hooks';
 import { getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount, useSessionManager } from '@/store';
@@ -26,7 +18,6 @@ export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const deletion = useRequest(async () => {
-    setIsConfirming(false);
     await deleteAccount(services, sessionManager, uid);
     showToast({ message: t('deletion.done') });
   });
@@ -80,12 +71,11 @@ export function DeleteAccountScreen(): ReactElement {
         <ExportDataRow />
       </RowGroup>
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('deletion.confirmTitle')}
           message={t('deletion.confirmMessage')}
-          actions={[
-            { label: t('deletion.confirm'), tone: 'danger', onPress: () => deletion.run() },
-          ]}
+          confirmLabel={t('deletion.confirm')}
+          onConfirm={() => void deletion.run()}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,12 +1,10 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { buildUpdateEdit, defineText, MAX_DISPLAY_NAME_LENGTH } from '@midpath/core';
+import { defineText, MAX_DISPLAY_NAME_LENGTH } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormSheet } from '@/components/forms';
 import { Button, FormTextField, ListRow } from '@/components/ui';
-import { useSaveEdits } from '@/hooks';
+import { useRowEditor } from '@/hooks';
 import { useUser } from '@/store';
 
 const formSchema = object({ name: defineText(MAX_DISPLAY_NAME_LENGTH).trim() });
@@ -30,23 +28,21 @@ export function DisplayNameRow(): ReactElement {
 
 function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
-  const user = useUser();
-  const saveEdits = useSaveEdits();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(formSchema),
-    defaultValues: { name: user.displayName ?? '' },
-  });
-
-  const saveName = handleSubmit(async ({ name }) => {
-    if (await saveEdits([buildUpdateEdit('users', user, { displayName: name || null })])) onClose();
+  const { control, ...editor } = useRowEditor({
+    collection: 'users',
+    rowId: useUser().id,
+    schema: formSchema,
+    getInitialValues: (user) => ({ name: user?.displayName ?? '' }),
+    convertToFields: ({ name }) => ({ displayName: name || null }),
+    onClose,
   });
 
   return (
     <FormSheet
       title={t('displayName.title')}
-      hasChanges={formState.isDirty}
+      hasChanges={editor.hasChanges}
       onClose={onClose}
-      footer={<Button label={t('common:save')} onPress={saveName} />}
+      footer={<Button label={t('common:save')} onPress={editor.saveRow} />}
     >
       <FormTextField
         control={control}
@@ -56,7 +52,7 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
         lengthLimit={MAX_DISPLAY_NAME_LENGTH}
         autoComplete="name"
         returnKeyType="done"
-        onSubmitEditing={saveName}
+        onSubmitEditing={editor.saveRow}
       />
     </FormSheet>
   );

@@ -1,7 +1,6 @@
-import { cancelAllReminders } from '@/features/reminders';
+import { endSession } from '@/features/session';
 import type { Services } from '@/services';
 import type { SessionManager } from '@/store';
-import { eraseFromPhone } from './eraseFromPhone';
 
 const DELETION_TIMEOUT_MS = 60_000;
 
@@ -11,19 +10,15 @@ export async function deleteAccount(
   sessionManager: SessionManager,
   uid: string,
 ): Promise<void> {
-  const { backend, crashReporter } = services;
+  const { backend } = services;
   const { customToken } = await backend.callFunction('deleteAccount', null, {
     timeoutMs: DELETION_TIMEOUT_MS,
   });
 
-  await cancelAllReminders(services).catch(crashReporter.reportError);
-  try {
-    // Firebase deletes a user only after a recent sign-in.
-    await backend.auth.signInWithToken(customToken);
-    await backend.auth.deleteUser();
-  } catch {
-    // The server's erasure job also deletes the Auth user.
-    await backend.auth.signOut().catch(crashReporter.reportError);
-  }
-  await eraseFromPhone(services, sessionManager, uid);
+  // Firebase deletes a user only after a recent sign-in. If that fails, the server's erasure job deletes it.
+  await backend.auth
+    .signInWithToken(customToken)
+    .then(() => backend.auth.deleteUser())
+    .catch(() => undefined);
+  await endSession(services, sessionManager, { reason: 'accountDeleted', uid });
 }

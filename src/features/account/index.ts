@@ -2,13 +2,12 @@ import type { ScreenDefinitions } from '@/hooks';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-export { DeletedAccountCleanup } from './DeletedAccountCleanup';
 export { TimeZoneSync } from './TimeZoneSync';
 export { YouScreen } from './YouScreen';
 
 export type AccountRoutes = { Settings: undefined; DeleteAccount: undefined };
 
 export const accountScreens: ScreenDefinitions<AccountRoutes> = {
-  Settings: { component: SettingsScreen },
-  DeleteAccount: { component: DeleteAccountScreen },
+  Settings: { getComponent: () => SettingsScreen },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen },
 };

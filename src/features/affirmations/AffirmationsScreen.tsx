@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Icon, ListRow, RowGroup } from '@/components/ui';
 import { PermissionNotice, useAffirmationScheduleSummary } from '@/features/reminders';
-import { usePaidFeature } from '@/features/subscription';
-import type { ScreenProps } from '@/hooks';
+import { usePaidFeature, type ScreenProps } from '@/hooks';
 import { useRows } from '@/store';
 import { AFFIRMATIONS } from '@content/affirmations';
 import { QuoteCard } from './QuoteCard';
@@ -45,13 +44,7 @@ export function AffirmationsScreen({ route }: ScreenProps<'Affirmations'>): Reac
         />
       </RowGroup>
       <ThemeBrowser />
-      {isEditing && (
-        <ScheduleSheet
-          schedule={schedule}
-          maxPerDay={maxPerDay}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {isEditing && <ScheduleSheet maxPerDay={maxPerDay} onClose={() => setIsEditing(false)} />}
     </StackScreen>
   );
 }

@@ -1,13 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
-  buildUpsertEdit,
+  buildCreateEdit,
   MAX_AFFIRMATIONS_PER_DAY,
   MIN_AFFIRMATION_WINDOW_MINUTES,
   SINGLETON_ROW_ID,
   type AffirmationScheduleFields,
 } from '@midpath/core';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, TimeRow } from '@/components/forms';
 import {
@@ -20,27 +19,31 @@ import {
   VStack,
 } from '@/components/ui';
 import { useRequestPermission, WeekdaysField } from '@/features/reminders';
-import { useSaveEdits } from '@/hooks';
+import { useRowEditor } from '@/hooks';
 import { scheduleFormSchema } from './scheduleFormSchema';
 
 interface ScheduleSheetProps {
-  schedule: AffirmationScheduleFields | undefined;
   maxPerDay: number;
   onClose: () => void;
 }
 
-export function ScheduleSheet({ schedule, maxPerDay, onClose }: ScheduleSheetProps): ReactElement {
+export function ScheduleSheet({ maxPerDay, onClose }: ScheduleSheetProps): ReactElement {
   const { t } = useTranslation('affirmations');
-  const saveEdits = useSaveEdits();
   const requestPermission = useRequestPermission();
-  const { control, handleSubmit, formState } = useForm<AffirmationScheduleFields>({
-    resolver: yupResolver(scheduleFormSchema),
-    defaultValues: {
+  const { control, ...editor } = useRowEditor({
+    collection: 'affirmationSchedules',
+    rowId: SINGLETON_ROW_ID,
+    schema: scheduleFormSchema,
+    getInitialValues: (schedule): AffirmationScheduleFields => ({
       perDay: schedule?.perDay ?? 1,
       windowStart: schedule?.windowStart ?? '09:00',
       windowEnd: schedule?.windowEnd ?? '20:00',
       quietDays: schedule?.quietDays ?? [],
-    },
+    }),
+    convertToFields: (values) => values,
+    buildCreateEdits: (id, fields) => [buildCreateEdit('affirmationSchedules', id, fields)],
+    onSaved: (fields) => fields.perDay > 0 && requestPermission(),
+    onClose,
   });
   const perDay = useController({ control, name: 'perDay' }).field;
   const windowStart = useController({
@@ -51,24 +54,13 @@ export function ScheduleSheet({ schedule, maxPerDay, onClose }: ScheduleSheetPro
   const windowEnd = useController({ control, name: 'windowEnd' }).field;
   const quietDays = useController({ control, name: 'quietDays' }).field;
 
-  async function saveSchedule(fields: AffirmationScheduleFields): Promise<void> {
-    const edit = buildUpsertEdit('affirmationSchedules', SINGLETON_ROW_ID, fields, fields);
-    if (!(await saveEdits([edit]))) return;
-    if (fields.perDay > 0) requestPermission();
-    onClose();
-  }
-
   return (
     <FormSheet
       title={t('schedule.title')}
-      hasChanges={formState.isDirty}
+      hasChanges={editor.hasChanges}
       onClose={onClose}
       footer={
-        <Button
-          label={t('schedule.save')}
-          isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveSchedule)}
-        />
+        <Button label={t('schedule.save')} isLoading={editor.isSaving} onPress={editor.saveRow} />
       }
     >
       <VStack gap="sm">
@@ -109,14 +101,14 @@ export function ScheduleSheet({ schedule, maxPerDay, onClose }: ScheduleSheetPro
       </VStack>
       <FieldError
         message={
-          formState.errors.windowEnd &&
+          editor.errors.windowEnd &&
           t('schedule.windowTooShort', { minuteCount: MIN_AFFIRMATION_WINDOW_MINUTES })
         }
       />
       <WeekdaysField
         label={t('schedule.quietDays')}
         hint={t('schedule.quietDaysHint')}
-        error={formState.errors.quietDays && t('schedule.allDaysQuiet')}
+        error={editor.errors.quietDays && t('schedule.allDaysQuiet')}
         days={quietDays.value}
         onChange={quietDays.onChange}
       />

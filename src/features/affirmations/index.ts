@@ -7,5 +7,5 @@ export { AffirmationCard } from './AffirmationCard';
 export type AffirmationRoutes = { Affirmations: { affirmationId?: string } | undefined };
 
 export const affirmationScreens: ScreenDefinitions<AffirmationRoutes> = {
-  Affirmations: { component: AffirmationsScreen },
+  Affirmations: { getComponent: () => AffirmationsScreen },
 };

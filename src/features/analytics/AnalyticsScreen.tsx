@@ -1,12 +1,16 @@
-import { getRangeEndingOn, MIN_TREND_CARD_COUNT, summarizeCardTable } from '@midpath/core';
+import {
+  CARD_COLLECTIONS,
+  getRangeEndingOn,
+  MIN_TREND_CARD_COUNT,
+  summarizeCardTable,
+} from '@midpath/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout';
-import { ChipGroup, ErrorState, Notice, Skeleton } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useCardTable } from '@/features/week';
-import { useToday } from '@/hooks';
-import { useAccount } from '@/store';
+import { LoadState } from '@/components/states';
+import { ChipGroup } from '@/components/ui';
+import { useCardTable, usePaidFeature, useRefresh, useToday } from '@/hooks';
+import { combineLoads } from '@/store';
 import { ActivitiesCard } from './ActivitiesCard';
 import { CorrelationsCard } from './CorrelationsCard';
 import { MoodCard } from './MoodCard';
@@ -22,13 +26,13 @@ const DAY_COUNTS = [FREE_DAY_COUNT, DEFAULT_DAY_COUNT, 90];
 
 export function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation('analytics');
-  const account = useAccount();
+  const pullCards = useRefresh(CARD_COLLECTIONS);
   const { isUnlocked, openPaywall } = usePaidFeature('advancedAnalytics');
   const [selectedDayCount, setSelectedDayCount] = useState(DEFAULT_DAY_COUNT);
   const dayCount = isUnlocked ? selectedDayCount : FREE_DAY_COUNT;
   const { table, ...tableLoad } = useCardTable(getRangeEndingOn(useToday(), dayCount));
   const { cardCount, ...countLoad } = useCappedCardCount(MIN_TREND_CARD_COUNT);
-  const { status, retry } = tableLoad.status === 'ready' ? countLoad : tableLoad;
+  const load = combineLoads(tableLoad, countLoad);
   const analytics = useMemo(() => summarizeCardTable(table), [table]);
   const hasTrends = cardCount >= MIN_TREND_CARD_COUNT;
 
@@ -36,11 +40,11 @@ export function AnalyticsScreen(): ReactElement {
     <TabScreen
       title={t('title')}
       overline={
-        status === 'ready'
+        load.status === 'ready'
           ? t('filledDays', { count: analytics.filledDayCount, dayCount })
           : t('lastDays', { dayCount })
       }
-      onRefresh={() => account.syncNow()}
+      onRefresh={pullCards}
     >
       {isUnlocked && (
         <ChipGroup
@@ -50,24 +54,19 @@ export function AnalyticsScreen(): ReactElement {
           onChange={setSelectedDayCount}
         />
       )}
-      {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
-      {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[330, 220]} />}
-      {status === 'failed' && <ErrorState onRetry={retry} />}
-      {status === 'ready' && (
-        <>
-          {!hasTrends && <MoreDaysPrompt cardCount={cardCount} />}
-          {cardCount > 0 && <MoodCard table={table} statistics={analytics.mood} />}
-          {!isUnlocked && <UpgradePrompt onPress={openPaywall} />}
-          {isUnlocked && hasTrends && (
-            <>
-              <SkillsCard analytics={analytics} />
-              <TargetsCard table={table} targets={analytics.targets} />
-              <ActivitiesCard analytics={analytics} />
-              <CorrelationsCard analytics={analytics} />
-            </>
-          )}
-        </>
-      )}
+      <LoadState load={load} skeletonHeights={[330, 220]}>
+        {!hasTrends && <MoreDaysPrompt cardCount={cardCount} />}
+        {cardCount > 0 && <MoodCard table={table} statistics={analytics.mood} />}
+        {!isUnlocked && <UpgradePrompt onPress={openPaywall} />}
+        {isUnlocked && hasTrends && (
+          <>
+            <SkillsCard analytics={analytics} />
+            <TargetsCard table={table} targets={analytics.targets} />
+            <ActivitiesCard analytics={analytics} />
+            <CorrelationsCard analytics={analytics} />
+          </>
+        )}
+      </LoadState>
     </TabScreen>
   );
 }

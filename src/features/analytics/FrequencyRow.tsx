@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HStack, SegmentedBar, Text, Touchable, VStack } from '@/components/ui';
+import { HStack, ProportionBar, Text, Touchable, VStack } from '@/components/ui';
 import { spacing } from '@/theme';
 
 interface FrequencyRowProps {
@@ -30,7 +30,7 @@ export function FrequencyRow({
         </Text>
       </HStack>
       <View aria-hidden>
-        <SegmentedBar label={label} progress={proportion} tone={tone} />
+        <ProportionBar label={label} proportion={proportion} tone={tone} />
       </View>
     </VStack>
   );

@@ -1,13 +1,13 @@
 import { addDays, ALL_DATES } from '@midpath/core';
 import { useEffect, useState } from 'react';
 import { useToday } from '@/hooks';
-import { useCardsInRange, useUser, type RangeLoad } from '@/store';
+import { useCardsInRange, useUser, type Load } from '@/store';
 
 const INITIAL_DAY_COUNT = 14;
 const EXTENSION_DAY_COUNT = 120;
 
 /** Counts the account's cards up to `limit`. It loads older months only until it has found that many. */
-export function useCappedCardCount(limit: number): RangeLoad & { cardCount: number } {
+export function useCappedCardCount(limit: number): Load & { cardCount: number } {
   const today = useToday();
   const { createdAt } = useUser();
   const [startDate, setStartDate] = useState(addDays(today, -INITIAL_DAY_COUNT));

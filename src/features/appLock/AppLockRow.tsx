@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchRow, useToast } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { SwitchRow } from '@/components/ui';
+import { useRequest, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { useAppSelector, useSessionManager } from '@/store';
 

@@ -11,9 +11,9 @@ export type AssessmentRoutes = {
 };
 
 export const assessmentScreens: ScreenDefinitions<AssessmentRoutes> = {
-  Assessments: { component: AssessmentsScreen },
-  Questionnaire: { component: QuestionnaireScreen },
-  AssessmentResult: { component: AssessmentResultScreen },
+  Assessments: { getComponent: () => AssessmentsScreen },
+  Questionnaire: { getComponent: () => QuestionnaireScreen },
+  AssessmentResult: { getComponent: () => AssessmentResultScreen },
 };
 
 export { AssessmentsRow } from './AssessmentsRow';

@@ -1,5 +1,5 @@
 import type { AssessmentId } from '@midpath/core';
-import { useLocalValue, type LocalValue } from '@/store';
+import { useDraft, type Draft } from '@/store';
 
 export interface AssessmentDraft {
   startDate: string;
@@ -7,6 +7,6 @@ export interface AssessmentDraft {
   answers: number[];
 }
 
-export function useAssessmentDraft(assessmentId: AssessmentId): LocalValue<AssessmentDraft> {
-  return useLocalValue(`assessmentDrafts/${assessmentId}`);
+export function useAssessmentDraft(assessmentId: AssessmentId): Draft<AssessmentDraft> {
+  return useDraft(`assessmentDrafts/${assessmentId}`);
 }

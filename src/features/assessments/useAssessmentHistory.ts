@@ -6,11 +6,11 @@ import {
   type AssessmentResponse,
 } from '@midpath/core';
 import { useMemo } from 'react';
-import { useRows, useRowsInRange, type RangeLoad } from '@/store';
+import { useRows, useRowsInRange, type Load } from '@/store';
 
 const COLLECTIONS = ['assessmentResponses'] as const;
 
-interface AssessmentHistory extends RangeLoad {
+interface AssessmentHistory extends Load {
   /** Latest first. */
   responses: AssessmentResponse[];
   /** Empty until the stored responses are loaded, because any of them can complete an assignment. */

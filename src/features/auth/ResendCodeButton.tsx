@@ -1,8 +1,8 @@
 import { SIGN_IN_RESEND_INTERVAL_MS } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, useToast } from '@/components/ui';
-import { useClockValue, useRequest } from '@/hooks';
+import { Button, Notice } from '@/components/ui';
+import { useClockValue, useRequest, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { getSignInErrorMessage } from './getSignInErrorMessage';
 

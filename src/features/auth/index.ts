@@ -7,6 +7,6 @@ export { WelcomeScreen } from './WelcomeScreen';
 export type AuthRoutes = { SignInEmail: undefined; SignInCode: { email: string } };
 
 export const authScreens: ScreenDefinitions<AuthRoutes> = {
-  SignInEmail: { component: SignInEmailScreen },
-  SignInCode: { component: SignInCodeScreen },
+  SignInEmail: { getComponent: () => SignInEmailScreen },
+  SignInCode: { getComponent: () => SignInCodeScreen },
 };

@@ -18,9 +18,13 @@ export function ActivityFormSheet({
   const { t } = useTranslation(['cardItems', 'common']);
   const { control, handleSubmit, formState } = useForm<ActivityDetails>({
     resolver: yupResolver(
-      activitySchema.pick(['unit']).shape({ label: defineUniqueLabel(otherLabels) }),
+      activitySchema.pick(['unit', 'displayUnit']).shape({ label: defineUniqueLabel(otherLabels) }),
     ),
-    defaultValues: { label: item?.label ?? '', unit: item?.unit ?? 'toggle' },
+    defaultValues: {
+      label: item?.label ?? '',
+      unit: item?.unit ?? 'toggle',
+      displayUnit: item?.displayUnit ?? null,
+    },
   });
   const unit = useController({ control, name: 'unit' }).field;
 

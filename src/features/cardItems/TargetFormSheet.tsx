@@ -19,13 +19,14 @@ export function TargetFormSheet({
   const { control, handleSubmit, formState } = useForm<TargetDetails>({
     resolver: yupResolver(
       targetSchema
-        .pick(['kind', 'isSafetyRelated'])
+        .pick(['kind', 'isSafetyRelated', 'isTherapyInterfering'])
         .shape({ label: defineUniqueLabel(otherLabels) }),
     ),
     defaultValues: {
       label: item?.label ?? '',
       kind: item?.kind ?? 'urge',
       isSafetyRelated: item?.isSafetyRelated ?? false,
+      isTherapyInterfering: item?.isTherapyInterfering ?? false,
     },
   });
   const kind = useController({ control, name: 'kind' }).field;

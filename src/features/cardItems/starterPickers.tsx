@@ -42,6 +42,7 @@ export function StarterTargetPicker(props: StarterPickerProps<TargetDetails>): R
   const { t } = useTranslation('cardItems');
   const suggestions = TARGET_SUGGESTIONS.map(({ key, ...details }) => ({
     label: t(`targetSuggestions.${key}`),
+    isTherapyInterfering: key === 'quitTherapy',
     ...details,
   }));
   return (
@@ -60,6 +61,7 @@ export function StarterActivityPicker(props: StarterPickerProps<ActivityDetails>
   const suggestions = ACTIVITY_SUGGESTIONS.map(({ key, unit }) => ({
     label: t(`activitySuggestions.${key}`),
     unit,
+    displayUnit: null,
   }));
   return (
     <StarterItemPicker

@@ -17,10 +17,10 @@ export type CrisisRoutes = {
 
 /** These also open signed out, locked and after a crash, so none may require an account. */
 export const crisisScreens: ScreenDefinitions<CrisisRoutes> = {
-  Crisis: { component: CrisisScreen, options: SLIDE_UP_OPTIONS },
-  CrisisSkill: { component: CrisisSkillScreen },
-  CrisisItem: { component: CrisisItemScreen },
-  SafetyPlan: { component: SafetyPlanScreen },
+  Crisis: { getComponent: () => CrisisScreen, options: SLIDE_UP_OPTIONS },
+  CrisisSkill: { getComponent: () => CrisisSkillScreen },
+  CrisisItem: { getComponent: () => CrisisItemScreen },
+  SafetyPlan: { getComponent: () => SafetyPlanScreen },
 };
 
 export type CrisisEditorRoutes = {
@@ -30,9 +30,9 @@ export type CrisisEditorRoutes = {
 };
 
 export const crisisEditorScreens: ScreenDefinitions<CrisisEditorRoutes> = {
-  CrisisItemEditor: { component: CrisisItemEditorScreen },
-  CrisisItemOrder: { component: CrisisItemOrderScreen },
-  SafetyPlanEditor: { component: SafetyPlanEditorScreen },
+  CrisisItemEditor: { getComponent: () => CrisisItemEditorScreen },
+  CrisisItemOrder: { getComponent: () => CrisisItemOrderScreen },
+  SafetyPlanEditor: { getComponent: () => SafetyPlanEditorScreen },
 };
 
 export { CrisisCountryRow } from './lines/CrisisCountry';

@@ -1,14 +1,7 @@
-import {
-  buildCreateEdit,
-  buildUpdateEdit,
-  getNextOrder,
-  sortByOrder,
-  type Row,
-} from '@midpath/core';
+import { buildCreateEdit, buildFormEdit, getNextOrder, sortByOrder, type Row } from '@midpath/core';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StarterItemSheet, type ItemFormProps } from '@/features/cardItems';
-import { usePaidFeature } from '@/features/subscription';
-import { useSaveEdits } from '@/hooks';
+import { usePaidFeature, useSaveEdits } from '@/hooks';
 import { useServices } from '@/services';
 import { SectionEditor } from './SectionEditor';
 
@@ -45,7 +38,7 @@ export function LabeledItemSection<Details extends { label: string }>({
   async function saveItem(details: Details): Promise<void> {
     if (!form) return;
     const edit = form.row
-      ? buildUpdateEdit(section, form.row, details)
+      ? buildFormEdit(section, form.row, { fields: details, shownFields: form.row })
       : buildCreateEdit(section, form.id, { ...details, active: true, order: getNextOrder(rows) });
     if (await saveEdits([edit])) setForm(null);
   }

@@ -15,10 +15,9 @@ import {
   ReorderableRows,
   RowGroup,
   SectionHeader,
-  useToast,
   VStack,
 } from '@/components/ui';
-import { useAppNavigation, useSaveEdits } from '@/hooks';
+import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
 import { spacing } from '@/theme';
 import { CARD_SECTIONS, SECTION_DEFINITIONS, type CardSection } from './cardSections';
 import { SectionItemRow, type SectionItem } from './SectionItemRow';

@@ -1,8 +1,7 @@
 import { sortByOrder } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSkillsById } from '@/features/skills';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useSkillsById } from '@/hooks';
 import { useRows } from '@/store';
 import type { SectionItem } from './SectionItemRow';
 import { SectionEditor } from './SectionEditor';

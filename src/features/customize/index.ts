@@ -5,5 +5,5 @@ import { CustomizeCardScreen } from './CustomizeCardScreen';
 export type CustomizeRoutes = { CustomizeCard: { section: CardSection } | undefined };
 
 export const customizeScreens: ScreenDefinitions<CustomizeRoutes> = {
-  CustomizeCard: { component: CustomizeCardScreen },
+  CustomizeCard: { getComponent: () => CustomizeCardScreen },
 };

@@ -8,6 +8,6 @@ export { ExportCleanup } from './ExportCleanup';
 export type ExportRoutes = { ExportData: undefined; ExportPdf: DateRange | undefined };
 
 export const exportScreens: ScreenDefinitions<ExportRoutes> = {
-  ExportData: { component: ExportDataScreen },
-  ExportPdf: { component: ExportPdfScreen },
+  ExportData: { getComponent: () => ExportDataScreen },
+  ExportPdf: { getComponent: () => ExportPdfScreen },
 };

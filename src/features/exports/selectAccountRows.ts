@@ -1,13 +1,8 @@
-import { ALL_DATES, COLLECTIONS, isDatedCollection, type AccountRows } from '@midpath/core';
-import { listRowsInRange, listUndatedRows, type AccountState } from '@/sync';
+import { COLLECTIONS, type AccountRows } from '@midpath/core';
+import { listLoadedRows, type AccountState } from '@/sync';
 
-/** Returns the loaded rows of every collection, soft-deleted rows included. */
+/** Returns the loaded rows of every collection, soft-deleted rows and those of a later release included. */
 export function selectAccountRows(state: AccountState): AccountRows {
-  const entries = COLLECTIONS.map((collection) => [
-    collection,
-    isDatedCollection(collection)
-      ? listRowsInRange(state, collection, ALL_DATES)
-      : listUndatedRows(state, collection),
-  ]);
+  const entries = COLLECTIONS.map((collection) => [collection, listLoadedRows(state, collection)]);
   return Object.fromEntries(entries) as AccountRows;
 }

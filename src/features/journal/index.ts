@@ -9,8 +9,8 @@ export type JournalRoutes = {
 };
 
 export const journalScreens: ScreenDefinitions<JournalRoutes> = {
-  JournalEditor: { component: JournalEditorScreen },
-  ChainAnalysis: { component: ChainAnalysisScreen },
+  JournalEditor: { getComponent: () => JournalEditorScreen },
+  ChainAnalysis: { getComponent: () => ChainAnalysisScreen },
 };
 
 export { JournalScreen } from './list/JournalScreen';

@@ -4,7 +4,7 @@ import { LegalScreen } from './LegalScreen';
 export type LegalRoutes = { PrivacyNotice: undefined; Terms: undefined; Credits: undefined };
 
 export const legalScreens: ScreenDefinitions<LegalRoutes> = {
-  PrivacyNotice: { component: LegalScreen },
-  Terms: { component: LegalScreen },
-  Credits: { component: LegalScreen },
+  PrivacyNotice: { getComponent: () => LegalScreen },
+  Terms: { getComponent: () => LegalScreen },
+  Credits: { getComponent: () => LegalScreen },
 };

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Dialog, IconButton, Notice } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { ConfirmDialog, IconButton } from '@/components/ui';
 import type { DownloadedFile } from '@/services/meditations';
 import { sizes, useTheme, type Tone } from '@/theme';
 import { useDownload, useMeditationStores } from './state/hooks';
@@ -105,25 +104,14 @@ function RemoveDownloadDialog({
 }): ReactElement {
   const { t } = useTranslation('meditations');
   const { downloads } = useMeditationStores();
-  const removal = useRequest(async () => {
-    await downloads.removeDownload(file.meditationId);
-    onClose();
-  });
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('download.removeTitle')}
       message={t('download.removeMessage', { title, megabytes: (file.byteCount / 1e6).toFixed(1) })}
-      actions={[
-        {
-          label: t('download.confirmRemove'),
-          tone: 'danger',
-          isLoading: removal.isPending,
-          onPress: () => removal.run(),
-        },
-      ]}
+      confirmLabel={t('download.confirmRemove')}
+      describeError={() => ({ message: t('download.removeFailed') })}
+      onConfirm={() => downloads.removeDownload(file.meditationId)}
       onClose={onClose}
-    >
-      {removal.error && <Notice tone="danger" message={t('download.removeFailed')} />}
-    </Dialog>
+    />
   );
 }

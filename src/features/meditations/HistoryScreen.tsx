@@ -11,17 +11,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen, useListPadding } from '@/components/layout';
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  HStack,
-  ListCell,
-  SectionHeader,
-  Skeleton,
-  Text,
-  VStack,
-} from '@/components/ui';
+import { LoadState } from '@/components/states';
+import { Card, EmptyState, HStack, ListCell, SectionHeader, Text, VStack } from '@/components/ui';
 import { useAppNavigation, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { useRowsInRange } from '@/store';
@@ -41,7 +32,7 @@ export function HistoryScreen(): ReactElement {
   const listPadding = useListPadding();
   const footer = useMiniPlayerFooter();
   const { meditations } = useCatalogue();
-  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+  const { rows, ...load } = useRowsInRange(COLLECTIONS, ALL_DATES);
   const sessions = useMemo(() => listCompletedSessions(rows.meditationSessions), [rows]);
   const meditationsById = useMemo(
     () => new Map(meditations.map((meditation) => [meditation.id, meditation])),
@@ -62,17 +53,13 @@ export function HistoryScreen(): ReactElement {
         ListHeaderComponent={
           <VStack gap="md" style={{ paddingBottom: spacing.md }}>
             <ScreenTitle overline={t('row.title')} title={t('history.title')} />
-            {status === 'ready' && sessions.length > 0 && <SummaryCard sessions={sessions} />}
+            {load.status === 'ready' && sessions.length > 0 && <SummaryCard sessions={sessions} />}
             {sessions.length > 0 && <SectionHeader title={t('history.sessions')} />}
           </VStack>
         }
         ListFooterComponent={
-          <>
-            {(status === 'loading' || status === 'restoring') && (
-              <Skeleton cardHeights={[76, 76]} />
-            )}
-            {status === 'failed' && <ErrorState onRetry={retry} />}
-            {status === 'ready' && sessions.length === 0 && (
+          <LoadState load={load} skeletonHeights={[76, 76]}>
+            {sessions.length === 0 && (
               <EmptyState
                 icon="time-outline"
                 palette="sky"
@@ -84,7 +71,7 @@ export function HistoryScreen(): ReactElement {
                 }}
               />
             )}
-          </>
+          </LoadState>
         }
       />
     </StackScreen>

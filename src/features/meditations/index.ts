@@ -15,10 +15,10 @@ export type MeditationRoutes = {
 };
 
 export const meditationScreens: ScreenDefinitions<MeditationRoutes> = {
-  Meditations: { component: MeditationsScreen },
-  MeditationHistory: { component: HistoryScreen },
+  Meditations: { getComponent: () => MeditationsScreen },
+  MeditationHistory: { getComponent: () => HistoryScreen },
   MeditationPlayer: {
-    component: PlayerScreen,
+    getComponent: () => PlayerScreen,
     // iOS's full-screen back swipe would compete with the seek bar.
     options: { ...SLIDE_UP_OPTIONS, fullScreenGestureEnabled: false },
   },

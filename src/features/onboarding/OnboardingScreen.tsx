@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Background, MessageScreen, StackScreen } from '@/components/layout';
-import { Button, ErrorState, SegmentedBar, VStack } from '@/components/ui';
+import { MessageScreen, StackScreen } from '@/components/layout';
+import { LoadState } from '@/components/states';
+import { Button, SegmentedBar, VStack } from '@/components/ui';
 import { StarterActivityPicker, StarterTargetPicker } from '@/features/cardItems';
 import { useHardwareBack, useRequest, useSaveEdits } from '@/hooks';
 import { useServices } from '@/services';
-import { useLocalValue, useUser } from '@/store';
+import { useDraft, useUser } from '@/store';
 import { spacing } from '@/theme';
 import {
   buildOnboardingEdits,
@@ -22,7 +23,7 @@ export function OnboardingScreen(): ReactElement {
   const { createId, crashReporter, push } = useServices();
   const user = useUser();
   const saveEdits = useSaveEdits();
-  const storedDraft = useLocalValue<OnboardingDraft>('onboardingDraft');
+  const storedDraft = useDraft<OnboardingDraft>('onboardingDraft');
   const draft = storedDraft.value ?? EMPTY_DRAFT;
   const { step } = draft;
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
@@ -50,11 +51,10 @@ export function OnboardingScreen(): ReactElement {
 
   useHardwareBack(previousStep !== undefined, showPreviousStep);
 
-  if (storedDraft.status === 'loading') return <Background />;
   if (storedDraft.status === 'failed') {
     return (
       <MessageScreen>
-        <ErrorState onRetry={storedDraft.retry} />
+        <LoadState load={storedDraft} />
       </MessageScreen>
     );
   }
@@ -72,8 +72,8 @@ export function OnboardingScreen(): ReactElement {
         <VStack style={{ paddingHorizontal: spacing.sm }}>
           <SegmentedBar
             label={stepCount}
-            segmentCount={20}
-            progress={(stepIndex + 1) / ONBOARDING_STEPS.length}
+            filledCount={stepIndex + 1}
+            segmentCount={ONBOARDING_STEPS.length}
           />
         </VStack>
       }

@@ -69,8 +69,8 @@ export function QuestionStep({
         <VStack style={{ paddingHorizontal: spacing.sm }}>
           <SegmentedBar
             label={progressLabel}
-            progress={questionNumber / QUIZ_QUESTION_COUNT}
-            segmentCount={2 * QUIZ_QUESTION_COUNT}
+            filledCount={questionNumber}
+            segmentCount={QUIZ_QUESTION_COUNT}
           />
         </VStack>
       }

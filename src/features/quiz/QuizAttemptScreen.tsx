@@ -1,22 +1,19 @@
 import { scoreQuiz } from '@midpath/core';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/ui';
-import { useAppNavigation, type ScreenProps } from '@/hooks';
+import { ConfirmDialog } from '@/components/ui';
+import { useLeaveGuard, type ScreenProps } from '@/hooks';
 import { QuestionStep } from './QuestionStep';
 import { QuizResult } from './QuizResult';
 import { useQuizAttempt } from './useQuizAttempt';
 
 export function QuizAttemptScreen({ route }: ScreenProps<'QuizAttempt'>): ReactElement {
   const { t } = useTranslation('quiz');
-  const navigation = useAppNavigation();
   const { module } = route.params;
   const { questions, answers, submitAnswer } = useQuizAttempt(module);
   const [questionIndex, setQuestionIndex] = useState(0);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const isPartlyAnswered = answers.length > 0 && answers.length < questions.length;
-  usePreventRemove(isPartlyAnswered, ({ data }) => setLeaveAction(data.action));
+  const blocked = useLeaveGuard(isPartlyAnswered);
 
   const question = questions[questionIndex];
   if (!question) return <QuizResult module={module} {...scoreQuiz(questions, answers)} />;
@@ -31,13 +28,15 @@ export function QuizAttemptScreen({ route }: ScreenProps<'QuizAttempt'>): ReactE
         onAnswer={submitAnswer}
         onNext={() => setQuestionIndex(questionIndex + 1)}
       />
-      {leaveAction && (
-        <Dialog
+      {blocked && (
+        <ConfirmDialog
           title={t('leave.title')}
           message={t('leave.message')}
-          actions={[{ label: t('leave.confirm'), onPress: () => navigation.dispatch(leaveAction) }]}
+          confirmLabel={t('leave.confirm')}
+          tone="neutral"
+          onConfirm={blocked.resumeNavigation}
           closeLabel={t('leave.cancel')}
-          onClose={() => setLeaveAction(null)}
+          onClose={blocked.cancelNavigation}
         />
       )}
     </>

@@ -15,8 +15,8 @@ import {
   TextButton,
   VStack,
 } from '@/components/ui';
-import { MODULE_APPEARANCES, useSkillsById } from '@/features/skills';
-import { useAppNavigation } from '@/hooks';
+import { MODULE_APPEARANCES } from '@/features/skills';
+import { useAppNavigation, useSkillsById } from '@/hooks';
 import { ON_ARTWORK_COLOR } from '@/theme';
 
 const MIN_HIGH_SCORE = 7;
@@ -94,7 +94,8 @@ export function QuizResult({ module, score, missedQuestions }: QuizResultProps):
         <SegmentedBar
           tone="success"
           label={t('scoreLabel', scoreValues)}
-          progress={score / QUIZ_QUESTION_COUNT}
+          filledCount={score}
+          segmentCount={QUIZ_QUESTION_COUNT}
         />
       </Card>
       {missedQuestions.length > 0 && <SectionHeader title={t('result.missed')} />}

@@ -34,7 +34,8 @@ function AttemptScore({ attempt }: { attempt: QuizAttempt }): ReactElement {
       <SegmentedBar
         tone="success"
         label={t('scoreLabel', scoreValues)}
-        progress={attempt.score / QUIZ_QUESTION_COUNT}
+        filledCount={attempt.score}
+        segmentCount={QUIZ_QUESTION_COUNT}
       />
     </VStack>
   );

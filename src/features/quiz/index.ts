@@ -9,8 +9,8 @@ export type QuizRoutes = {
 };
 
 export const quizScreens: ScreenDefinitions<QuizRoutes> = {
-  Quiz: { component: QuizScreen },
-  QuizAttempt: { component: QuizAttemptScreen },
+  Quiz: { getComponent: () => QuizScreen },
+  QuizAttempt: { getComponent: () => QuizAttemptScreen },
 };
 
 export { QuizRow } from './QuizRow';

@@ -2,7 +2,7 @@ import { getReminderFeature, REMINDER_TYPES, type ReminderType } from '@midpath/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, FieldLabel, HStack, VStack } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
+import { usePaidFeature } from '@/hooks';
 import { REMINDER_APPEARANCE } from './reminderAppearance';
 
 interface ReminderTypeFieldProps {

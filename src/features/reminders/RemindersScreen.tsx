@@ -2,6 +2,7 @@ import { MAX_REMINDER_COUNT } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
+import { UpdateNotice } from '@/components/states';
 import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useRows } from '@/store';
@@ -37,6 +38,7 @@ export function RemindersScreen(): ReactElement {
       <PermissionNotice
         hasSchedule={affirmationSummary !== null || reminders.some(({ enabled }) => enabled)}
       />
+      <UpdateNotice collections={['reminders']} />
       {reminders.length === 0 ? (
         <EmptyState
           icon="notifications-outline"

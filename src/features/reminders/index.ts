@@ -17,6 +17,6 @@ export type ReminderRoutes = {
 };
 
 export const reminderScreens: ScreenDefinitions<ReminderRoutes> = {
-  Reminders: { component: RemindersScreen },
-  ReminderEditor: { component: ReminderEditorScreen, options: SLIDE_UP_OPTIONS },
+  Reminders: { getComponent: () => RemindersScreen },
+  ReminderEditor: { getComponent: () => ReminderEditorScreen, options: SLIDE_UP_OPTIONS },
 };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '@/services';
 import { useAppSelector, useAppStore, useSessionManager } from '@/store';
-import { eraseFromPhone } from './eraseFromPhone';
+import { endSession } from './endSession';
 
 /** While signed out, erases the last account from this phone if it was deleted on another. */
 export function DeletedAccountCleanup(): null {
@@ -20,7 +20,7 @@ export function DeletedAccountCleanup(): null {
         isOnline &&
         (await services.backend.callFunction('isAccountDeleted', { uid }).catch(() => false));
       if (isDeleted && store.getState().session.lastUid === uid)
-        await eraseFromPhone(services, sessionManager, uid);
+        await endSession(services, sessionManager, { reason: 'accountDeleted', uid });
     });
   }, [services, sessionManager, store, uid]);
   return null;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, usePaidFeature } from '@/hooks';
 import { formatDate } from '@/i18n';
 import type { GrantWithState } from './useGrants';
 import { usePauseDate } from './usePauseDate';

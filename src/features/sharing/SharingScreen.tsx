@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, EmptyState, ListRow, RowGroup, SectionHeader } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, usePaidFeature, useRefresh } from '@/hooks';
 import { Footnote } from './Footnote';
 import { GrantCard } from './GrantCard';
 import { PauseNotice } from './PauseNotice';
-import { useGrantRefresh } from './useGrantRefresh';
-import { useGrants } from './useGrants';
+import { GRANT_COLLECTIONS, useGrants } from './useGrants';
 
 export function SharingScreen(): ReactElement {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const { isUnlocked, runIfUnlocked } = usePaidFeature('sharing');
-  const pullGrants = useGrantRefresh();
+  const pullGrants = useRefresh(GRANT_COLLECTIONS);
   const grants = useGrants();
   const currentGrants = grants.filter(({ state }) => state !== 'revoked');
   const revokedGrants = grants.filter(({ state }) => state === 'revoked');

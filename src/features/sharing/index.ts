@@ -21,10 +21,10 @@ export type SharingRoutes = {
 };
 
 export const sharingScreens: ScreenDefinitions<SharingRoutes> = {
-  Sharing: { component: SharingScreen },
-  AddProvider: { component: AddProviderScreen },
-  FindProvider: { component: FindProviderScreen },
-  ConfirmProvider: { component: ConfirmProviderScreen },
-  Provider: { component: ProviderScreen },
-  SharedData: { component: SharedDataScreen },
+  Sharing: { getComponent: () => SharingScreen },
+  AddProvider: { getComponent: () => AddProviderScreen },
+  FindProvider: { getComponent: () => FindProviderScreen },
+  ConfirmProvider: { getComponent: () => ConfirmProviderScreen },
+  Provider: { getComponent: () => ProviderScreen },
+  SharedData: { getComponent: () => SharedDataScreen },
 };

@@ -1,6 +1,9 @@
 import { getGrantState, type GrantState, type ShareGrant } from '@midpath/core';
-import { usePaidFeature } from '@/features/subscription';
+import { usePaidFeature } from '@/hooks';
 import { useRows } from '@/store';
+
+/** What a change to a grant can affect. */
+export const GRANT_COLLECTIONS = ['shareGrants', 'assessmentAssignments', 'entitlements'] as const;
 
 export type GrantWithState = ShareGrant & { state: GrantState };
 

@@ -1,10 +1,11 @@
+import { getEntryItemId, type SkillItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, OptionRow, Sheet, Text, TextButton, VStack } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useSaveAnswer } from '@/hooks';
 import { getSkillRatingLabel } from '@/i18n';
+import { useRow } from '@/store';
 import { spacing } from '@/theme';
-import type { CardSkillItem } from '../selectors';
 
 const RATING_GROUPS = [
   { name: 'unused', ratings: [0, 1, 2] },
@@ -13,24 +14,29 @@ const RATING_GROUPS = [
 ] as const;
 
 interface SkillRatingSheetProps {
-  skill: CardSkillItem;
-  rating: number | null;
-  onChange: (rating: number | null) => void;
+  skill: SkillItem & { archived: boolean };
+  /** The card that gets the rating. The skill need not be one of its regular skills. */
+  date: string;
+  /** Called once a new rating, or null for a cleared one, is saved. */
+  onRated?: (rating: number | null) => void;
   onClose: () => void;
 }
 
 export function SkillRatingSheet({
   skill,
-  rating,
-  onChange,
+  date,
+  onRated,
   onClose,
 }: SkillRatingSheetProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const navigation = useAppNavigation();
+  const saveAnswer = useSaveAnswer(date);
+  const rating = useRow('entrySkills', getEntryItemId(date, skill.id))?.rating ?? null;
 
-  function selectRating(value: number | null): void {
-    onChange(value === rating ? null : value);
+  async function selectRating(value: number | null): Promise<void> {
+    const newRating = value === rating ? null : value;
     onClose();
+    if (await saveAnswer({ type: 'skill', skill, rating: newRating })) onRated?.(newRating);
   }
 
   function openSkill(): void {

@@ -1,8 +1,8 @@
 import { buildSkillArchiveEdits, type CustomSkill } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, useToast } from '@/components/ui';
-import { useAppNavigation, useSaveEdits } from '@/hooks';
+import { Button, ConfirmDialog } from '@/components/ui';
+import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
 import { useRows } from '@/store';
 
 export function DeleteSkillButton({ skill }: { skill: CustomSkill }): ReactElement {
@@ -14,7 +14,6 @@ export function DeleteSkillButton({ skill }: { skill: CustomSkill }): ReactEleme
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function archiveSkill(): Promise<void> {
-    setIsConfirming(false);
     if (!(await saveEdits(buildSkillArchiveEdits(skill, cardSkills)))) return;
     showToast({ message: t('deletion.done') });
     navigation.goBack();
@@ -31,10 +30,11 @@ export function DeleteSkillButton({ skill }: { skill: CustomSkill }): ReactEleme
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('deletion.title', { name: skill.name })}
           message={t('deletion.message')}
-          actions={[{ label: t('common:delete'), tone: 'danger', onPress: archiveSkill }]}
+          confirmLabel={t('common:delete')}
+          onConfirm={archiveSkill}
           onClose={() => setIsConfirming(false)}
         />
       )}

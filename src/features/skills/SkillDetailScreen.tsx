@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, EmptyState, IconButton, Notice } from '@/components/ui';
-import { useAppNavigation, type ScreenProps } from '@/hooks';
+import { useAppNavigation, useSkillsById, type ScreenProps } from '@/hooks';
 import { DeleteSkillButton } from './DeleteSkillButton';
 import { BuiltInSkillLesson, CustomSkillLesson } from './SkillLesson';
 import { SkillRecordCard } from './SkillRecordCard';
 import { useCardSkill } from './useCardSkill';
-import { useSkillsById } from './useSkillsById';
 
 function CardToggleButton({ skillId }: { skillId: string }): ReactElement {
   const { t } = useTranslation('skills');

@@ -1,7 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   buildSkillCreateEdits,
-  buildUpdateEdit,
   MAX_PRACTICE_IDEA_COUNT,
   MAX_PRACTICE_IDEA_LENGTH,
   MAX_SKILL_EXPLANATION_LENGTH,
@@ -9,63 +7,54 @@ import {
   SKILL_MODULES,
 } from '@midpath/core';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
-import { Button, Card, ChipGroup, FieldLabel, FormTextField, useToast } from '@/components/ui';
+import { Button, Card, ChipGroup, FieldLabel, FormTextField } from '@/components/ui';
 import { LabelField } from '@/features/cardItems';
-import { usePaidFeature } from '@/features/subscription';
-import { useCloseScreen, useSaveEdits, type ScreenProps } from '@/hooks';
-import { useAccount, useRow, useRows } from '@/store';
+import { usePaidFeature, useRowEditor, useSkillsById, useToast, type ScreenProps } from '@/hooks';
+import { useAccount, useRows } from '@/store';
 import { defineSkillForm, type SkillFormValues } from './defineSkillForm';
-import { useSkillsById } from './useSkillsById';
 
 export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
-  const { isClosing, closeScreen } = useCloseScreen();
   const { uid } = useAccount();
-  const saveEdits = useSaveEdits();
   const showToast = useToast();
-  const { runIfUnlocked } = usePaidFeature('customSkills');
+  const { requireUnlocked } = usePaidFeature('customSkills');
   const { skillId } = route.params;
-  const skill = useRow('skills', skillId);
   const cardSkills = useRows('cardSkills');
   const otherNames = [...useSkillsById().values()]
     .filter(({ id, archived }) => id !== skillId && !archived)
     .map(({ name }) => name);
 
-  const { control, handleSubmit, formState } = useForm<SkillFormValues>({
-    resolver: yupResolver(defineSkillForm(otherNames)),
-    defaultValues: {
+  const { control, ...editor } = useRowEditor({
+    collection: 'skills',
+    rowId: skillId,
+    schema: defineSkillForm(otherNames),
+    getInitialValues: (skill): SkillFormValues => ({
       name: skill?.name ?? '',
       module: skill?.module ?? route.params.module ?? 'distressTolerance',
       explanation: skill?.explanation ?? '',
       practiceText: skill?.practiceIdeas.join('\n') ?? '',
-    },
+    }),
+    convertToFields: ({ practiceText, ...values }) => ({
+      ...values,
+      practiceIdeas: parsePracticeIdeas(practiceText),
+    }),
+    buildCreateEdits: (id, fields) =>
+      buildSkillCreateEdits({ ...fields, id, ownerId: uid }, cardSkills),
+    // The subscription can expire while the form is open.
+    canSave: (_fields, skill) => skill !== undefined || requireUnlocked(),
+    onSaved: () => showToast({ message: t('editor.saved') }),
   });
   const moduleField = useController({ control, name: 'module' }).field;
 
-  const saveSkill = handleSubmit(async ({ practiceText, ...values }) => {
-    const details = { ...values, practiceIdeas: parsePracticeIdeas(practiceText) };
-    const edits = skill
-      ? [buildUpdateEdit('skills', skill, details)]
-      : buildSkillCreateEdits({ ...details, id: skillId, ownerId: uid }, cardSkills);
-    if (!(await saveEdits(edits))) return;
-    showToast({ message: t('editor.saved') });
-    closeScreen();
-  });
-
   return (
     <StackScreen
-      title={formState.defaultValues?.name ? t('editor.editTitle') : t('editor.newTitle')}
+      title={editor.isNewRow ? t('editor.newTitle') : t('editor.editTitle')}
       footer={
-        <Button
-          label={t('editor.save')}
-          isLoading={formState.isSubmitting}
-          // The subscription can expire while the form is open.
-          onPress={() => (skill ? saveSkill() : runIfUnlocked(saveSkill))}
-        />
+        <Button label={t('editor.save')} isLoading={editor.isSaving} onPress={editor.saveRow} />
       }
     >
       <Card>
@@ -99,7 +88,7 @@ export function SkillEditorScreen({ route }: ScreenProps<'SkillEditor'>): ReactE
           }}
         />
       </Card>
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isClosing} />
+      <DiscardChangesGuard hasChanges={editor.hasChanges} />
     </StackScreen>
   );
 }

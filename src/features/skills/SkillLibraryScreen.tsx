@@ -8,11 +8,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, EmptyState, ListRow, RowGroup, SearchField } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, type ScreenProps } from '@/hooks';
+import { useAppNavigation, usePaidFeature, useSkillsById, type ScreenProps } from '@/hooks';
 import { useServices } from '@/services';
 import { SkillGroup } from './SkillGroup';
-import { useSkillsById } from './useSkillsById';
 
 function SearchResults({ skills }: { skills: LibrarySkill[] }): ReactElement {
   const { t } = useTranslation('skills');

@@ -1,7 +1,7 @@
 import { countSkillDays, getRangeEndingOn } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SegmentedBar, Text, TextButton, VStack } from '@/components/ui';
+import { Card, ProportionBar, Text, TextButton, VStack } from '@/components/ui';
 import { useToday } from '@/hooks';
 import { useCardsInRange } from '@/store';
 
@@ -36,10 +36,10 @@ export function SkillRecordCard({ skillId }: { skillId: string }): ReactElement 
         )}
       </VStack>
       {hasRecord && (
-        <SegmentedBar
+        <ProportionBar
           tone="success"
           label={t('record.bar')}
-          progress={helpedDayCount / usedDayCount}
+          proportion={helpedDayCount / usedDayCount}
         />
       )}
       {status === 'failed' && <TextButton label={t('common:retry')} onPress={retry} />}

@@ -12,10 +12,9 @@ export type SkillRoutes = {
 };
 
 export const skillScreens: ScreenDefinitions<SkillRoutes> = {
-  SkillLibrary: { component: SkillLibraryScreen },
-  SkillDetail: { component: SkillDetailScreen },
-  SkillEditor: { component: SkillEditorScreen },
+  SkillLibrary: { getComponent: () => SkillLibraryScreen },
+  SkillDetail: { getComponent: () => SkillDetailScreen },
+  SkillEditor: { getComponent: () => SkillEditorScreen },
 };
 
 export { MODULE_APPEARANCES } from './moduleAppearances';
-export { useSkillsById } from './useSkillsById';

@@ -5,8 +5,7 @@ import {
   MAX_CARD_SECTION_ITEM_COUNT,
 } from '@midpath/core';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/ui';
-import { useSaveEdits } from '@/hooks';
+import { useSaveEdits, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { useAppStore, useRow } from '@/store';
 import { listUndatedRows } from '@/sync';

@@ -1,21 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '@/components/layout';
 import { Button, EmptyState } from '@/components/ui';
+import { SignOutDialog } from '@/features/session';
 import { useRequest } from '@/hooks';
-import { useAccount, useAppSelector, useSessionManager } from '@/store';
+import { useAccount, useAppSelector } from '@/store';
 import { LoadingScreen } from './LoadingScreen';
 
 /** Shown after sign-in until the account's configuration is on this phone. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation(['status', 'common']);
   const account = useAccount();
-  const sessionManager = useSessionManager();
   const isBlocked = useAppSelector(
     (state) => !state.account.isOnline || state.account.hasSyncError,
   );
   const retry = useRequest(() => account.syncNow());
-  const signOut = useRequest(() => sessionManager.signOut());
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
   if (!isBlocked) return <LoadingScreen />;
   return (
@@ -28,7 +28,7 @@ export function FirstSyncScreen(): ReactElement {
           isCompact
           variant="plain"
           label={t('startup.signOut')}
-          onPress={() => signOut.run()}
+          onPress={() => setIsSigningOut(true)}
         />
       }
     >
@@ -38,6 +38,7 @@ export function FirstSyncScreen(): ReactElement {
         title={t('startup.offlineTitle')}
         message={t('startup.offlineMessage')}
       />
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
     </MessageScreen>
   );
 }

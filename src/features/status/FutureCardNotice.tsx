@@ -1,11 +1,10 @@
 import { buildCardCopyEdits, CARD_COLLECTIONS } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, useToast } from '@/components/ui';
-import { selectCard } from '@/features/today';
-import { useRequest, useSaveEdits } from '@/hooks';
+import { Notice } from '@/components/ui';
+import { useRequest, useSaveEdits, useToast } from '@/hooks';
 import { formatDate } from '@/i18n';
-import { selectRow, useAccount, useAppStore } from '@/store';
+import { selectCard, selectRow, useAccount, useAppStore } from '@/store';
 import { getOperationCardDate } from './describeOperations';
 
 /** Offers to move a card that the server refused because the phone's date was ahead. */

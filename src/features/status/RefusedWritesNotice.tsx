@@ -1,8 +1,7 @@
 import { getLocalDate, type Operation } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Notice } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { ConfirmDialog, Notice } from '@/components/ui';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
 import { describeOperations, getOperationCardDate } from './describeOperations';
@@ -13,12 +12,12 @@ export function RefusedWritesNotice({ operations }: { operations: Operation[] })
   const account = useAccount();
   const { clock } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const discard = useRequest(async () => {
-    setIsConfirming(false);
-    await account.discardOperations((queued) =>
+
+  function discardOperations(): Promise<void> {
+    return account.discardOperations((queued) =>
       operations.some(({ sequence }) => sequence === queued.sequence),
     );
-  });
+  }
 
   const serverToday = getLocalDate(new Date(account.getServerNow()), clock.getTimeZone());
   const futureDate = operations
@@ -41,10 +40,11 @@ export function RefusedWritesNotice({ operations }: { operations: Operation[] })
         ]}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('refused.confirmTitle')}
           message={t('refused.confirmMessage', { items })}
-          actions={[{ label: t('refused.confirm'), tone: 'danger', onPress: () => discard.run() }]}
+          confirmLabel={t('refused.confirm')}
+          onConfirm={discardOperations}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,8 +3,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Button, Notice, Skeleton, Text, useToast } from '@/components/ui';
-import { useAppNavigation, type ScreenProps } from '@/hooks';
+import { Button, Notice, Skeleton, Text } from '@/components/ui';
+import { useAppNavigation, useSubscription, useToast, type ScreenProps } from '@/hooks';
 import { useIsOnline } from '@/store';
 import { BenefitsCard } from './BenefitsCard';
 import { BillingNotice } from './BillingNotice';
@@ -12,7 +12,6 @@ import { usePlanOffers, usePurchaseRequest, useRestoreRequest } from './billingR
 import { formatPrice } from './formatPrice';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
-import { useSubscription } from './useSubscription';
 
 const PLAN_CARD_HEIGHTS = [72, 72];
 

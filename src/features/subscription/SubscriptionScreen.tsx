@@ -12,10 +12,9 @@ import {
   Notice,
   RowGroup,
   Text,
-  useToast,
   VStack,
 } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useSubscription, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
 import { useIsLargeText } from '@/theme';
@@ -23,7 +22,6 @@ import { BenefitsCard } from './BenefitsCard';
 import { BillingNotice } from './BillingNotice';
 import { useRestoreRequest } from './billingRequests';
 import { usePlanSummary } from './usePlanSummary';
-import { useSubscription } from './useSubscription';
 
 const MANAGEMENT_URL_BY_STORE: Record<PurchaseStore, string> = {
   appStore: 'https://apps.apple.com/account/subscriptions',

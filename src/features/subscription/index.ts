@@ -9,9 +9,8 @@ export type SubscriptionRoutes = {
 };
 
 export const subscriptionScreens: ScreenDefinitions<SubscriptionRoutes> = {
-  Paywall: { component: PaywallScreen, options: SLIDE_UP_OPTIONS },
-  Subscription: { component: SubscriptionScreen },
+  Paywall: { getComponent: () => PaywallScreen, options: SLIDE_UP_OPTIONS },
+  Subscription: { getComponent: () => SubscriptionScreen },
 };
 
 export { SubscriptionRow } from './SubscriptionRow';
-export { usePaidFeature } from './usePaidFeature';

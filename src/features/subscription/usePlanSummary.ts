@@ -1,8 +1,8 @@
 import { getLocalDate } from '@midpath/core';
 import { useTranslation } from 'react-i18next';
+import { useSubscription } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { useServices } from '@/services';
-import { useSubscription } from './useSubscription';
 
 /** Returns the current plan's name, and when it renews or ends. */
 export function usePlanSummary(): { planName: string; statusText: string } {

@@ -1,9 +1,9 @@
-import { CARD_COLLECTIONS, isEqualValue } from '@midpath/core';
+import { CARD_COLLECTIONS, CARD_ITEM_COLLECTIONS, isEqualValue } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Notice, Skeleton } from '@/components/ui';
+import { LoadState, UpdateNotice } from '@/components/states';
 import { useToday } from '@/hooks';
-import { selectRow, useAppSelector, useRangeLoad } from '@/store';
+import { selectDeletedCard, selectRow, useAppSelector, useRangeLoad } from '@/store';
 import { DeletedCard } from './DeletedCard';
 import { ActivitiesSection } from './sections/ActivitiesSection';
 import { MoodSection } from './sections/MoodSection';
@@ -11,13 +11,15 @@ import { NoteAndActions } from './sections/NoteAndActions';
 import { SkillsSection } from './sections/SkillsSection';
 import { SupportOffers } from './sections/SupportOffers';
 import { TargetsSection } from './sections/TargetsSection';
-import { selectDeletedCard } from './selectors';
+
+const SHOWN_COLLECTIONS = ['targets', 'activities', ...CARD_ITEM_COLLECTIONS] as const;
 
 /** The card of one date. Each row subscribes to its own answer, so a tap renders only that row. */
 export function CardEditor({ date }: { date: string }): ReactElement {
   const { t } = useTranslation('today');
   const isPast = date < useToday();
-  const { status, retry } = useRangeLoad(CARD_COLLECTIONS, { startDate: date, endDate: date });
+  const range = { startDate: date, endDate: date };
+  const load = useRangeLoad(CARD_COLLECTIONS, range);
   const deletedCard = useAppSelector(
     (state) =>
       selectRow(state, 'diaryEntries', date)?.deletedAt
@@ -26,18 +28,22 @@ export function CardEditor({ date }: { date: string }): ReactElement {
     isEqualValue,
   );
 
-  if (status === 'loading') return <Skeleton cardHeights={[108, 240, 140]} />;
-  if (status === 'failed') return <ErrorState onRetry={retry} />;
-  if (deletedCard) return <DeletedCard card={deletedCard} />;
+  const isLoaded = load.status === 'ready' || load.status === 'restoring';
+  if (isLoaded && deletedCard) return <DeletedCard card={deletedCard} />;
   return (
-    <>
-      {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
+    <LoadState
+      load={load}
+      skeletonHeights={[108, 240, 140]}
+      restoringMessage={t('restoring')}
+      showsPartialContent
+    >
+      <UpdateNotice collections={SHOWN_COLLECTIONS} range={range} />
       <MoodSection date={date} />
       <TargetsSection date={date} isPast={isPast} />
       <SupportOffers date={date} />
       <SkillsSection date={date} isPast={isPast} />
       <ActivitiesSection date={date} isPast={isPast} />
-      <NoteAndActions date={date} isRestoring={status === 'restoring'} />
-    </>
+      <NoteAndActions date={date} isRestoring={load.status === 'restoring'} />
+    </LoadState>
   );
 }

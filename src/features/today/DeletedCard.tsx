@@ -6,7 +6,7 @@ import {
 } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, EmptyState } from '@/components/ui';
+import { Button, ConfirmDialog, EmptyState } from '@/components/ui';
 import { useSaveEdits } from '@/hooks';
 import { useAccount } from '@/store';
 
@@ -28,16 +28,11 @@ export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
       <Button label={t('deleted.restore')} onPress={() => saveEdits(buildCardRestoreEdits(card))} />
       <Button variant="card" label={t('deleted.startNew')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('deleted.confirmTitle')}
           message={t('deleted.confirmMessage')}
-          actions={[
-            {
-              label: t('deleted.confirm'),
-              tone: 'danger',
-              onPress: () => saveEdits(buildCardReplaceEdits(card, account.getServerNow())),
-            },
-          ]}
+          confirmLabel={t('deleted.confirm')}
+          onConfirm={() => saveEdits(buildCardReplaceEdits(card, account.getServerNow()))}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -9,20 +9,11 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListRow,
-  Notice,
-  RowGroup,
-  Skeleton,
-  useToast,
-} from '@/components/ui';
-import { useRequest, useSaveEdits, useToday } from '@/hooks';
+import { LoadState } from '@/components/states';
+import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
+import { useRefresh, useRequest, useSaveEdits, useToast, useToday } from '@/hooks';
 import { formatDate, formatDateWithContext, getRequestErrorMessage } from '@/i18n';
-import { useAccount, useAppStore, useRowsInRange } from '@/store';
-import { selectDeletedCard } from './selectors';
+import { selectDeletedCard, useAccount, useAppStore, useRowsInRange } from '@/store';
 
 const COLLECTIONS = ['diaryEntries'] as const;
 
@@ -34,8 +25,9 @@ export function RecentlyDeletedScreen(): ReactElement {
   const now = account.getServerNow();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
+  useRefresh(CARD_COLLECTIONS);
   // A card of any date can have been deleted recently.
-  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+  const { rows, ...load } = useRowsInRange(COLLECTIONS, ALL_DATES);
   const entries = rows.diaryEntries
     .filter((entry) => countRestoreDaysLeft(entry, now) > 0)
     .sort((left, right) => (left.date < right.date ? 1 : -1));
@@ -71,16 +63,16 @@ export function RecentlyDeletedScreen(): ReactElement {
           ))}
         </RowGroup>
       )}
-      {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[76, 76]} />}
-      {status === 'failed' && <ErrorState onRetry={retry} />}
-      {status === 'ready' && entries.length === 0 && (
-        <EmptyState
-          icon="time-outline"
-          palette="sky"
-          title={t('recentlyDeleted.emptyTitle')}
-          message={t('recentlyDeleted.emptyMessage')}
-        />
-      )}
+      <LoadState load={load} skeletonHeights={[76, 76]}>
+        {entries.length === 0 && (
+          <EmptyState
+            icon="time-outline"
+            palette="sky"
+            title={t('recentlyDeleted.emptyTitle')}
+            message={t('recentlyDeleted.emptyMessage')}
+          />
+        )}
+      </LoadState>
     </StackScreen>
   );
 }

@@ -5,8 +5,7 @@ import { ListRow, RowGroup } from '@/components/ui';
 import { useClockValue } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { useServices } from '@/services';
-import { useAppSelector } from '@/store';
-import { selectCard } from './selectors';
+import { selectCard, useAppSelector } from '@/store';
 
 /** Before this local time, someone who opens the app has probably not gone to bed yet. */
 const OFFER_END_TIME = '04:00';

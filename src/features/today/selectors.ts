@@ -1,19 +1,16 @@
 import {
-  assembleCards,
-  assembleDeletedCards,
-  CARD_COLLECTIONS,
   isActivityAnswered,
   isSkillAnswered,
   isTargetAnswered,
+  pickActivityDetails,
+  pickTargetDetails,
   sortByOrder,
   type ActivityItem,
-  type CardRows,
-  type DiaryCard,
   type Skill,
   type SkillItem,
   type TargetItem,
 } from '@midpath/core';
-import { selectRow, selectRowsInRange, type RootState } from '@/store';
+import type { RootState } from '@/store';
 import { listRowsInRange, listUndatedRows } from '@/sync';
 
 export interface CardDay {
@@ -22,22 +19,6 @@ export interface CardDay {
 }
 
 export type CardSkillItem = SkillItem & { archived: boolean };
-
-function selectCardRows(state: RootState, date: string): CardRows {
-  return selectRowsInRange(state, CARD_COLLECTIONS, { startDate: date, endDate: date });
-}
-
-export function selectCard(state: RootState, date: string): DiaryCard | undefined {
-  return assembleCards(selectCardRows(state, date))[0];
-}
-
-export function selectNote(state: RootState, date: string): string {
-  return selectRow(state, 'diaryEntries', date)?.note ?? '';
-}
-
-export function selectDeletedCard(state: RootState, date: string): DiaryCard | undefined {
-  return assembleDeletedCards(selectCardRows(state, date))[0];
-}
 
 /** Lists the active items, then answered items that have left the card. A past card keeps its recorded labels. */
 function combineItems<Item extends { id: string }>(
@@ -61,15 +42,13 @@ function listActiveRows<Item extends { id: string; order: number; active: boolea
 export function selectTargetItems({ account }: RootState, { date, isPast }: CardDay): TargetItem[] {
   const answers = listRowsInRange(account, 'entryTargets', { startDate: date, endDate: date });
   return combineItems(
-    listActiveRows(listUndatedRows(account, 'targets')).map(
-      ({ id, label, kind, isSafetyRelated }) => ({ id, label, kind, isSafetyRelated }),
-    ),
-    answers.filter(isTargetAnswered).map(({ targetId, label, kind, isSafetyRelated }) => ({
-      id: targetId,
-      label,
-      kind,
-      isSafetyRelated,
+    listActiveRows(listUndatedRows(account, 'targets')).map((row) => ({
+      ...pickTargetDetails(row),
+      id: row.id,
     })),
+    answers
+      .filter(isTargetAnswered)
+      .map((row) => ({ ...pickTargetDetails(row), id: row.targetId })),
     isPast,
   );
 }
@@ -80,14 +59,13 @@ export function selectActivityItems(
 ): ActivityItem[] {
   const answers = listRowsInRange(account, 'entryActivities', { startDate: date, endDate: date });
   return combineItems(
-    listActiveRows(listUndatedRows(account, 'activities')).map(({ id, label, unit }) => ({
-      id,
-      label,
-      unit,
+    listActiveRows(listUndatedRows(account, 'activities')).map((row) => ({
+      ...pickActivityDetails(row),
+      id: row.id,
     })),
     answers
       .filter(isActivityAnswered)
-      .map(({ activityId, label, unit }) => ({ id: activityId, label, unit })),
+      .map((row) => ({ ...pickActivityDetails(row), id: row.activityId })),
     isPast,
   );
 }

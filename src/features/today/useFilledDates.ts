@@ -1,9 +1,9 @@
 import { assembleCards, CARD_COLLECTIONS, type DateRange } from '@midpath/core';
 import { shallowEqual } from 'react-redux';
-import { selectRowsInRange, useAppSelector, useRangeLoad, type RangeLoad } from '@/store';
+import { selectRowsInRange, useAppSelector, useRangeLoad, type Load } from '@/store';
 
 /** Returns the dates in `range` that have a card. It renders again only when that set changes. */
-export function useFilledDates(range: DateRange): RangeLoad & { filledDates: string[] } {
+export function useFilledDates(range: DateRange): Load & { filledDates: string[] } {
   const filledDates = useAppSelector(
     (state) =>
       assembleCards(selectRowsInRange(state, CARD_COLLECTIONS, range)).map(({ date }) => date),

@@ -7,15 +7,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
-import { useClockValue, useRequest } from '@/hooks';
+import { useClockValue, usePolling, useRequest } from '@/hooks';
 import { getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
 import { spacing } from '@/theme';
-import { POLL_INTERVAL_MS, usePolling } from './usePolling';
+import { LINK_COLLECTIONS, POLL_INTERVAL_MS } from './useVoiceLink';
 import { ValueBox } from './ValueBox';
-
-const LINK_COLLECTIONS = ['voiceLinks'] as const;
 
 /** Requests and shows the code for Alexa's linking page, and watches for its use. */
 export function LinkCode(): ReactElement {
@@ -30,7 +28,7 @@ export function LinkCode(): ReactElement {
     () => linkCode !== null && linkCode.expiresAt > account.getServerNow(),
     POLL_INTERVAL_MS,
   );
-  usePolling(LINK_COLLECTIONS, isValid);
+  usePolling(LINK_COLLECTIONS, isValid ? POLL_INTERVAL_MS : null);
 
   if (linkCode && isValid) {
     return (

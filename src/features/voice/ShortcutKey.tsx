@@ -1,25 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Notice } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { Button, ConfirmDialog, Notice } from '@/components/ui';
+import { useRequest, useServerChange } from '@/hooks';
 import { getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
-import { useAccount } from '@/store';
 import { ShareableValue } from './ShareableValue';
-import { useVoiceLink } from './useVoiceLink';
+import { LINK_COLLECTIONS, useVoiceLink } from './useVoiceLink';
 
 /** Creates the shortcut's link token and shows it. The phone never stores it. */
 export function ShortcutKey(): ReactElement {
   const { t } = useTranslation('voice');
   const { backend } = useServices();
-  const account = useAccount();
+  const sendChange = useServerChange(LINK_COLLECTIONS);
   const hasToken = useVoiceLink().assistants.includes('shortcut');
   const [token, setToken] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const request = useRequest(async () => {
-    setIsConfirming(false);
-    setToken((await backend.callFunction('createVoiceShortcutToken', null)).token);
-    await account.syncNow(['voiceLinks']);
+    const response = await sendChange(() => backend.callFunction('createVoiceShortcutToken', null));
+    setToken(response.token);
   });
 
   if (token !== null) return <ShareableValue label={t('shortcut.key')} value={`Bearer ${token}`} />;
@@ -33,10 +31,12 @@ export function ShortcutKey(): ReactElement {
         onPress={() => (hasToken ? setIsConfirming(true) : request.run())}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('shortcut.replaceTitle')}
           message={t('shortcut.replaceMessage')}
-          actions={[{ label: t('shortcut.replace'), onPress: () => request.run() }]}
+          confirmLabel={t('shortcut.replace')}
+          tone="neutral"
+          onConfirm={request.run}
           onClose={() => setIsConfirming(false)}
         />
       )}

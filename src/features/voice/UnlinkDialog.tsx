@@ -1,42 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Notice } from '@/components/ui';
-import { useRequest } from '@/hooks';
-import { getRequestErrorMessage } from '@/i18n';
+import { ConfirmDialog } from '@/components/ui';
+import { useServerChange } from '@/hooks';
 import { useServices } from '@/services';
-import { useAccount } from '@/store';
+import { LINK_COLLECTIONS } from './useVoiceLink';
 
 export function UnlinkDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('voice');
   const { backend } = useServices();
-  const account = useAccount();
-  const request = useRequest(async () => {
-    await backend.callFunction('unlinkVoiceAssistants', null);
-    await account.syncNow(['voiceLinks']);
-    onClose();
-  });
+  const sendChange = useServerChange(LINK_COLLECTIONS);
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('unlink.title')}
       message={t('unlink.message')}
-      actions={[
-        {
-          label: t('unlink.confirm'),
-          tone: 'danger',
-          isLoading: request.isPending,
-          onPress: () => request.run(),
-        },
-      ]}
+      confirmLabel={t('unlink.confirm')}
+      describeError={() => ({ title: t('unlink.failed') })}
+      onConfirm={() => sendChange(() => backend.callFunction('unlinkVoiceAssistants', null))}
       onClose={onClose}
-    >
-      {request.error && (
-        <Notice
-          tone="danger"
-          title={t('unlink.failed')}
-          message={getRequestErrorMessage(request.error)}
-        />
-      )}
-    </Dialog>
+    />
   );
 }

@@ -14,11 +14,10 @@ import {
   Text,
   VStack,
 } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
-import { useAccount } from '@/store';
+import { useAppNavigation, useRefresh } from '@/hooks';
 import { ON_ARTWORK_COLOR, useIsLargeText } from '@/theme';
 import { UnlinkDialog } from './UnlinkDialog';
-import { useVoiceLink } from './useVoiceLink';
+import { LINK_COLLECTIONS, useVoiceLink } from './useVoiceLink';
 
 const ASSISTANT_ROWS = {
   alexa: { icon: 'radio-outline', route: 'AlexaSetup' },
@@ -34,7 +33,7 @@ const FACT_ICONS = {
 export function VoiceAssistantScreen(): ReactElement {
   const { t } = useTranslation('voice');
   const navigation = useAppNavigation();
-  const account = useAccount();
+  const pullLink = useRefresh(LINK_COLLECTIONS);
   const isLargeText = useIsLargeText();
   const { isLinked, assistants } = useVoiceLink();
   const [isUnlinking, setIsUnlinking] = useState(false);
@@ -43,7 +42,7 @@ export function VoiceAssistantScreen(): ReactElement {
     <StackScreen
       title={t('title')}
       subtitle={t('subtitle')}
-      onRefresh={() => account.syncNow(['voiceLinks'])}
+      onRefresh={pullLink}
       footer={
         isLinked && (
           <Button

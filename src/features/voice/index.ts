@@ -3,7 +3,7 @@ import { AlexaSetupScreen } from './AlexaSetupScreen';
 import { ShortcutSetupScreen } from './ShortcutSetupScreen';
 import { VoiceAssistantScreen } from './VoiceAssistantScreen';
 
-export { useVoiceCheckInPolling } from './usePolling';
+export { useVoiceCheckInPolling } from './useVoiceLink';
 export { VoiceAssistantRow } from './VoiceAssistantRow';
 export { VoiceCheckInBadge } from './VoiceCheckInBadge';
 
@@ -14,7 +14,7 @@ export type VoiceRoutes = {
 };
 
 export const voiceScreens: ScreenDefinitions<VoiceRoutes> = {
-  VoiceAssistant: { component: VoiceAssistantScreen },
-  AlexaSetup: { component: AlexaSetupScreen },
-  ShortcutSetup: { component: ShortcutSetupScreen },
+  VoiceAssistant: { getComponent: () => VoiceAssistantScreen },
+  AlexaSetup: { getComponent: () => AlexaSetupScreen },
+  ShortcutSetup: { getComponent: () => ShortcutSetupScreen },
 };

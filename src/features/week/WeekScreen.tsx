@@ -2,23 +2,18 @@ import { addDays, type CardTable, type DateRange } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen } from '@/components/layout';
+import { LoadState } from '@/components/states';
+import { Button, EmptyState, HStack, IconButton, RowGroup, VStack } from '@/components/ui';
 import {
-  Button,
-  EmptyState,
-  ErrorState,
-  HStack,
-  IconButton,
-  Notice,
-  RowGroup,
-  Skeleton,
-  VStack,
-} from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, useToday, type ScreenProps } from '@/hooks';
+  useAppNavigation,
+  useCardTable,
+  usePaidFeature,
+  useToday,
+  type ScreenProps,
+} from '@/hooks';
 import { formatDate, formatDateRange } from '@/i18n';
 import { SessionTopics } from './SessionTopics';
 import { TherapyDayRow } from './TherapyDayRow';
-import { useCardTable } from './useCardTable';
 import { useWeekRange } from './useWeekRange';
 import { WeekGrid } from './WeekGrid';
 import { WeekNotes } from './WeekNotes';
@@ -64,7 +59,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
   const { startDate, endDate } = useWeekRange(selectedDate);
-  const { table, status, retry } = useCardTable({ startDate, endDate });
+  const { table, ...load } = useCardTable({ startDate, endDate });
   const isCurrentWeek = endDate >= today;
   const lastDate = isCurrentWeek ? today : endDate;
   const elapsedRange = { startDate, endDate: lastDate };
@@ -75,7 +70,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const overlineParts = [
     isCurrentYear ? period : t('periodWithYear', { period, year: lastDate.slice(0, 4) }),
   ];
-  if (status === 'ready' && table.filledDayCount > 0) {
+  if (load.status === 'ready' && table.filledDayCount > 0) {
     const elapsedDayCount = table.dates.indexOf(lastDate) + 1;
     overlineParts.push(
       t('filledDays', { filledCount: table.filledDayCount, count: elapsedDayCount }),
@@ -110,10 +105,9 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
           onPress={() => setSelectedDate(nextEndDate < today ? nextEndDate : today)}
         />
       </HStack>
-      {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
-      {(status === 'loading' || status === 'restoring') && <Skeleton cardHeights={[360, 100]} />}
-      {status === 'failed' && <ErrorState onRetry={retry} />}
-      {status === 'ready' && <WeekContent table={table} elapsedRange={elapsedRange} />}
+      <LoadState load={load} skeletonHeights={[360, 100]}>
+        <WeekContent table={table} elapsedRange={elapsedRange} />
+      </LoadState>
       <RowGroup>
         <TherapyDayRow />
       </RowGroup>

@@ -3,9 +3,10 @@ import { WeekScreen } from './WeekScreen';
 
 export { buildGridSections, type GridCell, type GridSection } from './gridSections';
 export { TherapyDayRow } from './TherapyDayRow';
-export { useCardTable, useCardTableBuilder } from './useCardTable';
 export { useWeekRange } from './useWeekRange';
 
 export type WeekRoutes = { WeekGrid: { date: string } | undefined };
 
-export const weekScreens: ScreenDefinitions<WeekRoutes> = { WeekGrid: { component: WeekScreen } };
+export const weekScreens: ScreenDefinitions<WeekRoutes> = {
+  WeekGrid: { getComponent: () => WeekScreen },
+};

@@ -7,7 +7,6 @@ export const analytics = {
   filledDays_other: '{{count}} cards in {{dayCount}} days',
   dayCount_one: '1 day',
   dayCount_other: '{{count}} days',
-  restoring: 'Your cards are still being restored to this phone. Trends appear once they’re here.',
   showFewer: 'Show fewer',
   averageMood: 'average mood',
   chartLabel: '{{label}}, last {{dayCount}} days',

@@ -10,7 +10,6 @@ export const assessments = {
   available: 'Available',
   results: 'Your results',
   showEarlierResults: 'Show earlier results',
-  restoring: 'Older results haven’t reached this phone yet. They’ll appear here when they do.',
   questionCount: '{{code}} · {{count}} questions',
   inProgress: '{{code}} · {{answered}} of {{total}} answered',
   assignedBy: 'Asked for by {{name}}',

@@ -24,6 +24,21 @@ export const common = {
   filledDay: '{{date}}, filled in',
   archivedLabel: '{{label}} (archived)',
   saveFailed: 'That didn’t save. Your phone may be out of space.',
+  saveRejected: 'We couldn’t save that, so nothing was changed.',
+  notRefreshed: 'Done. This screen will catch up when you reconnect.',
+  update: {
+    title: 'This needs an update',
+    named: 'A newer Midpath made {{names}}. Update the app to use it here. Nothing is lost.',
+    unnamed_one: 'A newer Midpath made 1 item here. Update the app to see it. Nothing is lost.',
+    unnamed_other:
+      'A newer Midpath made {{count}} items here. Update the app to see them. Nothing is lost.',
+    editRejected: 'A newer Midpath made this. Update the app to change it.',
+  },
+  restoring: {
+    online: 'Some of this is still being restored to this phone. It appears as it arrives.',
+    offline: 'Some of this hasn’t reached this phone yet. It will appear when you’re connected.',
+  },
+  beforeAfter: '{{label}}, from {{before}} to {{after}}',
   tabs: {
     Today: 'Today',
     Practice: 'Practice',

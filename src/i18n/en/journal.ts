@@ -11,7 +11,6 @@ export const journal = {
     message: 'Write whatever is on your mind. It stays private unless you share it.',
   },
   noMatches: { title: 'Nothing found', message: 'Try another word, or fewer words.' },
-  restoring: 'Older entries haven’t reached this phone yet. They’ll appear here when they do.',
   drafts: {
     heading: 'Not saved yet',
     subtitle: 'Draft · {{date}}',

@@ -169,7 +169,6 @@ export const sharing = {
       message: 'Their access may not have changed yet. Check your connection and try again.',
     },
     refusedTitle: 'Their access hasn’t changed',
-    notRefreshed: 'Done. This screen will catch up when you reconnect.',
   },
   errors: {
     invalidCode: 'That code doesn’t work. It may be mistyped, used or expired.',

@@ -6,7 +6,6 @@ export const week = {
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   exportPdf: 'Export PDF',
-  restoring: 'This week is still being restored to this phone. It appears once it’s all here.',
   sections: { targets: 'Targets', skills: 'Skills', activities: 'Activities' },
   minutesLabel: '{{label}}, min',
   cell: { acted: 'acted on it', notActed: 'didn’t act on it', unanswered: 'not answered' },

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 export interface Clock {
   /** The phone's own time, in milliseconds since the Unix epoch. It can be wrong. */
@@ -38,6 +39,10 @@ export interface Locale {
   uses24HourClock(): boolean;
 }
 
+export interface ScreenReader {
+  focusElement(element: View): void;
+}
+
 export interface TimePickerProps {
   label: string;
   /** `HH:mm` */
@@ -53,6 +58,7 @@ export interface DeviceServices {
   haptics: Haptics;
   links: Links;
   locale: Locale;
+  screenReader: ScreenReader;
   appVersion: string;
   /** Returns a random UUID. */
   createId(): string;

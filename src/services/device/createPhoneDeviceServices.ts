@@ -7,6 +7,7 @@ import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Share, type AppStateStatus } from 'react-native';
 import type { DeviceServices, LifecycleState } from './DeviceServices';
+import { phoneScreenReader } from './phoneScreenReader';
 import { PhoneTimePicker } from './PhoneTimePicker';
 
 const HAPTIC_FEEDBACK = {
@@ -73,6 +74,7 @@ export function createPhoneDeviceServices(): DeviceServices {
       getRegionCode: () => getLocales()[0].regionCode,
       uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
     },
+    screenReader: phoneScreenReader,
     appVersion: Constants.expoConfig?.version ?? '',
     createId: randomUUID,
     TimePicker: PhoneTimePicker,

@@ -21,6 +21,7 @@ async function startRestoredPhone(accountOptions) {
   const { uid, today } = await seedAccount(server, accountOptions);
   const phone = await startPhone(server, uid);
   await phone.waitForState(({ account }) => areRowsRestored(account, DATED_COLLECTIONS, ALL_DATES));
+  await phone.account.syncNow([]);
   phone.services.network.setOnline(false);
   return { server, phone, uid, today, storage: phone.services.plainStorage };
 }

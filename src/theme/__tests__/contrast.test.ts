@@ -1,7 +1,7 @@
 import { darkColors, lightColors } from '../colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
-const TONES = ['neutral', 'accent', 'info', 'success', 'danger'];
+const TONES = ['neutral', 'accent', 'emotion', 'info', 'success', 'danger'];
 
 function parseColor(color) {
   return color.startsWith('#')

@@ -218,7 +218,7 @@ describe('incomplete history', () => {
 
     await openTab('Analytics');
 
-    expect(await screen.findByText(/^Your cards are still being restored/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Some of this hasn’t reached this phone/)).toBeOnTheScreen();
     expect(screen.queryByText('average mood')).toBeNull();
     expect(screen.queryByText(MORE_DAYS_MESSAGE)).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { buildAssessmentResponse, buildCreateEdit } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { StackScreen } from '@/components/layout';
-import { ErrorState, Skeleton } from '@/components/ui';
+import { LoadState } from '@/components/states';
 import { useAppNavigation, useRequest, useSaveEdits, useToday, type ScreenProps } from '@/hooks';
 import { useServices } from '@/services';
 import { useAccount, useRows } from '@/store';
@@ -19,7 +19,7 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
   const today = useToday();
   const assessment = getAssessment(assessmentId);
   const assignment = useRows('assessmentAssignments').find(({ id }) => id === assignmentId);
-  const { value: draft, setValue: setDraft, status, retry } = useAssessmentDraft(assessmentId);
+  const { value: draft, setValue: setDraft, ...load } = useAssessmentDraft(assessmentId);
   const [responseId] = useState(() => createId());
   const [hasStarted, setHasStarted] = useState(false);
   const answers = draft?.answers ?? [];
@@ -36,10 +36,10 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
     await setDraft(undefined);
   });
 
-  if (status !== 'ready') {
+  if (load.status !== 'ready') {
     return (
       <StackScreen>
-        {status === 'failed' ? <ErrorState onRetry={retry} /> : <Skeleton cardHeights={[320]} />}
+        <LoadState load={load} />
       </StackScreen>
     );
   }

@@ -2,11 +2,11 @@ import { hasRiskAnswer, type AssessmentResponse } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Button, EmptyState, ErrorState, Notice, Skeleton } from '@/components/ui';
+import { LoadState } from '@/components/states';
+import { Button, EmptyState } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { useAppNavigation, useDeleteRow, useToday, type ScreenProps } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
-import type { RangeLoad } from '@/store';
 import { getAssessment } from '@content/assessmentCatalogue';
 import { CrisisOffer } from '../CrisisOffer';
 import { useAssessmentHistory } from '../useAssessmentHistory';
@@ -19,7 +19,7 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
   const navigation = useAppNavigation();
   const deleteRow = useDeleteRow();
   const today = useToday();
-  const { responses, status, retry } = useAssessmentHistory();
+  const { responses, ...load } = useAssessmentHistory();
   const response = responses.find(({ id }) => id === route.params.responseId);
 
   async function deleteResponse(row: AssessmentResponse): Promise<void> {
@@ -30,15 +30,14 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
   if (!response) {
     return (
       <StackScreen>
-        <IncompleteHistory status={status} retry={retry} />
-        {status === 'ready' && (
+        <LoadState load={load}>
           <EmptyState
             icon="clipboard-outline"
             palette="sky"
             title={t('result.missingTitle')}
             message={t('result.missingMessage')}
           />
-        )}
+        </LoadState>
       </StackScreen>
     );
   }
@@ -59,14 +58,13 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
       {hasRiskAnswer(assessment, response.answers) && <CrisisOffer />}
       <ScoreCard assessment={assessment} total={response.total} />
       <SharedWithNotice scope="assessments" date={response.date} />
-      <IncompleteHistory status={status} retry={retry} />
-      {status === 'ready' && (
+      <LoadState load={load}>
         <ScoreHistoryCard
           assessment={assessment}
           response={response}
           earlierResponses={earlierResponses}
         />
-      )}
+      </LoadState>
       <AnswersCard assessment={assessment} response={response} />
       <Button
         variant="plain"
@@ -77,13 +75,4 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
       />
     </StackScreen>
   );
-}
-
-function IncompleteHistory({ status, retry }: RangeLoad): ReactElement | null {
-  const { t } = useTranslation('assessments');
-  if (status === 'loading') return <Skeleton cardHeights={[220]} />;
-  if (status === 'failed') return <ErrorState onRetry={retry} />;
-  if (status === 'restoring')
-    return <Notice icon="cloud-download-outline" message={t('restoring')} />;
-  return null;
 }

@@ -1,7 +1,7 @@
 import { getMaxTotal, getSeverityBand, type Assessment } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, HStack, SegmentedBar, Separator, Text } from '@/components/ui';
+import { Badge, Card, HStack, ProportionBar, Separator, Text } from '@/components/ui';
 
 export function ScoreCard({
   assessment,
@@ -22,7 +22,7 @@ export function ScoreCard({
         </HStack>
         <Badge label={band.label} />
       </HStack>
-      <SegmentedBar label={t('resultValue', { total, maxTotal })} progress={total / maxTotal} />
+      <ProportionBar label={t('resultValue', { total, maxTotal })} proportion={total / maxTotal} />
       <Text>{band.description}</Text>
       <Separator />
       <Text variant="caption" tone="secondary">

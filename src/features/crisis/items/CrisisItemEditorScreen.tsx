@@ -1,80 +1,49 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   buildCreateEdit,
-  buildUpdateEdit,
   crisisItemFormSchema,
   getNextOrder,
   MAX_CRISIS_STEPS_LENGTH,
   MAX_CRISIS_TITLE_LENGTH,
   type CrisisItemFormValues,
 } from '@midpath/core';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, FormTextField, VStack } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, useDeleteRow, useSaveEdits, type ScreenProps } from '@/hooks';
-import { useServices } from '@/services';
-import { useRow, useRows } from '@/store';
+import { useAppNavigation, usePaidFeature, useRowEditor, type ScreenProps } from '@/hooks';
+import { useRows } from '@/store';
 import { ContactField } from '../contacts/ContactField';
 
 export function CrisisItemEditorScreen({ route }: ScreenProps<'CrisisItemEditor'>): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
   const navigation = useAppNavigation();
-  const { createId } = useServices();
-  const saveEdits = useSaveEdits();
-  const deleteRow = useDeleteRow();
-  const { isUnlocked, openPaywall } = usePaidFeature('customCrisisItems');
-  // Fixed, so that saving again after a storage failure does not create a second item.
-  const [itemId] = useState(() => route.params?.itemId ?? createId());
-  const item = useRow('crisisItems', itemId);
+  const { requireUnlocked } = usePaidFeature('customCrisisItems');
   const items = useRows('crisisItems');
-  const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
-  const { control, handleSubmit, formState } = useForm<CrisisItemFormValues>({
-    resolver: yupResolver(crisisItemFormSchema),
-    defaultValues: {
+  const { control, ...editor } = useRowEditor({
+    collection: 'crisisItems',
+    rowId: route.params?.itemId,
+    schema: crisisItemFormSchema,
+    getInitialValues: (item): CrisisItemFormValues => ({
       title: item?.title ?? '',
       steps: item?.steps ?? '',
       contact: item?.contact ?? '',
-    },
-  });
-
-  // Navigation waits for a render, so that the guard is off by then.
-  useEffect(() => {
-    if (outcome === 'saved') navigation.goBack();
-    if (outcome === 'deleted') navigation.popTo('Crisis');
-  }, [navigation, outcome]);
-
-  async function saveItem(values: CrisisItemFormValues): Promise<void> {
+    }),
+    convertToFields: (values) => ({ ...values, contact: values.contact || null }),
+    buildCreateEdits: (id, fields) => [
+      buildCreateEdit('crisisItems', id, { ...fields, builtIn: false, order: getNextOrder(items) }),
+    ],
     // The subscription can expire while the form is open.
-    if (!item && !isUnlocked) return openPaywall();
-    const fields = { ...values, contact: values.contact || null };
-    const edit = item
-      ? buildUpdateEdit('crisisItems', item, fields)
-      : buildCreateEdit('crisisItems', itemId, {
-          ...fields,
-          builtIn: false,
-          order: getNextOrder(items),
-        });
-    if (await saveEdits([edit])) setOutcome('saved');
-  }
-
-  async function deleteItem(): Promise<void> {
-    if (item && (await deleteRow('crisisItems', item, t('items.deleted')))) setOutcome('deleted');
-  }
+    canSave: (_fields, item) => item !== undefined || requireUnlocked(),
+    onClose: (outcome) => (outcome === 'saved' ? navigation.goBack() : navigation.popTo('Crisis')),
+  });
 
   return (
     <StackScreen
       title={route.params?.itemId ? t('items.editTitle') : t('items.newTitle')}
       subtitle={t('items.editorSubtitle')}
       footer={
-        <Button
-          label={t('common:save')}
-          isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveItem)}
-        />
+        <Button label={t('common:save')} isLoading={editor.isSaving} onPress={editor.saveRow} />
       }
     >
       <Card>
@@ -103,10 +72,10 @@ export function CrisisItemEditorScreen({ route }: ScreenProps<'CrisisItemEditor'
           tone="danger"
           icon="trash-outline"
           label={t('items.delete')}
-          onPress={deleteItem}
+          onPress={() => editor.deleteRow(t('items.deleted'))}
         />
       )}
-      <DiscardChangesGuard hasChanges={formState.isDirty && outcome === null} />
+      <DiscardChangesGuard hasChanges={editor.hasChanges} />
     </StackScreen>
   );
 }

@@ -2,6 +2,7 @@ import { splitCrisisSteps } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
+import { LoadState } from '@/components/states';
 import {
   Button,
   Card,
@@ -9,7 +10,6 @@ import {
   IconButton,
   SectionHeader,
   Separated,
-  Skeleton,
   Text,
   VStack,
 } from '@/components/ui';
@@ -17,28 +17,27 @@ import { useAppNavigation, type ScreenProps } from '@/hooks';
 import { useContactActions } from '../contacts/useContactActions';
 import { CrisisLineCard } from '../lines/CrisisLineCard';
 import { NumberedRow } from '../NumberedRow';
-import { usePersonalContent } from '../personalContent/usePersonalContent';
+import { getContentLoad, usePersonalContent } from '../personalContent/usePersonalContent';
 
 export function CrisisItemScreen({ route }: ScreenProps<'CrisisItem'>): ReactElement {
   const { t } = useTranslation('crisis');
   const navigation = useAppNavigation();
   const { itemId } = route.params;
-  const { items, status, canEdit } = usePersonalContent();
+  const content = usePersonalContent();
+  const { items, canEdit } = content;
   const item = items.find(({ id }) => id === itemId);
 
   if (!item) {
     return (
       <StackScreen hasCrisisButton={false}>
-        {status === 'loading' ? (
-          <Skeleton cardHeights={[160]} />
-        ) : (
+        <LoadState load={getContentLoad(content)} skeletonHeights={[160]}>
           <EmptyState
             icon="leaf-outline"
             palette="meadow"
             title={t('items.missingTitle')}
             message={t('items.missingMessage')}
           />
-        )}
+        </LoadState>
       </StackScreen>
     );
   }

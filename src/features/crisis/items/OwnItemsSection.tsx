@@ -2,8 +2,7 @@ import { splitCrisisSteps, type CrisisItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, SectionHeader, TextButton } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, usePaidFeature } from '@/hooks';
 import { ContactRow } from '../contacts/ContactRow';
 
 const MAX_SUMMARY_LENGTH = 60;

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FieldError, Text, TextButton, VStack } from '@/components/ui';
-import { useRequest } from '@/hooks';
-import { getRequestErrorMessage } from '@/i18n';
+import { ConfirmDialog, Text, TextButton, VStack } from '@/components/ui';
 import { useServices } from '@/services';
 import { spacing } from '@/theme';
 import { removeCrisisCopy } from './crisisCopy';
@@ -12,7 +10,6 @@ export function CopyFootnote({ onRemoved }: { onRemoved: () => void }): ReactEle
   const { t } = useTranslation('crisis');
   const services = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useRequest(() => removeCrisisCopy(services).then(onRemoved));
 
   return (
     <VStack align="center" gap="xs" style={{ padding: spacing.md }}>
@@ -21,16 +18,13 @@ export function CopyFootnote({ onRemoved }: { onRemoved: () => void }): ReactEle
       </Text>
       <TextButton isFootnote label={t('copy.remove')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('copy.removeTitle')}
           message={t('copy.removeMessage')}
-          actions={[
-            { label: t('copy.confirmRemove'), tone: 'danger', onPress: () => removal.run() },
-          ]}
+          confirmLabel={t('copy.confirmRemove')}
+          onConfirm={() => removeCrisisCopy(services).then(onRemoved)}
           onClose={() => setIsConfirming(false)}
-        >
-          {removal.error && <FieldError message={getRequestErrorMessage(removal.error)} />}
-        </Dialog>
+        />
       )}
     </VStack>
   );

@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/services';
-import { useAppSelector } from '@/store';
+import { useAppSelector, type Load } from '@/store';
 import { readCrisisCopy, type PersonalContent } from './crisisCopy';
 import { useAccountContent } from './useAccountContent';
 
@@ -18,6 +18,13 @@ export interface VisibleContent extends PersonalContent {
 interface CopyResult extends PersonalContent {
   uid: string | null;
   status: 'failed' | 'copy';
+}
+
+export function getContentLoad({ status, reloadCopy }: VisibleContent): Load {
+  return {
+    status: status === 'loading' || status === 'failed' ? status : 'ready',
+    retry: reloadCopy,
+  };
 }
 
 /** Returns the personal content that a public screen may show: the account's, or else the device copy. */

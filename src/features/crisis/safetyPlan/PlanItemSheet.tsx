@@ -1,7 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   buildCreateEdit,
-  buildUpdateEdit,
   getNextOrder,
   MAX_SAFETY_PLAN_TEXT_LENGTH,
   safetyPlanItemFormSchema,
@@ -9,13 +7,11 @@ import {
   type SafetyPlanItemFormValues,
   type SafetyPlanStep,
 } from '@midpath/core';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/forms';
 import { Button, FormTextField } from '@/components/ui';
-import { useDeleteRow, useSaveEdits } from '@/hooks';
-import { useServices } from '@/services';
+import { useRowEditor } from '@/hooks';
 import { useRows } from '@/store';
 import { ContactField } from '../contacts/ContactField';
 
@@ -30,44 +26,30 @@ interface PlanItemSheetProps {
 
 export function PlanItemSheet({ step, item, onClose }: PlanItemSheetProps): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
-  const { createId } = useServices();
-  const saveEdits = useSaveEdits();
-  const deleteRow = useDeleteRow();
   const planItems = useRows('safetyPlanItems');
-  const [newItemId] = useState(() => createId());
-  const { control, handleSubmit, formState } = useForm<SafetyPlanItemFormValues>({
-    resolver: yupResolver(safetyPlanItemFormSchema),
-    defaultValues: { text: item?.text ?? '', contact: item?.contact ?? '' },
+  const { control, ...editor } = useRowEditor({
+    collection: 'safetyPlanItems',
+    rowId: item?.id,
+    schema: safetyPlanItemFormSchema,
+    getInitialValues: (row): SafetyPlanItemFormValues => ({
+      text: row?.text ?? '',
+      contact: row?.contact ?? '',
+    }),
+    convertToFields: ({ text, contact }) => ({ text, contact: contact || null }),
+    buildCreateEdits: (id, fields) => [
+      buildCreateEdit('safetyPlanItems', id, { ...fields, step, order: getNextOrder(planItems) }),
+    ],
+    onClose,
   });
-
-  async function saveItem({ text, contact }: SafetyPlanItemFormValues): Promise<void> {
-    const fields = { text, contact: contact || null };
-    const edit = item
-      ? buildUpdateEdit('safetyPlanItems', item, fields)
-      : buildCreateEdit('safetyPlanItems', newItemId, {
-          ...fields,
-          step,
-          order: getNextOrder(planItems),
-        });
-    if (await saveEdits([edit])) onClose();
-  }
-
-  async function deleteItem(row: SafetyPlanItem): Promise<void> {
-    if (await deleteRow('safetyPlanItems', row, t('plan.lineDeleted'))) onClose();
-  }
 
   return (
     <FormSheet
       overline={t(`plan.steps.${step}.title`)}
       title={t('plan.lineTitle')}
-      hasChanges={formState.isDirty}
+      hasChanges={editor.hasChanges}
       onClose={onClose}
       footer={
-        <Button
-          label={t('common:save')}
-          isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveItem)}
-        />
+        <Button label={t('common:save')} isLoading={editor.isSaving} onPress={editor.saveRow} />
       }
     >
       <FormTextField
@@ -87,7 +69,7 @@ export function PlanItemSheet({ step, item, onClose }: PlanItemSheetProps): Reac
           tone="danger"
           icon="trash-outline"
           label={t('plan.deleteLine')}
-          onPress={() => deleteItem(item)}
+          onPress={() => editor.deleteRow(t('plan.lineDeleted'))}
         />
       )}
     </FormSheet>

@@ -2,18 +2,20 @@ import { SAFETY_PLAN_STEPS } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { EmptyState, IconButton, SectionHeader, Skeleton } from '@/components/ui';
+import { LoadState, UpdateNotice } from '@/components/states';
+import { EmptyState, IconButton, SectionHeader } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { ContactRow } from '../contacts/ContactRow';
 import { CrisisLineCard } from '../lines/CrisisLineCard';
-import { usePersonalContent } from '../personalContent/usePersonalContent';
+import { getContentLoad, usePersonalContent } from '../personalContent/usePersonalContent';
 import { PlanItemText } from './PlanItemText';
 import { PlanStepCard } from './PlanStepCard';
 
 export function SafetyPlanScreen(): ReactElement {
   const { t } = useTranslation('crisis');
   const navigation = useAppNavigation();
-  const { planItems, status, canEdit } = usePersonalContent();
+  const content = usePersonalContent();
+  const { planItems, canEdit } = content;
   const hasPlan = planItems.length > 0;
   const filledSteps = SAFETY_PLAN_STEPS.map((step) => ({
     step,
@@ -34,7 +36,8 @@ export function SafetyPlanScreen(): ReactElement {
         hasPlan && <IconButton icon="create-outline" label={t('plan.edit')} onPress={openEditor} />
       }
     >
-      {status === 'loading' && <Skeleton cardHeights={[120, 120, 120]} />}
+      <LoadState load={getContentLoad(content)} skeletonHeights={[120, 120, 120]} />
+      {canEdit && <UpdateNotice collections={['safetyPlanItems']} />}
       {canEdit && !hasPlan && (
         <EmptyState
           icon="shield-checkmark-outline"

@@ -41,7 +41,11 @@ export function StepGuide({ skill, onFinish }: GuideProps): ReactElement {
             <Text variant="overline" tone="secondary" align="center">
               {progressLabel}
             </Text>
-            <SegmentedBar label={progressLabel} progress={(stepIndex + 1) / stepCount} />
+            <SegmentedBar
+              label={progressLabel}
+              filledCount={stepIndex + 1}
+              segmentCount={stepCount}
+            />
           </VStack>
           <Button label={t('skill.next')} onPress={showNextStep} />
         </VStack>

@@ -2,9 +2,8 @@ import { getWeekday, listDates, listWeekRanges, type DateRange } from '@midpath/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { buildGridSections, useCardTableBuilder } from '@/features/week';
-import { useRequest } from '@/hooks';
+import { buildGridSections } from '@/features/week';
+import { useCardTableBuilder, usePaidFeature, useRequest } from '@/hooks';
 import { useServices } from '@/services';
 import { useCardsInRange, useUser } from '@/store';
 import { buildCardHtml } from './buildCardHtml';

@@ -8,23 +8,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StepScreen } from '@/components/layout';
-import { Card, TextField, useToast, type ButtonProps } from '@/components/ui';
+import { Card, TextField, type ButtonProps } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
-import { useAppNavigation, useRequest, useSaveEdits } from '@/hooks';
+import { useAppNavigation, useRequest, useSaveEdits, useToast } from '@/hooks';
+import type { Draft } from '@/store';
 import { sizes } from '@/theme';
 import { BodyNotices } from '../BodyNotices';
-import type { ChainAnalysisDraft, DraftStore } from '../drafts';
+import type { ChainAnalysisDraft } from '../drafts';
 import { DraftFootnote } from './DraftFootnote';
 import { EarlierAnswers } from './EarlierAnswers';
 
 interface ChainAnalysisFormProps {
   initialDraft: ChainAnalysisDraft;
-  draftStore: DraftStore<ChainAnalysisDraft>;
+  storedDraft: Draft<ChainAnalysisDraft>;
 }
 
 export function ChainAnalysisForm({
   initialDraft,
-  draftStore,
+  storedDraft,
 }: ChainAnalysisFormProps): ReactElement {
   const { t } = useTranslation('journal');
   const navigation = useAppNavigation();
@@ -49,7 +50,7 @@ export function ChainAnalysisForm({
   });
 
   async function closeWithoutDraft(): Promise<void> {
-    await draftStore.storeDraft(undefined);
+    await storedDraft.setValue(undefined);
     navigation.goBack();
   }
 
@@ -57,7 +58,7 @@ export function ChainAnalysisForm({
     const nextDraft = { ...draft, ...changes };
     const hasText = Object.values(nextDraft.answers).some((answer) => answer?.trim());
     setDraft(nextDraft);
-    void draftStore.storeDraft(hasText ? nextDraft : undefined);
+    void storedDraft.setValue(hasText ? nextDraft : undefined);
   }
 
   const nextButton: ButtonProps = nextStep
@@ -94,11 +95,11 @@ export function ChainAnalysisForm({
           onChangeText={(text) => updateDraft({ answers: { ...answers, [step]: text } })}
         />
       </Card>
-      <BodyNotices bodyLength={body.length} hasDraftWriteFailed={draftStore.hasWriteFailed} />
+      <BodyNotices bodyLength={body.length} hasDraftWriteFailed={storedDraft.isUnsaved} />
       {!nextStep && <SharedWithNotice scope="journal" date={date} />}
       <EarlierAnswers steps={CHAIN_ANALYSIS_STEPS.slice(0, stepIndex)} answers={answers} />
-      <DraftFootnote hasDraft={draftStore.value !== undefined} onDiscard={closeWithoutDraft} />
-      <DiscardChangesGuard hasChanges={draftStore.hasWriteFailed && !submission.isPending} />
+      <DraftFootnote hasDraft={storedDraft.value !== undefined} onDiscard={closeWithoutDraft} />
+      <DiscardChangesGuard hasChanges={storedDraft.isUnsaved && !submission.isPending} />
     </StepScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StackScreen } from '@/components/layout';
-import { ErrorState, Skeleton } from '@/components/ui';
+import { LoadState } from '@/components/states';
 import { useToday, type ScreenProps } from '@/hooks';
 import { useServices } from '@/services';
-import { useDraftStore, type ChainAnalysisDraft } from '../drafts';
+import { useJournalDraft, type ChainAnalysisDraft } from '../drafts';
 import { ChainAnalysisForm } from './ChainAnalysisForm';
 
 /** Resumes the date's draft, or starts one from the route's `behavior`. */
@@ -17,19 +17,15 @@ export function ChainAnalysisScreen({ route }: ScreenProps<'ChainAnalysis'>): Re
     step: 'behavior',
     answers: { behavior: route.params?.behavior },
   }));
-  const draftStore = useDraftStore<ChainAnalysisDraft>(`chainAnalyses/${newDraft.date}`);
+  const storedDraft = useJournalDraft<ChainAnalysisDraft>(`chainAnalyses/${newDraft.date}`);
 
-  if (draftStore.status === 'ready')
+  if (storedDraft.status === 'ready')
     return (
-      <ChainAnalysisForm initialDraft={draftStore.value ?? newDraft} draftStore={draftStore} />
+      <ChainAnalysisForm initialDraft={storedDraft.value ?? newDraft} storedDraft={storedDraft} />
     );
   return (
     <StackScreen>
-      {draftStore.status === 'failed' ? (
-        <ErrorState onRetry={draftStore.retry} />
-      ) : (
-        <Skeleton cardHeights={[280]} />
-      )}
+      <LoadState load={storedDraft} />
     </StackScreen>
   );
 }

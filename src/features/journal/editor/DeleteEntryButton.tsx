@@ -1,15 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, IconButton } from '@/components/ui';
+import { ConfirmDialog, IconButton } from '@/components/ui';
 
 export function DeleteEntryButton({ onDelete }: { onDelete: () => void }): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmDeletion(): void {
-    setIsConfirming(false);
-    onDelete();
-  }
 
   return (
     <>
@@ -19,10 +14,11 @@ export function DeleteEntryButton({ onDelete }: { onDelete: () => void }): React
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('editor.deleteTitle')}
           message={t('editor.deleteMessage')}
-          actions={[{ label: t('common:delete'), tone: 'danger', onPress: confirmDeletion }]}
+          confirmLabel={t('common:delete')}
+          onConfirm={onDelete}
           onClose={() => setIsConfirming(false)}
         />
       )}

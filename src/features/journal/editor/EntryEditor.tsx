@@ -35,7 +35,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
   const date = useWatch({ control, name: 'date' });
   const editorRef = useRef<RichTextEditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<readonly unknown[]>([]);
-  const { hasWriteFailed } = options.draftStore;
+  const { isUnsaved: hasWriteFailed } = options.storedDraft;
   const isBlankSubmission =
     body.formState.isSubmitted && body.fieldState.error?.type === 'notBlank';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StackScreen } from '@/components/layout';
-import { ErrorState, Skeleton } from '@/components/ui';
+import { LoadState } from '@/components/states';
 import type { ScreenProps } from '@/hooks';
-import { useRangeLoad } from '@/store';
-import { useDraftStore, type EntryDraft } from '../drafts';
+import { combineLoads, useRangeLoad } from '@/store';
+import { useJournalDraft, type EntryDraft } from '../drafts';
 import { EntryEditor } from './EntryEditor';
 
 const COLLECTIONS = ['journalEntries'] as const;
@@ -12,21 +12,15 @@ const COLLECTIONS = ['journalEntries'] as const;
 export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>): ReactElement {
   const { entryId, date } = route.params;
   const rowLoad = useRangeLoad(COLLECTIONS, { startDate: date, endDate: date });
-  const draftStore = useDraftStore<EntryDraft>(`entries/${entryId}`);
-  const unfinishedLoad = [rowLoad, draftStore].find(
-    ({ status }) => status === 'loading' || status === 'failed',
-  );
+  const storedDraft = useJournalDraft<EntryDraft>(`entries/${entryId}`);
+  const load = combineLoads(rowLoad, storedDraft);
 
-  if (unfinishedLoad) {
+  if (load.status === 'loading' || load.status === 'failed') {
     return (
       <StackScreen>
-        {unfinishedLoad.status === 'failed' ? (
-          <ErrorState onRetry={unfinishedLoad.retry} />
-        ) : (
-          <Skeleton cardHeights={[420]} />
-        )}
+        <LoadState load={load} skeletonHeights={[420]} />
       </StackScreen>
     );
   }
-  return <EntryEditor key={entryId} entryId={entryId} date={date} draftStore={draftStore} />;
+  return <EntryEditor key={entryId} entryId={entryId} date={date} storedDraft={storedDraft} />;
 }

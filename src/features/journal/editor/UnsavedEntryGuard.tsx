@@ -1,8 +1,7 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, type ButtonProps } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { useLeaveGuard } from '@/hooks';
 import type { EntryForm } from './useEntryForm';
 
 interface UnsavedEntryGuardProps {
@@ -18,27 +17,20 @@ export function UnsavedEntryGuard({
   onOpen,
 }: UnsavedEntryGuardProps): ReactElement | null {
   const { t } = useTranslation(['journal', 'common']);
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
-    onOpen();
-    setBlockedAction(data.action);
-  });
-
-  if (!blockedAction) return null;
+  const blocked = useLeaveGuard(form.hasUnsavedChanges, onOpen);
+  if (!blocked) return null;
 
   const saveAction: ButtonProps = {
     label: t('editor.saveEntry'),
     onPress: () => {
-      setBlockedAction(null);
+      blocked.cancelNavigation();
       void form.saveEntry();
     },
   };
   const keepAction: ButtonProps = {
     label: t('editor.keepDraft'),
     variant: 'tinted',
-    onPress: () => navigation.dispatch(blockedAction),
+    onPress: blocked.resumeNavigation,
   };
   const discardAction: ButtonProps = {
     label: t('common:discardChanges.discard'),
@@ -53,7 +45,7 @@ export function UnsavedEntryGuard({
       message={canKeepDraft ? t('editor.leaveMessage') : t('editor.draftNotStored')}
       actions={canKeepDraft ? [saveAction, keepAction, discardAction] : [saveAction, discardAction]}
       closeLabel={t('common:discardChanges.keepEditing')}
-      onClose={() => setBlockedAction(null)}
+      onClose={blocked.cancelNavigation}
     />
   );
 }

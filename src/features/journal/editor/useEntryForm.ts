@@ -4,24 +4,23 @@ import {
   isBlankJournalEntry,
   journalFormSchema,
   MAX_JOURNAL_BODY_LENGTH,
-  pickChangedJournalValues,
+  pickChangedFields,
   sanitizeJournalHtml,
   type JournalFormValues,
 } from '@midpath/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/ui';
-import { useCloseScreen, useDeleteRow, useSaveEdits } from '@/hooks';
-import { useRow } from '@/store';
-import type { DraftStore, EntryDraft } from '../drafts';
+import { useCloseScreen, useDeleteRow, useSaveEdits, useToast } from '@/hooks';
+import { useRow, type Draft } from '@/store';
+import type { EntryDraft } from '../drafts';
 import { getEntryName } from '../getEntryName';
 
 export interface EntryFormOptions {
   entryId: string;
   date: string;
   /** Its status must be `ready`. */
-  draftStore: DraftStore<EntryDraft>;
+  storedDraft: Draft<EntryDraft>;
 }
 
 export interface EntryForm {
@@ -35,7 +34,7 @@ export interface EntryForm {
 }
 
 /** Holds the typed values and stores each change as a draft. A pull never replaces them. */
-export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): EntryForm {
+export function useEntryForm({ entryId, date, storedDraft }: EntryFormOptions): EntryForm {
   const { t } = useTranslation('journal');
   const { isClosing, closeScreen } = useCloseScreen();
   const saveEdits = useSaveEdits();
@@ -52,14 +51,14 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
   const { control, handleSubmit, setValue } = useForm<JournalFormValues>({
     mode: 'onChange',
     resolver: yupResolver(journalFormSchema),
-    defaultValues: { ...initialValues, ...draftStore.value?.changes },
+    defaultValues: { ...initialValues, ...storedDraft.value?.changes },
   });
   const values = { ...initialValues, ...useWatch({ control }) };
-  const changes = pickChangedJournalValues(values, initialValues);
+  const changes = pickChangedFields(values, initialValues);
   const hasChanges = isNewEntry ? !isBlankJournalEntry(values) : Object.keys(changes).length > 0;
 
   const updateDraft = useEffectEvent(() =>
-    draftStore.storeDraft(
+    storedDraft.setValue(
       hasChanges
         ? { kind: 'freeText', entryId, date, name: getEntryName(values), changes }
         : undefined,
@@ -68,7 +67,7 @@ export function useEntryForm({ entryId, date, draftStore }: EntryFormOptions): E
   useEffect(() => void updateDraft(), [values.date, values.title, values.body, values.mood]);
 
   async function closeWithoutDraft(): Promise<void> {
-    await draftStore.storeDraft(undefined);
+    await storedDraft.setValue(undefined);
     closeScreen();
   }
 

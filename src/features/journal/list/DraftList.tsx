@@ -3,29 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, RowGroup, SectionHeader } from '@/components/ui';
 import { useAppNavigation, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
-import { useDraftList, type JournalDraft } from '../drafts';
+import { useJournalDrafts, type JournalDraft } from '../drafts';
 
-export function DraftList(): ReactElement | null {
+export function DraftList(): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
-  const { drafts, hasReadFailed, loadDrafts } = useDraftList();
-
-  if (hasReadFailed) {
-    return (
-      <Notice
-        message={t('drafts.readFailed')}
-        actions={[{ label: t('common:retry'), onPress: loadDrafts }]}
-      />
-    );
-  }
-  if (drafts.length === 0) return null;
+  const { values, status, retry } = useJournalDrafts();
   return (
     <>
-      <SectionHeader title={t('drafts.heading')} />
-      <RowGroup>
-        {drafts.map((draft) => (
-          <DraftRow key={`${draft.kind}/${draft.entryId}`} draft={draft} />
-        ))}
-      </RowGroup>
+      {status === 'failed' && (
+        <Notice
+          message={t('drafts.readFailed')}
+          actions={[{ label: t('common:retry'), onPress: retry }]}
+        />
+      )}
+      {values.size > 0 && (
+        <>
+          <SectionHeader title={t('drafts.heading')} />
+          <RowGroup>
+            {Array.from(values, ([key, draft]) => (
+              <DraftRow key={key} draft={draft} />
+            ))}
+          </RowGroup>
+        </>
+      )}
     </>
   );
 }

@@ -3,24 +3,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
-import {
-  EmptyState,
-  ErrorState,
-  ListCell,
-  Notice,
-  SearchField,
-  SectionHeader,
-  Skeleton,
-  VStack,
-} from '@/components/ui';
+import { LoadState, UpdateNotice } from '@/components/states';
+import { EmptyState, ListCell, SearchField, SectionHeader, VStack } from '@/components/ui';
+import { useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
-import { useAccount } from '@/store';
 import { spacing } from '@/theme';
 import { DeletedEntries } from './DeletedEntries';
 import { DraftList } from './DraftList';
 import { EntryCard } from './EntryCard';
 import { FirstEntryPrompt, NewEntryButtons } from './NewEntryActions';
 import { useJournalEntries } from './useJournalEntries';
+
+const COLLECTIONS = ['journalEntries'] as const;
 
 interface ListItem {
   entry: JournalEntry;
@@ -36,10 +30,9 @@ function buildListItems(entries: readonly JournalEntry[]): ListItem[] {
 
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
-  const account = useAccount();
   const listPadding = useListPadding();
-  const refreshControl = useRefreshControl(() => account.syncNow(['journalEntries']));
-  const { entries, deletedEntries, status, retry } = useJournalEntries();
+  const refreshControl = useRefreshControl(useRefresh(COLLECTIONS));
+  const { entries, deletedEntries, ...load } = useJournalEntries();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
   const items = useMemo(
@@ -47,28 +40,26 @@ export function JournalScreen(): ReactElement {
     [entries, query],
   );
   const isSearching = typedQuery !== '';
-  const isComplete = status === 'ready';
+  const isComplete = load.status === 'ready';
   const isFirstUse = isComplete && entries.length === 0 && !isSearching;
 
   const header = (
     <VStack gap="md">
-      {isFirstUse ? (
-        <FirstEntryPrompt />
-      ) : (
+      {!isFirstUse && (
         <>
           <SearchField label={t('search')} value={typedQuery} onChangeText={setTypedQuery} />
           {!isSearching && <NewEntryButtons />}
         </>
       )}
       {!isSearching && <DraftList />}
+      <UpdateNotice collections={COLLECTIONS} />
+      {isFirstUse && <FirstEntryPrompt />}
     </VStack>
   );
 
   const footer = (
     <VStack gap="md" style={{ paddingTop: spacing.md }}>
-      {status === 'loading' && <Skeleton cardHeights={[150, 150]} />}
-      {status === 'failed' && <ErrorState onRetry={retry} />}
-      {status === 'restoring' && <Notice icon="cloud-download-outline" message={t('restoring')} />}
+      <LoadState load={load} skeletonHeights={[150, 150]} showsPartialContent />
       {isComplete && isSearching && items.length === 0 && (
         <EmptyState
           icon="search-outline"

@@ -8,14 +8,14 @@ import {
 } from '@midpath/core';
 import { useEffect, useMemo } from 'react';
 import { useToday } from '@/hooks';
-import { useRangeLoad, useRowsInRange, type RangeLoad } from '@/store';
+import { useRangeLoad, useRowsInRange, type Load } from '@/store';
 
 const COLLECTIONS = ['journalEntries'] as const;
 const RECENT_DAY_COUNT = 60;
 /** Small enough that a batch fits within a frame. */
 const INDEX_BATCH_SIZE = 20;
 
-interface JournalEntries extends RangeLoad {
+interface JournalEntries extends Load {
   entries: JournalEntry[];
   deletedEntries: JournalEntry[];
 }

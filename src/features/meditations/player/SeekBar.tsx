@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { HStack, SegmentedBar, Text } from '@/components/ui';
+import { HStack, ProportionBar, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 import { useMeditationStores, usePlayback } from '../state/hooks';
 
 export const SKIP_INTERVAL_SEC = 15;
 
-const SEGMENT_COUNT = 44;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Seeks on a tap, at the end of a drag, and on a screen reader's adjust gestures. */
@@ -63,11 +62,7 @@ export function SeekBar(): ReactElement {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <View aria-hidden style={{ gap: spacing.xs, paddingTop: spacing.md }}>
-          <SegmentedBar
-            label={t('player.position')}
-            progress={shownSec / durationSec}
-            segmentCount={SEGMENT_COUNT}
-          />
+          <ProportionBar label={t('player.position')} proportion={shownSec / durationSec} />
           <HStack justify="space-between">
             <Text variant="caption" tone="secondary">
               {formatPlaybackTime(shownSec)}

@@ -1,7 +1,8 @@
 import type { Recording } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextButton, useToast } from '@/components/ui';
+import { TextButton } from '@/components/ui';
+import { useToast } from '@/hooks';
 import { useServices } from '@/services';
 
 /** The attribution that a recording's licence requires. */

@@ -1,8 +1,8 @@
 import { applyCatalogueChanges, type RecordingDocument } from '@midpath/core';
 import { Mutex } from 'async-mutex';
 import { BackendError, type Services } from '@/services';
+import { ObservableState } from '@/sync';
 import { readCatalogueCache, writeCatalogueCache, type CatalogueSnapshot } from './catalogueCache';
-import { ObservableState } from './ObservableState';
 
 export interface CatalogueState extends CatalogueSnapshot {
   isCacheLoaded: boolean;

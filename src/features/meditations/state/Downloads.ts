@@ -1,7 +1,7 @@
 import type { Meditation } from '@midpath/core';
 import type { Services } from '@/services';
 import type { DownloadedFile } from '@/services/meditations';
-import { ObservableState } from './ObservableState';
+import { ObservableState } from '@/sync';
 
 export type Download =
   | { status: 'downloading'; percent: number }

@@ -3,9 +3,8 @@ import { i18n } from '@/i18n';
 import type { Services } from '@/services';
 import { getToday } from '@/services/device/getToday';
 import type { Track, TrackState, TrackStatus } from '@/services/meditations';
-import type { Account } from '@/sync';
+import { ObservableState, type Account } from '@/sync';
 import type { Downloads } from './Downloads';
-import { ObservableState } from './ObservableState';
 import { ResumePoints } from './ResumePoints';
 
 /** iOS reports no error when a stream stalls. */

@@ -6,50 +6,56 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
   type GrantDetails,
 } from '@midpath/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, FormTextField, Notice, Separator } from '@/components/ui';
-import { useAppNavigation, useRequest, type ScreenProps } from '@/hooks';
+import {
+  useAppNavigation,
+  useCloseScreen,
+  useRequest,
+  useServerChange,
+  type ScreenProps,
+} from '@/hooks';
 import { useServices } from '@/services';
-import { useAccount, useUser } from '@/store';
+import { useUser } from '@/store';
 import { Footnote } from '../Footnote';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
 import { ProviderHeading } from '../ProviderHeading';
 import { SettingSwitches } from '../SettingSwitches';
-import { useGrant } from '../useGrants';
+import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
 
 export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>): ReactElement {
   const { provider, code } = route.params;
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
-  const account = useAccount();
+  const sendChange = useServerChange(GRANT_COLLECTIONS);
   const { backend } = useServices();
   const grant = useGrant(provider.id);
-  const [isFinished, setIsFinished] = useState(false);
+  const { isClosing, closeScreen } = useCloseScreen();
   const { control, handleSubmit, formState } = useForm<GrantDetails>({
     resolver: yupResolver(grantDetailsSchema),
     defaultValues: { clientName: useUser().displayName ?? '', settings: DEFAULT_SHARE_SETTINGS },
   });
   const settings = useController({ control, name: 'settings' }).field;
 
-  const request = useRequest(async (details: GrantDetails) => {
-    const response = code
-      ? backend.callFunction('redeemProviderCode', { ...details, code })
-      : backend.callFunction('createClientInvite', { ...details, npi: provider.id });
-    // The server can have made the grant even if its response is lost.
-    await response.finally(() => account.syncNow(['shareGrants']));
-    setIsFinished(true);
-  });
+  function openProvider(): void {
+    closeScreen(() => {
+      navigation.popTo('Sharing');
+      navigation.navigate('Provider', { providerId: provider.id });
+    });
+  }
 
-  // The navigation waits for the render in which the guard is off.
-  useEffect(() => {
-    if (!isFinished) return;
-    navigation.popTo('Sharing');
-    navigation.navigate('Provider', { providerId: provider.id });
-  }, [isFinished, navigation, provider.id]);
+  const request = useRequest(async (details: GrantDetails) => {
+    await sendChange(() =>
+      code
+        ? backend.callFunction('redeemProviderCode', { ...details, code })
+        : backend.callFunction('createClientInvite', { ...details, npi: provider.id }),
+    );
+    openProvider();
+  });
 
   const details = [provider.role, provider.npi && t('npi', { npi: provider.npi })];
   const heading = (
@@ -62,11 +68,11 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
 
   // A provider's code can still activate a pending grant.
   const isAdded = grant?.status === 'active' || (grant?.status === 'pending' && !code);
-  if (isAdded && !request.isPending && !isFinished) {
+  if (isAdded && !request.isPending && !isClosing) {
     return (
       <StackScreen
         title={t('confirm.title')}
-        footer={<Button label={t('confirm.openSettings')} onPress={() => setIsFinished(true)} />}
+        footer={<Button label={t('confirm.openSettings')} onPress={openProvider} />}
       >
         <Card>{heading}</Card>
         <Notice message={t('errors.alreadyAdded')} />
@@ -110,7 +116,7 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
         onChange={(name, isOn) => settings.onChange(applyShareSetting(settings.value, name, isOn))}
       />
       <Footnote>{t('notMonitored')}</Footnote>
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isFinished} />
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isClosing} />
     </StackScreen>
   );
 }

@@ -1,7 +1,8 @@
 import type { SharedDataPage, ShareGrant, ShareScope } from '@midpath/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ErrorState, Notice, Skeleton } from '@/components/ui';
+import { LoadState } from '@/components/states';
+import { Button, EmptyState, Notice } from '@/components/ui';
 import { useToday } from '@/hooks';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
 import { formatStartDate } from '../grantText';
@@ -38,10 +39,12 @@ export function ScopePreview({
   const [firstPage] = pages;
 
   if (!firstPage) {
-    return errorMessage ? (
-      <ErrorState message={errorMessage} onRetry={nextPageRequest.run} />
-    ) : (
-      <Skeleton cardHeights={[220, 220]} />
+    return (
+      <LoadState
+        load={{ status: errorMessage ? 'failed' : 'loading', retry: nextPageRequest.run }}
+        errorMessage={errorMessage ?? undefined}
+        skeletonHeights={[220, 220]}
+      />
     );
   }
   if (firstPage.items.length === 0) {

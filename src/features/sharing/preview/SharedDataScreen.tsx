@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { ChipGroup, EmptyState } from '@/components/ui';
-import type { ScreenProps } from '@/hooks';
+import { useRefresh, type ScreenProps } from '@/hooks';
 import { Footnote } from '../Footnote';
-import { useGrantRefresh } from '../useGrantRefresh';
-import { useGrant } from '../useGrants';
+import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
 import { ScopePreview } from './ScopePreview';
 
 function NoAccess({
@@ -46,7 +45,7 @@ function ScopeTabs({ grant }: { grant: ShareGrant }): ReactElement {
 export function SharedDataScreen({ route }: ScreenProps<'SharedData'>): ReactElement {
   const { t } = useTranslation('sharing');
   const grant = useGrant(route.params.providerId);
-  useGrantRefresh();
+  useRefresh(GRANT_COLLECTIONS);
 
   const heading = { overline: grant?.providerName, title: t('preview.title') };
   if (grant?.state !== 'active') {

@@ -1,12 +1,11 @@
 import type { ShareSettingName } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
-import { usePaidFeature } from '@/features/subscription';
+import { usePaidFeature, useRequest, useServerChange } from '@/hooks';
 import { useServices } from '@/services';
 import { SettingSwitches } from '../SettingSwitches';
-import type { GrantWithState } from '../useGrants';
+import { GRANT_COLLECTIONS, type GrantWithState } from '../useGrants';
 import { ChangeFailureDialog } from './ChangeFailureDialog';
 import { SendNowCard } from './SendNowCard';
-import { useGrantChange } from './useGrantChange';
 
 export function GrantSettings({
   grant,
@@ -18,8 +17,11 @@ export function GrantSettings({
   const { backend } = useServices();
   const { isUnlocked, openPaywall } = usePaidFeature('sharing');
   const [changedName, setChangedName] = useState<ShareSettingName>();
-  const change = useGrantChange((name: ShareSettingName, isOn: boolean) =>
-    backend.callFunction('changeShareSetting', { providerId: grant.providerId, name, isOn }),
+  const sendChange = useServerChange(GRANT_COLLECTIONS);
+  const change = useRequest((name: ShareSettingName, isOn: boolean) =>
+    sendChange(() =>
+      backend.callFunction('changeShareSetting', { providerId: grant.providerId, name, isOn }),
+    ),
   );
 
   function changeSetting(name: ShareSettingName, isOn: boolean): void {

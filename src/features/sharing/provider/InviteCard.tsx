@@ -3,16 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, Text, VStack } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useClockValue, useRequest } from '@/hooks';
+import { useClockValue, usePaidFeature, usePolling, useRequest, useServerChange } from '@/hooks';
 import { formatDate, getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
 import { createStyleHook, radii, spacing } from '@/theme';
-import { useGrantPolling } from '../useGrantRefresh';
+import { GRANT_COLLECTIONS } from '../useGrants';
 import { ChangeFailureDialog } from './ChangeFailureDialog';
 import { MailInviteSheet } from './MailInviteSheet';
-import { useGrantChange } from './useGrantChange';
+
+const POLLED_COLLECTIONS = ['shareGrants'] as const;
+const POLL_INTERVAL_MS = 10_000;
 
 interface InviteCardProps {
   providerId: string;
@@ -23,7 +24,10 @@ function ExpiredInviteCard({ providerId }: { providerId: string }): ReactElement
   const { t } = useTranslation('sharing');
   const { backend } = useServices();
   const { runIfUnlocked } = usePaidFeature('sharing');
-  const renewal = useGrantChange(() => backend.callFunction('renewClientInvite', { providerId }));
+  const sendChange = useServerChange(GRANT_COLLECTIONS);
+  const renewal = useRequest(() =>
+    sendChange(() => backend.callFunction('renewClientInvite', { providerId })),
+  );
   return (
     <Card title={t('invite.expiredTitle')}>
       <Text variant="label" font="regular" tone="secondary">
@@ -47,7 +51,7 @@ function ValidInviteCard({ providerId, invite }: InviteCardProps): ReactElement 
   const [isMailSheetOpen, setIsMailSheetOpen] = useState(false);
   const share = useRequest(() => links.shareText(invite.message));
   const expiryDate = getLocalDate(new Date(invite.expiresAt), clock.getTimeZone());
-  useGrantPolling();
+  usePolling(POLLED_COLLECTIONS, POLL_INTERVAL_MS);
 
   return (
     <Card

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/forms';
-import { Button, FieldLabel, FormTextField, Notice, Text, useToast, VStack } from '@/components/ui';
-import { useRequest } from '@/hooks';
+import { Button, FieldLabel, FormTextField, Notice, Text, VStack } from '@/components/ui';
+import { useRequest, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
 

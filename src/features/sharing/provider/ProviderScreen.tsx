@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Button, EmptyState, ListRow, Notice, RowGroup, Skeleton } from '@/components/ui';
-import { usePaidFeature } from '@/features/subscription';
-import { useAppNavigation, useToday, type ScreenProps } from '@/hooks';
+import { LoadState } from '@/components/states';
+import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
+import { useAppNavigation, usePaidFeature, useRefresh, useToday, type ScreenProps } from '@/hooks';
 import { useIsOnline } from '@/store';
 import { Footnote } from '../Footnote';
 import { formatStartDate } from '../grantText';
 import { PauseNotice } from '../PauseNotice';
-import { useGrantRefresh } from '../useGrantRefresh';
-import { useGrant } from '../useGrants';
+import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
 import { GrantSettings } from './GrantSettings';
 import { InviteCard } from './InviteCard';
 import { RevokeDialog } from './RevokeDialog';
@@ -21,14 +20,17 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement
   const today = useToday();
   const isOnline = useIsOnline();
   const { runIfUnlocked } = usePaidFeature('sharing');
-  const pullGrants = useGrantRefresh();
+  const pullGrants = useRefresh(GRANT_COLLECTIONS);
   const grant = useGrant(providerId);
   const [isRevokeDialogOpen, setIsRevokeDialogOpen] = useState(false);
 
   if (!grant) {
     return (
       <StackScreen onRefresh={pullGrants}>
-        <Skeleton cardHeights={[76, 260, 76]} />
+        <LoadState
+          load={{ status: 'restoring', retry: pullGrants }}
+          skeletonHeights={[76, 260, 76]}
+        />
       </StackScreen>
     );
   }

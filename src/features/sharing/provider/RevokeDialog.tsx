@@ -1,10 +1,11 @@
 import type { ShareGrant } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Notice } from '@/components/ui';
+import { ConfirmDialog } from '@/components/ui';
+import { useServerChange } from '@/hooks';
 import { useServices } from '@/services';
+import { GRANT_COLLECTIONS } from '../useGrants';
 import { describeChangeFailure } from './ChangeFailureDialog';
-import { useGrantChange } from './useGrantChange';
 
 export function RevokeDialog({
   grant,
@@ -17,30 +18,19 @@ export function RevokeDialog({
     keyPrefix: grant.status === 'pending' ? 'revoke.invite' : 'revoke.grant',
   });
   const { backend } = useServices();
-  const { run, isPending, error } = useGrantChange(() =>
-    backend.callFunction('revokeGrant', { providerId: grant.providerId }),
-  );
-
-  async function revokeGrant(): Promise<void> {
-    if (await run()) onClose();
-  }
-
-  // A failure appears in the dialog, so it stays open until the request ends.
-  function closeUnlessPending(): void {
-    if (!isPending) onClose();
-  }
+  const sendChange = useServerChange(GRANT_COLLECTIONS);
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('title')}
       message={t('message', { name: grant.providerName })}
-      actions={[
-        { label: t('confirm'), tone: 'danger', isLoading: isPending, onPress: revokeGrant },
-      ]}
+      confirmLabel={t('confirm')}
+      describeError={describeChangeFailure}
+      onConfirm={() =>
+        sendChange(() => backend.callFunction('revokeGrant', { providerId: grant.providerId }))
+      }
       closeLabel={t('keep')}
-      onClose={closeUnlessPending}
-    >
-      {error && <Notice tone="danger" {...describeChangeFailure(error)} />}
-    </Dialog>
+      onClose={onClose}
+    />
   );
 }

@@ -8,14 +8,14 @@ import {
 } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Text, useToast } from '@/components/ui';
-import { useToday } from '@/hooks';
+import { Button, Card, Text } from '@/components/ui';
+import { useRequest, useServerChange, useToast, useToday } from '@/hooks';
 import { formatDateWithContext, formatTime } from '@/i18n';
 import { BackendError, useServices } from '@/services';
 import { useAccount } from '@/store';
 import { formatStartDate } from '../grantText';
+import { GRANT_COLLECTIONS } from '../useGrants';
 import { ChangeFailureDialog } from './ChangeFailureDialog';
-import { useGrantChange } from './useGrantChange';
 
 /** A first send can copy years of entries. */
 const SEND_TIMEOUT_MS = MINUTE_MS;
@@ -26,13 +26,16 @@ export function SendNowCard({ grant }: { grant: ShareGrant }): ReactElement {
   const { backend, clock, locale } = useServices();
   const today = useToday();
   const showToast = useToast();
-  const send = useGrantChange(async () => {
-    // The server copies its own rows, so queued edits must reach it first.
-    if (!(await account.syncNow([]))) throw new BackendError('unreachable');
-    const { providerId } = grant;
-    await backend.callFunction('sendCopies', { providerId }, { timeoutMs: SEND_TIMEOUT_MS });
-    showToast({ message: t('send.done') });
-  });
+  const sendChange = useServerChange(GRANT_COLLECTIONS);
+  const send = useRequest(() =>
+    sendChange(async () => {
+      // The server copies its own rows, so queued edits must reach it first.
+      if (!(await account.syncNow([]))) throw new BackendError('unreachable');
+      const { providerId } = grant;
+      await backend.callFunction('sendCopies', { providerId }, { timeoutMs: SEND_TIMEOUT_MS });
+      showToast({ message: t('send.done') });
+    }),
+  );
 
   function describeLastSend(): string {
     const sentAt = getLastSentAt(grant);

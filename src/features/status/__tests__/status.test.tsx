@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, getMonth } from '@midpath/core';
+import { addDays, DATED_COLLECTIONS, DAY_MS, getMonth } from '@midpath/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '@dev/fakes/FakeServer';
 import {
@@ -25,7 +25,7 @@ function launchWithStalledRestore() {
   const server = Object.assign(new FakeServer(), { pageSize: 10 });
   let historyRequestCount = 0;
   const stallOlderPages = (name, sendRequest) =>
-    name === 'fetchHistory' && ++historyRequestCount > 8
+    name === 'fetchHistory' && ++historyRequestCount > DATED_COLLECTIONS.length
       ? new Promise(() => undefined)
       : sendRequest();
 

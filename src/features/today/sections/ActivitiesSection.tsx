@@ -2,10 +2,10 @@ import { getEntryItemId, isEqualValue, type ActivityItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, HStack, Separated, Switch, Text } from '@/components/ui';
+import { useSaveAnswer } from '@/hooks';
 import { selectRow, useAppSelector } from '@/store';
 import { sizes } from '@/theme';
 import { selectActivityItems, type CardDay } from '../selectors';
-import { useSaveAnswer } from '../useSaveAnswer';
 import { MinutesStepper } from './MinutesStepper';
 import { StarterSection } from './StarterSection';
 

@@ -59,7 +59,7 @@ export function CardSummarySheet({
       </RowGroup>
       {week.status === 'ready' && (
         <Card title={weekSummary}>
-          <SegmentedBar label={weekSummary} segmentCount={28} progress={week.cards.length / 7} />
+          <SegmentedBar label={weekSummary} segmentCount={7} filledCount={week.cards.length} />
         </Card>
       )}
     </Sheet>

@@ -46,6 +46,7 @@ export function MinutesStepper({ label, minutes, onChange }: MinutesStepperProps
         </VStack>
         <HStack gap="xs">
           <IconButton
+            isRepeatable
             icon="remove"
             tone="neutral"
             label={t('activities.decrease', { label })}
@@ -62,6 +63,7 @@ export function MinutesStepper({ label, minutes, onChange }: MinutesStepperProps
             style={[styles.input, isLargeText && styles.wideInput]}
           />
           <IconButton
+            isRepeatable
             icon="add"
             tone="neutral"
             label={t('activities.increase', { label })}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, MoodScale } from '@/components/ui';
+import { useSaveAnswer } from '@/hooks';
 import { getMoodLabel } from '@/i18n';
 import { selectRow, useAppSelector } from '@/store';
-import { useSaveAnswer } from '../useSaveAnswer';
 
 export function MoodSection({ date }: { date: string }): ReactElement {
   const { t } = useTranslation(['today', 'common']);

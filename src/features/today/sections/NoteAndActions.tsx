@@ -7,11 +7,10 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, Card, ListRow, RowGroup, TextField, useToast } from '@/components/ui';
-import { useAppNavigation, useSaveEdits } from '@/hooks';
+import { Button, Card, ListRow, RowGroup, TextField } from '@/components/ui';
+import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
 import { useServices } from '@/services';
-import { useAccount, useAppSelector, useAppStore } from '@/store';
-import { selectCard } from '../selectors';
+import { selectCard, useAccount, useAppSelector, useAppStore } from '@/store';
 import { CardSummarySheet } from './CardSummarySheet';
 import { useNoteDraft } from './useNoteDraft';
 
@@ -37,7 +36,7 @@ export function NoteAndActions({
           placeholder={t('note.placeholder')}
           value={note.text}
           // Typing before the day is restored would replace a note that is still on the server.
-          readOnly={note.isLoading || isRestoring}
+          readOnly={isRestoring}
           onChangeText={note.setText}
           onBlur={note.commitText}
           error={

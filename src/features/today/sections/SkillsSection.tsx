@@ -2,14 +2,12 @@ import { getEntryItemId, isEqualValue, isSkillUsed } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, HStack } from '@/components/ui';
-import { useSkillsById } from '@/features/skills';
+import { SkillRatingSheet } from '@/features/skillRating';
 import { VoiceCheckInBadge } from '@/features/voice';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useSkillsById } from '@/hooks';
 import { selectRow, useAppSelector } from '@/store';
 import { selectSkillItems, type CardDay, type CardSkillItem } from '../selectors';
-import { useSaveAnswer } from '../useSaveAnswer';
 import { EmptySection } from './EmptySection';
-import { SkillRatingSheet } from './SkillRatingSheet';
 
 export function SkillsSection(day: CardDay): ReactElement {
   const { t } = useTranslation('today');
@@ -41,7 +39,6 @@ export function SkillsSection(day: CardDay): ReactElement {
 
 function SkillChip({ date, skill }: { date: string; skill: CardSkillItem }): ReactElement {
   const { t } = useTranslation(['today', 'common']);
-  const saveAnswer = useSaveAnswer(date);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rating = useAppSelector(
     (state) => selectRow(state, 'entrySkills', getEntryItemId(date, skill.id))?.rating ?? null,
@@ -61,12 +58,7 @@ function SkillChip({ date, skill }: { date: string; skill: CardSkillItem }): Rea
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <SkillRatingSheet
-          skill={skill}
-          rating={rating}
-          onClose={() => setIsSheetOpen(false)}
-          onChange={(value) => saveAnswer({ type: 'skill', skill, rating: value })}
-        />
+        <SkillRatingSheet skill={skill} date={date} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

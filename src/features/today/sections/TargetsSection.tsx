@@ -2,9 +2,9 @@ import { getEntryItemId, isEqualValue, MAX_TARGET_RATING, type TargetItem } from
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, HStack, RatingScale, Separated, Text, VStack } from '@/components/ui';
+import { useSaveAnswer } from '@/hooks';
 import { selectRow, useAppSelector } from '@/store';
 import { selectTargetItems, type CardDay } from '../selectors';
-import { useSaveAnswer } from '../useSaveAnswer';
 import { StarterSection } from './StarterSection';
 
 export function TargetsSection(day: CardDay): ReactElement {

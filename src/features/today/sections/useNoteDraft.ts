@@ -1,9 +1,7 @@
 import { MAX_NOTE_LENGTH, mergeNoteDraft, type NoteDraft } from '@midpath/core';
 import { useCallback, useEffect, useRef } from 'react';
-import { useLifecycle } from '@/hooks';
-import { useAccount, useAppSelector, useAppStore, useLocalValue } from '@/store';
-import { selectNote } from '../selectors';
-import { useSaveAnswer } from '../useSaveAnswer';
+import { useLifecycle, useSaveAnswer } from '@/hooks';
+import { selectNote, useAccount, useAppSelector, useAppStore, useDraft } from '@/store';
 
 export const NOTE_DRAFT_SCOPE = 'noteDrafts';
 
@@ -12,7 +10,6 @@ const COMMIT_DELAY_MS = 5000;
 
 interface NoteField {
   text: string;
-  isLoading: boolean;
   isTooLong: boolean;
   setText: (text: string) => void;
   /** Puts the typed text on the card. Resolves with false if it is too long or storage failed. */
@@ -28,11 +25,7 @@ export function useNoteDraft(date: string): NoteField {
   const { uid } = useAccount();
   const saveAnswer = useSaveAnswer(date);
   const savedNote = useAppSelector((state) => selectNote(state, date));
-  const {
-    value: draft,
-    setValue: setDraft,
-    status,
-  } = useLocalValue<NoteDraft>(`${NOTE_DRAFT_SCOPE}/${date}`);
+  const { value: draft, setValue: setDraft } = useDraft<NoteDraft>(`${NOTE_DRAFT_SCOPE}/${date}`);
   const uncommittedDraft = useRef(draft);
 
   const commitText = useCallback(async () => {
@@ -73,7 +66,6 @@ export function useNoteDraft(date: string): NoteField {
   const text = draft?.text ?? savedNote;
   return {
     text,
-    isLoading: status === 'loading',
     isTooLong: text.length > MAX_NOTE_LENGTH,
     setText,
     commitText,

@@ -201,6 +201,6 @@ it('shows no grid while a new phone is restoring the week', async () => {
 
   await navigateTo('WeekGrid');
 
-  expect(await screen.findByText(/^This week is still being restored/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Some of this hasn’t reached this phone/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Mood, Monday/)).toBeNull();
 });

@@ -2,14 +2,18 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PublicNavigator } from '@/navigation/PublicNavigator';
+import { ServicesContext } from '@/services';
+import { phoneScreenReader } from '../phoneScreenReader';
 import { PhoneTimePicker } from '../PhoneTimePicker';
 
 function renderPicker() {
   const handlers = { onConfirm: jest.fn(), onDismiss: jest.fn() };
   render(
-    <PublicNavigator>
-      <PhoneTimePicker label="Reminder time" time="20:00" {...handlers} />
-    </PublicNavigator>,
+    <ServicesContext value={{ screenReader: phoneScreenReader }}>
+      <PublicNavigator>
+        <PhoneTimePicker label="Reminder time" time="20:00" {...handlers} />
+      </PublicNavigator>
+    </ServicesContext>,
   );
   const nativeProps =
     Platform.OS === 'ios'

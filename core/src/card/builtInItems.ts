@@ -1,0 +1,23 @@
+import { isDuplicateLabel } from '../text';
+import type { ActivityItem, TargetItem } from './edits';
+
+interface BuiltInFields {
+  /** The standard card's items are free at any time. `firestore.rules` lists their ids. */
+  isStandard: boolean;
+  /** Other labels under which a user's own item counts as this one. */
+  aliases: string[];
+}
+
+export type BuiltInTarget = TargetItem & BuiltInFields;
+export type BuiltInActivity = ActivityItem & BuiltInFields;
+
+/** True if `item` has the id of `builtInItem`, or one of its labels. */
+export function matchesBuiltInItem(
+  item: { id: string; label: string },
+  builtInItem: BuiltInTarget | BuiltInActivity,
+): boolean {
+  return (
+    item.id === builtInItem.id ||
+    isDuplicateLabel(item.label, [builtInItem.label, ...builtInItem.aliases])
+  );
+}

@@ -1,0 +1,3 @@
+export { DeletedAccountCleanup } from './DeletedAccountCleanup';
+export { endSession } from './endSession';
+export { SignOutDialog } from './SignOutDialog';

@@ -1,0 +1,1 @@
+export { SkillRatingSheet } from './SkillRatingSheet';
