@@ -16,6 +16,7 @@ import { legalScreens, type LegalRoutes } from '@/features/legal';
 import { meditationScreens, type MeditationRoutes } from '@/features/meditations';
 import { quizScreens, type QuizRoutes } from '@/features/quiz';
 import { reminderScreens, type ReminderRoutes } from '@/features/reminders';
+import { rightNowScreens, type RightNowRoutes } from '@/features/rightNow';
 import { sharingScreens, type SharingRoutes } from '@/features/sharing';
 import { skillScreens, type SkillRoutes } from '@/features/skills';
 import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscription';
@@ -49,6 +50,7 @@ declare global {
         MeditationRoutes,
         QuizRoutes,
         ReminderRoutes,
+        RightNowRoutes,
         SharingRoutes,
         SkillRoutes,
         SubscriptionRoutes,
@@ -75,6 +77,7 @@ export const signedInScreens = {
   ...meditationScreens,
   ...quizScreens,
   ...reminderScreens,
+  ...rightNowScreens,
   ...sharingScreens,
   ...skillScreens,
   ...subscriptionScreens,

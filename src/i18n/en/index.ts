@@ -16,6 +16,7 @@ export { onboarding } from './onboarding';
 export { practice } from './practice';
 export { quiz } from './quiz';
 export { reminders } from './reminders';
+export { rightNow } from './rightNow';
 export { sharing } from './sharing';
 export { skills } from './skills';
 export { status } from './status';

@@ -1,0 +1,4 @@
+export const rightNow = {
+  name: 'Right now',
+  title: 'What’s here?',
+};
