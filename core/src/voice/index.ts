@@ -1,4 +1,5 @@
 export * from './callables';
+export * from './hasCrisisWords';
 export * from './linkCode';
 export * from './mergeVoiceCheckIn';
 export * from './parseVoiceCheckIn';
