@@ -1,23 +1,45 @@
 import {
   builtInCrisisItemSchema,
-  CRISIS_SKILL_IDS,
+  CRISIS_GUIDE_IDS,
   crisisLineSchema,
   parsePhoneNumber,
 } from '@midpath/core';
-import { BUILT_IN_CRISIS_ITEMS, CRISIS_LINES, getCrisisSkill } from '../crisis';
+import { BUILT_IN_CRISIS_ITEMS, CRISIS_LINES, getCrisisGuide } from '../crisis';
+import { BUILT_IN_SKILLS } from '../skills';
 
 it.each(BUILT_IN_CRISIS_ITEMS)('$id matches the schema', (skill) => {
   expect(() => builtInCrisisItemSchema.validateSync(skill, { strict: true })).not.toThrow();
 });
 
 it('has one skill for each id, in display order', () => {
-  expect(BUILT_IN_CRISIS_ITEMS).toMatchObject(CRISIS_SKILL_IDS.map((id, order) => ({ id, order })));
+  expect(BUILT_IN_CRISIS_ITEMS).toMatchObject(CRISIS_GUIDE_IDS.map((id, order) => ({ id, order })));
 });
 
-it.each(['cold-water', 'intense-exercise'])('%s names every medical caution', (skillId) => {
-  expect(getCrisisSkill(skillId).caution.conditions.join()).toMatch(
-    /heart.*eating disorder.*cold allergy.*beta-blockers/,
+it.each(['cold-water', 'intense-exercise'])('%s names the heart-rate cautions', (guideId) => {
+  expect(getCrisisGuide(guideId).caution.conditions.join()).toMatch(
+    /heart.*eating disorder.*beta-blockers/,
   );
+});
+
+it('warns of a cold allergy only for cool water', () => {
+  const guides = BUILT_IN_CRISIS_ITEMS.filter(({ caution }) =>
+    caution?.conditions.includes('Have a cold allergy'),
+  );
+
+  expect(guides.map(({ id }) => id)).toEqual(['cold-water']);
+});
+
+it.each([
+  ['cold-water', /hold your breath/i],
+  ['cold-water', /above 10 °C \(50 °F\)/],
+  ['cold-water', /30 seconds/],
+  ['intense-exercise', /ten minutes/],
+])('%s says %s, as its lesson does', (guideId, pattern) => {
+  const guide = getCrisisGuide(guideId);
+  const lesson = BUILT_IN_SKILLS.find(({ id }) => id === guide.skillId);
+
+  expect(JSON.stringify(lesson.steps)).toMatch(pattern);
+  expect(JSON.stringify(guide.steps)).toMatch(pattern);
 });
 
 it('never suggests pain as a substitute', () => {

@@ -1,4 +1,4 @@
-import type { BuiltInCrisisItem, CrisisLine, CrisisSkillId } from '@midpath/core';
+import type { BuiltInCrisisItem, CrisisLine, CrisisGuideId } from '@midpath/core';
 import items from './items.json';
 import lines from './lines.json';
 
@@ -6,8 +6,12 @@ import lines from './lines.json';
 export const BUILT_IN_CRISIS_ITEMS = items as BuiltInCrisisItem[];
 export const CRISIS_LINES: CrisisLine[] = lines;
 
-export function getCrisisSkill(skillId: CrisisSkillId): BuiltInCrisisItem {
-  const skill = BUILT_IN_CRISIS_ITEMS.find(({ id }) => id === skillId);
-  if (!skill) throw new RangeError(`no built-in crisis item has skillId=${skillId}`);
-  return skill;
+export function getCrisisGuide(guideId: CrisisGuideId): BuiltInCrisisItem {
+  const guide = BUILT_IN_CRISIS_ITEMS.find(({ id }) => id === guideId);
+  if (!guide) throw new RangeError(`no built-in crisis item has guideId=${guideId}`);
+  return guide;
+}
+
+export function listSkillGuides(skillId: string): BuiltInCrisisItem[] {
+  return BUILT_IN_CRISIS_ITEMS.filter((guide) => guide.skillId === skillId);
 }

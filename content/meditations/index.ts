@@ -5,7 +5,7 @@ import calming from './calming.json';
 import skills from './skills.json';
 import { TRACK_FILE_NAMES } from './tracks';
 
-type PracticeScript = Pick<BuiltInPractice, 'id' | 'title' | 'theme' | 'captions'> & {
+type PracticeScript = Pick<BuiltInPractice, 'id' | 'title' | 'theme' | 'skillId' | 'captions'> & {
   durationSec: keyof typeof TRACK_FILE_NAMES;
 };
 
@@ -18,3 +18,7 @@ export const BUILT_IN_PRACTICES: BuiltInPractice[] = SCRIPTS.map((script) => ({
   teacher: 'Midpath',
   audioPath: TRACK_FILE_NAMES[script.durationSec],
 })).sort((left, right) => left.durationSec - right.durationSec);
+
+export function listSkillMeditations(skillId: string): BuiltInPractice[] {
+  return BUILT_IN_PRACTICES.filter((practice) => practice.skillId === skillId);
+}

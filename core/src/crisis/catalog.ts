@@ -1,8 +1,8 @@
 import { array, boolean, object, string, type InferType } from 'yup';
-import { defineEnum, defineRequiredText } from '../rows/fields';
+import { defineEnum, defineInteger, defineRequiredText, idField } from '../rows/fields';
 import { crisisItemSchema } from './schemas';
 
-export const CRISIS_SKILL_IDS = [
+export const CRISIS_GUIDE_IDS = [
   'paced-breathing',
   'grounding',
   'stop',
@@ -15,7 +15,7 @@ export const CRISIS_SKILL_IDS = [
   'pros-and-cons',
 ] as const;
 
-export type CrisisSkillId = (typeof CRISIS_SKILL_IDS)[number];
+export type CrisisGuideId = (typeof CRISIS_GUIDE_IDS)[number];
 
 /** The length limits keep a step readable at a glance. */
 const guidedStepSchema = object({
@@ -30,8 +30,13 @@ const medicalCautionSchema = object({
 });
 
 export const builtInCrisisItemSchema = crisisItemSchema.omit(['steps', 'builtIn']).shape({
-  id: defineEnum(CRISIS_SKILL_IDS),
+  id: defineEnum(CRISIS_GUIDE_IDS),
   summary: defineRequiredText(40),
+  /** The library skill that the guide practices. */
+  skillId: idField,
+  /** That skill's name, copied so that Crisis does not load the lessons. */
+  skillName: defineRequiredText(40),
+  durationMin: defineInteger(1, 10),
   caution: medicalCautionSchema.nullable(),
   steps: array(guidedStepSchema).min(2).required(),
   builtIn: boolean().required().oneOf([true]),

@@ -47,6 +47,8 @@ export interface Recording extends Meditation {
 
 /** A meditation that ships in the app. */
 export interface BuiltInPractice extends Meditation {
+  /** The library skill that it practices. */
+  skillId: string;
   /** In ascending order of `startSec`. */
   captions: MeditationCaption[];
 }

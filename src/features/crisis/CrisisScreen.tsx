@@ -9,10 +9,10 @@ import { OwnItemsSection } from './items/OwnItemsSection';
 import { CrisisLineCard } from './lines/CrisisLineCard';
 import { CopyFootnote } from './personalContent/CopyFootnote';
 import { usePersonalContent } from './personalContent/usePersonalContent';
-import { CrisisSkillRow } from './skills/CrisisSkillRow';
+import { CrisisGuideRow } from './guides/CrisisGuideRow';
 
 /** The first group is short, so that there is little to choose between. */
-const FEATURED_SKILL_COUNT = 2;
+const FEATURED_GUIDE_COUNT = 2;
 
 export function CrisisScreen(): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
@@ -21,8 +21,8 @@ export function CrisisScreen(): ReactElement {
   const { items, planItems, status, canEdit, reloadCopy } = usePersonalContent();
   const hasItems = items.length > 0;
   const hasPlan = planItems.length > 0;
-  const skillRows = BUILT_IN_CRISIS_ITEMS.map((skill) => (
-    <CrisisSkillRow key={skill.id} skill={skill} />
+  const guideRows = BUILT_IN_CRISIS_ITEMS.map((guide) => (
+    <CrisisGuideRow key={guide.id} guide={guide} />
   ));
 
   return (
@@ -35,7 +35,7 @@ export function CrisisScreen(): ReactElement {
       <CrisisLineCard />
       <SectionHeader title={t('rightNow')} />
       <RowGroup>
-        {skillRows.slice(0, FEATURED_SKILL_COUNT)}
+        {guideRows.slice(0, FEATURED_GUIDE_COUNT)}
         {(hasPlan || canEdit) && (
           <ListRow
             icon="shield-checkmark-outline"
@@ -55,7 +55,7 @@ export function CrisisScreen(): ReactElement {
       )}
       {(hasItems || canEdit) && <OwnItemsSection items={items} canEdit={canEdit} />}
       <SectionHeader title={t('moreSkills')} />
-      <RowGroup>{skillRows.slice(FEATURED_SKILL_COUNT)}</RowGroup>
+      <RowGroup>{guideRows.slice(FEATURED_GUIDE_COUNT)}</RowGroup>
       {session.status === 'signedOut' && (hasItems || hasPlan) && (
         <CopyFootnote onRemoved={reloadCopy} />
       )}

@@ -1,4 +1,4 @@
-import type { CrisisSkillId } from '@midpath/core';
+import type { CrisisGuideId } from '@midpath/core';
 import { SLIDE_UP_OPTIONS, type ScreenDefinitions } from '@/hooks';
 import { CrisisScreen } from './CrisisScreen';
 import { CrisisItemEditorScreen } from './items/CrisisItemEditorScreen';
@@ -6,11 +6,12 @@ import { CrisisItemOrderScreen } from './items/CrisisItemOrderScreen';
 import { CrisisItemScreen } from './items/CrisisItemScreen';
 import { SafetyPlanEditorScreen } from './safetyPlan/SafetyPlanEditorScreen';
 import { SafetyPlanScreen } from './safetyPlan/SafetyPlanScreen';
-import { CrisisSkillScreen } from './skills/CrisisSkillScreen';
+import { CrisisGuideScreen } from './guides/CrisisGuideScreen';
 
 export type CrisisRoutes = {
   Crisis: undefined;
-  CrisisSkill: { skillId: CrisisSkillId };
+  /** `hidesUsedButton` is for a caller that asks about the skill itself afterwards. */
+  CrisisGuide: { guideId: CrisisGuideId; hidesUsedButton?: boolean };
   CrisisItem: { itemId: string };
   SafetyPlan: undefined;
 };
@@ -18,7 +19,7 @@ export type CrisisRoutes = {
 /** These also open signed out, locked and after a crash, so none may require an account. */
 export const crisisScreens: ScreenDefinitions<CrisisRoutes> = {
   Crisis: { getComponent: () => CrisisScreen, options: SLIDE_UP_OPTIONS },
-  CrisisSkill: { getComponent: () => CrisisSkillScreen },
+  CrisisGuide: { getComponent: () => CrisisGuideScreen },
   CrisisItem: { getComponent: () => CrisisItemScreen },
   SafetyPlan: { getComponent: () => SafetyPlanScreen },
 };
@@ -35,6 +36,9 @@ export const crisisEditorScreens: ScreenDefinitions<CrisisEditorRoutes> = {
   SafetyPlanEditor: { getComponent: () => SafetyPlanEditorScreen },
 };
 
+export { CrisisContacts } from './CrisisContacts';
+export { CrisisGuideRow } from './guides/CrisisGuideRow';
+export { GUIDE_APPEARANCE } from './guides/guideAppearance';
 export { CrisisCountryRow } from './lines/CrisisCountry';
 export { CrisisLineCard } from './lines/CrisisLineCard';
 export { removeCrisisCopy } from './personalContent/crisisCopy';

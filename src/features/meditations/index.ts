@@ -4,8 +4,10 @@ import { HistoryScreen } from './HistoryScreen';
 import { MeditationsScreen } from './library/MeditationsScreen';
 import { PlayerScreen } from './player/PlayerScreen';
 
+export { MeditationRow } from './MeditationRow';
 export { MeditationsRow } from './MeditationsRow';
 export { MiniPlayer } from './player/MiniPlayer';
+export { useOpenMeditation } from './state/hooks';
 export { PlayerProvider } from './state/PlayerProvider';
 
 export type MeditationRoutes = {

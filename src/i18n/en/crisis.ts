@@ -36,7 +36,7 @@ export const crisis = {
     webFailed: { title: 'Visit this website', message: 'We couldn’t open your browser.' },
     keywordToNumber: '{{keyword}} to {{number}}',
   },
-  skill: {
+  guide: {
     stepCount: 'Step {{step}} of {{total}}',
     next: 'Next',
     cautionTitle: 'Before you start',

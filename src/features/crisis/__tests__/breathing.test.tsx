@@ -2,8 +2,8 @@ import { getBreathingPhase } from '@midpath/core';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { ServicesContext } from '@/services';
-import { BreathingCircle } from '../skills/BreathingCircle';
-import { useBreathingPhase } from '../skills/useBreathingPhase';
+import { BreathingCircle } from '../guides/BreathingCircle';
+import { useBreathingPhase } from '../guides/useBreathingPhase';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

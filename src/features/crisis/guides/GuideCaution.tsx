@@ -3,34 +3,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, HStack, Icon, Separated, Text, VStack } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { GuideScreen } from './GuideScreen';
+import { GuideFrame } from './GuideFrame';
 
-interface SkillCautionProps {
+interface GuideCautionProps {
   skillTitle: string;
   caution: MedicalCaution;
   onAccept: () => void;
 }
 
-export function SkillCaution({ skillTitle, caution, onAccept }: SkillCautionProps): ReactElement {
+export function GuideCaution({ skillTitle, caution, onAccept }: GuideCautionProps): ReactElement {
   const { t } = useTranslation('crisis');
   const navigation = useAppNavigation();
   return (
-    <GuideScreen
+    <GuideFrame
       skillTitle={skillTitle}
-      title={t('skill.cautionTitle')}
+      title={t('guide.cautionTitle')}
       subtitle={caution.reason}
       footer={
         <VStack gap="sm">
-          <Button label={t('skill.acceptCaution')} onPress={onAccept} />
+          <Button label={t('guide.acceptCaution')} onPress={onAccept} />
           <Button
             variant="card"
-            label={t('skill.breatheInstead')}
-            onPress={() => navigation.replace('CrisisSkill', { skillId: 'paced-breathing' })}
+            label={t('guide.breatheInstead')}
+            onPress={() => navigation.replace('CrisisGuide', { guideId: 'paced-breathing' })}
           />
         </VStack>
       }
     >
-      <Card title={t('skill.askDoctor')}>
+      <Card title={t('guide.askDoctor')}>
         <Separated>
           {caution.conditions.map((condition) => (
             <HStack key={condition} gap="md">
@@ -40,6 +40,6 @@ export function SkillCaution({ skillTitle, caution, onAccept }: SkillCautionProp
           ))}
         </Separated>
       </Card>
-    </GuideScreen>
+    </GuideFrame>
   );
 }

@@ -5,16 +5,16 @@ import { Button, HStack, Text, VStack } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
 import { BreathingCircle } from './BreathingCircle';
 import type { GuideProps } from './GuideProps';
-import { GuideScreen } from './GuideScreen';
+import { GuideFrame } from './GuideFrame';
 import { StepContent } from './StepContent';
 import { useBreathingPhase } from './useBreathingPhase';
 
-export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
+export function BreathingGuide({ guide, onFinish }: GuideProps): ReactElement {
   const { t } = useTranslation('crisis');
   const isMotionReduced = useReducedMotion();
   const [isRunning, setIsRunning] = useState(true);
   const phase = useBreathingPhase(isRunning);
-  const [inhaleStep, exhaleStep] = skill.steps;
+  const [inhaleStep, exhaleStep] = guide.steps;
   const runningStep = phase.isInhaling ? inhaleStep : exhaleStep;
   const pausedStep = { instruction: t('breathing.paused'), detail: t('breathing.pausedDetail') };
 
@@ -23,8 +23,8 @@ export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
   });
 
   return (
-    <GuideScreen
-      skillTitle={skill.title}
+    <GuideFrame
+      skillTitle={guide.title}
       footer={
         <VStack gap="lg">
           <Text variant="caption" tone="secondary" align="center">
@@ -47,6 +47,6 @@ export function BreathingGuide({ skill, onFinish }: GuideProps): ReactElement {
       <StepContent step={isRunning && runningStep ? runningStep : pausedStep}>
         <BreathingCircle phase={phase} isRunning={isRunning} isMotionReduced={isMotionReduced} />
       </StepContent>
-    </GuideScreen>
+    </GuideFrame>
   );
 }

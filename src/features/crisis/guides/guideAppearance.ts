@@ -1,9 +1,9 @@
-import type { CrisisSkillId } from '@midpath/core';
+import type { CrisisGuideId } from '@midpath/core';
 import type { IconName } from '@/components/ui';
 import type { ArtworkPalette, Tone } from '@/theme';
 
-export const SKILL_APPEARANCE: Record<
-  CrisisSkillId,
+export const GUIDE_APPEARANCE: Record<
+  CrisisGuideId,
   { icon: IconName; tone: Tone; palette: ArtworkPalette }
 > = {
   'paced-breathing': { icon: 'radio-button-on', tone: 'info', palette: 'sky' },

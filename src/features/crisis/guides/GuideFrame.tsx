@@ -6,8 +6,8 @@ import { sizes, spacing } from '@/theme';
 /** Matches the back button, so that the title is centred on the screen. */
 const TITLE_MARGIN = sizes.touchTarget + spacing.sm;
 
-/** The frame of a guided skill. Its name stays small, so that the instruction is the only large text. */
-export function GuideScreen({
+/** The frame of a guided guide. Its name stays small, so that the instruction is the only large text. */
+export function GuideFrame({
   skillTitle,
   ...props
 }: ComponentProps<typeof StackScreen> & { skillTitle: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { BuiltInCrisisItem } from '@midpath/core';
 
 export interface GuideProps {
-  skill: BuiltInCrisisItem;
+  guide: BuiltInCrisisItem;
   onFinish: () => void;
 }

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, HStack } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { CrisisLineCard } from '../lines/CrisisLineCard';
-import { GuideScreen } from './GuideScreen';
+import { GuideFrame } from './GuideFrame';
 
-interface SkillCompletionProps {
+interface GuideCompletionProps {
   skillTitle: string;
   onRepeat: () => void;
 }
 
-export function SkillCompletion({ skillTitle, onRepeat }: SkillCompletionProps): ReactElement {
+export function GuideCompletion({ skillTitle, onRepeat }: GuideCompletionProps): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
   const navigation = useAppNavigation();
   return (
-    <GuideScreen
+    <GuideFrame
       skillTitle={skillTitle}
       footer={
         <HStack gap="sm">
-          <Button variant="card" label={t('skill.repeat')} style={{ flex: 1 }} onPress={onRepeat} />
+          <Button variant="card" label={t('guide.repeat')} style={{ flex: 1 }} onPress={onRepeat} />
           <Button
             label={t('common:done')}
             style={{ flex: 1 }}
@@ -30,10 +30,10 @@ export function SkillCompletion({ skillTitle, onRepeat }: SkillCompletionProps):
       <EmptyState
         icon="leaf-outline"
         palette="meadow"
-        title={t('skill.finishTitle')}
-        message={t('skill.finishMessage')}
+        title={t('guide.finishTitle')}
+        message={t('guide.finishMessage')}
       />
       <CrisisLineCard />
-    </GuideScreen>
+    </GuideFrame>
   );
 }

@@ -5,19 +5,19 @@ import { useHardwareBack } from '@/hooks';
 import { useServices } from '@/services';
 import { ON_ARTWORK_COLOR, spacing } from '@/theme';
 import type { GuideProps } from './GuideProps';
-import { GuideScreen } from './GuideScreen';
-import { SKILL_APPEARANCE } from './skillAppearance';
+import { GuideFrame } from './GuideFrame';
+import { GUIDE_APPEARANCE } from './guideAppearance';
 import { StepContent, useStepArtworkSize } from './StepContent';
 
-export function StepGuide({ skill, onFinish }: GuideProps): ReactElement {
+export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
   const { t } = useTranslation('crisis');
   const { haptics } = useServices();
   const artworkSize = useStepArtworkSize();
   const [stepIndex, setStepIndex] = useState(0);
-  const { icon, palette } = SKILL_APPEARANCE[skill.id];
-  const step = skill.steps[stepIndex];
-  const stepCount = skill.steps.length;
-  const progressLabel = t('skill.stepCount', { step: stepIndex + 1, total: stepCount });
+  const { icon, palette } = GUIDE_APPEARANCE[guide.id];
+  const step = guide.steps[stepIndex];
+  const stepCount = guide.steps.length;
+  const progressLabel = t('guide.stepCount', { step: stepIndex + 1, total: stepCount });
 
   function showPreviousStep(): void {
     setStepIndex(stepIndex - 1);
@@ -32,8 +32,8 @@ export function StepGuide({ skill, onFinish }: GuideProps): ReactElement {
   useHardwareBack(stepIndex > 0, showPreviousStep);
 
   return (
-    <GuideScreen
-      skillTitle={skill.title}
+    <GuideFrame
+      skillTitle={guide.title}
       onBack={stepIndex > 0 ? showPreviousStep : undefined}
       footer={
         <VStack gap="lg">
@@ -47,7 +47,7 @@ export function StepGuide({ skill, onFinish }: GuideProps): ReactElement {
               segmentCount={stepCount}
             />
           </VStack>
-          <Button label={t('skill.next')} onPress={showNextStep} />
+          <Button label={t('guide.next')} onPress={showNextStep} />
         </VStack>
       }
     >
@@ -58,6 +58,6 @@ export function StepGuide({ skill, onFinish }: GuideProps): ReactElement {
           </Artwork>
         </StepContent>
       )}
-    </GuideScreen>
+    </GuideFrame>
   );
 }
