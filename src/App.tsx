@@ -1,9 +1,9 @@
-import '@/i18n';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { applyLocale } from '@/i18n';
 import { AppShell } from '@/navigation/AppShell';
 import { ServicesContext, type Services } from '@/services';
 import { createAppStore, SessionContext, SessionManager } from '@/store';
@@ -16,6 +16,8 @@ export function App({
   services: Services;
   themes?: Themes;
 }): ReactElement {
+  // A state initializer runs before any child formats a date.
+  useState(() => applyLocale(services.locale));
   const [store] = useState(() => createAppStore(services.plainStorage));
   const [sessionManager] = useState(() => new SessionManager(services, store));
 

@@ -1,11 +1,13 @@
-import { MINUTE_MS, type DateRange } from '@midpath/core';
+import { countDaysBetween, getMonth, MINUTE_MS, type DateRange } from '@midpath/core';
 import dayjs from 'dayjs';
 import { BackendError } from '@/services/backend/Backend';
 import { i18n } from './i18n';
+import { getRegionalFormat } from './regionalFormat';
 
+/** Every weekday, in storage order. To show them, use `listWeekdays`. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-const DATE_FORMATS = {
+const MONTH_FIRST_FORMATS = {
   /** Sat, Jan 9 */
   short: 'ddd, MMM D',
   /** Saturday, January 9 */
@@ -13,13 +15,27 @@ const DATE_FORMATS = {
   monthDay: 'MMM D',
   monthDayYear: 'MMM D, YYYY',
   monthYear: 'MMMM YYYY',
+  month: 'MMM',
   weekday: 'dddd',
   day: 'D',
 };
 
-/** Formats a `YYYY-MM-DD` local date. */
-export function formatDate(date: string, format: keyof typeof DATE_FORMATS): string {
-  return dayjs(date).format(DATE_FORMATS[format]);
+type DateFormat = keyof typeof MONTH_FIRST_FORMATS;
+
+const DAY_FIRST_FORMATS: Partial<Record<DateFormat, string>> = {
+  short: 'ddd D MMM',
+  long: 'dddd D MMMM',
+  monthDay: 'D MMM',
+  monthDayYear: 'D MMM YYYY',
+};
+
+/** Without its years, a longer range could be read as a short one. */
+const MAX_YEARLESS_RANGE_DAY_COUNT = 300;
+
+/** Formats a `YYYY-MM-DD` local date, with the day and month in the phone's order. */
+export function formatDate(date: string, format: DateFormat): string {
+  const dayFirstFormat = getRegionalFormat().isDayFirst ? DAY_FIRST_FORMATS[format] : undefined;
+  return dayjs(date).format(dayFirstFormat ?? MONTH_FIRST_FORMATS[format]);
 }
 
 /** Returns "Sat, Jan 9", or "Jan 9, 2024" for a date in another year than `today`. */
@@ -33,11 +49,29 @@ export function describeDay(date: string, isFilled: boolean): string {
   return isFilled ? i18n.t('filledDay', { date: name }) : name;
 }
 
-/** Returns "Jan 3", "Jan 3 – 9" or "Dec 28 – Jan 3". */
+/** Returns "Jan 3", "Jan 3 – 9" or "Dec 28 – Jan 3". A long range also has its years. */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
+  function joinDates(startFormat: DateFormat, endFormat: DateFormat): string {
+    return `${formatDate(startDate, startFormat)} – ${formatDate(endDate, endFormat)}`;
+  }
+
   if (startDate === endDate) return formatDate(startDate, 'monthDay');
-  const endFormat = dayjs(startDate).isSame(endDate, 'month') ? 'day' : 'monthDay';
-  return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endFormat)}`;
+  if (countDaysBetween(startDate, endDate) > MAX_YEARLESS_RANGE_DAY_COUNT)
+    return joinDates('monthDayYear', 'monthDayYear');
+  if (getMonth(startDate) !== getMonth(endDate)) return joinDates('monthDay', 'monthDay');
+  return getRegionalFormat().isDayFirst
+    ? joinDates('day', 'monthDay')
+    : joinDates('monthDay', 'day');
+}
+
+/** Returns the day on which the phone's calendar starts a week, 0 (Sunday) to 6. */
+export function getFirstWeekday(): number {
+  return getRegionalFormat().firstWeekday;
+}
+
+/** Returns the weekdays in the order of the phone's calendar. */
+export function listWeekdays(): number[] {
+  return WEEKDAYS.map((offset) => (getFirstWeekday() + offset) % WEEKDAYS.length);
 }
 
 export function formatWeekday(weekday: number, format: 'long' | 'short' | 'initial'): string {
@@ -54,9 +88,17 @@ export function formatTime(time: string, uses24HourClock: boolean): string {
 
 /** Formats `value` with exactly `fractionDigitCount` decimals or, without it, with up to two. */
 export function formatNumber(value: number, fractionDigitCount?: number): string {
-  return fractionDigitCount === undefined
-    ? String(Number(value.toFixed(2)))
-    : value.toFixed(fractionDigitCount);
+  const text =
+    fractionDigitCount === undefined
+      ? String(Number(value.toFixed(2)))
+      : value.toFixed(fractionDigitCount);
+  return text.replace('.', getRegionalFormat().decimalMark);
+}
+
+/** Groups an integer's digits: with commas or, where a comma is the decimal mark, with spaces. */
+export function formatCount(count: number): string {
+  const separator = getRegionalFormat().decimalMark === ',' ? '\u00a0' : ',';
+  return String(count).replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
 export function getMoodLabel(mood: number): string {

@@ -1,2 +1,3 @@
 export * from './format';
 export { i18n } from './i18n';
+export { applyLocale, getRegionalFormat } from './regionalFormat';

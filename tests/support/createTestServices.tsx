@@ -8,6 +8,7 @@ import { createFakeMeditationServices } from '@dev/meditations/fakeServices';
 import { FakePush } from '@dev/reminders/FakePush';
 import { FakeBilling } from '@dev/subscription/FakeBilling';
 import { createNodeCipher } from './createNodeCipher';
+import { createFakeLocale } from './locales';
 
 /** Pick a time with `typeText('Time picker', '07:30')`. */
 function FakeTimePicker({ time, onConfirm }) {
@@ -30,7 +31,7 @@ export function createTestServices(server) {
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
-    locale: { getRegionCode: () => 'US', uses24HourClock: () => false },
+    locale: createFakeLocale(),
     screenReader: { focusElement: jest.fn() },
     TimePicker: FakeTimePicker,
     RichTextEditor: FakeRichTextEditor,

@@ -95,5 +95,5 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
 
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
-  getLocales: () => [{ regionCode: 'US' }],
+  getLocales: jest.fn(() => [{ regionCode: 'US' }]),
 }));

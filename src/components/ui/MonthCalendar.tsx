@@ -2,7 +2,7 @@ import { addDays, getMonthRange, getWeekday, listDates } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeDay, formatDate, formatWeekday, WEEKDAYS } from '@/i18n';
+import { describeDay, formatDate, formatWeekday, listWeekdays } from '@/i18n';
 import { createStyleHook, sizes, spacing } from '@/theme';
 import { DayCircle } from './DayCircle';
 import { IconButton } from './IconButton';
@@ -33,6 +33,7 @@ export function MonthCalendar({
   const styles = useStyles();
   const [visibleDate, setVisibleDate] = useState(selectedDate);
   const month = getMonthRange(visibleDate);
+  const weekdays = listWeekdays();
 
   function showMonth(date: string): void {
     setVisibleDate(date);
@@ -79,7 +80,7 @@ export function MonthCalendar({
         />
       </HStack>
       <HStack aria-hidden>
-        {WEEKDAYS.map((weekday) => (
+        {weekdays.map((weekday) => (
           <Text
             key={weekday}
             variant="caption"
@@ -93,7 +94,7 @@ export function MonthCalendar({
         ))}
       </HStack>
       <HStack wrap style={styles.grid}>
-        {WEEKDAYS.slice(0, getWeekday(month.startDate)).map((weekday) => (
+        {weekdays.slice(0, weekdays.indexOf(getWeekday(month.startDate))).map((weekday) => (
           <View key={weekday} style={styles.cell} />
         ))}
         {listDates(month).map(renderDay)}

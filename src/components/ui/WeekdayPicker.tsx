@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatWeekday, WEEKDAYS } from '@/i18n';
+import { formatWeekday, listWeekdays } from '@/i18n';
 import { DayCircle } from './DayCircle';
 import { HStack, VStack } from './Stack';
 
@@ -17,7 +17,7 @@ export function WeekdayPicker({
 }: WeekdayPickerProps): ReactElement {
   return (
     <HStack gap="xs">
-      {WEEKDAYS.map((weekday) => (
+      {listWeekdays().map((weekday) => (
         <VStack key={weekday} fill align="center">
           <DayCircle
             role={role}

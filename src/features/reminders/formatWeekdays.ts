@@ -1,9 +1,9 @@
-import { formatWeekday, i18n, WEEKDAYS } from '@/i18n';
+import { formatWeekday, i18n, listWeekdays } from '@/i18n';
 
 /** Returns "Every day", "Weekdays", "Weekends" or a list such as "Mon, Thu". */
 export function formatWeekdays(days: readonly number[]): string {
-  const sortedDays = WEEKDAYS.filter((weekday) => days.includes(weekday));
-  switch (sortedDays.join('')) {
+  const orderedDays = listWeekdays().filter((weekday) => days.includes(weekday));
+  switch ([...orderedDays].sort().join('')) {
     case '0123456':
       return i18n.t('reminders:days.everyDay');
     case '12345':
@@ -11,6 +11,6 @@ export function formatWeekdays(days: readonly number[]): string {
     case '06':
       return i18n.t('reminders:days.weekends');
     default:
-      return sortedDays.map((weekday) => formatWeekday(weekday, 'short')).join(', ');
+      return orderedDays.map((weekday) => formatWeekday(weekday, 'short')).join(', ');
   }
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionRow, Sheet, Text, VStack } from '@/components/ui';
 import { useSaveEdits } from '@/hooks';
-import { formatWeekday, WEEKDAYS } from '@/i18n';
+import { formatWeekday, listWeekdays } from '@/i18n';
 import { useUser } from '@/store';
 
 export function TherapyDayRow(): ReactElement {
@@ -33,7 +33,7 @@ export function TherapyDayRow(): ReactElement {
         <Sheet title={t('therapyDay.title')} onClose={() => setIsPicking(false)}>
           <Text tone="secondary">{t('therapyDay.explanation')}</Text>
           <VStack role="radiogroup" aria-label={t('therapyDay.title')} gap="sm">
-            {[...WEEKDAYS, null].map((weekday) => (
+            {[...listWeekdays(), null].map((weekday) => (
               <OptionRow
                 key={String(weekday)}
                 label={getDayLabel(weekday)}

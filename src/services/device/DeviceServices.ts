@@ -34,8 +34,13 @@ export interface Links {
 }
 
 export interface Locale {
+  /** A BCP 47 tag of the phone's language and region, such as `en-GB`. */
+  getLanguageTag(): string;
   /** The ISO 3166-1 alpha-2 code of the phone's region. */
   getRegionCode(): string | null;
+  /** 0 (Sunday) to 6. */
+  getFirstWeekday(): number;
+  getDecimalSeparator(): string;
   uses24HourClock(): boolean;
 }
 

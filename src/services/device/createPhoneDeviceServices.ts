@@ -4,9 +4,10 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { AppState, Share, type AppStateStatus } from 'react-native';
 import type { DeviceServices, LifecycleState } from './DeviceServices';
+import { phoneLocale } from './phoneLocale';
 import { phoneScreenReader } from './phoneScreenReader';
 import { PhoneTimePicker } from './PhoneTimePicker';
 
@@ -70,10 +71,7 @@ export function createPhoneDeviceServices(): DeviceServices {
         await Share.share({ message });
       },
     },
-    locale: {
-      getRegionCode: () => getLocales()[0].regionCode,
-      uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
-    },
+    locale: phoneLocale,
     screenReader: phoneScreenReader,
     appVersion: Constants.expoConfig?.version ?? '',
     createId: randomUUID,
