@@ -1,9 +1,15 @@
 import type { SampleAccountOptions } from './sampleData/sampleAccount';
+import { STANDARD_CARD_ITEMS } from './sampleData/sampleCards';
 
 export const TEST_LOGINS = {
   new: { isOnboarded: false },
   free: { historyDayCount: 5 },
-  subscriber: { historyDayCount: 90, subscription: 'active', hasWriting: true },
+  subscriber: {
+    cardItems: STANDARD_CARD_ITEMS,
+    historyDayCount: 365,
+    subscription: 'active',
+    hasWriting: true,
+  },
   expired: { historyDayCount: 90, subscription: 'expired', hasWriting: true },
 } satisfies Record<string, SampleAccountOptions>;
 

@@ -1,11 +1,7 @@
 import { buildNewUserFields, DAY_MS } from '@midpath/core';
 import { buildSampleEntitlementRows } from '../subscription/sampleRows';
-import {
-  buildCardConfigurationRows,
-  buildSampleCardRows,
-  SAMPLE_CARD_ITEMS,
-  type CardItems,
-} from './sampleCards';
+import { buildCardConfigurationRows, SAMPLE_CARD_ITEMS, type CardItems } from './sampleCards';
+import { buildSampleCardRows } from './sampleHistory';
 import { buildSampleWritingRows } from './sampleWriting';
 import { buildSeedRow, type SeedContext, type SeedRow } from './seedRow';
 

@@ -1,14 +1,12 @@
 import {
-  addDays,
-  buildEmptyEntryFields,
-  buildEmptySkillFields,
-  createSeededRandom,
-  DAY_MS,
-  getEntryItemId,
+  pickActivityDetails,
+  pickTargetDetails,
   type ActivityItem,
   type SkillItem,
   type TargetItem,
 } from '@midpath/core';
+import { BUILT_IN_ACTIVITIES, BUILT_IN_TARGETS } from '@content/cardItems';
+import { BUILT_IN_SKILLS } from '@content/skills';
 import { buildSeedRow, type SeedContext, type SeedRow } from './seedRow';
 
 export interface CardItems {
@@ -48,15 +46,39 @@ export const SAMPLE_CARD_ITEMS: CardItems = {
   ],
 };
 
-/** One note per mood. */
-const SAMPLE_NOTES = [
-  'Couldn’t get out of bed until the afternoon. Filling this in is the one thing I did.',
-  'Argument at home. I wanted to disappear, and I used STOP instead of sending the message.',
-  'Slept badly and everything felt louder than it was.',
-  'Ordinary day. Noticed the shame after the meeting and checked the facts.',
-  'Went to the dinner I wanted to cancel. Glad I did.',
-  'Long walk in the sun. Felt like myself.',
+/** In the order of how often the sample history uses them. */
+const STANDARD_SKILL_IDS = [
+  ...SAMPLE_CARD_ITEMS.skills.map(({ id }) => id),
+  'tipp',
+  'radical-acceptance',
+  'observe',
+  'describe',
+  'participate',
+  'non-judgementally',
+  'accepts',
+  'pros-and-cons',
+  'please',
+  'build-mastery',
+  'cope-ahead',
+  'give',
+  'fast',
+  'self-validation',
 ];
+
+/** The standard card with 20 skills, as a client in a full program has it. */
+export const STANDARD_CARD_ITEMS: CardItems = {
+  targets: BUILT_IN_TARGETS.filter(({ isStandard }) => isStandard).map((target) => ({
+    ...pickTargetDetails(target),
+    id: target.id,
+  })),
+  skills: STANDARD_SKILL_IDS.flatMap((skillId) =>
+    BUILT_IN_SKILLS.filter(({ id }) => id === skillId),
+  ).map(({ id, name, module }) => ({ id, name, module })),
+  activities: BUILT_IN_ACTIVITIES.filter(({ isStandard }) => isStandard).map((activity) => ({
+    ...pickActivityDetails(activity),
+    id: activity.id,
+  })),
+};
 
 export function buildCardConfigurationRows(context: SeedContext, items: CardItems): SeedRow[] {
   return [
@@ -70,67 +92,4 @@ export function buildCardConfigurationRows(context: SeedContext, items: CardItem
       buildSeedRow(context, 'activities', id, { ...details, active: true, order }),
     ),
   ];
-}
-
-function roundToRating(value: number): number {
-  return Math.min(5, Math.max(0, Math.round(value)));
-}
-
-/** Builds a plausible card: urges rise on low days, and the second skill and time-based activities follow mood. */
-export function buildSampleCardRows(
-  context: SeedContext,
-  items: CardItems,
-  daysAgo: number,
-): SeedRow[] {
-  const date = addDays(context.today, -daysAgo);
-  const dayContext = { ...context, now: context.now - daysAgo * DAY_MS };
-  const random = createSeededRandom(`card-${daysAgo}`);
-  const mood = roundToRating(
-    3 - Math.min(daysAgo, 90) / 110 + 0.7 * Math.sin(daysAgo / 2.3) + (random() - 0.5) * 2.6,
-  );
-  const note = random() < 0.35 ? (SAMPLE_NOTES[mood] ?? null) : null;
-  const rows = [
-    buildSeedRow(dayContext, 'diaryEntries', date, { ...buildEmptyEntryFields(date), mood, note }),
-  ];
-
-  for (const { id, ...details } of items.targets) {
-    const rating = roundToRating(
-      (details.isSafetyRelated ? 4.2 : 5) - mood + (random() - 0.5) * 2.4,
-    );
-    const acted = details.kind === 'behaviour' ? rating >= 4 && random() < 0.6 : null;
-    rows.push(
-      buildSeedRow(dayContext, 'entryTargets', getEntryItemId(date, id), {
-        ...details,
-        entryId: date,
-        date,
-        targetId: id,
-        rating,
-        acted,
-      }),
-    );
-  }
-  items.skills.forEach((skill, index) => {
-    if (random() >= (index === 1 ? (mood - 1) / 3.5 : 0.25 + 0.4 / (index + 1))) return;
-    const rating = [2, 3, 4, 5, 5, 5, 6, 7][Math.floor(random() * 8)] ?? null;
-    rows.push(
-      buildSeedRow(dayContext, 'entrySkills', getEntryItemId(date, skill.id), {
-        ...buildEmptySkillFields(date, skill),
-        rating,
-      }),
-    );
-  });
-  for (const { id, ...details } of items.activities) {
-    if (random() < 0.2) continue;
-    const value = details.unit === 'toggle' ? 1 : 5 * Math.round(mood * 1.2 + random() * 5);
-    rows.push(
-      buildSeedRow(dayContext, 'entryActivities', getEntryItemId(date, id), {
-        ...details,
-        entryId: date,
-        date,
-        activityId: id,
-        value,
-      }),
-    );
-  }
-  return rows;
 }

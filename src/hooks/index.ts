@@ -1,5 +1,6 @@
 export * from './useAnnouncement';
 export * from './useAppNavigation';
+export * from './useCardDate';
 export * from './useCardTable';
 export * from './useClockValue';
 export * from './useCloseScreen';

@@ -1,20 +1,27 @@
-import { buildAnswerEdits, type CardAnswer } from '@midpath/core';
+import { buildAnswerEdits, buildCardRestoreEdits, type CardAnswer } from '@midpath/core';
 import { useCallback } from 'react';
 import { useServices } from '@/services';
-import { selectRow, useAppStore } from '@/store';
+import { selectDeletedCard, selectRow, useAppStore } from '@/store';
 import { useSaveEdits } from './useSaveEdits';
 
-/** Returns a function that saves one answer on the card of `date`. It does not subscribe to the card. */
-export function useSaveAnswer(date: string): (answer: CardAnswer) => Promise<boolean> {
+/**
+ * Returns a function that saves answers on the card of `date`, restoring the card if it is deleted.
+ * It does not subscribe to the card.
+ */
+export function useSaveAnswer(date: string): (...answers: CardAnswer[]) => Promise<boolean> {
   const store = useAppStore();
   const saveEdits = useSaveEdits();
   const { haptics } = useServices();
   return useCallback(
-    (answer) => {
-      if (answer.type !== 'note') haptics.playFeedback('selection');
-      return saveEdits(
-        buildAnswerEdits(date, selectRow(store.getState(), 'diaryEntries', date), [answer]),
-      );
+    (...answers) => {
+      if (answers.some(({ type }) => type !== 'note')) haptics.playFeedback('selection');
+      const state = store.getState();
+      const entry = selectRow(state, 'diaryEntries', date);
+      const deletedCard = entry?.deletedAt ? selectDeletedCard(state, date) : undefined;
+      return saveEdits([
+        ...(deletedCard ? buildCardRestoreEdits(deletedCard) : []),
+        ...buildAnswerEdits(date, entry, answers),
+      ]);
     },
     [date, haptics, saveEdits, store],
   );

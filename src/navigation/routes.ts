@@ -20,12 +20,12 @@ import { rightNowScreens, type RightNowRoutes } from '@/features/rightNow';
 import { sharingScreens, type SharingRoutes } from '@/features/sharing';
 import { skillScreens, type SkillRoutes } from '@/features/skills';
 import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscription';
-import { todayScreens, type TodayRoutes } from '@/features/today';
+import { todayScreens, type TodayRoutes, type TodayTabParams } from '@/features/today';
 import { voiceScreens, type VoiceRoutes } from '@/features/voice';
 import { weekScreens, type WeekRoutes } from '@/features/week';
 
 export type TabRoutes = {
-  Today: undefined;
+  Today: TodayTabParams;
   Practice: undefined;
   Journal: undefined;
   Analytics: undefined;

@@ -4,6 +4,8 @@ import {
   buildEmptyEntryFields,
   buildEmptySkillFields,
   CARD_COLLECTIONS,
+  countDaysBetween,
+  DAY_MS,
   getEntryItemId,
 } from '@midpath/core';
 import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
@@ -22,6 +24,9 @@ export function buildCardRows(
   date,
   { targets = {}, skills = {}, activities = {}, ...entryFields },
 ) {
+  // A card that was edited just now would stay open on Today when the tests run before 04:00.
+  const daysAgo = context.today ? Math.max(0, countDaysBetween(date, context.today)) : 0;
+  const entryContext = { ...context, now: context.now - daysAgo * DAY_MS };
   const buildAnswerRow = (collection, itemId, fields) =>
     buildSeedRow(context, collection, getEntryItemId(date, itemId), {
       entryId: date,
@@ -29,7 +34,10 @@ export function buildCardRows(
       ...fields,
     });
   return [
-    buildSeedRow(context, 'diaryEntries', date, { ...buildEmptyEntryFields(date), ...entryFields }),
+    buildSeedRow(entryContext, 'diaryEntries', date, {
+      ...buildEmptyEntryFields(date),
+      ...entryFields,
+    }),
     ...Object.entries(targets).map(([targetId, fields]) => {
       const { id, ...target } = findSampleItem('targets', targetId) ?? {};
       return buildAnswerRow('entryTargets', targetId, {

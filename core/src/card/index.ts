@@ -1,5 +1,6 @@
 export * from './assemble';
 export * from './builtInItems';
+export * from './cardDate';
 export * from './edits';
 export { needsCardReconciliation, reconcileCardRow } from './merge';
 export * from './noteDraft';

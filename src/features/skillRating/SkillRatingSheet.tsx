@@ -1,9 +1,9 @@
 import { getEntryItemId, type SkillItem } from '@midpath/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, OptionRow, Sheet, Text, TextButton, VStack } from '@/components/ui';
-import { useAppNavigation, useSaveAnswer } from '@/hooks';
-import { getSkillRatingLabel } from '@/i18n';
+import { useAppNavigation, useCardDate, useSaveAnswer, useToday } from '@/hooks';
+import { formatDateWithContext, getSkillRatingLabel } from '@/i18n';
 import { useRow } from '@/store';
 import { spacing } from '@/theme';
 
@@ -15,8 +15,8 @@ const RATING_GROUPS = [
 
 interface SkillRatingSheetProps {
   skill: SkillItem & { archived: boolean };
-  /** The card that gets the rating. The skill need not be one of its regular skills. */
-  date: string;
+  /** Defaults to `useCardDate()`. The skill need not be one of the card's regular skills. */
+  date?: string;
   /** Called once a new rating, or null for a cleared one, is saved. */
   onRated?: (rating: number | null) => void;
   onClose: () => void;
@@ -24,12 +24,16 @@ interface SkillRatingSheetProps {
 
 export function SkillRatingSheet({
   skill,
-  date,
+  date: requestedDate,
   onRated,
   onClose,
 }: SkillRatingSheetProps): ReactElement {
-  const { t } = useTranslation(['today', 'common']);
+  const { t } = useTranslation(['skillRating', 'common']);
   const navigation = useAppNavigation();
+  const today = useToday();
+  const cardDate = useCardDate();
+  // Fixed, so that midnight does not change the card under an open sheet.
+  const [date] = useState(requestedDate ?? cardDate);
   const saveAnswer = useSaveAnswer(date);
   const rating = useRow('entrySkills', getEntryItemId(date, skill.id))?.rating ?? null;
 
@@ -46,7 +50,11 @@ export function SkillRatingSheet({
 
   return (
     <Sheet
-      overline={t(`common:modules.${skill.module}`)}
+      overline={
+        date === today
+          ? t(`common:modules.${skill.module}`)
+          : t('forDate', { date: formatDateWithContext(date, today) })
+      }
       title={skill.name}
       onClose={onClose}
       footer={
@@ -55,7 +63,7 @@ export function SkillRatingSheet({
           gap="lg"
           style={{ paddingHorizontal: spacing.sm, paddingVertical: spacing.md }}
         >
-          {!skill.archived && <TextButton label={t('skills.about')} onPress={openSkill} />}
+          {!skill.archived && <TextButton label={t('about')} onPress={openSkill} />}
           {rating !== null && (
             <TextButton
               tone="secondary"
@@ -70,11 +78,11 @@ export function SkillRatingSheet({
         <VStack
           key={name}
           role="radiogroup"
-          aria-label={t(`skills.groups.${name}`)}
+          aria-label={t(`groups.${name}`)}
           style={{ gap: spacing.xs + 2 }}
         >
           <Text variant="overline" tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
-            {t(`skills.groups.${name}`)}
+            {t(`groups.${name}`)}
           </Text>
           {ratings.map((value) => (
             <OptionRow

@@ -1,1 +1,3 @@
+export { SkillPickerSheet } from './SkillPickerSheet';
 export { SkillRatingSheet } from './SkillRatingSheet';
+export { UsedSkillButton } from './UsedSkillButton';

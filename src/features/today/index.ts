@@ -4,6 +4,9 @@ import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 export { TodayScreen } from './TodayScreen';
 
+/** A diary reminder's tap passes the current time, which replaces any date that was being browsed. */
+export type TodayTabParams = { reminderTappedAt: number } | undefined;
+
 export type TodayRoutes = { Card: { date: string }; RecentlyDeleted: undefined };
 
 export const todayScreens: ScreenDefinitions<TodayRoutes> = {

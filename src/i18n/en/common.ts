@@ -89,6 +89,15 @@ export const common = {
     emotionRegulation: 'Emotion regulation',
     interpersonalEffectiveness: 'Interpersonal effectiveness',
   },
+  answers: {
+    unanswered: 'Not answered',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    acted: 'Acted',
+    actedCount: 'Acted × {{count}}',
+    notActed: 'Didn’t act',
+  },
   targetKinds: { urge: 'Urge', thought: 'Thought', feeling: 'Feeling', behaviour: 'Behaviour' },
   activityUnits: { toggle: 'Yes or no', minutes: 'Minutes' },
 };

@@ -18,6 +18,7 @@ export { quiz } from './quiz';
 export { reminders } from './reminders';
 export { rightNow } from './rightNow';
 export { sharing } from './sharing';
+export { skillRating } from './skillRating';
 export { skills } from './skills';
 export { status } from './status';
 export { subscription } from './subscription';

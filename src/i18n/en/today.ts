@@ -38,8 +38,6 @@ export const today = {
     unrated: '{{label}}, not rated',
     empty: 'Add the skills you’re practising.',
     choose: 'Choose skills',
-    about: 'About this skill',
-    groups: { unused: 'Didn’t use it', effort: 'Made the effort', natural: 'Without trying' },
   },
   activities: {
     title: 'Activities',

@@ -1,0 +1,14 @@
+export const skillRating = {
+  about: 'About this skill',
+  forDate: 'For {{date}}',
+  groups: { unused: 'Didn’t use it', effort: 'Made the effort', natural: 'Without trying' },
+  used: 'I used this',
+  rated: '{{label}} · rated {{rating}}',
+  savedToday: '{{name}} is on today’s card.',
+  savedOnWeekday: '{{name}} is on {{day}}’s card.',
+  picker: {
+    title: 'Choose a skill',
+    search: 'Search skills',
+    noResults: 'No skill matches that. Try another word, such as “angry” or “sleep”.',
+  },
+};
