@@ -91,7 +91,7 @@ export default defineConfig(
   ),
   restrictImports(['src/{components,services}/**'], [NAVIGATION_IMPORTS, FEATURE_IMPORTS]),
   restrictImports(
-    ['src/{hooks,i18n,store,sync,theme}/**'],
+    ['src/{hooks,i18n,pdf,store,sync,theme}/**'],
     [NAVIGATION_IMPORTS, FEATURE_IMPORTS, COMPONENT_IMPORTS],
   ),
   restrictImports(['core/**'], [FRAMEWORK_IMPORTS]),

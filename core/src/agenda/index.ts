@@ -1,1 +1,3 @@
 export * from './schemas';
+export * from './topics';
+export * from './upcomingSession';

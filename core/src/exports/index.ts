@@ -1,2 +1,3 @@
 export * from './accountExport';
 export * from './pdfRange';
+export { escapeHtml } from 'xss';

@@ -13,7 +13,7 @@ import {
 } from '@/hooks';
 import { formatDate, formatDateRange } from '@/i18n';
 import { SessionTopics } from './SessionTopics';
-import { TherapyDayRow } from './TherapyDayRow';
+import { TherapyDayRow } from './WeekdayRows';
 import { useWeekRange } from './useWeekRange';
 import { WeekGrid } from './WeekGrid';
 import { WeekNotes } from './WeekNotes';

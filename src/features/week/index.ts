@@ -2,7 +2,8 @@ import type { ScreenDefinitions } from '@/hooks';
 import { WeekScreen } from './WeekScreen';
 
 export { buildGridSections, type GridCell, type GridSection } from './gridSections';
-export { TherapyDayRow } from './TherapyDayRow';
+export { AgendaLink } from './AgendaLink';
+export { GroupDayRow, TherapyDayRow } from './WeekdayRows';
 export { useWeekRange } from './useWeekRange';
 
 export type WeekRoutes = { WeekGrid: { date: string } | undefined };

@@ -51,6 +51,8 @@ export const dataExport = {
   },
   document: {
     title: 'Diary card',
+    blankName: 'Name: ________________________',
+    pageNumber: 'Page {{number}} of {{total}}',
     empty: 'No cards were filled in on these days.',
     targetLegend: ['0 None', '5 Strongest', '• Acted on the urge', '– Not answered'],
   },

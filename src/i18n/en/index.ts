@@ -23,5 +23,6 @@ export { skills } from './skills';
 export { status } from './status';
 export { subscription } from './subscription';
 export { today } from './today';
+export { topics } from './topics';
 export { voice } from './voice';
 export { week } from './week';

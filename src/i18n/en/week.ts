@@ -25,6 +25,17 @@ export const week = {
   therapyDay: {
     title: 'Therapy day',
     explanation: 'Your week ends on this day, so it holds everything since your last session.',
-    none: 'No set day',
+  },
+  groupDay: {
+    title: 'Group day',
+    explanation: 'Homework is due on the day of your skills group, unless you choose another date.',
+  },
+  noSetDay: 'No set day',
+  link: {
+    today: 'For today’s session',
+    tomorrow: 'For tomorrow’s session',
+    blankDays_zero: 'See your agenda',
+    blankDays_one: 'See your agenda · 1 day is still blank',
+    blankDays_other: 'See your agenda · {{count}} days are still blank',
   },
 };

@@ -2,13 +2,13 @@
 export interface PageLayout {
   width: number;
   height: number;
-  verticalMargin: number;
+  margin: number;
 }
 
 export interface PdfDocument {
   /** The file name without its extension. */
   baseName: string;
-  /** It must repeat `page.verticalMargin` in an `@page` rule, which is what Android reads. */
+  /** It must repeat `page.margin` in an `@page` rule, which is what Android reads. */
   html: string;
   page: PageLayout;
 }

@@ -48,10 +48,11 @@ function isExpired(entry: Directory | File): boolean {
 }
 
 export const phoneDocuments: Documents = {
-  sharePdf: ({ baseName, html, page: { width, height, verticalMargin } }) =>
+  sharePdf: ({ baseName, html, page: { width, height, margin } }) =>
     shareFile(baseName, 'pdf', async (file) => {
-      const margins = { top: verticalMargin, bottom: verticalMargin, left: 0, right: 0 };
-      const { uri } = await printToFileAsync({ html, width, height, margins });
+      const margins = { top: margin, bottom: margin, left: margin, right: margin };
+      // Without `textZoom`, Android applies the system's font size and the pages overflow.
+      const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
       await new File(uri).move(file);
     }),
   shareTextFile: ({ baseName, format, content }) =>

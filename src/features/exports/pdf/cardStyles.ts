@@ -1,11 +1,11 @@
 import type { PageLayout } from '@/services/documents/Documents';
 
 /** US Letter, landscape. */
-export const CARD_PAGE: PageLayout = { width: 792, height: 612, verticalMargin: 24 };
+export const CARD_PAGE: PageLayout = { width: 792, height: 612, margin: 24 };
 
 /** Greys only, and weight or a border repeats each fill, so the card survives a photocopier. */
 export const CARD_STYLES = `
-  @page { size: ${CARD_PAGE.width}pt ${CARD_PAGE.height}pt; margin: ${CARD_PAGE.verticalMargin}pt 0; }
+  @page { size: ${CARD_PAGE.width}pt ${CARD_PAGE.height}pt; margin: ${CARD_PAGE.margin}pt 0; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
     color: #111;

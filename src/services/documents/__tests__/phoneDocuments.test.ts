@@ -9,7 +9,7 @@ const CSV = { baseName: 'cards', format: 'csv', content: 'Date,Note' };
 const PDF = {
   baseName: 'card',
   html: '<p>Card</p>',
-  page: { width: 792, height: 612, verticalMargin: 24 },
+  page: { width: 792, height: 612, margin: 24 },
 };
 
 let sharedFiles;
@@ -52,6 +52,12 @@ it('shares the printed pages under the PDF’s file name', async () => {
     expect.objectContaining({ html: PDF.html, width: 792, height: 612 }),
   );
   expect(sharedFiles).toEqual([{ name: 'card.pdf', content: '%PDF', mimeType: 'application/pdf' }]);
+});
+
+it('prints at the document’s own text size, whatever the system’s font size', async () => {
+  await phoneDocuments.sharePdf(PDF);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
 });
 
 it('leaves no file when sharing fails', async () => {
