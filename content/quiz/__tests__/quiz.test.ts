@@ -21,6 +21,12 @@ it('repeats no option within a question', () => {
   expect(QUIZ_QUESTIONS.filter(({ options }) => new Set(options).size < 4)).toEqual([]);
 });
 
+it('has at least two questions for every skill', () => {
+  const countQuestions = ({ id }) => QUIZ_QUESTIONS.filter(({ skillId }) => skillId === id).length;
+
+  expect(BUILT_IN_SKILLS.filter((skill) => countQuestions(skill) < 2)).toEqual([]);
+});
+
 describe.each(SKILL_MODULES)('%s', (module) => {
   const questions = QUIZ_QUESTIONS.filter((question) => question.module === module);
 

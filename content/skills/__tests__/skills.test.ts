@@ -5,8 +5,8 @@ function getSkill(id) {
   return BUILT_IN_SKILLS.find((skill) => skill.id === id);
 }
 
-it('has at least 34 skills, in the four modules', () => {
-  expect(BUILT_IN_SKILLS.length).toBeGreaterThanOrEqual(34);
+it('has at least 46 skills, in the four modules', () => {
+  expect(BUILT_IN_SKILLS.length).toBeGreaterThanOrEqual(46);
   expect([...new Set(BUILT_IN_SKILLS.map((skill) => skill.module))]).toEqual(SKILL_MODULES);
 });
 
@@ -43,6 +43,24 @@ it.each(['heart', 'eating disorder', 'allergy to cold', 'beta-blockers', 'paced 
     expect(getSkill('tipp').caution).toContain(phrase);
   },
 );
+
+it.each(['dialectical-abstinence', 'clear-mind', 'burning-bridges', 'alternate-rebellion'])(
+  'warns of alcohol and sedative withdrawal in %s',
+  (skillId) => {
+    expect(getSkill(skillId).caution).toMatch(/drink heavily or take sedatives.*ask a doctor/);
+  },
+);
+
+it.each([
+  ['rehearsing-a-new-dream', 'replays a trauma, do this with a therapist'],
+  ['ending-relationships', 'safety comes first'],
+])('has the required caution in %s', (skillId, phrase) => {
+  expect(getSkill(skillId).caution).toContain(phrase);
+});
+
+it('ends Check the Facts by asking whether acting would help', () => {
+  expect(getSkill('check-the-facts').steps.at(-1).title).toBe('Ask if acting on it would help');
+});
 
 it.each([
   ['panic', 'tipp'],
