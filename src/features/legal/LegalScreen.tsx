@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Card, Text } from '@/components/ui';
+import { CREDITS, PRIVACY_NOTICE, TERMS_OF_USE } from '@content/legal';
 
-const DOCUMENTS = { PrivacyNotice: 'privacy', Terms: 'terms', Credits: 'credits' } as const;
+const DOCUMENTS = { PrivacyNotice: PRIVACY_NOTICE, Terms: TERMS_OF_USE, Credits: CREDITS };
 
 export function LegalScreen({ route }: { route: { name: keyof typeof DOCUMENTS } }): ReactElement {
-  const { t } = useTranslation('legal');
-  const { title, summary, sections } = t(DOCUMENTS[route.name], { returnObjects: true });
+  const { title, summary, sections } = DOCUMENTS[route.name];
   return (
     <StackScreen title={title} subtitle={summary}>
       {sections.map(({ heading, body }) => (
