@@ -13,6 +13,10 @@ export class FakeDocuments implements Documents {
     this.files.push(document);
   }
 
+  cancelPendingShare(): Promise<void> {
+    return this.removeAllFiles();
+  }
+
   async removeExpiredFiles(): Promise<void> {
     if (this.areFilesExpired) await this.removeAllFiles();
   }

@@ -23,6 +23,7 @@ export const browserDocuments: Documents = {
     Object.assign(document.createElement('a'), { href, download: `${baseName}.${format}` }).click();
     URL.revokeObjectURL(href);
   },
+  cancelPendingShare: removePrintFrame,
   removeExpiredFiles: async () => undefined,
   removeAllFiles: removePrintFrame,
 };

@@ -17,4 +17,5 @@ export * from './useSaveEdits';
 export * from './useServerChange';
 export * from './useSkillsById';
 export * from './useSubscription';
+export * from './useSystemPrompt';
 export * from './useToast';

@@ -7,13 +7,8 @@ import {
 } from '@/sync';
 import { createAccountStore } from './createAccountStore';
 import type { AppStore } from './createAppStore';
-import { updateSession, type SessionState } from './sessionSlice';
-
-const STORAGE_KEY = 'session';
-
-type StoredSession = Pick<SessionState, 'uid' | 'lastUid' | 'isLockEnabled'>;
-
-const EMPTY_SESSION: StoredSession = { uid: null, lastUid: null, isLockEnabled: false };
+import { selectLockDelayMs, updateSession } from './sessionSlice';
+import { readSession, writeSession, type StoredSession } from './storedSession';
 
 /** Opens and closes the `Account` as the signed-in user changes. */
 export class SessionManager {
@@ -38,9 +33,9 @@ export class SessionManager {
   async start(): Promise<void> {
     const { encryptedStorage, backend, crashReporter } = this.services;
     try {
-      const { uid, ...session } =
-        (await encryptedStorage.readValue<StoredSession>(STORAGE_KEY)) ?? EMPTY_SESSION;
-      this.store.dispatch(updateSession({ ...session, isLocked: session.isLockEnabled }));
+      const { uid, ...session } = await readSession(encryptedStorage);
+      const isLocked = selectLockDelayMs({ session }) !== null;
+      this.store.dispatch(updateSession({ ...session, isLocked }));
       this.switchAccount(uid);
     } catch (error) {
       crashReporter.reportError(error);
@@ -56,24 +51,28 @@ export class SessionManager {
     this.closeAccount();
   }
 
-  /** The setting is stored with the session, because a reset of the preferences must not unlock the app. */
-  async setLockEnabled(isLockEnabled: boolean): Promise<void> {
-    await this.persistSession({ isLockEnabled });
-    this.store.dispatch(updateSession({ isLockEnabled, isLocked: false }));
+  /** Sets the app lock of the account `uid` on this phone. A null `delayMs` turns it off. */
+  async setLockDelay(uid: string, delayMs: number | null): Promise<void> {
+    const lockDelaysMsByUid = { ...this.store.getState().session.lockDelaysMsByUid };
+    if (delayMs === null) delete lockDelaysMsByUid[uid];
+    else lockDelaysMsByUid[uid] = delayMs;
+    await this.persistSession({ lockDelaysMsByUid });
+    this.store.dispatch(updateSession({ lockDelaysMsByUid }));
+    if (selectLockDelayMs(this.store.getState()) === null)
+      this.store.dispatch(updateSession({ isLocked: false }));
   }
 
   /** Signs out and removes the downloaded rows. Unsynced edits and drafts wait for the account's next sign-in. */
   async signOut(): Promise<void> {
     await this.services.backend.auth.signOut();
     await this.removeLastAccountRows();
-    await this.setLockEnabled(false).catch(this.services.crashReporter.reportError);
   }
 
   /** Removes everything that this phone stores for a signed-out account, unsynced edits included. */
   async eraseAccountData(uid: string): Promise<void> {
     await getAccountStorage(this.services.encryptedStorage, uid).root.eraseScope();
     this.store.dispatch(updateSession({ lastUid: this.store.getState().session.uid }));
-    await this.setLockEnabled(false);
+    await this.setLockDelay(uid, null);
   }
 
   /** Removes values that can never be decrypted, and downloads the affected accounts again. */
@@ -88,7 +87,7 @@ export class SessionManager {
     await this.start();
   }
 
-  /** A lost sign-in keeps the downloaded rows and the app lock. Another account's sign-in removes the rows. */
+  /** A lost sign-in keeps the downloaded rows. Another account's sign-in removes them. */
   private handleAuthChange(uid: string | null): void {
     const { session } = this.store.getState();
     if (uid === session.uid) return;
@@ -99,13 +98,8 @@ export class SessionManager {
   }
 
   private persistSession(changes: Partial<StoredSession> = {}): Promise<void> {
-    const { uid, lastUid, isLockEnabled } = this.store.getState().session;
-    return this.services.encryptedStorage.writeValue(STORAGE_KEY, {
-      uid,
-      lastUid,
-      isLockEnabled,
-      ...changes,
-    });
+    const { session } = this.store.getState();
+    return writeSession(this.services.encryptedStorage, { ...session, ...changes });
   }
 
   private switchAccount(uid: string | null): void {

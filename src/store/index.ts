@@ -7,4 +7,4 @@ export { updatePreferences, type Preferences } from './preferencesSlice';
 export * from './rowHooks';
 export * from './rowSelectors';
 export { SessionManager } from './SessionManager';
-export { updateSession } from './sessionSlice';
+export { selectLockDelayMs, updateSession } from './sessionSlice';

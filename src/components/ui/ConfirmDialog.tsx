@@ -9,6 +9,7 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   tone?: 'danger' | 'neutral';
+  isConfirmDisabled?: boolean;
   closeLabel?: string;
   /** The dialog closes when this resolves. If it rejects, the dialog stays open and shows the error. */
   onConfirm: () => unknown;
@@ -21,6 +22,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   confirmLabel,
   tone = 'danger',
+  isConfirmDisabled,
   onConfirm,
   describeError,
   onClose,
@@ -34,7 +36,15 @@ export function ConfirmDialog({
   return (
     <Dialog
       {...props}
-      actions={[{ label: confirmLabel, tone, isLoading: isPending, onPress: () => run() }]}
+      actions={[
+        {
+          label: confirmLabel,
+          tone,
+          disabled: isConfirmDisabled,
+          isLoading: isPending,
+          onPress: () => run(),
+        },
+      ]}
       onClose={() => !isPending && onClose()}
     >
       {children}

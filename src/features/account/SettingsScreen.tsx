@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
-import { AppLockRow } from '@/features/appLock';
+import { AppLockRow, LockDelayRow } from '@/features/appLock';
 import { CrisisCountryRow } from '@/features/crisis';
 import { SubscriptionRow } from '@/features/subscription';
 import { TherapyDayRow } from '@/features/week';
 import { useAppNavigation } from '@/hooks';
 import { useServices } from '@/services';
+import { selectLockDelayMs, useAppSelector } from '@/store';
 import { AppearanceRow } from './AppearanceRow';
 import { DisplayNameRow } from './DisplayNameRow';
 import { ExportDataRow } from './ExportDataRow';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['account', 'legal']);
   const navigation = useAppNavigation();
   const { appVersion } = useServices();
+  const lockDelayMs = useAppSelector(selectLockDelayMs);
   return (
     <StackScreen title={t('settings.title')}>
       <RowGroup>
@@ -28,6 +30,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeader title={t('settings.privacyAndAccount')} />
       <RowGroup>
         <AppLockRow />
+        {lockDelayMs !== null && <LockDelayRow currentDelayMs={lockDelayMs} />}
         <SubscriptionRow />
         <ExportDataRow />
       </RowGroup>

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Background } from '@/components/layout';
 import { VStack } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
-import { updateSession, useAppDispatch, useAppSelector } from '@/store';
+import { selectLockDelayMs, useAppSelector } from '@/store';
 import { LockArtwork } from './LockScreen';
+import { useAutoLock } from './useAutoLock';
 
 /** Covers the app while it is locked or in the app switcher. The app stays mounted, so no draft is lost. */
 export function AppLock({
@@ -15,19 +16,18 @@ export function AppLock({
   lockScreen: ReactNode;
   children: ReactNode;
 }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { deviceLock, crashReporter } = useServices();
-  const { isLockEnabled, isLocked } = useAppSelector((state) => state.session);
+  const { deviceLock, documents, crashReporter } = useServices();
+  const isLockEnabled = useAppSelector(selectLockDelayMs) !== null;
+  const isLocked = useAppSelector((state) => state.session.isLocked);
   const [isActive, setIsActive] = useState(true);
   const isCovered = isLockEnabled && !isActive;
 
-  useLifecycle((state) => {
-    setIsActive(state === 'active');
-    if (state === 'background' && isLockEnabled) {
-      Keyboard.dismiss();
-      dispatch(updateSession({ isLocked: true }));
-    }
-  });
+  useAutoLock();
+  useLifecycle((state) => setIsActive(state === 'active'));
+
+  useEffect(() => {
+    if (isLocked) documents.cancelPendingShare().catch(crashReporter.reportError);
+  }, [crashReporter, documents, isLocked]);
 
   useEffect(() => {
     deviceLock.setAppSwitcherProtection(isLockEnabled).catch(crashReporter.reportError);

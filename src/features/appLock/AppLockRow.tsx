@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/ui';
-import { useRequest, useToast } from '@/hooks';
+import { useRequest, useSystemPrompt, useToast } from '@/hooks';
 import { useServices } from '@/services';
-import { useAppSelector, useSessionManager } from '@/store';
+import { selectLockDelayMs, useAccount, useAppSelector, useSessionManager } from '@/store';
 
 /** The setting. Turning it on or off needs the same check as unlocking. */
 export function AppLockRow(): ReactElement {
   const { t } = useTranslation(['appLock', 'common']);
   const { deviceLock } = useServices();
   const sessionManager = useSessionManager();
+  const { uid } = useAccount();
+  const runSystemPrompt = useSystemPrompt();
   const showToast = useToast();
-  const isLockEnabled = useAppSelector((state) => state.session.isLockEnabled);
+  const isLockEnabled = useAppSelector(selectLockDelayMs) !== null;
 
   const change = useRequest(async (isEnabled: boolean) => {
-    const result = await deviceLock.authenticateUser(t('confirmPrompt'));
+    const result = await runSystemPrompt(() => deviceLock.authenticateUser(t('confirmPrompt')));
     if (result === 'unavailable' && isEnabled) showToast({ message: t('unavailable') });
-    else if (result !== 'refused') await sessionManager.setLockEnabled(isEnabled);
+    else if (result !== 'refused') await sessionManager.setLockDelay(uid, isEnabled ? 0 : null);
   });
 
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { MessageScreen } from '@/components/layout';
 import { Artwork, BrandMark, Button, Title } from '@/components/ui';
-import { useHardwareBack, useLifecycle, useRequest } from '@/hooks';
+import { useHardwareBack, useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
-import { updateSession, useAppDispatch } from '@/store';
+import { useUnlock } from './useUnlock';
 
 export function LockArtwork(): ReactElement {
   return (
@@ -18,16 +18,10 @@ export function LockArtwork(): ReactElement {
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation('appLock');
-  const dispatch = useAppDispatch();
-  const { deviceLock, lifecycle } = useServices();
+  const { lifecycle } = useServices();
   const isFocused = useIsFocused();
   const hasPrompted = useRef(false);
-
-  const unlock = useRequest(async () => {
-    // Removing the phone's screen lock needs its passcode, and must not lock the owner out of their entries.
-    if ((await deviceLock.authenticateUser(t('prompt'))) !== 'refused')
-      dispatch(updateSession({ isLocked: false }));
-  });
+  const unlock = useUnlock();
 
   // The prompt itself takes the app out of the foreground, so prompting on every return would loop.
   function promptOnce(): void {

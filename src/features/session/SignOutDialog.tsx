@@ -1,37 +1,55 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, SwitchRow } from '@/components/ui';
+import { ConfirmDialog, OptionRow, Text, VStack } from '@/components/ui';
 import { useHasPersonalCrisisContent } from '@/features/crisis';
 import { useServices } from '@/services';
-import { useAppSelector, useSessionManager } from '@/store';
+import { selectLockDelayMs, useAppSelector, useSessionManager } from '@/store';
 import { endSession } from './endSession';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const services = useServices();
   const sessionManager = useSessionManager();
-  const hasCrisisContent = useHasPersonalCrisisContent();
   const hasUnsyncedEdits = useAppSelector((state) => state.account.pendingOperationCount > 0);
-  const isLockEnabled = useAppSelector((state) => state.session.isLockEnabled);
-  // Someone who locks the app has said that others use this phone.
-  const [keepsCrisisCopy, setKeepsCrisisCopy] = useState(!isLockEnabled);
+  const hasConfiguration = useAppSelector((state) => state.account.hasConfiguration);
+  const isLockEnabled = useAppSelector(selectLockDelayMs) !== null;
+  // Before the first sync, the phone can still hold the copy from an earlier session.
+  const mayHaveCrisisCopy = useHasPersonalCrisisContent() || !hasConfiguration;
+  const [keepsCrisisCopy, setKeepsCrisisCopy] = useState<boolean>();
 
   return (
     <ConfirmDialog
-      title={t('signOut.title')}
-      message={hasUnsyncedEdits ? t('signOut.unsyncedMessage') : t('signOut.message')}
-      confirmLabel={t('signOut.confirm')}
+      title={t('title')}
+      message={hasUnsyncedEdits ? t('unsyncedMessage') : t('message')}
+      confirmLabel={t('confirm')}
       tone="neutral"
-      onConfirm={() => endSession(services, sessionManager, { reason: 'signOut', keepsCrisisCopy })}
+      isConfirmDisabled={mayHaveCrisisCopy && keepsCrisisCopy === undefined}
+      onConfirm={() =>
+        endSession(services, sessionManager, {
+          reason: 'signOut',
+          keepsCrisisCopy: keepsCrisisCopy === true,
+        })
+      }
       onClose={onClose}
     >
-      {hasCrisisContent && (
-        <SwitchRow
-          title={t('signOut.keepCrisisCopy')}
-          subtitle={t('signOut.keepCrisisCopyHint')}
-          isOn={keepsCrisisCopy}
-          onChange={setKeepsCrisisCopy}
-        />
+      {mayHaveCrisisCopy && (
+        <VStack role="radiogroup" aria-label={t('crisisCopy.question')} gap="sm">
+          <Text variant="label" font="semibold" align="center">
+            {t('crisisCopy.question')}
+          </Text>
+          <OptionRow
+            label={t('crisisCopy.keep')}
+            description={isLockEnabled ? t('crisisCopy.keepLockedHint') : t('crisisCopy.keepHint')}
+            isSelected={keepsCrisisCopy === true}
+            onPress={() => setKeepsCrisisCopy(true)}
+          />
+          <OptionRow
+            label={t('crisisCopy.remove')}
+            description={t('crisisCopy.removeHint')}
+            isSelected={keepsCrisisCopy === false}
+            onPress={() => setKeepsCrisisCopy(false)}
+          />
+        </VStack>
       )}
     </ConfirmDialog>
   );

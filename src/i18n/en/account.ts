@@ -29,8 +29,14 @@ export const account = {
     message: 'Your entries stay in your account, and come back when you sign in.',
     unsyncedMessage:
       'Some changes haven’t synced yet. They’ll wait on this phone, and sync when you sign in here again.',
-    keepCrisisCopy: 'Keep my crisis tools here',
-    keepCrisisCopyHint: 'Anyone using this phone could see your safety plan and your own items.',
+    crisisCopy: {
+      question: 'Keep your safety plan and your own crisis items on this phone?',
+      keep: 'Keep them here',
+      keepHint: 'Anyone using this phone could see them.',
+      keepLockedHint: 'They stay behind the app lock.',
+      remove: 'Remove them',
+      removeHint: 'They come back when you sign in.',
+    },
   },
   deletion: {
     action: 'Delete account',

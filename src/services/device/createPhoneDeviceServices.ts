@@ -36,6 +36,7 @@ export function createPhoneDeviceServices(): DeviceServices {
   return {
     clock: {
       getNow: () => Date.now(),
+      getMonotonicTime: () => performance.now(),
       getTimeZone,
     },
     network: {

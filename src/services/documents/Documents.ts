@@ -25,6 +25,8 @@ export interface Documents {
   /** Resolves when the share sheet closes, whether or not the user sent the file. */
   sharePdf(document: PdfDocument): Promise<void>;
   shareTextFile(document: TextDocument): Promise<void>;
+  /** Makes a share sheet that is open above the app unable to send its file. */
+  cancelPendingShare(): Promise<void>;
   /** Removes the temporary files that a receiving app has had time to read. */
   removeExpiredFiles(): Promise<void>;
   removeAllFiles(): Promise<void>;

@@ -29,12 +29,12 @@ async function shareFile(
     await writeFile(file);
     await shareAsync(file.uri, FILE_TYPES[format]);
   } catch (error) {
-    directory.delete();
+    if (directory.exists) directory.delete();
     throw error;
   }
   // iOS resolves once the receiver has finished. Android resolves on the chooser's activity result,
   // and a mail or upload app can open the content URI after that, so the file stays until it expires.
-  if (Platform.OS === 'ios') directory.delete();
+  if (Platform.OS === 'ios' && directory.exists) directory.delete();
 }
 
 function listTemporaryEntries(): (Directory | File)[] {
@@ -57,6 +57,10 @@ export const phoneDocuments: Documents = {
     }),
   shareTextFile: ({ baseName, format, content }) =>
     shareFile(baseName, format, (file) => file.write(content)),
+  // iOS draws its share sheet above every view, and JavaScript cannot close it.
+  async cancelPendingShare() {
+    if (Platform.OS === 'ios') await phoneDocuments.removeAllFiles();
+  },
   async removeExpiredFiles() {
     for (const entry of listTemporaryEntries().filter(isExpired)) entry.delete();
   },

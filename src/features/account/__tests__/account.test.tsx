@@ -51,7 +51,7 @@ describe('signing out', () => {
     const { services } = await launchApp({ account: { hasWriting: true } });
     await openTab('You');
     await pressControl('Sign out');
-    if (!keepsCrisisCopy) await pressControl(/^Keep my crisis tools/, 'switch');
+    await pressControl(keepsCrisisCopy ? /^Keep them here/ : /^Remove them/, 'radio');
     await pressControl('Yes, sign out');
     await screen.findByRole('button', { name: 'Continue with email' });
     await restartApp(services);
