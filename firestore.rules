@@ -348,12 +348,14 @@ service cloud.firestore {
 
       match /diaryEntries/{id} {
         function isValidDiaryEntry(row) {
-          return isOwnRowWrite(uid, id, ['date', 'mood', 'note', 'source', 'clearedAt'])
+          return isOwnRowWrite(uid, id,
+              ['date', 'mood', 'note', 'source', 'clearedAt', 'isImported'])
             && row.date == id
             && isDate(row.date)
             && isRating(row.mood, 5)
             && isOptionalText(row.note, 5000)
             && row.source in ['app', 'voice', 'merged']
+            && row.get('isImported', false) is bool
             && (row.clearedAt == null || isEditTime(row.clearedAt));
         }
         allow create, update: if isValidDiaryEntry(request.resource.data);

@@ -112,7 +112,7 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
   ];
 }
 
-function listItemAnswers(card: DiaryCard): CardAnswer[] {
+export function listItemAnswers(card: DiaryCard): CardAnswer[] {
   return [
     ...card.targets.map(({ rating, acted, count, ...row }): CardAnswer => ({
       type: 'target',

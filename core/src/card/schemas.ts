@@ -74,6 +74,8 @@ export const diaryEntrySchema = object({
   source: defineEnum(['app', 'voice', 'merged']),
   /** When a new card replaced a deleted one. Answers given before this instant are discarded. */
   clearedAt: instantField.nullable(),
+  /** True for a card that was made in another app or a spreadsheet. */
+  isImported: boolean().required(),
 });
 
 // Each answer copies its item's label and kind, so that reading a card needs no card configuration.

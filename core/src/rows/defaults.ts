@@ -8,6 +8,7 @@ export const OPTIONAL_FIELD_DEFAULTS = {
   },
   targets: { isTherapyInterfering: false },
   activities: { displayUnit: null },
+  diaryEntries: { isImported: false },
   entryTargets: { isTherapyInterfering: false, count: null },
   entryActivities: { displayUnit: null },
   journalEntries: {
