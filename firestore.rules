@@ -255,7 +255,7 @@ service cloud.firestore {
           'diaryEntries', 'entryTargets', 'entrySkills', 'entryActivities',
           'journalEntries', 'crisisItems', 'safetyPlanItems', 'assessmentResponses', 'quizAttempts',
           'meditationSessions', 'meditationFavorites', 'hiddenMeditations', 'homeworkItems',
-          'sessionTopics', 'reminders', 'affirmationSchedules',
+          'sessionTopics', 'pinnedWorksheets', 'reminders', 'affirmationSchedules',
           'entitlements', 'assessmentAssignments', 'shareGrants', 'voiceLinks'];
       }
 
@@ -409,7 +409,7 @@ service cloud.firestore {
       match /journalEntries/{id} {
         function isValidJournalEntry(row) {
           return isOwnRowWrite(uid, id, ['date', 'kind', 'title', 'body', 'mood',
-              'worksheetId', 'worksheetAnswers', 'targetId', 'isPinnedToCrisis'])
+              'worksheetId', 'worksheetAnswers', 'targetId'])
             && isDate(row.date)
             && row.kind in ['freeText', 'chainAnalysis']
             && isText(row.title, 80)
@@ -417,10 +417,14 @@ service cloud.firestore {
             && isRating(row.mood, 5)
             && isOptionalId(row.get('worksheetId', null))
             && isOptionalText(row.get('worksheetAnswers', null), 60000)
-            && isOptionalId(row.get('targetId', null))
-            && row.get('isPinnedToCrisis', false) is bool;
+            && isOptionalId(row.get('targetId', null));
         }
         allow create, update: if isValidJournalEntry(request.resource.data);
+      }
+
+      match /pinnedWorksheets/{id} {
+        allow create, update: if isOwnRowWrite(uid, id, ['entryDate'])
+          && hasDateFormat(request.resource.data.entryDate);
       }
 
       match /crisisItems/{id} {

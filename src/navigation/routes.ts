@@ -23,6 +23,7 @@ import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscri
 import { todayScreens, type TodayRoutes, type TodayTabParams } from '@/features/today';
 import { voiceScreens, type VoiceRoutes } from '@/features/voice';
 import { weekScreens, type WeekRoutes } from '@/features/week';
+import type { WorksheetRoutes } from '@/features/worksheets';
 
 export type TabRoutes = {
   Today: TodayTabParams;
@@ -56,7 +57,8 @@ declare global {
         SubscriptionRoutes,
         TodayRoutes,
         VoiceRoutes,
-        WeekRoutes {
+        WeekRoutes,
+        WorksheetRoutes {
       Home: NavigatorScreenParams<TabRoutes> | undefined;
     }
   }

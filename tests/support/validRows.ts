@@ -107,6 +107,7 @@ const VALID_FIELDS = {
     completedDate: null,
     journalEntryId: null,
   },
+  pinnedWorksheets: { entryDate: '2024-05-13' },
   sessionTopics: { text: 'Sunday evenings', sourceDate: null, journalEntryId: null },
   reminders: { type: 'diary', time: '20:00', days: [0, 6], message: null, enabled: true },
   affirmationSchedules: {

@@ -47,3 +47,13 @@ export function sortJournalEntries(entries: readonly JournalEntry[]): JournalEnt
     return left.date < right.date ? 1 : -1;
   });
 }
+
+export type EntryCategory = 'entry' | 'worksheet' | 'chain';
+
+export function getEntryCategory({
+  kind,
+  worksheetId,
+}: Pick<JournalEntry, 'kind' | 'worksheetId'>): EntryCategory {
+  if (kind === 'chainAnalysis') return 'chain';
+  return worksheetId === null ? 'entry' : 'worksheet';
+}

@@ -1,4 +1,4 @@
-import { boolean, object } from 'yup';
+import { object } from 'yup';
 import { moodField } from '../card/schemas';
 import { defineEnum, defineText, idField, localDateField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
@@ -23,7 +23,6 @@ export const journalEntrySchema = object({
   worksheetAnswers: defineText(MAX_WORKSHEET_ANSWERS_LENGTH).nullable(),
   /** The target that a chain analysis is about. */
   targetId: idField.nullable(),
-  isPinnedToCrisis: boolean().required(),
 });
 
 export type JournalEntry = RowOf<typeof journalEntrySchema>;

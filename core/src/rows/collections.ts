@@ -21,6 +21,7 @@ import type { ShareGrant } from '../sharing/schemas';
 import { customSkillSchema } from '../skills/schemas';
 import type { Entitlement } from '../subscription/entitlement';
 import type { VoiceLink } from '../voice/schemas';
+import { pinnedWorksheetSchema } from '../worksheets/schemas';
 import type { OptionalField } from './defaults';
 import type { BaseRow, RowOf } from './row';
 
@@ -38,6 +39,7 @@ export const ROW_SCHEMAS = {
   journalEntries: journalEntrySchema,
   crisisItems: crisisItemSchema,
   safetyPlanItems: safetyPlanItemSchema,
+  pinnedWorksheets: pinnedWorksheetSchema,
   assessmentResponses: assessmentResponseSchema,
   quizAttempts: quizAttemptSchema,
   meditationSessions: meditationSessionSchema,

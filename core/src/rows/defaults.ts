@@ -15,7 +15,6 @@ export const OPTIONAL_FIELD_DEFAULTS = {
     worksheetId: null,
     worksheetAnswers: null,
     targetId: null,
-    isPinnedToCrisis: false,
   },
   safetyPlanItems: { isTherapist: null, coachingHours: null },
   meditationSessions: { listenedSec: null },

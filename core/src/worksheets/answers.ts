@@ -4,7 +4,8 @@ export type ChainLinkKind = (typeof CHAIN_LINK_KINDS)[number];
 
 export interface ChainLink {
   id: string;
-  kind: ChainLinkKind;
+  /** Null for a link from a draft of release 1.0, where links had no kind. */
+  kind: ChainLinkKind | null;
   text: string;
   /** The skill to use at this link next time, with the name that it had when chosen. */
   skill: { id: string; name: string } | null;

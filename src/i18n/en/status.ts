@@ -37,6 +37,7 @@ export const status = {
       meditationSessions: 'a meditation session',
       meditationFavorites: 'a favourite meditation',
       hiddenMeditations: 'a hidden meditation',
+      pinnedWorksheets: 'a worksheet pinned to Crisis',
       homeworkItems: 'homework',
       sessionTopics: 'a topic for your session',
       reminders: 'a reminder',
