@@ -1,3 +1,5 @@
+import { findMatches, type SearchEntry } from '../search/findMatches';
+import { buildSearchText } from '../search/searchText';
 import { normalizeText } from '../text';
 import { isBuiltInPractice, type Meditation, type MeditationTheme } from './catalogue';
 import { roundToMinutes } from './playback';
@@ -22,12 +24,11 @@ export const EMPTY_MEDITATION_FILTER: MeditationFilter = {
 };
 
 /** Holds every field that a search reads, so that a scan does not touch `meditation`. */
-export interface MeditationIndexEntry {
+export interface MeditationIndexEntry extends SearchEntry {
   meditation: Meditation;
   theme: MeditationTheme;
   teacher: string;
   length: MeditationLength;
-  searchText: string;
 }
 
 export interface TeacherCount {
@@ -70,31 +71,25 @@ export function buildMeditationIndex(
       theme,
       teacher,
       length: classifyLength(durationSec),
-      // Without its hyphen, "loving-kindness" also matches the query "lovingkindness".
-      searchText: normalizeText(`${title} ${teacher} ${themeLabels[theme]}`).replace(/['-]/g, ''),
+      searchFields: [buildSearchText(`${title} ${teacher} ${themeLabels[theme]}`)],
     };
   });
 }
 
-/** Every word of `query` must occur in the title, teacher or theme, ignoring case and accents. */
+/** Returns the meditations that pass the filter, those whose title, teacher or theme best match `query` first. */
 export function searchMeditations(
   index: readonly MeditationIndexEntry[],
   { query, theme, teacher, length }: MeditationFilter,
 ): Meditation[] {
-  const words = normalizeText(query)
-    .replace(/'/g, '')
-    .split(/[ ,.:;!?"“”()/–—-]+/)
-    .filter((word) => word !== '');
-  let entries = index.filter(
-    (entry) =>
+  const meditations: Meditation[] = [];
+  for (const entry of findMatches(index, query, 'meditations')) {
+    const isIncluded =
       (theme === null || entry.theme === theme) &&
       (teacher === null || entry.teacher === teacher) &&
-      (length === null || entry.length === length),
-  );
-  for (const word of new Set(words)) {
-    entries = entries.filter((entry) => entry.searchText.includes(word));
+      (length === null || entry.length === length);
+    if (isIncluded) meditations.push(entry.meditation);
   }
-  return entries.map((entry) => entry.meditation);
+  return meditations;
 }
 
 /** Returns the teachers whose name contains `query`, those with the most meditations first. */

@@ -1,2 +1,3 @@
+export * from './CrisisFirstRow';
 export * from './LoadState';
 export * from './UpdateNotice';

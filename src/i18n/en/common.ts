@@ -16,6 +16,10 @@ export const common = {
   yes: 'Yes',
   crisis: 'Crisis',
   helpNow: 'I need help now',
+  crisisFirst: {
+    title: 'Get help now',
+    subtitle: 'Someone to talk to, your safety plan, and ways through this moment',
+  },
   reorder: 'Reorder {{label}}',
   moveUp: 'Move up',
   moveDown: 'Move down',

@@ -12,7 +12,7 @@ describe('createSkillSearch', () => {
     { name: 'Café break', explanation: 'A short walk for a coffee' },
     { name: 'Walk break', explanation: 'Round the block' },
     { name: '深呼吸', explanation: '' },
-  ].map((skill) => ({ ...skill, isCustom: true, practiceIdeas: [] }));
+  ].map((skill) => ({ ...skill, module: 'mindfulness', isCustom: true, practiceIdeas: [] }));
 
   function searchNames(query) {
     return createSkillSearch(skills)(query).map(({ name }) => name);

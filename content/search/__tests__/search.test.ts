@@ -1,0 +1,81 @@
+import {
+  buildMeditationIndex,
+  createSkillSearch,
+  EMPTY_MEDITATION_FILTER,
+  searchMeditations,
+} from '@midpath/core';
+import { meditations as meditationStrings } from '@/i18n/en/meditations';
+import { BUILT_IN_PRACTICES } from '@content/meditations';
+import { BUILT_IN_SKILLS } from '@content/skills';
+import synonymGroups from '../synonyms.json';
+
+const PHRASES = synonymGroups.flatMap((group) => group.phrases);
+const searchSkills = createSkillSearch(BUILT_IN_SKILLS);
+const meditationIndex = buildMeditationIndex(BUILT_IN_PRACTICES, meditationStrings.themes);
+
+function searchPractices(query) {
+  return searchMeditations(meditationIndex, { ...EMPTY_MEDITATION_FILTER, query });
+}
+
+it('lists each phrase in one group', () => {
+  expect(PHRASES.filter((phrase, index) => PHRASES.indexOf(phrase) !== index)).toEqual([]);
+});
+
+it('writes every phrase and synonym as up to four lower-case words', () => {
+  const texts = synonymGroups.flatMap((group) => Object.values(group).flat());
+
+  expect(texts.filter((text) => !/^[a-z]+( [a-z]+){0,3}$/.test(text))).toEqual([]);
+});
+
+it('finds a skill for every phrase', () => {
+  expect(PHRASES.filter((phrase) => searchSkills(phrase).length === 0)).toEqual([]);
+});
+
+it('finds a built-in meditation for every phrase', () => {
+  expect(PHRASES.filter((phrase) => searchPractices(phrase).length === 0)).toEqual([]);
+});
+
+it('ranks every skill first for its own name', () => {
+  expect(BUILT_IN_SKILLS.filter((skill) => searchSkills(skill.name)[0] !== skill)).toEqual([]);
+});
+
+it.each([
+  ['furious', 'stop'],
+  ['I am so angry', 'stop'],
+  ['my boss changed my shift and I’m furious', 'stop'],
+  ['drinking', 'dialectical-abstinence'],
+  ['flashback', 'observe'],
+  ['checking the facts', 'check-the-facts'],
+  ['urges', 'urge-surfing'],
+  ['I can’t sleep', 'sleep-habits'],
+  ['nightmares', 'rehearsing-a-new-dream'],
+  ['panic', 'tipp'],
+  ['saying no', 'dear-man'],
+  ['dearman', 'dear-man'],
+  ['self soothe', 'self-soothe'],
+  ['nonjudgmental', 'non-judgementally'],
+  ['non-judgmentally', 'non-judgementally'],
+  ['pros & cons', 'pros-and-cons'],
+  ['black and white', 'walking-the-middle-path'],
+])('ranks the skill search %j with %s first', (query, skillId) => {
+  expect(searchSkills(query)[0].id).toBe(skillId);
+});
+
+it('finds the skills of a module by its name', () => {
+  expect(searchSkills('distress tolerance')).toEqual(
+    BUILT_IN_SKILLS.filter(({ module }) => module === 'distressTolerance'),
+  );
+});
+
+it.each(['suicidal', 'I want to kill myself', 'self-harm', 'urge to cut'])(
+  'finds only crisis survival skills, without Pros and Cons, for %j',
+  (query) => {
+    const skillIds = searchSkills(query).map(({ id }) => id);
+
+    expect(['stop', 'tipp', 'accepts', 'improve']).toEqual(expect.arrayContaining(skillIds));
+  },
+);
+
+it.each(['panic', 'stress', 'anxious'])('ranks a breathing meditation first for %j', (query) => {
+  expect(searchPractices(query)[0].id).toBe('midpath-longer-out-breath');
+});

@@ -1,0 +1,63 @@
+import { parseQuery, type SearchCatalog, type SearchTerm } from './parseQuery';
+import { matchesWordPattern, type WordPattern } from './searchText';
+
+export interface SearchEntry {
+  /** Results of `buildSearchText`, most relevant first. Every entry of an index has the same number. */
+  searchFields: string[];
+}
+
+function filterByPattern<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  pattern: WordPattern,
+  fieldIndex: number,
+): Entry[] {
+  const { root, prefix } = pattern;
+  // `includes` decides most entries. On Hermes one more call per entry doubles the time of a scan.
+  return entries.filter((entry) => {
+    const text = entry.searchFields[fieldIndex] ?? '';
+    return text.includes(root) && (root === prefix || matchesWordPattern(text, pattern));
+  });
+}
+
+/** Orders matches of the typed text before those of a synonym, and then by field. */
+function filterByTerm<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  term: SearchTerm,
+): readonly Entry[] {
+  const fieldIndexes = [...(entries[0]?.searchFields.keys() ?? [])];
+  const matchLists = term.patterns
+    .flatMap((pattern) => fieldIndexes.map((index) => filterByPattern(entries, pattern, index)))
+    .filter((matches) => matches.length > 0);
+  return matchLists.length > 1 ? [...new Set(matchLists.flat())] : (matchLists[0] ?? []);
+}
+
+/** Orders the entries by how many of `terms` they match, and then by how well. */
+function filterByAnyTerm<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  terms: SearchTerm[],
+): Entry[] {
+  const matchScore = entries.length * terms.length;
+  const scores = new Map<Entry, number>();
+  for (const term of terms) {
+    filterByTerm(entries, term).forEach((entry, rank) =>
+      scores.set(entry, (scores.get(entry) ?? 0) + matchScore - rank),
+    );
+  }
+  return [...scores].sort(([, left], [, right]) => right - left).map(([entry]) => entry);
+}
+
+/**
+ * Returns the entries that match every term of `query`, best first. If none does, as with most whole
+ * sentences, it returns those that match any term that has synonyms or, without one, any term.
+ */
+export function findMatches<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  query: string,
+  catalog: SearchCatalog,
+): readonly Entry[] {
+  const terms = parseQuery(query, catalog);
+  const fullMatches = terms.reduce(filterByTerm, entries);
+  if (fullMatches.length > 0 || terms.length <= 1) return fullMatches;
+  const synonymTerms = terms.filter((term) => term.hasSynonyms);
+  return filterByAnyTerm(entries, synonymTerms.length > 0 ? synonymTerms : terms);
+}
