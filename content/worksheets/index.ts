@@ -43,3 +43,10 @@ export function listSkillWorksheets(skillId: string): Worksheet[] {
     (left, right) => left.skillIds.indexOf(skillId) - right.skillIds.indexOf(skillId),
   );
 }
+
+/** For an id that the app itself supplies. A stored id can be unknown, and needs `findWorksheet`. */
+export function getWorksheet(worksheetId: string): Worksheet {
+  const worksheet = findWorksheet(worksheetId);
+  if (!worksheet) throw new RangeError(`no worksheet has worksheetId=${worksheetId}`);
+  return worksheet;
+}

@@ -6,6 +6,7 @@ export * from './useClockValue';
 export * from './useCloseScreen';
 export * from './useDeleteRow';
 export * from './useHardwareBack';
+export * from './useHomework';
 export * from './useLeaveGuard';
 export * from './useLifecycle';
 export * from './usePaidFeature';

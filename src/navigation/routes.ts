@@ -23,7 +23,7 @@ import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscri
 import { todayScreens, type TodayRoutes, type TodayTabParams } from '@/features/today';
 import { voiceScreens, type VoiceRoutes } from '@/features/voice';
 import { weekScreens, type WeekRoutes } from '@/features/week';
-import type { WorksheetRoutes } from '@/features/worksheets';
+import { worksheetScreens, type WorksheetRoutes } from '@/features/worksheets';
 
 export type TabRoutes = {
   Today: TodayTabParams;
@@ -86,4 +86,5 @@ export const signedInScreens = {
   ...todayScreens,
   ...voiceScreens,
   ...weekScreens,
+  ...worksheetScreens,
 };

@@ -58,6 +58,7 @@ export function buildHomeworkCompletionEdits(
   { worksheetId, entryId }: { worksheetId: string; entryId: string },
   today: string,
 ): RowEdit[] {
+  if (items.some(({ journalEntryId }) => journalEntryId === entryId)) return [];
   const item = listOpenHomework(items).find(
     ({ kind, contentId }) => kind === 'worksheet' && contentId === worksheetId,
   );

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { object, string, type InferType } from 'yup';
 import { defineEnum, defineRequiredText, idField, localDateField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
@@ -19,3 +19,17 @@ export const homeworkItemSchema = object({
 });
 
 export type HomeworkItem = RowOf<typeof homeworkItemSchema>;
+
+export const homeworkFormSchema = object({
+  kind: defineEnum(HOMEWORK_KINDS),
+  contentId: idField
+    .nullable()
+    .when('kind', ([kind], schema) => (kind === 'custom' ? schema : schema.required())),
+  customTitle: string()
+    .defined()
+    .when('kind', { is: 'custom', then: () => defineRequiredText(MAX_HOMEWORK_TITLE_LENGTH) }),
+  /** Null follows the group day. */
+  dueDate: localDateField.nullable(),
+});
+
+export type HomeworkFormValues = InferType<typeof homeworkFormSchema>;

@@ -1,31 +1,15 @@
 import { isLiveRow } from '../rows/row';
 import { normalizeText } from '../text';
-import type { WorksheetSubject } from '../worksheets/drafts';
-import { convertHtmlToText, convertTextToHtml } from './html';
+import type { WorksheetAnswer } from '../worksheets/answers';
+import type { Worksheet } from '../worksheets/definition';
+import {
+  createWorksheetDraft,
+  type WorksheetDraft,
+  type WorksheetSubject,
+} from '../worksheets/drafts';
+import { listTypedTexts, splitLines } from '../worksheets/steps';
+import { convertHtmlToText } from './html';
 import type { JournalEntry } from './schemas';
-
-export const CHAIN_ANALYSIS_STEPS = [
-  'behavior',
-  'promptingEvent',
-  'vulnerability',
-  'links',
-  'consequences',
-  'skills',
-] as const;
-
-export type ChainAnalysisStep = (typeof CHAIN_ANALYSIS_STEPS)[number];
-export type ChainAnalysisAnswers = Partial<Record<ChainAnalysisStep, string>>;
-
-/** Returns a journal body with a heading for each answered step. It is empty if no step is answered. */
-export function buildChainAnalysisBody(
-  answers: ChainAnalysisAnswers,
-  getHeading: (step: ChainAnalysisStep) => string,
-): string {
-  return CHAIN_ANALYSIS_STEPS.map((step) => {
-    const answer = answers[step]?.trim();
-    return answer ? convertTextToHtml(getHeading(step), 'h3') + convertTextToHtml(answer) : '';
-  }).join('');
-}
 
 export interface ChainReference {
   date: string;
@@ -37,7 +21,12 @@ export function getChainEntryId({ date, target }: ChainReference): string {
   return `chain_${date}_${target.id}`;
 }
 
-/** Returns the live chain for `target` on `date`. One of release 1.0 names its target only in its text. */
+/** A chain of release 1.0 names its target only in its text. */
+function containsTargetLabel(text: string, target: WorksheetSubject): boolean {
+  return normalizeText(text).includes(normalizeText(target.label));
+}
+
+/** Returns the live chain for `target` on `date`. */
 export function findChainEntry(
   entries: readonly JournalEntry[],
   { date, target }: ChainReference,
@@ -49,11 +38,49 @@ export function findChainEntry(
     chains.find(({ targetId }) => targetId === target.id) ??
     chains.find(
       ({ worksheetId, body }) =>
-        worksheetId === null && namesTarget(convertHtmlToText(body), target),
+        worksheetId === null && containsTargetLabel(convertHtmlToText(body), target),
     )
   );
 }
 
-export function namesTarget(text: string, target: WorksheetSubject): boolean {
-  return normalizeText(text).includes(normalizeText(target.label));
+export function isChainDraftForTarget(draft: WorksheetDraft, target: WorksheetSubject): boolean {
+  return draft.subject
+    ? draft.subject.id === target.id
+    : containsTargetLabel(listTypedTexts(draft.answers.behavior).join(), target);
+}
+
+/** A draft of release 1.0, where every answer was text. Its step ids are still in the worksheet. */
+export interface TextChainDraft {
+  kind: 'chainAnalysis';
+  entryId: string;
+  date: string;
+  step: string;
+  answers: Record<string, string>;
+}
+
+function convertTextAnswer(stepId: string, text: string): WorksheetAnswer {
+  if (stepId !== 'links') return { type: 'text', text };
+  const links = splitLines(text).map((line, index) => ({
+    id: `line-${index}`,
+    kind: null,
+    text: line,
+    skill: null,
+  }));
+  return { type: 'links', links };
+}
+
+export function migrateChainDraft(
+  worksheet: Worksheet,
+  { entryId, date, step, answers }: TextChainDraft,
+): WorksheetDraft {
+  const answerEntries = Object.entries(answers).map(([stepId, text]) => [
+    stepId,
+    convertTextAnswer(stepId, text),
+  ]);
+  return createWorksheetDraft(worksheet, {
+    entryId,
+    date,
+    stepId: step,
+    answers: Object.fromEntries(answerEntries),
+  });
 }

@@ -57,3 +57,30 @@ export function getEntryCategory({
   if (kind === 'chainAnalysis') return 'chain';
   return worksheetId === null ? 'entry' : 'worksheet';
 }
+
+const PREVIEW_LENGTH = 240;
+/** Enough HTML for a preview. The rest of a long body is never converted. */
+const PREVIEW_HTML_LENGTH = 2_000;
+
+/** Returns the first lines of an entry. Those of a worksheet or chain are its answers, without headings. */
+export function getEntryPreview(entry: JournalEntry): string {
+  const html = entry.body.slice(0, PREVIEW_HTML_LENGTH);
+  const isFreeText = getEntryCategory(entry) === 'entry';
+  return convertHtmlToText(isFreeText ? html : html.replace(/<h3>[^<]*<\/h3>/g, ''))
+    .slice(0, PREVIEW_LENGTH)
+    .replace(/\n\s+/g, '\n');
+}
+
+const MAX_SUMMARY_LENGTH = 60;
+
+/** Returns the first line of `text`, cut at a word if it is too long for a row. */
+export function summarizeText(text: string): string {
+  const [line = ''] = text.split('\n', 1);
+  return line.length > MAX_SUMMARY_LENGTH
+    ? `${line.slice(0, MAX_SUMMARY_LENGTH).replace(/ \S*$/, '')}…`
+    : line;
+}
+
+export function getEntrySummary(entry: JournalEntry): string {
+  return summarizeText(getEntryPreview(entry));
+}

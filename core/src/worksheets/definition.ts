@@ -115,7 +115,7 @@ export interface Worksheet {
   /** The lessons that offer it. Finishing offers to rate the first. */
   skillIds: string[];
   durationMinutes: number;
-  /** Shown on the first step and with the result. */
+  /** Shown on the first step, and with the result in Crisis. */
   caution?: string;
   canPinToCrisis?: boolean;
   steps: WorksheetStep[];

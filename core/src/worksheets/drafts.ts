@@ -4,7 +4,7 @@ import { isEqualValue } from '../rows/row';
 import type { WorksheetAnswers } from './answers';
 import { renderWorksheetBody } from './body';
 import type { Worksheet } from './definition';
-import type { AnswerFields } from './readEntryAnswers';
+import { pickAnswerFields, type AnswerFields } from './readEntryAnswers';
 import { normalizeWorksheetAnswer, pickFinalAnswers } from './steps';
 
 export const CHAIN_WORKSHEET_ID = 'chain-analysis';
@@ -50,7 +50,7 @@ export function createWorksheetDraft(worksheet: Worksheet, options: DraftOptions
     stepId: undefined,
     answers,
     initialAnswers: answers,
-    shownFields: { body: '', worksheetAnswers: null },
+    shownFields: pickAnswerFields(undefined),
     ...options,
   };
 }

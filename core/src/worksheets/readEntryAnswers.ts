@@ -9,6 +9,11 @@ import { ADDED_TEXT_STEP_ID, listTypedTexts, MAX_WORKSHEET_RATING } from './step
 /** The fields of a journal entry that are rendered from a worksheet's answers. */
 export type AnswerFields = Pick<JournalEntry, 'body' | 'worksheetAnswers'>;
 
+/** Returns the fields of `entry` or, without one, those of an entry that has no answers. */
+export function pickAnswerFields(entry: JournalEntry | undefined): AnswerFields {
+  return { body: entry?.body ?? '', worksheetAnswers: entry?.worksheetAnswers ?? null };
+}
+
 function defineValueFields(step: WorksheetStep): Record<string, Schema> {
   const text = string().defined();
   switch (step.type) {

@@ -108,3 +108,8 @@ export function buildResultBlocks(worksheet: Worksheet, answers: WorksheetAnswer
   const otherItems = items.filter(({ stepId }) => !shownStepIds.includes(stepId));
   return otherItems.length > 0 ? [...blocks, { layout: 'answers', items: otherItems }] : blocks;
 }
+
+/** Returns the rows of a `boxes` block, which has two columns. */
+export function pairItems(items: readonly AnswerItem[]): AnswerItem[][] {
+  return items.flatMap((_, index) => (index % 2 === 0 ? [items.slice(index, index + 2)] : []));
+}

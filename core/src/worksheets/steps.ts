@@ -1,4 +1,4 @@
-import type { WorksheetAnswer, WorksheetAnswers } from './answers';
+import type { ChainLink, WorksheetAnswer, WorksheetAnswers } from './answers';
 import type { Conditions, Worksheet, WorksheetStep } from './definition';
 
 export const MAX_WORKSHEET_RATING = 5;
@@ -11,6 +11,10 @@ export const ADDED_TEXT_STEP_ID = 'addedText';
 
 export function getChosenOptionIds(answer: WorksheetAnswer | undefined): string[] {
   return answer?.type === 'choice' ? answer.optionIds : [];
+}
+
+export function getChainLinks(answer: WorksheetAnswer | undefined): ChainLink[] {
+  return answer?.type === 'links' ? answer.links : [];
 }
 
 export function areConditionsMet(

@@ -1,4 +1,4 @@
-import { addDays, getMonthRange, getWeekday, listDates } from '@midpath/core';
+import { addDays, ALL_DATES, getMonthRange, getWeekday, listDates } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface MonthCalendarProps {
   selectedDate: string;
+  /** Earlier dates cannot be chosen. */
+  minDate?: string;
   /** Later dates cannot be chosen. */
   maxDate: string;
   filledDates?: readonly string[];
@@ -24,6 +26,7 @@ const WEEK_HEIGHT = sizes.touchTarget + spacing.xs;
 
 export function MonthCalendar({
   selectedDate,
+  minDate = ALL_DATES.startDate,
   maxDate,
   filledDates = [],
   onSelect,
@@ -50,7 +53,7 @@ export function MonthCalendar({
           aria-label={describeDay(date, isFilled)}
           aria-selected={date === selectedDate}
           appearance={date === selectedDate ? 'selected' : unselectedAppearance}
-          disabled={date > maxDate}
+          disabled={date < minDate || date > maxDate}
           onPress={() => onSelect(date)}
         />
       </View>
@@ -65,6 +68,7 @@ export function MonthCalendar({
           icon="chevron-back"
           tone="neutral"
           label={t('previousMonth')}
+          disabled={month.startDate <= minDate}
           onPress={() => showMonth(addDays(month.startDate, -1))}
         />
         <Text variant="heading" role="heading" aria-live="polite" align="center">

@@ -1,5 +1,17 @@
-import type { ChainAnalysisAnswers, ChainAnalysisStep, JournalFormValues } from '@midpath/core';
+import {
+  CHAIN_WORKSHEET_ID,
+  convertHtmlToText,
+  listTypedTexts,
+  type EntryCategory,
+  type JournalFormValues,
+} from '@midpath/core';
+import {
+  readWorksheetDraft,
+  useOpenWorksheetDraft,
+  type StoredWorksheetDraft,
+} from '@/features/worksheets';
 import { useDraft, useDrafts, type Draft, type Load } from '@/store';
+import { useOpenJournalEntry } from './useOpenJournalEntry';
 
 const DRAFT_SCOPE = 'journalDrafts';
 
@@ -10,22 +22,52 @@ export interface EntryDraft {
   date: string;
   name: string;
   changes: Partial<JournalFormValues>;
+  /** The values that `changes` replace, which are the base for a merge. Release 1.0 stored none. */
+  shownFields?: Partial<JournalFormValues>;
 }
 
-export interface ChainAnalysisDraft {
-  kind: 'chainAnalysis';
-  entryId: string;
+export interface DraftSummary {
+  key: string;
+  category: EntryCategory;
+  title: string;
   date: string;
-  step: ChainAnalysisStep;
-  answers: ChainAnalysisAnswers;
+  /** Everything that was typed, as plain text. */
+  text: string;
+  openDraft: () => void;
 }
 
-export type JournalDraft = EntryDraft | ChainAnalysisDraft;
-
-export function useJournalDraft<Value extends JournalDraft>(key: string): Draft<Value> {
-  return useDraft(`${DRAFT_SCOPE}/${key}`);
+export function useEntryDraft(entryId: string): Draft<EntryDraft> {
+  return useDraft(`${DRAFT_SCOPE}/entries/${entryId}`);
 }
 
-export function useJournalDrafts(): Load & { values: Map<string, JournalDraft> } {
-  return useDrafts(DRAFT_SCOPE);
+/** Lists every unfinished entry, worksheet and chain. */
+export function useDraftSummaries(): Load & { drafts: DraftSummary[] } {
+  const { values, ...load } = useDrafts<EntryDraft | StoredWorksheetDraft>(DRAFT_SCOPE);
+  const openEntry = useOpenJournalEntry();
+  const openWorksheetDraft = useOpenWorksheetDraft();
+
+  const drafts = Array.from(values, ([key, value]): DraftSummary => {
+    const { entryId, date } = value;
+    if (value.kind === 'freeText') {
+      const text = convertHtmlToText(value.changes.body ?? '');
+      return {
+        key,
+        category: 'entry',
+        title: value.name,
+        date,
+        text,
+        openDraft: () => openEntry({ id: entryId, date }),
+      };
+    }
+    const draft = readWorksheetDraft(value);
+    return {
+      key,
+      category: draft.worksheetId === CHAIN_WORKSHEET_ID ? 'chain' : 'worksheet',
+      title: draft.title,
+      date,
+      text: Object.values(draft.answers).flatMap(listTypedTexts).join('\n'),
+      openDraft: () => openWorksheetDraft(draft),
+    };
+  });
+  return { ...load, drafts };
 }

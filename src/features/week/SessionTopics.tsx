@@ -25,14 +25,14 @@ export function SessionTopics({
   const topics = table.dates.flatMap((date, dayIndex) => {
     const target = table.targets.find(({ acted }) => acted[dayIndex]);
     const entryId = chainAnalyses.find((entry) => entry.date === date)?.id;
-    return target ? [{ date, behavior: target.label, entryId }] : [];
+    return target ? [{ date, target: { id: target.targetId, label: target.label }, entryId }] : [];
   });
 
   if (topics.length === 0) return null;
   return (
     <Card title={t('session.title')} style={{ gap: 0, paddingBottom: spacing.sm }}>
       <Separated>
-        {topics.map(({ date, behavior, entryId }) => (
+        {topics.map(({ date, target, entryId }) => (
           <ListRow
             key={date}
             icon="git-commit-outline"
@@ -42,7 +42,7 @@ export function SessionTopics({
             onPress={() =>
               entryId
                 ? navigation.navigate('JournalEditor', { date, entryId })
-                : navigation.navigate('ChainAnalysis', { date, behavior })
+                : navigation.navigate('ChainAnalysis', { date, target })
             }
           />
         ))}

@@ -1,20 +1,22 @@
+import { MAX_JOURNAL_BODY_LENGTH } from '@midpath/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StackScreen } from '@/components/layout';
-import { Button, Card, HStack, IconButton, Notice, VStack } from '@/components/ui';
+import { Button, Card, HStack, IconButton, Notice } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
+import { BringToSessionButton } from '@/features/topics';
 import { useLifecycle } from '@/hooks';
 import { useServices } from '@/services';
 import type { RichTextEditorHandle } from '@/services/editor/RichTextEditor';
 import { spacing, useIsLargeText } from '@/theme';
-import { BodyNotices } from '../BodyNotices';
+import { getEntryName } from '../getEntryName';
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { EntryDetails } from './EntryDetails';
 import { FormatToolbar } from './FormatToolbar';
+import { KeyboardPaddedView } from './KeyboardPaddedView';
 import { TitleField } from './TitleField';
 import { UnsavedEntryGuard } from './UnsavedEntryGuard';
 import { useEntryForm, type EntryFormOptions } from './useEntryForm';
@@ -24,14 +26,14 @@ const MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD = 700;
 export function EntryEditor(options: EntryFormOptions): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
   const { RichTextEditor } = useServices();
-  const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height: windowHeight } = useWindowDimensions();
   const isSpaceLimited = useIsLargeText() || windowHeight < MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD;
   const areDetailsVisible = !(isKeyboardVisible && isSpaceLimited);
   const form = useEntryForm(options);
-  const { control } = form;
+  const { control, savedEntry } = form;
   const body = useController({ control, name: 'body' });
+  const bodyLength = body.field.value.length;
   const date = useWatch({ control, name: 'date' });
   const editorRef = useRef<RichTextEditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<readonly unknown[]>([]);
@@ -58,53 +60,58 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
               onPress={dismissKeyboard}
             />
           )}
-          {!form.isNewEntry && <DeleteEntryButton onDelete={form.deleteEntry} />}
+          {savedEntry && <DeleteEntryButton onDelete={form.deleteEntry} />}
         </>
       }
     >
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        // The keyboard covers the home bar, so most of that padding is not needed above it.
-        keyboardVerticalOffset={spacing.sm - bottomPadding}
-        style={{ flex: 1 }}
-      >
-        <VStack
-          fill
-          gap="md"
-          style={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
-        >
-          {areDetailsVisible && <EntryDetails control={control} onOpenSheet={dismissKeyboard} />}
-          <Card style={{ flex: 1, gap: 0, padding: 0 }}>
-            <TitleField control={control} />
-            <RichTextEditor
-              ref={editorRef}
-              label={t('editor.body')}
-              placeholder={t('editor.bodyPlaceholder')}
-              html={body.field.value}
-              // The keyboard must not hide who can see the entry before the user has read it.
-              autoFocus={form.isNewEntry && !isSpaceLimited}
-              onChangeHtml={body.field.onChange}
-              onChangeFormats={setActiveFormats}
-            />
-          </Card>
-          {isBlankSubmission && <Notice message={t('editor.blank')} />}
-          <BodyNotices bodyLength={body.field.value.length} hasDraftWriteFailed={hasWriteFailed} />
-          {areDetailsVisible && <SharedWithNotice scope="journal" date={date} />}
-          <HStack justify="space-between" gap="sm">
-            <FormatToolbar
-              activeFormats={activeFormats}
-              onToggle={(format) => editorRef.current?.toggleFormat(format)}
-            />
-            <Button
-              isCompact
-              label={t('common:save')}
-              style={{ paddingHorizontal: spacing.xl }}
-              onPress={() => form.saveEntry()}
-            />
-          </HStack>
-        </VStack>
-      </KeyboardAvoidingView>
+      <KeyboardPaddedView>
+        {areDetailsVisible && <EntryDetails control={control} onOpenSheet={dismissKeyboard} />}
+        <Card style={{ flex: 1, gap: 0, padding: 0 }}>
+          <TitleField control={control} />
+          <RichTextEditor
+            ref={editorRef}
+            label={t('editor.body')}
+            placeholder={t('editor.bodyPlaceholder')}
+            html={body.field.value}
+            // The keyboard must not hide who can see the entry before the user has read it.
+            autoFocus={!savedEntry && !isSpaceLimited}
+            onChangeHtml={body.field.onChange}
+            onChangeFormats={setActiveFormats}
+          />
+        </Card>
+        {isBlankSubmission && <Notice message={t('editor.blank')} />}
+        {bodyLength > MAX_JOURNAL_BODY_LENGTH && (
+          <Notice
+            tone="danger"
+            message={t('editor.bodyTooLong', {
+              length: bodyLength,
+              limit: MAX_JOURNAL_BODY_LENGTH,
+            })}
+          />
+        )}
+        {hasWriteFailed && <Notice tone="danger" message={t('editor.draftNotStored')} />}
+        {savedEntry && !isKeyboardVisible && (
+          <BringToSessionButton
+            variant="card"
+            text={getEntryName(savedEntry)}
+            sourceDate={savedEntry.date}
+            journalEntryId={savedEntry.id}
+          />
+        )}
+        {areDetailsVisible && <SharedWithNotice scope="journal" date={date} />}
+        <HStack justify="space-between" gap="sm">
+          <FormatToolbar
+            activeFormats={activeFormats}
+            onToggle={(format) => editorRef.current?.toggleFormat(format)}
+          />
+          <Button
+            isCompact
+            label={t('common:save')}
+            style={{ paddingHorizontal: spacing.xl }}
+            onPress={() => form.saveEntry()}
+          />
+        </HStack>
+      </KeyboardPaddedView>
       <UnsavedEntryGuard form={form} canKeepDraft={!hasWriteFailed} onOpen={dismissKeyboard} />
     </StackScreen>
   );

@@ -1,26 +1,23 @@
-import type { ReactElement } from 'react';
-import { StackScreen } from '@/components/layout';
-import { LoadState } from '@/components/states';
+import { useState, type ReactElement } from 'react';
+import { EntryLoader, WorksheetResult } from '@/features/worksheets';
 import type { ScreenProps } from '@/hooks';
-import { combineLoads, useRangeLoad } from '@/store';
-import { useJournalDraft, type EntryDraft } from '../drafts';
+import { selectRow, useAppSelector } from '@/store';
+import { useEntryDraft } from '../drafts';
 import { EntryEditor } from './EntryEditor';
 
-const COLLECTIONS = ['journalEntries'] as const;
-
-/** Loads the entry and its draft, which the editor then reads once. */
 export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>): ReactElement {
   const { entryId, date } = route.params;
-  const rowLoad = useRangeLoad(COLLECTIONS, { startDate: date, endDate: date });
-  const storedDraft = useJournalDraft<EntryDraft>(`entries/${entryId}`);
-  const load = combineLoads(rowLoad, storedDraft);
+  const storedDraft = useEntryDraft(entryId);
+  // Release 1.0 edits a worksheet's body as text, and can have left a draft of that.
+  const [hasTextDraft] = useState(storedDraft.value !== undefined);
+  const worksheetId = useAppSelector(
+    (state) => selectRow(state, 'journalEntries', entryId)?.worksheetId,
+  );
 
-  if (load.status === 'loading' || load.status === 'failed') {
-    return (
-      <StackScreen>
-        <LoadState load={load} skeletonHeights={[420]} />
-      </StackScreen>
-    );
-  }
-  return <EntryEditor key={entryId} entryId={entryId} date={date} storedDraft={storedDraft} />;
+  if (worksheetId && !hasTextDraft) return <WorksheetResult entryId={entryId} date={date} />;
+  return (
+    <EntryLoader date={date} draftLoad={storedDraft}>
+      <EntryEditor key={entryId} entryId={entryId} date={date} storedDraft={storedDraft} />
+    </EntryLoader>
+  );
 }

@@ -33,10 +33,10 @@ export function UnsavedEntryGuard({
     onPress: blocked.resumeNavigation,
   };
   const discardAction: ButtonProps = {
-    label: t('common:discardChanges.discard'),
+    label: form.isUnchangedDraft ? t('editor.deleteDraft') : t('common:discardChanges.discard'),
     variant: 'tinted',
     tone: 'danger',
-    onPress: form.closeWithoutDraft,
+    onPress: form.isUnchangedDraft ? form.deleteDraft : form.discardChanges,
   };
 
   return (

@@ -6,6 +6,7 @@ import {
   MAX_JOURNAL_BODY_LENGTH,
   pickChangedFields,
   sanitizeJournalHtml,
+  type JournalEntry,
   type JournalFormValues,
 } from '@midpath/core';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -25,12 +26,38 @@ export interface EntryFormOptions {
 
 export interface EntryForm {
   control: Control<JournalFormValues>;
-  isNewEntry: boolean;
+  /** The entry as it was when the editor opened. Undefined for a new one. */
+  savedEntry: JournalEntry | undefined;
   hasUnsavedChanges: boolean;
+  /** True if the editor opened on a kept draft, and nothing has changed since. */
+  isUnchangedDraft: boolean;
   /** Each of these closes the screen when it succeeds. */
   saveEntry: () => Promise<void>;
   deleteEntry: () => Promise<void>;
-  closeWithoutDraft: () => Promise<void>;
+  deleteDraft: () => Promise<void>;
+  /** Undoes what changed since the editor opened, so a kept draft stays. */
+  discardChanges: () => Promise<void>;
+}
+
+/** Returns the values that the form's changes replace. A field that `draft` changed keeps the draft's base. */
+function getShownFields(
+  entry: JournalEntry | undefined,
+  draft: EntryDraft | undefined,
+  defaultDate: string,
+): JournalFormValues {
+  const { date = defaultDate, title = '', body = '', mood = null } = entry ?? {};
+  return {
+    date,
+    mood,
+    // An unknown base counts as empty, so that the merge keeps the saved text too.
+    title: draft?.changes.title === undefined ? title : '',
+    body: draft?.changes.body === undefined ? body : '',
+    ...draft?.shownFields,
+  };
+}
+
+function sanitizeBody(values: JournalFormValues): JournalFormValues {
+  return { ...values, body: sanitizeJournalHtml(values.body) };
 }
 
 /** Holds the typed values and stores each change as a draft. A pull never replaces them. */
@@ -41,59 +68,74 @@ export function useEntryForm({ entryId, date, storedDraft }: EntryFormOptions): 
   const deleteRow = useDeleteRow();
   const showToast = useToast();
   const entry = useRow('journalEntries', entryId);
-  const [isNewEntry] = useState(entry === undefined);
-  const [initialValues] = useState<JournalFormValues>(() => ({
-    date: entry?.date ?? date,
-    title: entry?.title ?? '',
-    body: sanitizeJournalHtml(entry?.body ?? ''),
-    mood: entry?.mood ?? null,
-  }));
-  const { control, handleSubmit, setValue } = useForm<JournalFormValues>({
+  const [savedEntry] = useState(entry);
+  const [keptDraft] = useState(storedDraft.value);
+  const shownFields = getShownFields(savedEntry, keptDraft, date);
+  const [baseValues] = useState(() => sanitizeBody(shownFields));
+  const [defaultValues] = useState(() =>
+    keptDraft ? sanitizeBody({ ...baseValues, ...keptDraft.changes }) : baseValues,
+  );
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { isDirty },
+  } = useForm<JournalFormValues>({
     mode: 'onChange',
     resolver: yupResolver(journalFormSchema),
-    defaultValues: { ...initialValues, ...storedDraft.value?.changes },
+    defaultValues,
   });
-  const values = { ...initialValues, ...useWatch({ control }) };
-  const changes = pickChangedFields(values, initialValues);
-  const hasChanges = isNewEntry ? !isBlankJournalEntry(values) : Object.keys(changes).length > 0;
+  const values = { ...defaultValues, ...useWatch({ control }) };
+  const changes = pickChangedFields(values, baseValues);
+  const hasChanges = savedEntry ? Object.keys(changes).length > 0 : !isBlankJournalEntry(values);
 
   const updateDraft = useEffectEvent(() =>
     storedDraft.setValue(
       hasChanges
-        ? { kind: 'freeText', entryId, date, name: getEntryName(values), changes }
+        ? {
+            kind: 'freeText',
+            entryId,
+            date,
+            name: getEntryName(values),
+            changes,
+            shownFields: pickChangedFields(shownFields, { ...shownFields, ...changes }),
+          }
         : undefined,
     ),
   );
   useEffect(() => void updateDraft(), [values.date, values.title, values.body, values.mood]);
 
-  async function closeWithoutDraft(): Promise<void> {
-    await storedDraft.setValue(undefined);
+  async function closeEditor(finalDraft: EntryDraft | undefined): Promise<void> {
+    await storedDraft.setValue(finalDraft);
     closeScreen();
   }
 
   async function saveValues(validValues: JournalFormValues): Promise<void> {
-    if (!hasChanges) return closeWithoutDraft();
-    // Sanitising is too slow for the schema, which runs on every keystroke.
-    const body = sanitizeJournalHtml(validValues.body);
+    if (!hasChanges) return closeEditor(undefined);
+    // Sanitizing is too slow for the schema, which runs on every keystroke.
+    const finalValues = sanitizeBody(validValues);
     // Escaping can take the body past its limit, which the form then reports.
-    if (body.length > MAX_JOURNAL_BODY_LENGTH) return setValue('body', body);
-    const edit = buildJournalEdit(entryId, { ...validValues, body }, initialValues);
-    if (!(await saveEdits([edit]))) return;
+    if (finalValues.body.length > MAX_JOURNAL_BODY_LENGTH)
+      return setValue('body', finalValues.body);
+    const fields = { ...shownFields, ...pickChangedFields(finalValues, baseValues) };
+    if (!(await saveEdits([buildJournalEdit(entryId, fields, shownFields)]))) return;
     showToast({ message: t('editor.saved') });
-    await closeWithoutDraft();
+    await closeEditor(undefined);
   }
 
   async function deleteEntry(): Promise<void> {
     if (entry && (await deleteRow('journalEntries', entry, t('editor.deleted'))))
-      await closeWithoutDraft();
+      await closeEditor(undefined);
   }
 
   return {
     control,
-    isNewEntry,
-    hasUnsavedChanges: hasChanges && !isClosing,
+    savedEntry,
+    hasUnsavedChanges: (hasChanges || keptDraft !== undefined) && !isClosing,
+    isUnchangedDraft: keptDraft !== undefined && !isDirty,
     saveEntry: handleSubmit(saveValues),
     deleteEntry,
-    closeWithoutDraft,
+    deleteDraft: () => closeEditor(undefined),
+    discardChanges: () => closeEditor(keptDraft),
   };
 }

@@ -1,42 +1,37 @@
-import { getJournalPreview, type JournalEntry } from '@midpath/core';
+import { getEntryCategory, getEntryPreview, type JournalEntry } from '@midpath/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, HStack, Icon, MoodFace, Text } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { Badge, Card, HStack, MoodFace, Text } from '@/components/ui';
 import { formatDate, getMoodLabel } from '@/i18n';
 import { createStyleHook, radii, spacing, useTheme } from '@/theme';
+import { CATEGORY_APPEARANCES } from '../categoryAppearances';
+import { useOpenJournalEntry } from '../useOpenJournalEntry';
 
-export const EntryCard = memo(function EntryCard({
-  entry,
-  query,
-}: {
-  entry: JournalEntry;
-  query: string;
-}): ReactElement {
+export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
   const { t } = useTranslation('journal');
-  const navigation = useAppNavigation();
-  const { id: entryId, date, title, mood, kind } = entry;
-  const preview = getJournalPreview(entry, query);
+  const openEntry = useOpenJournalEntry();
+  const { date, title, mood } = entry;
+  const category = getEntryCategory(entry);
+  const categoryLabel = category !== 'entry' && t(`categories.${category}`);
+  const preview = getEntryPreview(entry);
   const moodLabel = mood !== null && t('editor.moodValue', { label: getMoodLabel(mood) });
 
   return (
     <Card
-      aria-label={[title, formatDate(date, 'long'), moodLabel, preview].filter(Boolean).join('. ')}
+      aria-label={[title, categoryLabel, formatDate(date, 'long'), moodLabel, preview]
+        .filter(Boolean)
+        .join('. ')}
       style={{ gap: spacing.sm }}
-      onPress={() => navigation.navigate('JournalEditor', { entryId, date })}
+      onPress={() => openEntry(entry)}
     >
-      <HStack wrap justify="space-between" gap="sm">
-        <Text variant="overline" tone="secondary">
+      <HStack wrap gap="sm">
+        <Text variant="overline" tone="secondary" style={{ flexGrow: 1 }}>
           {formatDate(date, 'short')}
         </Text>
+        {categoryLabel && <Badge {...CATEGORY_APPEARANCES[category]} label={categoryLabel} />}
         {mood !== null && <MoodBadge mood={mood} />}
       </HStack>
-      {title !== '' && (
-        <HStack gap="sm">
-          {kind === 'chainAnalysis' && <Icon name="git-commit-outline" tone="accent" />}
-          <Text variant="heading">{title}</Text>
-        </HStack>
-      )}
+      {title !== '' && <Text variant="heading">{title}</Text>}
       {preview !== '' && (
         <Text tone="secondary" numberOfLines={4}>
           {preview}

@@ -1,20 +1,29 @@
-import { getMonth, searchJournalEntries, type JournalEntry } from '@midpath/core';
+import { getMonth, type JournalEntry } from '@midpath/core';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import { EmptyState, ListCell, SearchField, SectionHeader, VStack } from '@/components/ui';
+import {
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  ListCell,
+  SectionHeader,
+  VStack,
+} from '@/components/ui';
 import { useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { spacing } from '@/theme';
-import { DeletedEntries } from './DeletedEntries';
+import { CATEGORY_APPEARANCES } from '../categoryAppearances';
+import { DeletedEntriesSheet } from './DeletedEntriesSheet';
 import { DraftList } from './DraftList';
 import { EntryCard } from './EntryCard';
 import { FirstEntryPrompt, NewEntryButtons } from './NewEntryActions';
-import { useJournalEntries } from './useJournalEntries';
+import { JOURNAL_COLLECTIONS, useJournalEntries, type JournalFilter } from './useJournalEntries';
 
-const COLLECTIONS = ['journalEntries'] as const;
+const FILTERS: JournalFilter[] = ['all', 'entry', 'worksheet', 'chain'];
 
 interface ListItem {
   entry: JournalEntry;
@@ -28,44 +37,54 @@ function buildListItems(entries: readonly JournalEntry[]): ListItem[] {
   }));
 }
 
+function renderItem({ item: { entry, isFirstOfMonth } }: { item: ListItem }): ReactElement {
+  return (
+    <VStack gap="md" style={{ paddingTop: spacing.md }}>
+      {isFirstOfMonth && <SectionHeader title={formatDate(entry.date, 'monthYear')} />}
+      <EntryCard entry={entry} />
+    </VStack>
+  );
+}
+
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
-  const listPadding = useListPadding();
-  const refreshControl = useRefreshControl(useRefresh(COLLECTIONS));
-  const { entries, deletedEntries, ...load } = useJournalEntries();
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
-  const items = useMemo(
-    () => buildListItems(searchJournalEntries(entries, query)),
-    [entries, query],
-  );
-  const isSearching = typedQuery !== '';
-  const isComplete = load.status === 'ready';
-  const isFirstUse = isComplete && entries.length === 0 && !isSearching;
+  const scrollProps = {
+    contentContainerStyle: useListPadding(),
+    refreshControl: useRefreshControl(useRefresh(JOURNAL_COLLECTIONS)),
+  };
+  const [filter, setFilter] = useState<JournalFilter>('all');
+  const [isShowingDeleted, setIsShowingDeleted] = useState(false);
+  const { entries, totalCount, hasDeletedEntries, loadMore, ...load } = useJournalEntries(filter);
+  const items = useMemo(() => buildListItems(entries), [entries]);
+  const isFirstUse = totalCount === 0;
 
   const header = (
     <VStack gap="md">
-      {!isFirstUse && (
-        <>
-          <SearchField label={t('search')} value={typedQuery} onChangeText={setTypedQuery} />
-          {!isSearching && <NewEntryButtons />}
-        </>
+      {!isFirstUse && <NewEntryButtons />}
+      <DraftList />
+      <UpdateNotice collections={JOURNAL_COLLECTIONS} />
+      {isFirstUse ? (
+        <FirstEntryPrompt />
+      ) : (
+        <ChipGroup
+          label={t('filters.label')}
+          options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
       )}
-      {!isSearching && <DraftList />}
-      <UpdateNotice collections={COLLECTIONS} />
-      {isFirstUse && <FirstEntryPrompt />}
     </VStack>
   );
 
   const footer = (
     <VStack gap="md" style={{ paddingTop: spacing.md }}>
-      <LoadState load={load} skeletonHeights={[150, 150]} showsPartialContent />
-      {isComplete && isSearching && items.length === 0 && (
+      <LoadState load={load} skeletonHeights={[150]} showsPartialContent />
+      {filter !== 'all' && Boolean(totalCount) && entries.length === 0 && (
         <EmptyState
-          icon="search-outline"
+          icon={CATEGORY_APPEARANCES[filter].icon}
           palette="sky"
-          title={t('noMatches.title')}
-          message={t('noMatches.message')}
+          title={t(`emptyFilter.${filter}.title`)}
+          message={t(`emptyFilter.${filter}.message`)}
         />
       )}
     </VStack>
@@ -75,32 +94,38 @@ export function JournalScreen(): ReactElement {
     <TabScreen
       isScrollable={false}
       title={t('title')}
-      overline={
-        isComplete && entries.length > 0
-          ? t('entryCount', { count: entries.length })
-          : t('overline')
+      overline={totalCount ? t('entryCount', { count: totalCount }) : t('overline')}
+      action={
+        (hasDeletedEntries || totalCount === null) && (
+          <IconButton
+            icon="archive-outline"
+            label={t('deleted.title')}
+            onPress={() => setIsShowingDeleted(true)}
+          />
+        )
       }
-      action={deletedEntries.length > 0 && <DeletedEntries entries={deletedEntries} />}
     >
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={items}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item: { entry, isFirstOfMonth } }) => (
-          <VStack gap="md" style={{ paddingTop: spacing.md }}>
-            {isFirstOfMonth && <SectionHeader title={formatDate(entry.date, 'monthYear')} />}
-            <EntryCard entry={entry} query={query} />
-          </VStack>
-        )}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        // Otherwise a new entry, or a wider search, is inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={listPadding}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
+      {/* A FlashList that becomes empty while its screen is covered can stay blank afterwards. */}
+      {items.length === 0 ? (
+        <ScrollView {...scrollProps}>
+          {header}
+          {footer}
+        </ScrollView>
+      ) : (
+        <FlashList
+          {...scrollProps}
+          CellRendererComponent={ListCell}
+          data={items}
+          keyExtractor={({ entry }) => entry.id}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          // Otherwise a new entry, or a wider filter, is inserted above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={loadMore}
+        />
+      )}
+      {isShowingDeleted && <DeletedEntriesSheet onClose={() => setIsShowingDeleted(false)} />}
     </TabScreen>
   );
 }

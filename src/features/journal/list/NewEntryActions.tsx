@@ -1,46 +1,59 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, HStack, ListRow, RowGroup } from '@/components/ui';
+import { NewChainSheet, WorksheetsRow } from '@/features/worksheets';
 import { useAppNavigation, useToday } from '@/hooks';
 import { useServices } from '@/services';
+import { CATEGORY_APPEARANCES } from '../categoryAppearances';
 
-function useNewEntryActions(): { startEntry: () => void; startChainAnalysis: () => void } {
+interface NewEntryActions {
+  startEntry: () => void;
+  startChain: () => void;
+  chainSheet: ReactNode;
+}
+
+function useNewEntryActions(): NewEntryActions {
   const navigation = useAppNavigation();
   const { createId } = useServices();
   const date = useToday();
+  const [isStartingChain, setIsStartingChain] = useState(false);
   return {
     startEntry: () => navigation.navigate('JournalEditor', { entryId: createId(), date }),
-    startChainAnalysis: () => navigation.navigate('ChainAnalysis', { date }),
+    startChain: () => setIsStartingChain(true),
+    chainSheet: isStartingChain && <NewChainSheet onClose={() => setIsStartingChain(false)} />,
   };
 }
 
 export function NewEntryButtons(): ReactElement {
   const { t } = useTranslation('journal');
-  const { startEntry, startChainAnalysis } = useNewEntryActions();
+  const navigation = useAppNavigation();
+  const { startEntry, startChain, chainSheet } = useNewEntryActions();
+  const buttonProps = { isCompact: true, style: { flexGrow: 1 } };
   return (
     <HStack wrap gap="sm">
+      <Button {...buttonProps} icon="create-outline" label={t('newEntry')} onPress={startEntry} />
       <Button
-        isCompact
-        icon="create-outline"
-        label={t('newEntry')}
-        style={{ flexGrow: 1 }}
-        onPress={startEntry}
-      />
-      <Button
-        isCompact
+        {...buttonProps}
         variant="card"
-        icon="git-commit-outline"
-        label={t('chain.title')}
-        style={{ flexGrow: 1 }}
-        onPress={startChainAnalysis}
+        label={t('start.worksheet')}
+        aria-label={t('start.worksheetLabel')}
+        onPress={() => navigation.navigate('Worksheets')}
       />
+      <Button
+        {...buttonProps}
+        variant="card"
+        label={t('start.chain')}
+        aria-label={t('start.chainLabel')}
+        onPress={startChain}
+      />
+      {chainSheet}
     </HStack>
   );
 }
 
 export function FirstEntryPrompt(): ReactElement {
-  const { t } = useTranslation('journal');
-  const { startEntry, startChainAnalysis } = useNewEntryActions();
+  const { t } = useTranslation(['journal', 'worksheets']);
+  const { startEntry, startChain, chainSheet } = useNewEntryActions();
   return (
     <>
       <EmptyState
@@ -50,14 +63,15 @@ export function FirstEntryPrompt(): ReactElement {
         action={{ label: t('newEntry'), icon: 'create-outline', onPress: startEntry }}
       />
       <RowGroup>
+        <WorksheetsRow />
         <ListRow
-          icon="git-commit-outline"
-          tone="accent"
-          title={t('chain.title')}
-          subtitle={t('chain.summary')}
-          onPress={startChainAnalysis}
+          {...CATEGORY_APPEARANCES.chain}
+          title={t('categories.chain')}
+          subtitle={t('worksheets:chain.summary')}
+          onPress={startChain}
         />
       </RowGroup>
+      {chainSheet}
     </>
   );
 }

@@ -1,51 +1,76 @@
 import {
+  addDays,
   ALL_DATES,
-  getRangeEndingOn,
-  indexJournalEntry,
+  getEntryCategory,
+  getMonthRange,
   isLiveRow,
   sortJournalEntries,
+  type DateRange,
+  type EntryCategory,
   type JournalEntry,
 } from '@midpath/core';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useToday } from '@/hooks';
-import { useRangeLoad, useRowsInRange, type Load } from '@/store';
+import { useRowsInRange, type Load } from '@/store';
 
-const COLLECTIONS = ['journalEntries'] as const;
-const RECENT_DAY_COUNT = 60;
-/** Small enough that a batch fits within a frame. */
-const INDEX_BATCH_SIZE = 20;
+export const JOURNAL_COLLECTIONS = ['journalEntries'] as const;
+
+/** How far back each load reaches, to the start of that month. The load after these reads the rest. */
+const STAGE_DAY_COUNTS = [0, 31, 120, 730];
+/** About a screen of entries. */
+const PAGE_SIZE = 6;
+
+export type JournalFilter = EntryCategory | 'all';
 
 interface JournalEntries extends Load {
+  /** The loaded entries that pass the filter, latest first. */
   entries: JournalEntry[];
-  deletedEntries: JournalEntry[];
+  /** The number of entries of every category, or null while earlier months are not loaded. */
+  totalCount: number | null;
+  hasDeletedEntries: boolean;
+  loadMore: () => void;
 }
 
-/** Returns the loaded entries, latest first. Recent months load first, and the rest behind them. */
-export function useJournalEntries(): JournalEntries {
-  useRangeLoad(COLLECTIONS, getRangeEndingOn(useToday(), RECENT_DAY_COUNT));
-  const { rows, ...load } = useRowsInRange(COLLECTIONS, ALL_DATES);
-  const lists = useMemo(() => {
-    const sortedRows = sortJournalEntries(rows.journalEntries);
-    return {
-      entries: sortedRows.filter(isLiveRow),
-      deletedEntries: sortedRows.filter((row) => !isLiveRow(row)),
-    };
-  }, [rows]);
-  useBackgroundIndexing(lists.entries);
-  return { ...load, ...lists };
+function getStageRange(today: string, stageIndex: number): DateRange {
+  const dayCount = STAGE_DAY_COUNTS[stageIndex];
+  if (dayCount === undefined) return ALL_DATES;
+  // Travel can leave an entry dated tomorrow.
+  return {
+    startDate: getMonthRange(addDays(today, -dayCount)).startDate,
+    endDate: addDays(today, 1),
+  };
 }
 
-/** Indexes `entries` between frames, so that the first search does not have to. */
-function useBackgroundIndexing(entries: readonly JournalEntry[]): void {
+/** Loads earlier months only until the list has a page to show, so its cost does not grow with the journal. */
+export function useJournalEntries(filter: JournalFilter): JournalEntries {
+  const [stageIndex, setStageIndex] = useState(0);
+  const [minEntryCount, setMinEntryCount] = useState(PAGE_SIZE);
+  const { rows, ...load } = useRowsInRange(
+    JOURNAL_COLLECTIONS,
+    getStageRange(useToday(), stageIndex),
+  );
+  const liveEntries = useMemo(
+    () => sortJournalEntries(rows.journalEntries.filter(isLiveRow)),
+    [rows],
+  );
+  const entries = useMemo(
+    () => liveEntries.filter((entry) => filter === 'all' || getEntryCategory(entry) === filter),
+    [filter, liveEntries],
+  );
+
+  const isLastStage = stageIndex === STAGE_DAY_COUNTS.length;
+  const isStageLoaded = load.status === 'ready' || load.status === 'restoring';
+  const needsNextStage = isStageLoaded && !isLastStage && entries.length < minEntryCount;
   useEffect(() => {
-    let timer = setTimeout(() => indexBatch(0));
+    if (needsNextStage) setStageIndex(stageIndex + 1);
+  }, [needsNextStage, stageIndex]);
 
-    function indexBatch(startIndex: number): void {
-      const endIndex = startIndex + INDEX_BATCH_SIZE;
-      entries.slice(startIndex, endIndex).forEach(indexJournalEntry);
-      if (endIndex < entries.length) timer = setTimeout(() => indexBatch(endIndex));
-    }
-
-    return () => clearTimeout(timer);
-  }, [entries]);
+  return {
+    ...load,
+    status: needsNextStage ? 'loading' : load.status,
+    entries,
+    totalCount: isLastStage && load.status === 'ready' ? liveEntries.length : null,
+    hasDeletedEntries: liveEntries.length < rows.journalEntries.length,
+    loadMore: () => setMinEntryCount(entries.length + PAGE_SIZE),
+  };
 }

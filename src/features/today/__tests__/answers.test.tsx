@@ -127,7 +127,7 @@ it('offers a chain analysis of the behaviour after "acted"', async () => {
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'ChainAnalysis',
-    params: { date: today, behavior: 'Self-harm' },
+    params: { date: today, target: { label: 'Self-harm' } },
   });
 });
 

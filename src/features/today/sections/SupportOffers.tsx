@@ -11,7 +11,11 @@ import { listRowsInRange } from '@/sync';
 export function SupportOffers({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation('today');
   const navigation = useAppNavigation();
-  const { isCrisisHelpOffered, actedLabel } = useAppSelector((state) => {
+  const {
+    isCrisisHelpOffered,
+    actedLabel,
+    actedTargetId = '',
+  } = useAppSelector((state) => {
     const answers = listRowsInRange(state.account, 'entryTargets', {
       startDate: date,
       endDate: date,
@@ -19,6 +23,7 @@ export function SupportOffers({ date }: { date: string }): ReactElement | null {
     return {
       isCrisisHelpOffered: answers.some(shouldOfferCrisisHelp),
       actedLabel: answers.find(({ acted }) => acted)?.label,
+      actedTargetId: answers.find(({ acted }) => acted)?.targetId,
     };
   }, shallowEqual);
 
@@ -39,7 +44,12 @@ export function SupportOffers({ date }: { date: string }): ReactElement | null {
           tone="accent"
           title={t('chainOffer.title')}
           subtitle={t('chainOffer.subtitle')}
-          onPress={() => navigation.navigate('ChainAnalysis', { date, behavior: actedLabel })}
+          onPress={() =>
+            navigation.navigate('ChainAnalysis', {
+              date,
+              target: { id: actedTargetId, label: actedLabel },
+            })
+          }
         />
       )}
     </RowGroup>

@@ -103,7 +103,7 @@ it('starts a chain analysis from a day with an "acted"', async () => {
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'ChainAnalysis',
-    params: { date: '2020-03-13', behavior: 'Self-harm' },
+    params: { date: '2020-03-13', target: { label: 'Self-harm' } },
   });
 });
 

@@ -1,0 +1,3 @@
+export { HomeworkSection } from './HomeworkSection';
+export { NextHomeworkRow } from './NextHomeworkRow';
+export { SetHomeworkButton } from './SetHomeworkButton';
