@@ -1,5 +1,6 @@
 import { array, boolean, object, type InferType } from 'yup';
 import {
+  copiedLabelField,
   defineEnum,
   defineInteger,
   defineText,
@@ -84,6 +85,7 @@ const entryItemFields = { entryId: localDateField, date: localDateField };
 export const entryTargetSchema = object({
   ...entryItemFields,
   ...targetDetailFields,
+  label: copiedLabelField,
   targetId: idField,
   rating: defineInteger(0, MAX_TARGET_RATING).nullable(),
   acted: boolean().defined().nullable(),
@@ -100,7 +102,7 @@ const voiceCheckInSchema = object({
 export const entrySkillSchema = object({
   ...entryItemFields,
   skillId: idField,
-  label: labelField,
+  label: copiedLabelField,
   module: skillModuleField,
   rating: skillRatingField.nullable(),
   /** Appended by the server only, with strictly increasing `checkedInAt`. */
@@ -110,6 +112,7 @@ export const entrySkillSchema = object({
 export const entryActivitySchema = object({
   ...entryItemFields,
   ...activityDetailFields,
+  label: copiedLabelField,
   activityId: idField,
   /** Minutes, or a toggle's 1 for yes and 0 for no. */
   value: defineInteger(0, MAX_ACTIVITY_MINUTES).nullable(),

@@ -1,5 +1,6 @@
 import { array, number, string, type NumberSchema, type StringSchema } from 'yup';
 import { isLocalDate } from '../dates';
+import { hasVisibleCharacter } from '../text';
 
 export const MAX_LABEL_LENGTH = 60;
 
@@ -7,9 +8,14 @@ export function defineInteger(minimum: number, maximum: number): NumberSchema<nu
   return number().integer().min(minimum).max(maximum).defined();
 }
 
-/** Trimmed text of 1 to `maxLength` characters. */
+/** Trimmed text of 1 to `maxLength` characters, of which at least one is visible. */
 export function defineRequiredText(maxLength: number): StringSchema<string> {
-  return string().trim().required().max(maxLength);
+  return string().trim().required().max(maxLength).test({
+    name: 'required',
+    message: '${path} must have a visible character',
+    skipAbsent: true,
+    test: hasVisibleCharacter,
+  });
 }
 
 /** Text of 0 to `maxLength` characters, stored as typed. */
@@ -21,11 +27,15 @@ export function defineEnum<Value extends string>(values: readonly Value[]): Stri
   return string<Value>().oneOf(values).required() as StringSchema<Value>;
 }
 
+/** Firestore reserves the ids that start and end with two underscores. */
 export const idField = string()
   .defined()
-  .matches(/^[\w-]{1,128}$/);
+  .matches(/^(?!__.*__$)[\w-]{1,128}$/);
 
 export const labelField = defineRequiredText(MAX_LABEL_LENGTH);
+
+/** An answer copies its item's stored label, which the rules allow to have no visible character. */
+export const copiedLabelField = string().trim().required().max(MAX_LABEL_LENGTH);
 
 export const orderField = defineInteger(0, 1_000_000);
 
