@@ -5,8 +5,16 @@ const INLINE_TAGS = ['b', 'strong', 'i', 'em', 'u'];
 /** A browser adds these while editing, to carry styles. Their text is kept. */
 const WRAPPER_TAGS = ['span', 'font', 'a'];
 
+function formatBareTag(tag: string, source: string, isClosing = false): string {
+  if (isClosing) return `</${tag}>`;
+  return source.endsWith('/>') ? `<${tag} />` : `<${tag}>`;
+}
+
 const htmlFilter = new FilterXSS({
   allowList: Object.fromEntries([...BLOCK_TAGS, ...INLINE_TAGS, 'br'].map((tag) => [tag, []])),
+  // No attribute is kept, so this skips the library's attribute parser, which takes quadratic time.
+  onTag: (tag, source, { isWhite, isClosing }) =>
+    isWhite ? formatBareTag(tag, source, isClosing) : undefined,
   onIgnoreTag: (tag) => (WRAPPER_TAGS.includes(tag) ? '' : undefined),
 });
 

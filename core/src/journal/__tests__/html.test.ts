@@ -1,6 +1,20 @@
 import fc from 'fast-check';
 import { convertHtmlToText, convertTextToHtml, sanitizeJournalHtml } from '../html';
 
+const MARKUP_FRAGMENTS = [
+  ' ',
+  ...`< > </ /> " ' = <b <div> <span <img script onerror <!-- -->`.split(' '),
+];
+
+function assertForAnyMarkup(assertProperty) {
+  const markup = fc.string({
+    unit: fc.constantFrom(...MARKUP_FRAGMENTS),
+    maxLength: 60,
+    size: 'max',
+  });
+  fc.assert(fc.property(markup, assertProperty), { numRuns: 2000, seed: 1 });
+}
+
 describe('sanitizeJournalHtml', () => {
   it('keeps the editor’s formatting', () => {
     const html = '<h3>A</h3><div><b>b</b><i>c</i><br></div><ul><li>d</li></ul><ol><li>e</li></ol>';
@@ -22,30 +36,22 @@ describe('sanitizeJournalHtml', () => {
     expect(sanitizeJournalHtml('<span style="font-size: 1em">a</span>')).toBe('a');
   });
 
+  it('removes half a million attributes from one tag', () => {
+    expect(sanitizeJournalHtml(`<div${' a'.repeat(500_000)}>b</div>`)).toBe('<div>b</div>');
+  });
+
   it('leaves only bare formatting tags, whatever the input', () => {
-    const fragments = fc.constantFrom(
-      '<',
-      '>',
-      '</',
-      '"',
-      "'",
-      '=',
-      ' ',
-      '<b',
-      '<div>',
-      '<span',
-      '<img',
-      'script',
-      'onerror',
-      '<!--',
-      '-->',
-    );
-    fc.assert(
-      fc.property(fc.string({ unit: fragments, maxLength: 30 }), (html) => {
-        const remainder = sanitizeJournalHtml(html).replace(/<\/?(b|div)( \/)?>/g, '');
-        expect(remainder).not.toMatch(/[<>]/);
-      }),
-    );
+    assertForAnyMarkup((html) => {
+      const remainder = sanitizeJournalHtml(html).replace(/<\/?(b|div)( \/)?>/g, '');
+      expect(remainder).not.toMatch(/[<>]/);
+    });
+  });
+
+  it('does not change its own output, whatever the input', () => {
+    assertForAnyMarkup((html) => {
+      const sanitizedHtml = sanitizeJournalHtml(html);
+      expect(sanitizeJournalHtml(sanitizedHtml)).toBe(sanitizedHtml);
+    });
   });
 });
 
