@@ -7,6 +7,9 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { addSyncedAt, getRowCollection, getRowReference } from '../shared/rows';
 
+/** Far above what the app puts on a card. The rules cannot count rows, and accounts share this trigger. */
+const MAX_ROW_COUNT_PER_COLLECTION = 1000;
+
 /**
  * Copies a card's deletion, restore or replacement to all its rows, including rows that the phone
  * never saw. It reads the current entry, so triggers may run twice or out of order.
@@ -23,7 +26,9 @@ export function reconcileCard(database: Firestore, uid: string, date: string): P
       CARD_ITEM_COLLECTIONS.map(async (collection) => ({
         collection,
         snapshot: await transaction.get(
-          getRowCollection(database, uid, collection).where('date', '==', date),
+          getRowCollection(database, uid, collection)
+            .where('date', '==', date)
+            .limit(MAX_ROW_COUNT_PER_COLLECTION),
         ),
       })),
     );
