@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './account';
+import { createPageFunctions } from './pages';
 import { createReminderFunctions, type ReminderDependencies } from './reminders';
 import type { ServerContext } from './shared/ServerContext';
 import { createSharingFunctions, type SharingDependencies } from './sharing';
@@ -25,6 +26,7 @@ export function createFunctions(
     ...createSyncFunctions(context),
     ...createAccountFunctions(context),
     ...createSignInFunctions(context, dependencies.signIn),
+    ...createPageFunctions(context, dependencies.signIn),
     ...createSubscriptionFunctions(context, dependencies.subscription),
     ...createSharingFunctions(context, dependencies.sharing),
     ...createVoiceFunctions(context, dependencies.voice),

@@ -4,7 +4,8 @@ import {
   DEV_ALEXA_REDIRECT_URI,
 } from '@dev/voice/functionDependencies';
 import { createIsolatedContext } from '@tests/support/serverContext';
-import { createVoiceAccount, serveHandler } from '@tests/support/voiceAccount';
+import { serveHandler } from '@tests/support/serveHandler';
+import { createVoiceAccount } from '@tests/support/voiceAccount';
 import {
   handleAccountLinking,
   MAX_LINK_ATTEMPTS_PER_HOUR,

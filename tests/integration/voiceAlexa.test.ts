@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { SkillRequestSignatureVerifier } from 'ask-sdk-express-adapter';
 import { createDevVoiceDependencies, DEV_ALEXA_SKILL_ID } from '@dev/voice/functionDependencies';
 import { createIsolatedContext } from '@tests/support/serverContext';
-import { createVoiceAccount, serveHandler } from '@tests/support/voiceAccount';
+import { serveHandler } from '@tests/support/serveHandler';
+import { createVoiceAccount } from '@tests/support/voiceAccount';
 import { handleAlexaRequest } from '../../functions/src/voice/alexa/handleAlexaRequest';
 import { revokeLinkTokens } from '../../functions/src/voice/linkTokens';
 

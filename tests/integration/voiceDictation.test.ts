@@ -1,7 +1,8 @@
 import { buildEmptyEntryFields, HOUR_MS } from '@midpath/core';
 import { postDictation } from '@dev/voice/postDictation';
 import { createIsolatedContext } from '@tests/support/serverContext';
-import { createVoiceAccount, serveHandler } from '@tests/support/voiceAccount';
+import { serveHandler } from '@tests/support/serveHandler';
+import { createVoiceAccount } from '@tests/support/voiceAccount';
 import { handleDictation } from '../../functions/src/voice/handleDictation';
 import { revokeLinkTokens } from '../../functions/src/voice/linkTokens';
 

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { buildNewUserFields, getRowPath } from '@midpath/core';
-import express from 'express';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { issueLinkToken } from '../../functions/src/voice/linkTokens';
 
@@ -28,18 +26,4 @@ export async function createVoiceAccount(context, assistant, timezone = 'UTC') {
 
   await writeRow('users', uid, { ...buildNewUserFields(uid), timezone });
   return { uid, token: await issueToken(assistant), writeRow, listRows, issueToken };
-}
-
-/** Serves `handler` on loopback for this test file, with the body parsing of Cloud Functions. Returns `getUrl`. */
-export function serveHandler(handler) {
-  const options = { verify: (request, _response, rawBody) => Object.assign(request, { rawBody }) };
-  let server;
-  beforeAll(async () => {
-    server = express()
-      .use(express.json(options), express.urlencoded(options), handler)
-      .listen(0, '127.0.0.1');
-    await once(server, 'listening');
-  });
-  afterAll(() => server.close().closeAllConnections());
-  return () => `http://127.0.0.1:${server.address().port}`;
 }

@@ -4,6 +4,10 @@ export interface AccountCallables {
   deleteAccount: { request: null; response: { customToken: string } };
   /** Needs no sign-in, because a deleted account has none. A uid is random, so it cannot be guessed. */
   isAccountDeleted: { request: { uid: string }; response: boolean };
-  requestSignInCode: { request: { email: string }; response: null };
-  verifySignInCode: { request: { email: string; code: string }; response: { customToken: string } };
+  requestSignInCode: { request: { email: string }; response: { challengeId: string } };
+  /** With `challengeId`, nobody else's attempts count against the code. */
+  verifySignInCode: {
+    request: { email: string; code: string; challengeId: string | null };
+    response: { customToken: string };
+  };
 }

@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 import { MINUTE_MS } from '../dates';
+import { idField } from '../rows/fields';
 
 export const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -24,4 +25,5 @@ export const signInCodeRequestSchema = object({ email: emailField });
 export const signInCodeVerificationSchema = object({
   email: emailField,
   code: string().required().length(SIGN_IN_CODE_LENGTH).matches(/^\d+$/),
+  challengeId: idField.nullable().default(null),
 });

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@midpath/core';
 import { getDeletionMarkers } from '../shared/deletionMarkers';
+import { runConcurrently, throwJobErrors } from '../shared/jobs';
 import { getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
@@ -15,22 +16,16 @@ async function eraseAccount({ database, auth }: ServerContext, uid: string): Pro
   });
 }
 
+/** More than one, so that a very large account delays no other. */
+const WORKER_COUNT = 4;
+
 /** Erases every account whose deletion is not complete. An interrupted or failed run resumes at the next. */
 export async function eraseDeletedAccounts(context: ServerContext): Promise<void> {
   const markers = await getDeletionMarkers(context.database).where('completedAt', '==', null).get();
-  const errors: unknown[] = [];
-  for (const marker of markers.docs) {
-    try {
-      const isFinalPass = context.getNow() >= marker.get('requestedAt') + FINAL_PASS_DELAY_MS;
-      await eraseAccount(context, marker.id);
-      if (isFinalPass) await marker.ref.update({ completedAt: context.getNow() });
-    } catch (error) {
-      errors.push(error);
-    }
-  }
-  if (errors.length > 0)
-    throw new AggregateError(
-      errors,
-      `failed to erase ${errors.length} of ${markers.size} accounts`,
-    );
+  const errors = await runConcurrently(markers.docs, WORKER_COUNT, async (marker) => {
+    const isFinalPass = context.getNow() >= marker.get('requestedAt') + FINAL_PASS_DELAY_MS;
+    await eraseAccount(context, marker.id);
+    if (isFinalPass) await marker.ref.update({ completedAt: context.getNow() });
+  });
+  throwJobErrors('eraseDeletedAccounts', errors);
 }

@@ -1,4 +1,4 @@
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
 import { createCallableError } from './callables';
 import type { Secrets } from './ServerContext';
@@ -41,7 +41,7 @@ export async function sendCallableMail(mailer: Mailer, mail: Mail): Promise<void
     await mailer.sendMail(mail);
   } catch (error) {
     // An SMTP error message can quote the recipient, so only its code is logged.
-    logError('sendMail failed', { code: (error as NodeJS.ErrnoException).code });
+    logger.error('sendMail failed', { code: (error as NodeJS.ErrnoException).code });
     throw createCallableError('unavailable', 'the SMTP server did not accept the message', {
       reason: 'mailFailed',
     });

@@ -5,7 +5,6 @@ import {
   type CallableFunction,
   type CallableRequest,
   type FunctionsErrorCode,
-  type Request,
 } from 'firebase-functions/https';
 import { ValidationError, type Schema } from 'yup';
 import { getDeletionMarkers } from './deletionMarkers';
@@ -61,9 +60,4 @@ export async function requireActiveUser(
     });
   }
   return uid;
-}
-
-/** Google's front end appends the peer address to X-Forwarded-For; the client controls the earlier entries. */
-export function getClientIpAddress(request: Request): string {
-  return request.header('x-forwarded-for')?.split(',').pop()?.trim() ?? 'unknown';
 }

@@ -7,6 +7,7 @@ import {
 } from 'firebase-functions/https';
 import { mixed, type Schema } from 'yup';
 import { parseRequest } from './callables';
+import { limitRequestBody } from './limitRequestBody';
 import type { ServerContext } from './ServerContext';
 
 /** The schema of a callable that takes no parameters. */
@@ -34,8 +35,9 @@ export function defineCallable<Context extends ServerContext, Caller, Request, R
     ...options
   }: CallableDefinition<Context, Caller, Request, Response>,
 ): CallableFunction<unknown, Promise<Response>> {
-  return onCall(options, async (request) => {
+  const callable = onCall(options, async (request) => {
     const caller = await authorize(context.database, request);
     return handleRequest(context, caller, parseRequest(schema, request.data));
   });
+  return limitRequestBody(callable);
 }

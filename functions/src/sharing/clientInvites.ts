@@ -77,9 +77,10 @@ export async function mailClientInvite(
     requireInvite(context, { userId, providerId }),
   );
   if (invite.expiresAt <= server.getNow()) throw createSharingError('invalidCode');
-  await enforceCallerLimit(server, 'inviteMail', userId);
   const mail = { to: email, subject: 'A client has invited you to Midpath', text: invite.message };
-  await sendCallableMail(server.mailer, mail);
+  await enforceCallerLimit(server, 'inviteMail', userId, () =>
+    sendCallableMail(server.mailer, mail),
+  );
   return null;
 }
 

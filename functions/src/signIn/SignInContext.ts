@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import type { ClientNetwork } from '../shared/getClientNetwork';
 import type { Mailer } from '../shared/Mailer';
 import type { Secrets, ServerContext } from '../shared/ServerContext';
 
@@ -10,9 +11,18 @@ export interface SignInDependencies {
 
 export type SignInContext = ServerContext & SignInDependencies;
 
+/** A code works only for the action that its mail named. */
+export type CodeAction = 'signIn' | 'deleteAccount';
+
+export interface CodeRequest {
+  action: CodeAction;
+  email: string;
+  network: ClientNetwork;
+}
+
 export function computeHmac(
   context: SignInDependencies,
-  purpose: 'email' | 'code' | 'ip',
+  purpose: 'email' | 'recipient' | 'code' | 'subnet' | 'limit',
   value: string,
 ): string {
   return createHmac('sha256', context.getHmacKey()).update(`${purpose}:${value}`).digest('hex');

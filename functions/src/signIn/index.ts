@@ -1,12 +1,24 @@
 import { signInCodeRequestSchema, signInCodeVerificationSchema } from '@midpath/core';
-import { getClientIpAddress, type CallableFunctions } from '../shared/callables';
-import { allowAnyCaller, defineCallable } from '../shared/defineCallable';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { CallableRequest } from 'firebase-functions/https';
+import type { CallableFunctions } from '../shared/callables';
+import { defineCallable } from '../shared/defineCallable';
+import { getClientNetwork, type ClientNetwork } from '../shared/getClientNetwork';
 import type { ServerContext } from '../shared/ServerContext';
-import { requestSignInCode } from './requestSignInCode';
+import { consumeCode } from './consumeCode';
+import { findOrCreateAccount } from './identities';
+import { sendCode } from './sendCode';
 import type { SignInDependencies } from './SignInContext';
-import { verifySignInCode } from './verifySignInCode';
 
 export type { SignInDependencies };
+
+/** Anyone may call these functions, and is known only by their network. */
+async function identifyNetwork(
+  _database: Firestore,
+  request: CallableRequest,
+): Promise<ClientNetwork> {
+  return getClientNetwork(request.rawRequest);
+}
 
 export function createSignInFunctions(
   server: ServerContext,
@@ -17,18 +29,20 @@ export function createSignInFunctions(
   return {
     requestSignInCode: defineCallable(context, {
       secrets: [...secrets, ...mailer.secrets],
-      authorize: async (_database, { rawRequest }) => getClientIpAddress(rawRequest),
+      authorize: identifyNetwork,
       schema: signInCodeRequestSchema,
-      handleRequest: async (_context, ipAddress, { email }) => {
-        await requestSignInCode(context, { email, ipAddress });
-        return null;
-      },
+      handleRequest: (_context, network, { email }) =>
+        sendCode(context, { action: 'signIn', email, network }),
     }),
     verifySignInCode: defineCallable(context, {
       secrets,
-      authorize: allowAnyCaller,
+      authorize: identifyNetwork,
       schema: signInCodeVerificationSchema,
-      handleRequest: (_context, _caller, request) => verifySignInCode(context, request),
+      handleRequest: async ({ auth }, network, request) => {
+        await consumeCode(context, { ...request, action: 'signIn', network });
+        const uid = await findOrCreateAccount(context, request.email);
+        return { customToken: await auth.createCustomToken(uid) };
+      },
     }),
   };
 }

@@ -1,12 +1,14 @@
-import { onRequest } from 'firebase-functions/https';
+import { definePage } from '../pages/definePage';
 import { requireActiveUser, type CallableFunctions } from '../shared/callables';
 import { defineCallable, emptyRequestSchema } from '../shared/defineCallable';
+import { defineEndpoint } from '../shared/defineEndpoint';
 import type { ServerContext } from '../shared/ServerContext';
 import { handleAccountLinking } from './alexa/handleAccountLinking';
 import { handleAlexaRequest } from './alexa/handleAlexaRequest';
 import { handleDictation } from './handleDictation';
 import { createLinkCode } from './linkCodes';
 import { issueLinkToken, revokeLinkTokens } from './linkTokens';
+import { SPEECH } from './speech';
 import type { VoiceDependencies } from './VoiceContext';
 
 export type { VoiceDependencies };
@@ -41,12 +43,12 @@ export function createVoiceFunctions(
       },
     }),
 
-    voiceCheckIn: onRequest({ cors: true }, (request, response) =>
-      handleDictation(context, request, response),
-    ),
-    alexaSkill: onRequest((request, response) => handleAlexaRequest(context, request, response)),
-    alexaAccountLinking: onRequest((request, response) =>
-      handleAccountLinking(context, request, response),
-    ),
+    voiceCheckIn: defineEndpoint(context, {
+      cors: true,
+      handleRequest: handleDictation,
+      buildRefusal: () => ({ status: 'invalidRequest', speech: SPEECH.tooLong }),
+    }),
+    alexaSkill: defineEndpoint(context, { handleRequest: handleAlexaRequest }),
+    alexaAccountLinking: definePage(context, { handleRequest: handleAccountLinking }),
   };
 }

@@ -6,6 +6,7 @@ const EXAMPLE = 'Say its name and a number from 0 to 7, like Wise Mind 5.';
 export const SPEECH = {
   prompt: `Which skill did you use? ${EXAMPLE}`,
   help: `Tell me a skill and how it went, from 0, didn’t think of it, to 7, came naturally and helped. I can’t help in a crisis: for that, call your local emergency number, or tap Crisis in the Midpath app. Which skill did you use?`,
+  tooLong: 'That was too long for me. Could you say just the skills and their ratings?',
   goodbye: 'Okay. Take care.',
   checkInAgain: 'To answer, check in again with the skill and its number.',
   unlinked:
@@ -21,7 +22,7 @@ function buildQuestion(error: VoiceParseError, skills: readonly Skill[]): string
   const name = 'skillId' in error && skills.find(({ id }) => id === error.skillId)?.name;
   switch (error.type) {
     case 'utteranceTooLong':
-      return 'That was too long for me. Could you say just the skills and their ratings?';
+      return SPEECH.tooLong;
     case 'otherDate':
       return 'I can only add to today’s card. Which skill did you use today?';
     case 'missingSkill':

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
 import { useClockValue, useRequest, useToast } from '@/hooks';
 import { useServices } from '@/services';
-import { getSignInErrorMessage } from './getSignInErrorMessage';
+import { getSignInErrorMessage, isConnectionError } from './getSignInErrorMessage';
 
 const SECOND_MS = 1000;
 
-export function ResendCodeButton({
-  email,
-  onSent,
-}: {
+interface ResendCodeButtonProps {
   email: string;
-  onSent: () => void;
-}): ReactElement {
+  /** `challengeId` is null if the response was lost, so that a new code may or may not arrive. */
+  onRequested: (challengeId: string | null) => void;
+}
+
+export function ResendCodeButton({ email, onRequested }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
   const { backend, clock } = useServices();
   const showToast = useToast();
@@ -26,10 +26,15 @@ export function ResendCodeButton({
   );
 
   const resend = useRequest(async () => {
-    await backend.callFunction('requestSignInCode', { email });
-    setSentAt(clock.getNow());
-    showToast({ message: t('code.resent') });
-    onSent();
+    try {
+      const { challengeId } = await backend.callFunction('requestSignInCode', { email });
+      setSentAt(clock.getNow());
+      showToast({ message: t('code.resent') });
+      onRequested(challengeId);
+    } catch (error) {
+      if (isConnectionError(error)) onRequested(null);
+      throw error;
+    }
   });
 
   return (

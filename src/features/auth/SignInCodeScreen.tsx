@@ -15,12 +15,13 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   const styles = useStyles();
   const { backend } = useServices();
   const [code, setCode] = useState('');
+  const [challengeId, setChallengeId] = useState(route.params.challengeId);
   // A code works once, so a retry after a failed token exchange reuses the token.
   const customToken = useRef<string>(null);
 
   const signIn = useRequest(async (enteredCode: string) => {
     customToken.current ??= (
-      await backend.callFunction('verifySignInCode', { email, code: enteredCode })
+      await backend.callFunction('verifySignInCode', { email, code: enteredCode, challengeId })
     ).customToken;
     await backend.auth.signInWithToken(customToken.current);
   });
@@ -31,6 +32,11 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
     setCode(enteredCode);
     signIn.clearError();
     if (enteredCode.length === SIGN_IN_CODE_LENGTH) void signIn.run(enteredCode);
+  }
+
+  function handleCodeRequested(newChallengeId: string | null): void {
+    setChallengeId(newChallengeId);
+    handleChangeText('');
   }
 
   return (
@@ -60,7 +66,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
           style={styles.code}
         />
       </Card>
-      <ResendCodeButton email={email} onSent={() => handleChangeText('')} />
+      <ResendCodeButton email={email} onRequested={handleCodeRequested} />
     </StackScreen>
   );
 }

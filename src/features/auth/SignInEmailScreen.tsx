@@ -19,12 +19,16 @@ export function SignInEmailScreen(): ReactElement {
   });
 
   const request = useRequest(async (email: string) => {
-    await backend.callFunction('requestSignInCode', { email });
-    navigation.navigate('SignInCode', { email });
+    const { challengeId } = await backend.callFunction('requestSignInCode', { email });
+    navigation.navigate('SignInCode', { email, challengeId });
   });
   const sendCode = handleSubmit(({ email }) => request.run(email));
-  const openCodeScreen = handleSubmit(({ email }) => navigation.navigate('SignInCode', { email }));
-  const isRateLimited = getErrorReason(request.error) === 'rateLimited';
+  const openCodeScreen = handleSubmit(({ email }) =>
+    navigation.navigate('SignInCode', { email, challengeId: null }),
+  );
+  // After a connection error, the mail may have been sent and only the response lost.
+  const canHaveCode =
+    getErrorReason(request.error) === 'rateLimited' || isConnectionError(request.error);
 
   return (
     <StackScreen
@@ -58,7 +62,7 @@ export function SignInEmailScreen(): ReactElement {
         <Notice
           tone="danger"
           message={getSignInErrorMessage(request.error)}
-          actions={isRateLimited ? [{ label: t('code.alreadyHave'), onPress: openCodeScreen }] : []}
+          actions={canHaveCode ? [{ label: t('code.alreadyHave'), onPress: openCodeScreen }] : []}
         />
       )}
     </StackScreen>

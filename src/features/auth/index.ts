@@ -4,7 +4,10 @@ import { SignInEmailScreen } from './SignInEmailScreen';
 
 export { WelcomeScreen } from './WelcomeScreen';
 
-export type AuthRoutes = { SignInEmail: undefined; SignInCode: { email: string } };
+export type AuthRoutes = {
+  SignInEmail: undefined;
+  SignInCode: { email: string; challengeId: string | null };
+};
 
 export const authScreens: ScreenDefinitions<AuthRoutes> = {
   SignInEmail: { getComponent: () => SignInEmailScreen },

@@ -49,7 +49,7 @@ export const account = {
     entries: {
       title: 'Everything is erased',
       subtitle:
-        'Cards, journal, assessments and your safety plan: from this phone now, and from our servers within 30 days.',
+        'Cards, journal, assessments and your safety plan: from each phone as soon as Midpath is open and online there, and from our servers within 30 days.',
     },
     billing: {
       title: 'Store billing doesn’t stop',

@@ -108,6 +108,16 @@ it('refuses a sixth mail in one day', async () => {
   await expectRefusal(mailInvite(), 'rateLimited');
 });
 
+it('does not count a refused mail towards the daily limit', async () => {
+  jest.spyOn(logger, 'error').mockImplementation();
+  const { server, mailInvite } = await createInvite();
+  server.mailer.sendMail.mockRejectedValue({ code: 'EENVELOPE' });
+  for (let count = 0; count < 5; count += 1) await expectRefusal(mailInvite(), 'mailFailed');
+  server.mailer.sendMail.mockResolvedValue();
+
+  await expect(mailInvite()).resolves.toBeNull();
+});
+
 it('reports a mail that the SMTP server refuses', async () => {
   const { server, mailInvite } = await createInvite();
   jest.spyOn(logger, 'error').mockImplementation();

@@ -1,22 +1,15 @@
 import { HOUR_MS } from '@midpath/core';
 import type { Response } from 'express';
-import { HttpsError, type Request } from 'firebase-functions/https';
+import type { Request } from 'firebase-functions/https';
 import { object, string } from 'yup';
-import { getClientIpAddress } from '../../shared/callables';
 import { computeSha256 } from '../../shared/computeSha256';
-import { enforceRateLimit } from '../../shared/rateLimit';
+import { getClientNetwork } from '../../shared/getClientNetwork';
+import { recordLimitedEvent } from '../../shared/rateLimit';
 import { redeemLinkCode } from '../linkCodes';
 import type { VoiceContext } from '../VoiceContext';
 import { LINKING_PAGES } from './linkingPages';
 
 export const MAX_LINK_ATTEMPTS_PER_HOUR = 20;
-
-const RESPONSE_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
-  'referrer-policy': 'no-referrer',
-};
 
 const authorizationSchema = object({
   client_id: string().required().oneOf(['alexa']),
@@ -27,16 +20,9 @@ const authorizationSchema = object({
 
 async function isWithinAttemptLimit(context: VoiceContext, request: Request): Promise<boolean> {
   // A 20-bit prefix is shared by thousands of addresses, so the key identifies nobody.
-  const key = `voiceLink_${computeSha256(getClientIpAddress(request)).slice(0, 5)}`;
-  try {
-    await enforceRateLimit(context, key, [
-      { maxCount: MAX_LINK_ATTEMPTS_PER_HOUR, windowMs: HOUR_MS },
-    ]);
-    return true;
-  } catch (error) {
-    if (error instanceof HttpsError) return false;
-    throw error;
-  }
+  const key = `voiceLink_${computeSha256(getClientNetwork(request).site).slice(0, 5)}`;
+  const limits = [{ maxCount: MAX_LINK_ATTEMPTS_PER_HOUR, windowMs: HOUR_MS }];
+  return (await recordLimitedEvent(context, { [key]: limits })) === 0;
 }
 
 /** The authorization endpoint of an OAuth 2.0 implicit grant (RFC 6749, section 4.2). */
@@ -45,7 +31,6 @@ export async function handleAccountLinking(
   request: Request,
   response: Response,
 ): Promise<void> {
-  response.set(RESPONSE_HEADERS);
   const query: unknown = { ...request.query };
   if (
     !authorizationSchema.isValidSync(query) ||

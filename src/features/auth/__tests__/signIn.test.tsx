@@ -7,11 +7,26 @@ import { createDeferred } from '@tests/support/waitUntil';
 
 async function submitEmail(email, callables = {}) {
   const app = await launchApp({ account: null });
-  Object.assign(app.server.callables, { requestSignInCode: jest.fn(), ...callables });
+  Object.assign(app.server.callables, {
+    requestSignInCode: jest.fn().mockResolvedValue({ challengeId: 'first' }),
+    verifySignInCode: jest.fn().mockRejectedValue(new BackendError('wrongCode')),
+    ...callables,
+  });
   await pressControl('Continue with email');
   await typeText('Email', email);
   await pressControl('Send code');
   return app;
+}
+
+async function submitCodeAndGetChallengeId(server) {
+  await typeText('Code', '12345678');
+  await screen.findByText(/isn’t right/);
+  return server.callables.verifySignInCode.mock.lastCall[0].challengeId;
+}
+
+async function requestNewCode(services) {
+  services.clock.offsetMs = 60_000;
+  await pressControl('Send a new code');
 }
 
 it('requests a code for the cleaned address', async () => {
@@ -52,6 +67,7 @@ it('signs in as soon as a whole code is pasted', async () => {
   expect(server.callables.verifySignInCode).toHaveBeenCalledWith({
     email: 'name@example.test',
     code: '12345678',
+    challengeId: 'first',
   });
 });
 
@@ -78,6 +94,38 @@ it('offers a new code after a minute', async () => {
   await pressControl('Send a new code');
 
   expect(server.callables.requestSignInCode).toHaveBeenCalledTimes(2);
+});
+
+it('checks a code against the newest challenge', async () => {
+  const { server, services } = await submitEmail('name@example.test');
+  await screen.findByLabelText('Code');
+  server.callables.requestSignInCode.mockResolvedValue({ challengeId: 'second' });
+
+  await requestNewCode(services);
+  await screen.findByText('A new code is on its way.');
+
+  expect(await submitCodeAndGetChallengeId(server)).toBe('second');
+});
+
+it('checks a code against any challenge after the response to a resend is lost', async () => {
+  const { server, services } = await submitEmail('name@example.test');
+  await screen.findByLabelText('Code');
+  server.callables.requestSignInCode.mockRejectedValue(new BackendError('timeout'));
+
+  await requestNewCode(services);
+  await screen.findByRole('alert');
+
+  expect(await submitCodeAndGetChallengeId(server)).toBeNull();
+});
+
+it('takes a code that arrived although the response was lost', async () => {
+  const { server } = await submitEmail('name@example.test', {
+    requestSignInCode: () => Promise.reject(new BackendError('timeout')),
+  });
+
+  await pressControl('I already have a code');
+
+  expect(await submitCodeAndGetChallengeId(server)).toBeNull();
 });
 
 it('opens Today on an offline launch without waiting for Firebase Auth', async () => {
