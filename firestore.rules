@@ -197,11 +197,22 @@ service cloud.firestore {
           + times[15]) is int;
     }
 
+    // A new token starts with the syncedAt of the version that the phone merged with, or 0 for none.
+    // Release 1.0 writes in a transaction instead, and passes on whichever token it has read.
+    function isCurrentWriteToken(token) {
+      return isText(token, 40)
+        && (isNewRow()
+          || token in ['', resource.data.get('writeToken', '')]
+          || token.split(':')[0] == string(resource.data.syncedAt.toMillis()));
+    }
+
     function isOwnRowWrite(uid, id, fields) {
       let row = request.resource.data;
       return isOwner(uid)
-        && row.keys().hasOnly(fields.concat(
-          ['id', 'userId', 'createdAt', 'updatedAt', 'deletedAt', 'syncedAt', 'fieldUpdatedAt']))
+        && row.keys().hasOnly(fields.concat(['id', 'userId', 'createdAt', 'updatedAt', 'deletedAt',
+          'syncedAt', 'fieldUpdatedAt', 'textEditIds', 'writeToken']))
+        && isText(row.get('textEditIds', ''), 1000)
+        && isCurrentWriteToken(row.get('writeToken', ''))
         && row.id == id
         && isId(id)
         && row.userId == uid
@@ -255,7 +266,7 @@ service cloud.firestore {
           'diaryEntries', 'entryTargets', 'entrySkills', 'entryActivities',
           'journalEntries', 'crisisItems', 'safetyPlanItems', 'assessmentResponses', 'quizAttempts',
           'meditationSessions', 'meditationFavorites', 'hiddenMeditations', 'homeworkItems',
-          'sessionTopics', 'pinnedWorksheets', 'reminders', 'affirmationSchedules',
+          'sessionTopics', 'pinnedWorksheets', 'unmergedTexts', 'reminders', 'affirmationSchedules',
           'entitlements', 'assessmentAssignments', 'shareGrants', 'voiceLinks'];
       }
 
@@ -349,14 +360,16 @@ service cloud.firestore {
       match /diaryEntries/{id} {
         function isValidDiaryEntry(row) {
           return isOwnRowWrite(uid, id,
-              ['date', 'mood', 'note', 'source', 'clearedAt', 'isImported'])
+              ['date', 'mood', 'note', 'source', 'clearedAt', 'replacedAt', 'isImported', 'hasMergedText'])
             && row.date == id
             && isDate(row.date)
             && isRating(row.mood, 5)
             && isOptionalText(row.note, 5000)
             && row.source in ['app', 'voice', 'merged']
             && row.get('isImported', false) is bool
-            && (row.clearedAt == null || isEditTime(row.clearedAt));
+            && (row.clearedAt == null || isEditTime(row.clearedAt))
+            && (row.get('replacedAt', null) == null || isEditTime(row.replacedAt))
+            && row.get('hasMergedText', false) is bool;
         }
         allow create, update: if isValidDiaryEntry(request.resource.data);
       }
@@ -409,7 +422,7 @@ service cloud.firestore {
       match /journalEntries/{id} {
         function isValidJournalEntry(row) {
           return isOwnRowWrite(uid, id, ['date', 'kind', 'title', 'body', 'mood',
-              'worksheetId', 'worksheetAnswers', 'targetId'])
+              'worksheetId', 'worksheetAnswers', 'targetId', 'hasMergedText'])
             && isDate(row.date)
             && row.kind in ['freeText', 'chainAnalysis']
             && isText(row.title, 80)
@@ -417,7 +430,8 @@ service cloud.firestore {
             && isRating(row.mood, 5)
             && isOptionalId(row.get('worksheetId', null))
             && isOptionalText(row.get('worksheetAnswers', null), 60000)
-            && isOptionalId(row.get('targetId', null));
+            && isOptionalId(row.get('targetId', null))
+            && row.get('hasMergedText', false) is bool;
         }
         allow create, update: if isValidJournalEntry(request.resource.data);
       }
@@ -556,6 +570,19 @@ service cloud.firestore {
             && isOptionalId(row.journalEntryId);
         }
         allow create, update: if isValidSessionTopic(request.resource.data);
+      }
+
+      // Sync
+
+      match /unmergedTexts/{id} {
+        function isValidUnmergedText(row) {
+          return isOwnRowWrite(uid, id, ['source', 'sourceDate', 'text', 'isHtml'])
+            && isId(row.source)
+            && hasOptionalDateFormat(row.sourceDate)
+            && isText(row.text, 100000)
+            && row.isHtml is bool;
+        }
+        allow create, update: if isValidUnmergedText(request.resource.data);
       }
 
       // Reminders

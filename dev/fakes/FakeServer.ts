@@ -1,6 +1,9 @@
 import {
+  buildTombstone,
   CARD_ITEM_COLLECTIONS,
+  EDITABLE_COLLECTIONS,
   getRowKey,
+  isConfigurationCollection,
   isEqualValue,
   mergeOperations,
   needsCardReconciliation,
@@ -40,6 +43,10 @@ function compareKeys(
   return Number(left[1] > right[1]) - Number(left[1] < right[1]);
 }
 
+function getChangeCursor({ syncedAt, row }: StoredRow): ChangeCursor {
+  return { seconds: Math.floor(syncedAt / 1000), nanoseconds: (syncedAt % 1000) * 1e6, id: row.id };
+}
+
 /** The backend in memory, for component tests and simulations. It runs the real merge, but no rules. */
 export class FakeServer {
   readonly callables: CallableHandlers = { getServerTime: async () => ({ now: this.getNow() }) };
@@ -64,7 +71,21 @@ export class FakeServer {
   }
 
   writeRow(collection: CollectionName, row: ServerRow, syncedAt = this.getNow()): void {
-    this.getCollection(row.userId, collection).set(row.id, { row, syncedAt });
+    const rows = this.getCollection(row.userId, collection);
+    // Phones compare the user row's timestamps, so two of its versions never share a timestamp.
+    const previousSyncedAt = collection === 'users' ? (rows.get(row.id)?.syncedAt ?? 0) : 0;
+    rows.set(row.id, { row, syncedAt: Math.max(syncedAt, previousSyncedAt + 1) });
+    const user = this.getCollection(row.userId, 'users').get(row.userId);
+    if (user && isConfigurationCollection(collection)) user.syncedAt += 1;
+  }
+
+  /** Does what the scheduled purge does once every deletion is 30 days old. */
+  purgeDeletedRows(uid: string): void {
+    for (const collection of EDITABLE_COLLECTIONS) {
+      for (const { row } of this.listStoredRows(uid, collection)) {
+        if (row.deletedAt) this.writeRow(collection, buildTombstone(row));
+      }
+    }
   }
 
   /** Returns one phone's connection. Its custom token is the JSON that `createEmulatorToken` builds. */
@@ -137,17 +158,7 @@ export class FakeServer {
         compareKeys([left.syncedAt, left.row.id], [right.syncedAt, right.row.id]),
       )
       .slice(0, this.pageSize);
-    const last = page[this.pageSize - 1];
-    return {
-      rows: page.map(({ row }) => row),
-      nextCursor: last
-        ? {
-            seconds: Math.floor(last.syncedAt / 1000),
-            nanoseconds: (last.syncedAt % 1000) * 1e6,
-            id: last.row.id,
-          }
-        : null,
-    };
+    return this.buildPage(page, getChangeCursor);
   }
 
   private listHistory(
@@ -155,17 +166,27 @@ export class FakeServer {
     collection: CollectionName,
     cursor: HistoryCursor | null,
   ): Page<HistoryCursor> {
-    const rows = this.listStoredRows(uid, collection)
-      .map(({ row }) => row)
+    const getKey = ({ row }: StoredRow): [string, string] => [String(row.date), row.id];
+    const page = this.listStoredRows(uid, collection)
       .filter(
-        (row) => !cursor || compareKeys([String(row.date), row.id], [cursor.date, cursor.id]) < 0,
+        (storedRow) => !cursor || compareKeys(getKey(storedRow), [cursor.date, cursor.id]) < 0,
       )
-      .sort((left, right) =>
-        compareKeys([String(right.date), right.id], [String(left.date), left.id]),
-      )
+      .sort((left, right) => compareKeys(getKey(right), getKey(left)))
       .slice(0, this.pageSize);
-    const last = rows[this.pageSize - 1];
-    return { rows, nextCursor: last ? { date: String(last.date), id: last.id } : null };
+    return this.buildPage(page, ({ row }) => ({ date: String(row.date), id: row.id }));
+  }
+
+  private buildPage<Cursor>(
+    storedRows: StoredRow[],
+    getCursor: (storedRow: StoredRow) => Cursor,
+  ): Page<Cursor> {
+    const lastRow = storedRows[this.pageSize - 1];
+    const latestRow = [...storedRows].sort((left, right) => left.syncedAt - right.syncedAt).pop();
+    return {
+      rows: storedRows.map(({ row }) => row),
+      nextCursor: lastRow ? getCursor(lastRow) : null,
+      latestChange: latestRow ? getChangeCursor(latestRow) : null,
+    };
   }
 
   private listStoredRows(uid: string, collection: CollectionName): StoredRow[] {

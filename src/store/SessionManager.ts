@@ -2,6 +2,7 @@ import {
   Account,
   accountActions,
   getAccountStorage,
+  removeDamagedValues,
   removeDownloadedRows,
   type AccountServices,
 } from '@/sync';
@@ -75,15 +76,10 @@ export class SessionManager {
     await this.setLockDelay(uid, null);
   }
 
-  /** Removes values that can never be decrypted, and downloads the affected accounts again. */
+  /** Removes the values that can never be read, and opens the rest. */
   async repairStorage(): Promise<void> {
-    const { encryptedStorage } = this.services;
-    const keys = await encryptedStorage.listUndecryptableKeys();
     await this.account?.close();
-    const uids = keys.flatMap((key) => /^accounts\/([^/]+)\//.exec(key)?.[1] ?? []);
-    for (const uid of new Set(uids))
-      await removeDownloadedRows(getAccountStorage(encryptedStorage, uid));
-    await encryptedStorage.removeValues(keys);
+    await removeDamagedValues(this.services.encryptedStorage);
     await this.start();
   }
 

@@ -3,6 +3,7 @@ export { createAppStore, type AppStore, type RootState } from './createAppStore'
 export * from './draftHooks';
 export * from './hooks';
 export * from './Load';
+export * from './noteDrafts';
 export { updatePreferences, type Preferences } from './preferencesSlice';
 export * from './rowHooks';
 export * from './rowSelectors';

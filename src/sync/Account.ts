@@ -19,12 +19,12 @@ import { OperationPusher } from './OperationPusher';
 import { RowPuller } from './RowPuller';
 import { RowStorage } from './RowStorage';
 import { ServerClock } from './ServerClock';
-import { SyncScheduler } from './SyncScheduler';
+import { SyncScheduler, type CycleResult } from './SyncScheduler';
 import { WriteQueue } from './WriteQueue';
 
 /** Launch loads the months that Today's week strip shows. */
 const LAUNCH_DAY_COUNT = 7;
-/** Taps within this time share one transaction. */
+/** Taps within this time share one commit. */
 const PUSH_DELAY_MS = 400;
 
 export type AccountServices = Pick<
@@ -52,10 +52,7 @@ export class Account {
     const storage = getAccountStorage(services.encryptedStorage, uid);
     const remoteRows = this.dropResponsesAfterClose(services.backend.createRemoteRows(uid));
     this.storage = storage;
-    this.drafts = new DraftStore(storage.local, (error) => {
-      this.flagDamagedStorage(error);
-      services.crashReporter.reportError(error);
-    });
+    this.drafts = new DraftStore(storage.local, (error) => this.reportError(error));
     this.database = new LocalDatabase(
       uid,
       store,
@@ -65,15 +62,7 @@ export class Account {
     this.serverClock = new ServerClock(services.clock, services.backend.callFunction, storage.root);
     this.pusher = new OperationPusher(this.database, remoteRows, this.serverClock, store);
     this.puller = new RowPuller(this.database, remoteRows, this.serverClock, store, storage.root);
-    this.scheduler = new SyncScheduler({
-      runCycle: () => this.runSyncCycle(),
-      onSuccess: () => store.dispatch(accountActions.updateStatus({ hasSyncError: false })),
-      onError: (error) => {
-        store.dispatch(accountActions.updateStatus({ hasSyncError: true }));
-        this.flagDamagedStorage(error);
-        if (!(error instanceof BackendError)) services.crashReporter.reportError(error);
-      },
-    });
+    this.scheduler = new SyncScheduler(() => this.runSyncCycle());
   }
 
   /** Loads recent rows and starts syncing. After a failed read nothing is written; call it again to retry. */
@@ -113,24 +102,26 @@ export class Account {
    * or with false if storage failed: the edits then stay in memory behind the save banner.
    * Rejects, and saves nothing, if an edit breaks its schema or changes a later release's row.
    */
-  async saveEdits(edits: readonly RowEdit[]): Promise<boolean> {
-    if (edits.length === 0) return true;
-    for (const { collection, range } of this.database.listUnloadedRanges(edits)) {
-      // Without the stored row an edit still merges field by field, so a failed read does not block it.
-      await this.database
-        .loadRowsInRange([collection], range)
-        .catch(this.services.crashReporter.reportError);
-    }
-    this.database.applyEdits(edits, {
-      deviceTime: this.services.clock.getNow(),
-      now: this.getServerNow(),
-    });
-    return this.retrySave();
+  saveEdits(edits: readonly RowEdit[]): Promise<boolean> {
+    return this.saveEditGroups([edits]);
+  }
+
+  /**
+   * Saves many edits, such as an import's, in one update. Each group reaches the server atomically and
+   * after ordinary edits. Every edit is conditional, so none overwrites what another phone has written.
+   */
+  saveBulkEdits(editGroups: readonly (readonly RowEdit[])[]): Promise<boolean> {
+    const conditionalGroups = editGroups.map((edits) =>
+      edits.map((edit) => ({ ...edit, isConditional: true })),
+    );
+    return this.saveEditGroups(conditionalGroups, { isBulk: true });
   }
 
   /** Stores the edits that are only in memory. Resolves with true once all are durable. */
   async retrySave(): Promise<boolean> {
-    this.scheduler.scheduleCycle(PUSH_DELAY_MS);
+    // Android runs no timer in the background.
+    if (this.services.lifecycle.getState() === 'background') void this.scheduler.runCycleNow();
+    else this.scheduler.scheduleCycle(PUSH_DELAY_MS);
     try {
       await this.database.persistEdits();
       return true;
@@ -148,10 +139,16 @@ export class Account {
     });
   }
 
-  /** Pushes the queue, then pulls `collections`. Resolves with false when offline or on a failure. */
-  syncNow(collections: readonly CollectionName[] = COLLECTIONS): Promise<boolean> {
+  /** Pushes the queue, then pulls `collections`. Resolves with false when offline, or if either fails. */
+  async syncNow(collections: readonly CollectionName[] = COLLECTIONS): Promise<boolean> {
     this.puller.requestPull(collections);
-    return this.scheduler.runCycleNow();
+    const { isPushed, failedCollections } = await this.scheduler.runCycleNow();
+    return isPushed && !collections.some((collection) => failedCollections.includes(collection));
+  }
+
+  /** When `collection` was last pulled to its end, on the server's clock. Undefined if that is unknown. */
+  getPulledAt(collection: CollectionName): number | undefined {
+    return this.puller.getPulledAt(collection);
   }
 
   retryRefusedOperations(): Promise<boolean> {
@@ -161,8 +158,31 @@ export class Account {
 
   /** Drops the queued operations that match `shouldDiscard`. */
   async discardOperations(shouldDiscard: (operation: Operation) => boolean): Promise<void> {
-    await this.database.discardOperations(this.database.listOperations().filter(shouldDiscard));
+    await this.database.discardOperations(
+      (await this.database.loadOperations()).filter(shouldDiscard),
+    );
     void this.retryRefusedOperations();
+  }
+
+  private async saveEditGroups(
+    editGroups: readonly (readonly RowEdit[])[],
+    options?: Pick<Operation, 'isBulk'>,
+  ): Promise<boolean> {
+    const groups = editGroups.filter((edits) => edits.length > 0);
+    if (groups.length === 0) return true;
+    for (const { collection, range } of this.database.listUnloadedRanges(groups.flat())) {
+      // Without the stored row an edit still merges field by field, so a failed read does not block it.
+      await this.database
+        .loadRowsInRange([collection], range)
+        .catch(this.services.crashReporter.reportError);
+    }
+    this.database.applyEdits(groups, { ...this.serverClock.getEditTimes(), ...options });
+    return this.retrySave();
+  }
+
+  private reportError(error: unknown): void {
+    this.flagDamagedStorage(error);
+    if (!(error instanceof BackendError)) this.services.crashReporter.reportError(error);
   }
 
   private flagDamagedStorage(error: unknown): void {
@@ -176,21 +196,34 @@ export class Account {
       network.observeOnline((isOnline) => {
         this.store.dispatch(accountActions.updateStatus({ isOnline }));
         this.scheduler.setEnabled(isOnline);
-        void this.syncNow();
+        void this.syncNow(this.puller.listDueCollections());
       }),
       lifecycle.observeState((state) => {
         // Leaving the foreground sends the queue before the system suspends the app.
-        void this.syncNow(state === 'active' ? COLLECTIONS : []);
+        void this.syncNow(state === 'active' ? this.puller.listDueCollections() : []);
       }),
     ];
   }
 
-  private async runSyncCycle(): Promise<boolean> {
-    // Edits made during a long pull are sent between its pages.
-    do {
-      await this.pusher.pushOperations();
-    } while (await this.puller.pullRequestedPages());
-    return this.puller.pullHistoryPages();
+  private async runSyncCycle(): Promise<CycleResult> {
+    void this.serverClock.refreshOffset();
+    const result = { isPushed: true, hasMoreHistory: false };
+    try {
+      // Edits made during a long pull are sent between its pages.
+      do {
+        await this.pusher.pushOperations();
+      } while (await this.puller.pullRequestedPages());
+      result.hasMoreHistory = await this.puller.pullHistoryPages();
+    } catch (error) {
+      result.isPushed = false;
+      this.reportError(error);
+    }
+    const pullErrors = this.puller.takeErrors();
+    new Set(pullErrors.values()).forEach((error) => this.reportError(error));
+    this.store.dispatch(
+      accountActions.updateStatus({ hasSyncError: !result.isPushed || pullErrors.size > 0 }),
+    );
+    return { ...result, failedCollections: [...pullErrors.keys()] };
   }
 
   /** A response that arrives after sign-out must not write to storage that sign-out has cleared. */

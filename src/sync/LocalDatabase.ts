@@ -3,6 +3,7 @@ import {
   applyPendingWrites,
   buildRowWrite,
   COLLECTIONS,
+  getMonth,
   getRowKey,
   isDatedCollection,
   isTombstone,
@@ -16,13 +17,13 @@ import {
 } from '@midpath/core';
 import { Mutex } from 'async-mutex';
 import { accountActions, type AccountStatus, type AccountStore } from './accountSlice';
-import { getPartition, isMonthInRange, isPartitionLoaded, isRangeLoaded } from './partitions';
+import { getPartition, isPartitionLoaded, isRangeLoaded } from './partitions';
 import { buildRowChanges, findLoadedRow } from './loadedRows';
 import type { CollectionRow, RowStorage } from './RowStorage';
 import type { WriteQueue } from './WriteQueue';
 
-/** A row's identity, with the server's version if there is one. */
-interface ConfirmedRow {
+/** A row's identity, with one version of it if there is one. */
+interface RowVersion {
   collection: CollectionName;
   id: string;
   row: UntypedRow | undefined;
@@ -39,11 +40,11 @@ export class LocalDatabase {
     private readonly queue: WriteQueue,
   ) {}
 
-  /** Loads the queue, the undated collections, and the months that overlap `range`. */
+  /** Loads the undated collections and the months that overlap `range`, with their queued edits. */
   loadInitialRows(range: DateRange): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.queue.loadOperations();
-      await this.loadPartitions((_collection, partition) => isPartitionLoaded(partition, [range]));
+      await this.queue.loadKeys();
+      await this.loadPartitions(range, () => true);
       this.store.dispatch(accountActions.markRangeLoaded({ collections: COLLECTIONS, range }));
     });
   }
@@ -59,78 +60,77 @@ export class LocalDatabase {
       );
       if (collections.length === 0) return;
       await this.loadPartitions(
+        range,
         (collection, partition) =>
           collections.some((name) => name === collection) &&
-          isMonthInRange(partition, range) &&
           !isPartitionLoaded(partition, loadedRanges[collection]),
       );
       this.store.dispatch(accountActions.markRangeLoaded({ collections, range }));
     });
   }
 
-  /** Returns the date ranges that must load before `edits` can be compared with the current rows. */
+  /** Returns the dates whose months must load before `edits` can be compared with the current rows. */
   listUnloadedRanges(
     edits: readonly RowEdit[],
   ): { collection: DatedCollection; range: DateRange }[] {
-    return edits.flatMap(({ collection, defaults }) => {
-      if (!isDatedCollection(collection)) return [];
-      const range = { startDate: String(defaults.date), endDate: String(defaults.date) };
-      return isRangeLoaded(range, this.store.getState().loadedRanges[collection])
-        ? []
-        : [{ collection, range }];
-    });
+    const { loadedRanges } = this.store.getState();
+    const ranges = new Map<string, { collection: DatedCollection; range: DateRange }>();
+    for (const { collection, defaults } of edits) {
+      const date = String(defaults.date);
+      if (isDatedCollection(collection))
+        ranges.set(`${collection}/${getMonth(date)}`, {
+          collection,
+          range: { startDate: date, endDate: date },
+        });
+    }
+    return [...ranges.values()].filter(
+      ({ collection, range }) => !isRangeLoaded(range, loadedRanges[collection]),
+    );
   }
 
-  /** Queues `edits` as one operation and shows them at once. Call `persistEdits` next. */
+  /** Queues each group of edits as one operation and shows them at once. Call `persistEdits` next. */
   applyEdits(
-    edits: readonly RowEdit[],
-    { deviceTime, now }: { deviceTime: number; now: number },
+    editGroups: readonly (readonly RowEdit[])[],
+    { now, ...operation }: Pick<Operation, 'deviceTime' | 'isBulk'> & { now: number },
   ): void {
-    const writes = edits.map((edit) => {
-      const currentRow = findLoadedRow(this.store.getState(), edit.collection, edit.id);
-      const firstQueuedWrite = this.queue.listRowWrites(edit.collection, edit.id)[0];
-      const baseUpdatedAt = firstQueuedWrite?.baseUpdatedAt ?? currentRow?.updatedAt ?? 0;
-      return buildRowWrite(edit, { userId: this.uid, now, currentRow, baseUpdatedAt });
-    });
-    this.queue.appendOperation(writes, deviceTime);
-    this.publishRows(
-      writes.map(({ collection, row }) => ({ collection, id: row.id, row })),
-      { saveStatus: 'saving' },
+    const state = this.store.getState();
+    const shownRows: RowVersion[] = [];
+    const buildWrite = (edit: RowEdit): RowWrite => {
+      const { collection, id } = edit;
+      const currentRow = findLoadedRow(state, collection, id);
+      // A row that only a check-in has written has an `updatedAt` of 0, which would mean a new row.
+      const confirmedUpdatedAt = currentRow ? Math.max(currentRow.updatedAt, 1) : 0;
+      const baseUpdatedAt =
+        this.queue.listRowWrites(collection, id)[0]?.baseUpdatedAt ?? confirmedUpdatedAt;
+      const write = buildRowWrite(edit, { userId: this.uid, now, currentRow, baseUpdatedAt });
+      shownRows.push({ collection, id, row: applyPendingWrites(currentRow, [write]) });
+      return write;
+    };
+    this.queue.appendOperations(
+      editGroups.map((edits) => ({ ...operation, writes: edits.map(buildWrite) })),
     );
+    this.publishRows(shownRows, { saveStatus: 'saving' });
   }
 
   /** Makes every queued edit durable. After a failure the edits stay in memory for the next call. */
   persistEdits(): Promise<void> {
+    return this.mutex.runExclusive(() => this.persistQueue());
+  }
+
+  /** Returns every queued operation in order, reading those that launch left in storage. */
+  loadOperations(): Promise<Operation[]> {
     return this.mutex.runExclusive(async () => {
-      try {
-        await this.queue.persistUnsavedOperations();
-      } catch (error) {
-        this.store.dispatch(accountActions.updateStatus({ saveStatus: 'failed' }));
-        throw error;
-      }
-      const saveStatus = this.queue.hasUnsavedOperations ? 'saving' : 'saved';
-      this.store.dispatch(accountActions.updateStatus({ saveStatus }));
+      await this.queue.loadPartitions(() => true);
+      return this.queue.listOperations();
     });
   }
 
-  listOperations(): Operation[] {
-    return this.queue.listOperations();
-  }
-
-  /**
-   * Replaces the queued operations that `update` returns, and stores them if it can. With full
-   * storage the server is the only durable place left, so a failed write does not reject.
-   */
-  async updateOperations<Result extends Operation>(
-    update: (operations: Operation[]) => Result[],
-  ): Promise<Result[]> {
-    const operations = await this.mutex.runExclusive(() => {
-      const updatedOperations = update(this.queue.listOperations());
-      this.queue.replaceOperations(updatedOperations);
-      return updatedOperations;
+  /** Replaces the queued operations with the same sequences. They change in memory even if it rejects. */
+  replaceOperations(operations: readonly Operation[]): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.queue.replaceOperations(operations);
+      return this.persistQueue();
     });
-    await this.persistEdits().catch(() => undefined);
-    return operations;
   }
 
   /**
@@ -141,13 +141,14 @@ export class LocalDatabase {
     serverRows: readonly CollectionRow[],
     confirmedOperations: readonly Operation[] = [],
   ): Promise<void> {
+    if (serverRows.length === 0) return Promise.resolve();
     const rows = serverRows.map(({ collection, row: { fieldUpdatedAt, ...row } }) => ({
       collection,
       row,
     }));
     return this.mutex.runExclusive(async () => {
       await this.rowStorage.writeRows(rows);
-      await this.queue.removeOperations(confirmedOperations);
+      this.queue.removeOperations(confirmedOperations);
       const state = this.store.getState();
       const visibleRows = rows.filter(
         ({ collection, row }) =>
@@ -161,6 +162,7 @@ export class LocalDatabase {
           row: isTombstone(row) ? undefined : row,
         })),
       );
+      if (confirmedOperations.length > 0) await this.persistQueue();
     });
   }
 
@@ -172,13 +174,14 @@ export class LocalDatabase {
       const storedRows = await this.rowStorage.readPartitions((collection) =>
         writes.some((write) => write.collection === collection),
       );
-      await this.queue.removeOperations(operations);
+      this.queue.removeOperations(operations);
       const confirmedRows = indexConfirmedRows(writes, storedRows);
       this.publishConfirmedRows(
         writes.flatMap(
           ({ collection, row }) => confirmedRows.get(getRowKey(collection, row.id)) ?? [],
         ),
       );
+      await this.persistQueue();
     });
   }
 
@@ -187,9 +190,25 @@ export class LocalDatabase {
     return this.mutex.runExclusive(() => undefined);
   }
 
+  private async persistQueue(): Promise<void> {
+    let unsavedStatus: AccountStatus['saveStatus'] = 'failed';
+    try {
+      await this.queue.persistChanges();
+      unsavedStatus = 'saving';
+    } finally {
+      const saveStatus = this.queue.hasUnsavedOperations ? unsavedStatus : 'saved';
+      this.store.dispatch(accountActions.updateStatus({ saveStatus }));
+    }
+  }
+
   private async loadPartitions(
-    shouldLoad: (collection: CollectionName, partition: string) => boolean,
+    range: DateRange,
+    isMissing: (collection: CollectionName, partition: string) => boolean,
   ): Promise<void> {
+    const isInRange = (partition: string): boolean => isPartitionLoaded(partition, [range]);
+    const shouldLoad = (collection: CollectionName, partition: string): boolean =>
+      isInRange(partition) && isMissing(collection, partition);
+    await this.queue.loadPartitions(isInRange);
     const storedRows = await this.rowStorage.readPartitions(shouldLoad);
     const queuedWrites = this.queue
       .listOperations()
@@ -198,7 +217,7 @@ export class LocalDatabase {
     this.publishConfirmedRows([...indexConfirmedRows(queuedWrites, storedRows).values()]);
   }
 
-  private publishConfirmedRows(rows: readonly ConfirmedRow[]): void {
+  private publishConfirmedRows(rows: readonly RowVersion[]): void {
     this.publishRows(
       rows.map(({ collection, id, row }) => ({
         collection,
@@ -209,7 +228,7 @@ export class LocalDatabase {
   }
 
   private publishRows(
-    rows: readonly ConfirmedRow[],
+    rows: readonly RowVersion[],
     statusChanges: Partial<AccountStatus> = {},
   ): void {
     const state = this.store.getState();
@@ -225,8 +244,8 @@ export class LocalDatabase {
 function indexConfirmedRows(
   writes: readonly RowWrite[],
   storedRows: readonly CollectionRow[],
-): Map<string, ConfirmedRow> {
-  const rows = new Map<string, ConfirmedRow>();
+): Map<string, RowVersion> {
+  const rows = new Map<string, RowVersion>();
   for (const { collection, row } of writes)
     rows.set(getRowKey(collection, row.id), { collection, id: row.id, row: undefined });
   for (const { collection, row } of storedRows)

@@ -1,18 +1,21 @@
 import type { MergedRow, Operation, StampedOperation } from '@midpath/core';
 import { getErrorReason, type RemoteRows } from '@/services/backend/Backend';
 import { accountActions, type AccountStore } from './accountSlice';
+import { buildPurgedCardEdits } from './buildPurgedCardEdits';
 import type { LocalDatabase } from './LocalDatabase';
+import { selectBatch } from './selectBatch';
 import type { ServerClock } from './ServerClock';
-import { getWriteKey } from './WriteQueue';
 
-const MAX_BATCH_OPERATION_COUNT = 20;
-/** A transaction that races another phone's is denied by the staleness rule, so one denial proves nothing. */
+const MAX_BATCH_BYTE_COUNT = 256_000;
+const MIN_BATCH_BYTE_COUNT = 1000;
+/** A commit that races another phone's is denied too, so one denial proves nothing. */
 const MAX_REFUSAL_COUNT = 3;
 
-/** Replays the write queue to the server, in order. */
+/** Replays the write queue to the server. */
 export class OperationPusher {
   /** Denials per operation sequence. They are not stored, so each launch tries again. */
   private readonly refusalCounts = new Map<number, number>();
+  private maxByteCount = MAX_BATCH_BYTE_COUNT;
 
   constructor(
     private readonly database: LocalDatabase,
@@ -24,64 +27,73 @@ export class OperationPusher {
   /** Sends every operation that is not held back. If storing a result fails, it sends the rest and then rejects. */
   async pushOperations(): Promise<void> {
     const storageErrors: unknown[] = [];
-    let lastCommittedSequence = 0;
-    for (;;) {
-      await this.serverClock.refreshOffset();
-      const batch = await this.database.updateOperations((operations) =>
-        this.selectBatch(operations, lastCommittedSequence).map((operation) =>
-          this.serverClock.stampOperation(operation),
-        ),
+    const committedSequences = new Set<number>();
+    while (this.store.getState().pendingOperationCount > 0) {
+      const operations = (await this.database.loadOperations()).filter(
+        ({ sequence }) => !committedSequences.has(sequence),
+      );
+      this.publishRefusals(operations.filter((operation) => this.isRefused(operation)));
+      const batch = await this.stampBatch(
+        selectBatch(operations, {
+          maxByteCount: this.maxByteCount,
+          isRefused: (operation) => this.isRefused(operation),
+          isSuspected: (operation) => this.countRefusals(operation) > 0,
+        }),
       );
       if (batch.length === 0) break;
-      await this.serverClock.persistState();
 
       const mergedRows = await this.commitBatch(batch);
       if (!mergedRows) continue;
-      lastCommittedSequence = Math.max(...batch.map(({ sequence }) => sequence));
-      await this.database
-        .applyServerRows(mergedRows, batch)
-        .catch((error: unknown) => storageErrors.push(error));
+      batch.forEach(({ sequence }) => committedSequences.add(sequence));
+      await this.storeResult(batch, mergedRows).catch((error: unknown) =>
+        storageErrors.push(error),
+      );
     }
     if (storageErrors.length > 0) throw storageErrors[0];
   }
 
   clearRefusals(): void {
     this.refusalCounts.clear();
-    this.publishRefusals();
+    this.publishRefusals([]);
+  }
+
+  /** With full storage the server is the only durable place left, so a failure to store the stamps does not reject. */
+  private async stampBatch(operations: Operation[]): Promise<StampedOperation[]> {
+    if (operations.length === 0) return [];
+    await this.serverClock.refreshOffset();
+    const batch = operations.map((operation) => this.serverClock.stampOperation(operation));
+    // The clock is stored only after the stamps. Otherwise a relaunch would stamp these as the newest edits.
+    await this.database.replaceOperations(batch).then(
+      () => this.serverClock.persistStamps(),
+      () => undefined,
+    );
+    return batch;
   }
 
   /** Returns null if the rules deny the batch. */
   private async commitBatch(batch: StampedOperation[]): Promise<MergedRow[] | null> {
     try {
-      return await this.remoteRows.commitOperations(batch);
+      const mergedRows = await this.remoteRows.commitOperations(batch);
+      this.maxByteCount = Math.min(2 * this.maxByteCount, MAX_BATCH_BYTE_COUNT);
+      return mergedRows;
     } catch (error) {
-      if (getErrorReason(error) !== 'refused') throw error;
+      if (getErrorReason(error) !== 'refused') {
+        this.maxByteCount = Math.max(this.maxByteCount / 4, MIN_BATCH_BYTE_COUNT);
+        throw error;
+      }
       for (const operation of batch)
         this.refusalCounts.set(operation.sequence, this.countRefusals(operation) + 1);
-      this.publishRefusals();
       return null;
     }
   }
 
-  /** Skips refused operations, and later ones on the same rows, so that unrelated rows keep syncing. */
-  private selectBatch(operations: Operation[], lastCommittedSequence: number): Operation[] {
-    const blockedRowKeys = new Set<string>();
-    const batch: Operation[] = [];
-    for (const operation of operations) {
-      const rowKeys = operation.writes.map(getWriteKey);
-      if (this.isRefused(operation) || rowKeys.some((key) => blockedRowKeys.has(key))) {
-        rowKeys.forEach((key) => blockedRowKeys.add(key));
-      } else if (operation.sequence <= lastCommittedSequence) {
-        continue;
-      } else if (this.countRefusals(operation) > 0) {
-        // The operations of a denied batch are sent alone, to find the one at fault.
-        return batch.length > 0 ? batch : [operation];
-      } else {
-        batch.push(operation);
-        if (batch.length === MAX_BATCH_OPERATION_COUNT) break;
-      }
+  private async storeResult(batch: StampedOperation[], mergedRows: MergedRow[]): Promise<void> {
+    const editGroups = await buildPurgedCardEdits(this.database, this.store, { batch, mergedRows });
+    if (editGroups.length > 0) {
+      this.database.applyEdits(editGroups, this.serverClock.getEditTimes());
+      await this.database.persistEdits();
     }
-    return batch;
+    await this.database.applyServerRows(mergedRows, batch);
   }
 
   private countRefusals(operation: Operation): number {
@@ -92,10 +104,8 @@ export class OperationPusher {
     return this.countRefusals(operation) >= MAX_REFUSAL_COUNT;
   }
 
-  private publishRefusals(): void {
-    const refusedOperations = this.database
-      .listOperations()
-      .filter((operation) => this.isRefused(operation));
-    this.store.dispatch(accountActions.updateStatus({ refusedOperations }));
+  private publishRefusals(refusedOperations: Operation[]): void {
+    if (refusedOperations.length + this.store.getState().refusedOperations.length > 0)
+      this.store.dispatch(accountActions.updateStatus({ refusedOperations }));
   }
 }

@@ -1,48 +1,39 @@
 import {
-  addDays,
-  ALL_DATES,
+  CARD_COLLECTIONS,
+  COLLECTIONS,
   DATED_COLLECTIONS,
+  HOUR_MS,
+  isConfigurationCollection,
   isDatedCollection,
+  isEqualValue,
   type CollectionName,
   type DatedCollection,
   type ServerRow,
 } from '@midpath/core';
-import type { ChangeCursor, HistoryCursor, RemoteRows } from '@/services/backend/Backend';
+import { getErrorReason, type RemoteRows } from '@/services/backend/Backend';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
-import { accountActions, type AccountStatus, type AccountStore } from './accountSlice';
+import { accountActions, type AccountStore } from './accountSlice';
 import type { LocalDatabase } from './LocalDatabase';
+import {
+  FIRST_SYNC_COLLECTIONS,
+  getNextChangeCursor,
+  getRestoredFromDates,
+  INITIAL_PULL_STATE,
+  PULL_STATE_KEY,
+  type CollectionProgress,
+  type PullState,
+} from './pullState';
 import type { ServerClock } from './ServerClock';
 
-export const PULL_STATE_KEY = 'pullState';
-
-/** A write can commit after a later `syncedAt` is already visible, so each pull overlaps the last by this much. */
-const PULL_OVERLAP_MS = 30_000;
-
-interface CollectionProgress {
-  changeCursor: ChangeCursor;
-  /** Where the newest-first download of a dated collection continues. Null once it is complete. */
-  historyCursor: HistoryCursor | null;
-}
-
-type PullState = Partial<Record<CollectionName, CollectionProgress>> & {
-  /** True from the first stored page until each of `FIRST_SYNC_COLLECTIONS` has one. */
-  isFirstSyncPending?: boolean;
-};
-
-/** What a new phone needs before it can show the card, Crisis and a true sharing status. */
-const FIRST_SYNC_COLLECTIONS: CollectionName[] = [
+/** These change from day to day, or on the server. A change to the user row stands for the configuration. */
+const FOREGROUND_COLLECTIONS: CollectionName[] = [
   'users',
-  'targets',
-  'activities',
-  'skills',
-  'cardSkills',
-  'crisisItems',
-  'safetyPlanItems',
   'entitlements',
   'shareGrants',
+  ...CARD_COLLECTIONS,
 ];
-
-const INITIAL_STATE: PullState = { isFirstSyncPending: true };
+/** Under a day, so that a daily user's every collection is pulled once a day. */
+const MAX_PULL_AGE_MS = 20 * HOUR_MS;
 
 interface PulledPage {
   collection: CollectionName;
@@ -51,12 +42,13 @@ interface PulledPage {
 }
 
 /**
- * Downloads rows a page at a time. A new phone restores dated collections newest first; every
- * later change arrives through the `(syncedAt, id)` cursor.
+ * Downloads rows a page at a time. A new phone restores dated collections newest first; every later
+ * change arrives through the `(syncedAt, id)` cursor. One collection's failure leaves the others alone.
  */
 export class RowPuller {
-  private state = INITIAL_STATE;
+  private state = INITIAL_PULL_STATE;
   private readonly requestedCollections = new Set<CollectionName>();
+  private readonly errors = new Map<CollectionName, unknown>();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -67,109 +59,162 @@ export class RowPuller {
   ) {}
 
   async loadState(): Promise<void> {
-    this.state = (await this.storage.readValue<PullState>(PULL_STATE_KEY)) ?? INITIAL_STATE;
+    this.state = (await this.storage.readValue<PullState>(PULL_STATE_KEY)) ?? INITIAL_PULL_STATE;
     this.publishProgress();
+  }
+
+  /** Returns what to pull at launch, in the foreground and on reconnecting. Each costs a billed read. */
+  listDueCollections(): CollectionName[] {
+    const now = this.serverClock.getNow();
+    return COLLECTIONS.filter(
+      (collection) =>
+        FOREGROUND_COLLECTIONS.includes(collection) ||
+        Math.abs(now - (this.state[collection]?.pulledAt ?? 0)) > MAX_PULL_AGE_MS,
+    );
+  }
+
+  getPulledAt(collection: CollectionName): number | undefined {
+    return this.state[collection]?.pulledAt;
   }
 
   requestPull(collections: readonly CollectionName[]): void {
     collections.forEach((collection) => this.requestedCollections.add(collection));
   }
 
-  /** Fetches one page of each requested collection. Returns false if none was requested. */
-  async pullRequestedPages(): Promise<boolean> {
-    const collections = [...this.requestedCollections];
-    if (collections.length === 0) return false;
-    this.requestedCollections.clear();
-    await this.pullPages(collections, (collection) => this.fetchRequestedPage(collection));
-    return true;
-  }
-
-  /** Fetches one older page of each collection that is still restoring. Returns false if none is. */
-  async pullHistoryPages(): Promise<boolean> {
-    const collections = DATED_COLLECTIONS.filter(
-      (collection) => this.state[collection]?.historyCursor,
+  /** Returns the errors since the last call, by collection, and requests those collections again. */
+  takeErrors(): Map<CollectionName, unknown> {
+    const errors = new Map(this.errors);
+    this.errors.clear();
+    this.requestPull([...errors.keys()]);
+    const isAccessRefused = [...errors.values()].some(
+      (error) => getErrorReason(error) === 'refused',
     );
-    if (collections.length === 0) return false;
-    await this.pullPages(collections, (collection) => this.fetchHistoryPage(collection));
-    return true;
+    this.store.dispatch(accountActions.updateStatus({ isAccessRefused }));
+    return errors;
   }
 
-  /** Stores the pages that arrive, requests the other collections again, and then rejects if there are any. */
+  /** Fetches one page of each requested collection that has not just failed. Returns false if there is none. */
+  pullRequestedPages(): Promise<boolean> {
+    const collections = [...this.requestedCollections].filter((name) => !this.errors.has(name));
+    this.requestedCollections.clear();
+    return this.pullPages(collections, (collection) => this.fetchRequestedPage(collection));
+  }
+
+  /** Fetches one older page of each collection that is still restoring. Returns true if more remain. */
+  async pullHistoryPages(): Promise<boolean> {
+    const listRestoringCollections = (): DatedCollection[] =>
+      DATED_COLLECTIONS.filter(
+        (collection) => this.state[collection]?.historyCursor && !this.errors.has(collection),
+      );
+    await this.pullPages(listRestoringCollections(), (collection) =>
+      this.fetchHistoryPage(collection),
+    );
+    return listRestoringCollections().length > 0;
+  }
+
   private async pullPages<Name extends CollectionName>(
     collections: Name[],
     fetchPage: (collection: Name) => Promise<PulledPage>,
-  ): Promise<void> {
-    const results = await Promise.allSettled(collections.map(fetchPage));
-    this.requestPull(collections.filter((_, index) => results[index]?.status === 'rejected'));
-    await this.applyPages(
-      results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
-    ).catch((error: unknown) => {
-      this.requestPull(collections);
-      throw error;
-    });
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
-  }
-
-  private getCurrentCursor(): ChangeCursor {
-    return {
-      seconds: Math.floor((this.serverClock.getNow() - PULL_OVERLAP_MS) / 1000),
-      nanoseconds: 0,
-      id: null,
-    };
+  ): Promise<boolean> {
+    if (collections.length === 0) return false;
+    const pages: PulledPage[] = [];
+    await Promise.all(
+      collections.map((collection) =>
+        fetchPage(collection).then(
+          (page) => pages.push(page),
+          (error: unknown) => this.errors.set(collection, error),
+        ),
+      ),
+    );
+    await this.applyPages(pages).catch((error: unknown) =>
+      pages.forEach(({ collection }) => this.errors.set(collection, error)),
+    );
+    return true;
   }
 
   private async fetchRequestedPage(collection: CollectionName): Promise<PulledPage> {
-    const progress = this.state[collection];
-    if (!progress && isDatedCollection(collection)) return this.fetchHistoryPage(collection);
+    if (!this.state[collection] && isDatedCollection(collection))
+      return this.fetchHistoryPage(collection);
+    if (collection === 'users') return this.fetchUser();
 
-    const cursorAtStart = this.getCurrentCursor();
-    const { rows, nextCursor } = await this.remoteRows.fetchChanges(
+    const { changeCursor = null, historyCursor = null } = this.state[collection] ?? {};
+    const pulledAt = this.serverClock.getNow();
+    const { rows, nextCursor, latestChange } = await this.remoteRows.fetchChanges(
       collection,
-      progress?.changeCursor ?? null,
+      changeCursor,
     );
-    if (nextCursor) this.requestedCollections.add(collection);
-    const historyCursor = progress?.historyCursor ?? null;
+    if (nextCursor) {
+      this.requestPull([collection]);
+      return { collection, rows, progress: { changeCursor: nextCursor, historyCursor } };
+    }
+    const lastChange = latestChange ?? changeCursor;
+    const finalCursor = lastChange && getNextChangeCursor(lastChange, pulledAt);
+    return { collection, rows, progress: { changeCursor: finalCursor, historyCursor, pulledAt } };
+  }
+
+  /** The user row is always sent, so its cursor only records its version. */
+  private async fetchUser(): Promise<PulledPage> {
+    const pulledAt = this.serverClock.getNow();
+    const { rows, latestChange } = await this.remoteRows.fetchChanges('users', null);
     return {
-      collection,
+      collection: 'users',
       rows,
-      progress: { changeCursor: nextCursor ?? cursorAtStart, historyCursor },
+      progress: { changeCursor: latestChange, historyCursor: null, pulledAt },
     };
   }
 
   private async fetchHistoryPage(collection: DatedCollection): Promise<PulledPage> {
-    const { changeCursor = this.getCurrentCursor(), historyCursor = null } =
-      this.state[collection] ?? {};
-    const { rows, nextCursor } = await this.remoteRows.fetchHistory(collection, historyCursor);
-    return { collection, rows, progress: { changeCursor, historyCursor: nextCursor } };
+    const progress = this.state[collection];
+    const pulledAt = this.serverClock.getNow();
+    const { rows, nextCursor, latestChange } = await this.remoteRows.fetchHistory(
+      collection,
+      progress?.historyCursor ?? null,
+    );
+    const changeCursor = latestChange && getNextChangeCursor(latestChange, pulledAt);
+    return {
+      collection,
+      rows,
+      progress: { ...(progress ?? { changeCursor, pulledAt }), historyCursor: nextCursor },
+    };
   }
 
   /** Rows are stored before their cursors, so a kill in between repeats a page instead of skipping it. */
   private async applyPages(pages: PulledPage[]): Promise<void> {
-    await this.database.applyServerRows(
-      pages.flatMap(({ collection, rows }) => rows.map((row) => ({ collection, row }))),
-    );
-    const state = {
+    if (pages.length === 0) return;
+    const state: PullState = {
       ...this.state,
       ...Object.fromEntries(pages.map((page) => [page.collection, page.progress])),
     };
-    state.isFirstSyncPending &&= !FIRST_SYNC_COLLECTIONS.every((collection) => state[collection]);
+    const isUserChanged = !isEqualValue(state.users?.changeCursor, this.state.users?.changeCursor);
+    await this.database.applyServerRows(
+      pages
+        .filter(({ collection }) => collection !== 'users' || isUserChanged)
+        .flatMap(({ collection, rows }) => rows.map((row) => ({ collection, row }))),
+    );
+
+    state.isFirstSyncPending &&= !FIRST_SYNC_COLLECTIONS.every(
+      (collection) => state[collection]?.pulledAt,
+    );
+    const changedCollections =
+      isUserChanged && this.state.users ? COLLECTIONS.filter(isConfigurationCollection) : [];
+    for (const collection of changedCollections) {
+      // Without `pulledAt` they are still due after a kill.
+      const progress = state[collection];
+      if (progress) state[collection] = { ...progress, pulledAt: undefined };
+    }
     await this.storage.writeValue(PULL_STATE_KEY, state);
     this.state = state;
+    this.requestPull(changedCollections);
     this.publishProgress();
   }
 
   private publishProgress(): void {
-    const restoredFromDates: AccountStatus['restoredFromDates'] = {};
-    for (const collection of DATED_COLLECTIONS) {
-      const progress = this.state[collection];
-      if (!progress) continue;
-      // A page can end partway through its last date.
-      restoredFromDates[collection] = progress.historyCursor
-        ? addDays(progress.historyCursor.date, 1)
-        : ALL_DATES.startDate;
-    }
-    const hasConfiguration = !this.state.isFirstSyncPending;
-    this.store.dispatch(accountActions.updateStatus({ hasConfiguration, restoredFromDates }));
+    const status = {
+      hasConfiguration: !this.state.isFirstSyncPending,
+      restoredFromDates: getRestoredFromDates(this.state),
+    };
+    const { hasConfiguration, restoredFromDates } = this.store.getState();
+    if (!isEqualValue(status, { hasConfiguration, restoredFromDates }))
+      this.store.dispatch(accountActions.updateStatus(status));
   }
 }

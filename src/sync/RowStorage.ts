@@ -16,7 +16,11 @@ function getShardKey({ collection, row }: CollectionRow): string {
 }
 
 /** Launch parses every key, and on Hermes `split` costs several times as much as these slices. */
-function parseShardKey(key: string): { collection: CollectionName; partition: string; id: string } {
+export function parseShardKey(key: string): {
+  collection: CollectionName;
+  partition: string;
+  id: string;
+} {
   const partitionStart = key.indexOf('/') + 1;
   const partitionEnd = key.includes('/', partitionStart) ? key.lastIndexOf('/') : key.length;
   return {

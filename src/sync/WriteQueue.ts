@@ -1,89 +1,167 @@
 import { getRowKey, type CollectionName, type Operation, type RowWrite } from '@midpath/core';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { isFormat1QueueKey, migrateFormat1Queue } from './migrateFormat1Queue';
+import {
+  buildSegments,
+  getSegmentKey,
+  parseSegmentKey,
+  type Segment,
+  type SegmentKey,
+} from './queueSegments';
+
+/** An edit is stored alone, which is one small write. This many such values are then combined. */
+const COMPACTION_SEGMENT_COUNT = 48;
 
 export function getWriteKey(write: RowWrite): string {
   return getRowKey(write.collection, write.row.id);
 }
 
-/** The edits that the server has not confirmed, in order, with one storage key per operation. */
+function sortBySequence(operations: Operation[]): Operation[] {
+  return operations.sort((left, right) => left.sequence - right.sequence);
+}
+
+/** The edits that the server has not confirmed. They are stored by partition, so launch reads only recent ones. */
 export class WriteQueue {
-  private readonly operations = new Map<number, Operation>();
-  private readonly writesByRow = new Map<string, RowWrite[]>();
+  private segments: Segment[] = [];
+  private unloadedKeys: SegmentKey[] = [];
+  /** The stored keys whose values have been read or written. */
+  private readonly loadedKeys = new Set<string>();
+  private readonly operationsByRow = new Map<string, Operation[]>();
   private readonly unsavedSequences = new Set<number>();
   private nextSequence = 1;
 
   constructor(private readonly storage: EncryptedStorage) {}
 
   get operationCount(): number {
-    return this.operations.size;
+    return (
+      this.segments.reduce((count, { operations }) => count + operations.length, 0) +
+      this.unloadedKeys.reduce((count, { operationCount }) => count + operationCount, 0)
+    );
   }
 
   get hasUnsavedOperations(): boolean {
     return this.unsavedSequences.size > 0;
   }
 
-  async loadOperations(): Promise<void> {
-    const stored = await this.storage.readValues<Operation>(await this.storage.listKeys());
-    for (const operation of [...stored.values()].sort(
-      (left, right) => left.sequence - right.sequence,
-    )) {
-      if (!this.operations.has(operation.sequence)) this.indexOperation(operation);
+  /** Lists the stored segments without reading them. */
+  async loadKeys(): Promise<void> {
+    const keys = (await this.storage.listKeys()).filter((key) => !this.loadedKeys.has(key));
+    const format1Values = await this.storage.readValues<Operation>(keys.filter(isFormat1QueueKey));
+    this.unloadedKeys = keys.filter((key) => !isFormat1QueueKey(key)).map(parseSegmentKey);
+    for (const { lastSequence } of this.unloadedKeys)
+      this.nextSequence = Math.max(this.nextSequence, lastSequence + 1);
+    for (const key of format1Values.keys()) this.loadedKeys.add(key);
+    this.addSegments(buildSegments(migrateFormat1Queue([...format1Values.values()])));
+  }
+
+  async loadPartitions(shouldLoad: (partition: string) => boolean): Promise<void> {
+    const keys = this.unloadedKeys.filter(({ partition }) => shouldLoad(partition));
+    if (keys.length === 0) return;
+    const values = await this.storage.readValues<Operation[]>(keys.map(({ key }) => key));
+    this.unloadedKeys = this.unloadedKeys.filter(({ partition }) => !shouldLoad(partition));
+    // A kill between writing a segment and removing its predecessors leaves an operation in both.
+    const sequences = new Set(this.listOperations().map(({ sequence }) => sequence));
+    for (const { key, partition, operationCount } of keys) {
+      const operations = (values.get(key) ?? []).filter(({ sequence }) => !sequences.has(sequence));
+      operations.forEach(({ sequence }) => sequences.add(sequence));
+      this.loadedKeys.add(key);
+      if (operations.length > 0)
+        this.addSegments([
+          { partition, operations, isStored: operations.length === operationCount },
+        ]);
     }
   }
 
+  /** Returns the loaded operations in order. */
   listOperations(): Operation[] {
-    return [...this.operations.values()];
+    return sortBySequence(this.segments.flatMap(({ operations }) => operations));
   }
 
   listRowWrites(collection: CollectionName, id: string): readonly RowWrite[] {
-    return this.writesByRow.get(getRowKey(collection, id)) ?? [];
+    if (this.operationsByRow.size === 0) return [];
+    return sortBySequence(this.operationsByRow.get(getRowKey(collection, id)) ?? []).flatMap(
+      ({ writes }) =>
+        writes.filter((write) => write.row.id === id && write.collection === collection),
+    );
   }
 
-  /** Adds an operation in memory. It is durable once `persistUnsavedOperations` resolves. */
-  appendOperation(writes: RowWrite[], deviceTime: number): void {
-    this.unsavedSequences.add(this.nextSequence);
-    this.indexOperation({ sequence: this.nextSequence, deviceTime, updatedAt: null, writes });
+  /** Adds operations in memory. They are durable once `persistChanges` resolves. */
+  appendOperations(newOperations: readonly Omit<Operation, 'sequence' | 'updatedAt'>[]): void {
+    const operations = newOperations.map((operation, index) => ({
+      ...operation,
+      sequence: this.nextSequence + index,
+      updatedAt: null,
+    }));
+    operations.forEach(({ sequence }) => this.unsavedSequences.add(sequence));
+    this.addSegments(buildSegments(operations));
+
+    const singles = this.segments.filter((segment) => segment.operations.length === 1);
+    if (singles.length % COMPACTION_SEGMENT_COUNT !== 0) return;
+    this.segments = [
+      ...this.segments.filter((segment) => segment.operations.length > 1),
+      ...buildSegments(sortBySequence(singles.flatMap((segment) => segment.operations))),
+    ];
   }
 
-  /** Replaces queued operations in memory. The new versions are also stored by `persistUnsavedOperations`. */
+  /** Replaces the operations with the same sequences in memory. Call `persistChanges` next. */
   replaceOperations(operations: readonly Operation[]): void {
-    for (const operation of operations) {
-      this.operations.set(operation.sequence, operation);
-      this.unsavedSequences.add(operation.sequence);
+    const replacements = new Map(operations.map((operation) => [operation.sequence, operation]));
+    this.updateSegments((operation) => replacements.get(operation.sequence) ?? operation);
+  }
+
+  /** Removes operations from memory. Call `persistChanges` next. */
+  removeOperations(operations: readonly Operation[]): void {
+    const sequences = new Set(operations.map(({ sequence }) => sequence));
+    sequences.forEach((sequence) => this.unsavedSequences.delete(sequence));
+    this.updateSegments((operation) => (sequences.has(operation.sequence) ? null : operation));
+    for (const rowKey of new Set(operations.flatMap(({ writes }) => writes.map(getWriteKey)))) {
+      const remaining = this.operationsByRow
+        .get(rowKey)
+        ?.filter(({ sequence }) => !sequences.has(sequence));
+      if (remaining?.length) this.operationsByRow.set(rowKey, remaining);
+      else this.operationsByRow.delete(rowKey);
     }
   }
 
-  async persistUnsavedOperations(): Promise<void> {
+  /** Makes storage match memory. It writes before it removes, so a kill in between loses nothing. */
+  async persistChanges(): Promise<void> {
     const sequences = [...this.unsavedSequences];
-    await this.storage.writeValues(
-      sequences.map((sequence) => [String(sequence), this.operations.get(sequence)]),
+    const currentKeys = new Set(this.segments.map(getSegmentKey));
+    const changedSegments = this.segments.filter(({ isStored }) => !isStored);
+    const entries = changedSegments.map(
+      (segment) => [getSegmentKey(segment), segment.operations] as const,
     );
+    entries.forEach(([key]) => this.loadedKeys.add(key));
+    await this.storage.writeValues(entries);
+    changedSegments.forEach((segment) => (segment.isStored = true));
     sequences.forEach((sequence) => this.unsavedSequences.delete(sequence));
+
+    const staleKeys = [...this.loadedKeys].filter((key) => !currentKeys.has(key));
+    await this.storage.removeValues(staleKeys);
+    staleKeys.forEach((key) => this.loadedKeys.delete(key));
   }
 
-  async removeOperations(operations: readonly Operation[]): Promise<void> {
-    await this.storage.removeValues(operations.map(({ sequence }) => String(sequence)));
-    for (const { sequence, writes } of operations) {
-      this.operations.delete(sequence);
-      this.unsavedSequences.delete(sequence);
-      for (const write of writes) {
-        const remainingWrites = this.listRowWrites(write.collection, write.row.id).filter(
-          (other) => other !== write,
-        );
-        if (remainingWrites.length > 0) this.writesByRow.set(getWriteKey(write), remainingWrites);
-        else this.writesByRow.delete(getWriteKey(write));
+  private addSegments(segments: readonly Segment[]): void {
+    this.segments.push(...segments);
+    for (const operation of segments.flatMap(({ operations }) => operations)) {
+      this.nextSequence = Math.max(this.nextSequence, operation.sequence + 1);
+      for (const rowKey of new Set(operation.writes.map(getWriteKey))) {
+        const rowOperations = this.operationsByRow.get(rowKey);
+        if (rowOperations) rowOperations.push(operation);
+        else this.operationsByRow.set(rowKey, [operation]);
       }
     }
   }
 
-  private indexOperation(operation: Operation): void {
-    this.operations.set(operation.sequence, operation);
-    this.nextSequence = operation.sequence + 1;
-    for (const write of operation.writes) {
-      this.writesByRow.set(getWriteKey(write), [
-        ...this.listRowWrites(write.collection, write.row.id),
-        write,
-      ]);
-    }
+  /** `updateOperation` returns its argument to keep it, another operation to replace it, or null to remove it. */
+  private updateSegments(updateOperation: (operation: Operation) => Operation | null): void {
+    this.segments = this.segments.flatMap((segment) => {
+      if (segment.operations.every((operation) => updateOperation(operation) === operation))
+        return segment;
+      const operations = segment.operations.flatMap(
+        (operation) => updateOperation(operation) ?? [],
+      );
+      return operations.length > 0 ? { ...segment, operations, isStored: false } : [];
+    });
   }
 }

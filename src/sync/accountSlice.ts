@@ -25,11 +25,13 @@ export interface AccountStatus {
   isOnline: boolean;
   /** True from a failed sync attempt until the next successful one. */
   hasSyncError: boolean;
+  /** True while the rules refuse a pull, as they do once the account is deleted. */
+  isAccessRefused: boolean;
   /** True once a stored value has failed to decrypt. Only a repair fixes that. */
   hasDamagedStorage: boolean;
   pendingOperationCount: number;
   refusedOperations: Operation[];
-  /** True once this phone has every undated collection of the account. */
+  /** True once this phone's first sync has finished. */
   hasConfiguration: boolean;
   /** The date from which this phone has every row of a collection. It is absent before the first page. */
   restoredFromDates: Partial<Record<DatedCollection, string>>;
@@ -51,6 +53,7 @@ const initialState: AccountState = {
   saveStatus: 'saved',
   isOnline: true,
   hasSyncError: false,
+  isAccessRefused: false,
   hasDamagedStorage: false,
   pendingOperationCount: 0,
   refusedOperations: [],
@@ -91,6 +94,7 @@ export const accountSlice = createSlice({
       { payload }: PayloadAction<{ changes: RowChange[]; status: Partial<AccountStatus> }>,
     ) {
       Object.assign(state, payload.status);
+      if (payload.changes.length === 0) return;
       state.rows = copyWithChanges(original(state)?.rows ?? {}, payload.changes);
       for (const { collection, row } of payload.changes) {
         if (

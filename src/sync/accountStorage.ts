@@ -1,5 +1,6 @@
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
-import { PULL_STATE_KEY } from './RowPuller';
+import { INITIAL_PULL_STATE, PULL_STATE_KEY, rewindPullState, type PullState } from './pullState';
+import { parseShardKey } from './RowStorage';
 
 export interface AccountStorage {
   /** Contains the three scopes below, and the clock and pull state. */
@@ -24,4 +25,30 @@ export async function removeDownloadedRows({ root, rows }: AccountStorage): Prom
   // The cursors go first, so that an interrupted removal leads to a full download.
   await root.removeValues([PULL_STATE_KEY]);
   await rows.removeAllValues();
+}
+
+/** `damagedKeys` are relative to `root`. Lost cursors mean a download of everything, with the intact rows usable meanwhile. */
+async function rewindDamagedRows(root: EncryptedStorage, damagedKeys: string[]): Promise<void> {
+  let state = damagedKeys.includes(PULL_STATE_KEY)
+    ? {}
+    : ((await root.readValue<PullState>(PULL_STATE_KEY)) ?? INITIAL_PULL_STATE);
+  for (const key of damagedKeys.filter((damagedKey) => damagedKey.startsWith('rows/'))) {
+    const { collection, partition } = parseShardKey(key.slice('rows/'.length));
+    state = rewindPullState(state, collection, partition);
+  }
+  await root.writeValue(PULL_STATE_KEY, state);
+}
+
+/** Removes only the values that can never be read. The server sends their rows again at the next sync. */
+export async function removeDamagedValues(storage: EncryptedStorage): Promise<void> {
+  const keys = await storage.listUndecryptableKeys();
+  // The cursors go back first, so that an interrupted repair leaves no gap in the history.
+  for (const scope of new Set(keys.flatMap((key) => /^accounts\/[^/]+/.exec(key)?.[0] ?? []))) {
+    const accountKeys = keys.filter((key) => key.startsWith(`${scope}/`));
+    await rewindDamagedRows(
+      storage.createScope(scope),
+      accountKeys.map((key) => key.slice(scope.length + 1)),
+    );
+  }
+  await storage.removeValues(keys.filter((key) => !key.endsWith(`/${PULL_STATE_KEY}`)));
 }

@@ -1,6 +1,6 @@
 export { Account, type AccountServices } from './Account';
 export { accountActions, accountSlice, type AccountState, type AccountStore } from './accountSlice';
-export { getAccountStorage, removeDownloadedRows } from './accountStorage';
+export { getAccountStorage, removeDamagedValues, removeDownloadedRows } from './accountStorage';
 export type { DraftRecord } from './DraftStore';
 export {
   areRowsLoaded,

@@ -16,7 +16,7 @@ import { areRowsRestored } from '@/sync';
 import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { EmulatorServer } from '@tests/support/EmulatorServer';
 import { seedAccount } from '@tests/support/seedAccount';
-import { startPhone, syncPhones } from '@tests/support/startPhone';
+import { startOfflinePhone, startPhone, syncPhones } from '@tests/support/startPhone';
 import { createDeferred, waitUntil } from '@tests/support/waitUntil';
 
 const server = new EmulatorServer();
@@ -38,13 +38,6 @@ function saveMood(phone, mood) {
 
 function rateTarget(phone, target, rating) {
   return phone.saveAnswer(today, { type: 'target', target, changes: { rating } });
-}
-
-async function startOfflinePhone() {
-  const phone = await startPhone(server, uid);
-  await syncPhones(phone);
-  phone.services.network.setOnline(false);
-  return phone;
 }
 
 /** Holds the response of each `requestName` request until `release` is called. */
@@ -103,7 +96,10 @@ describe('one phone', () => {
 
 describe('two phones', () => {
   it('keeps the rows that another phone added when a stale phone syncs', async () => {
-    const [stalePhone, otherPhone] = [await startOfflinePhone(), await startPhone(server, uid)];
+    const [stalePhone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
     await rateTarget(otherPhone, shame, 4);
     await rateTarget(stalePhone, selfHarm, 1);
 
@@ -115,7 +111,10 @@ describe('two phones', () => {
   });
 
   it('keeps a note when a stale phone later taps a mood', async () => {
-    const [stalePhone, otherPhone] = [await startOfflinePhone(), await startPhone(server, uid)];
+    const [stalePhone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
     await otherPhone.saveAnswer(today, { type: 'note', note: 'Keep me' });
     await saveMood(stalePhone, 2);
 
@@ -127,7 +126,10 @@ describe('two phones', () => {
   });
 
   it('keeps the later mood when the earlier one syncs last', async () => {
-    const [offlinePhone, otherPhone] = [await startOfflinePhone(), await startPhone(server, uid)];
+    const [offlinePhone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
     await saveMood(offlinePhone, 1);
     await sleep(EDIT_GAP_MS);
     await saveMood(otherPhone, 4);
@@ -160,7 +162,10 @@ describe('two phones', () => {
 describe('a deleted card', () => {
   /** Deletes the card on a phone that has never seen its target row. */
   async function deleteCardWithUnseenRow() {
-    const [phone, otherPhone] = [await startOfflinePhone(), await startPhone(server, uid)];
+    const [phone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
     await rateTarget(otherPhone, shame, 4);
     await syncPhones(otherPhone);
     await sleep(EDIT_GAP_MS);
@@ -187,13 +192,13 @@ describe('a deleted card', () => {
     await waitForTargetRow({ deletedAt: null, rating: 4 });
   });
 
-  it('loses its unseen answers when a new card replaces it', async () => {
+  it('keeps its unseen answers when a new card replaces it', async () => {
     const { phone, card } = await deleteCardWithUnseenRow();
 
     await phone.account.saveEdits(buildCardReplaceEdits(card, Date.now()));
     await syncPhones(phone);
 
-    await waitForTargetRow({ rating: null });
+    await waitForTargetRow({ rating: 4, deletedAt: null });
   });
 });
 
@@ -225,7 +230,7 @@ describe('switching accounts', () => {
 
   it('sends unsynced edits to their own account when it returns, and to no other', async () => {
     const otherAccount = await seedAccount(server);
-    const phone = await startOfflinePhone();
+    const phone = await startOfflinePhone(server, uid);
     await saveMood(phone, 2);
     await phone.sessionManager.signOut();
     phone.services.network.setOnline(true);
@@ -242,7 +247,7 @@ describe('switching accounts', () => {
 
 describe('a refused write', () => {
   async function queueRefusedTargetAndMood() {
-    const phone = await startOfflinePhone();
+    const phone = await startOfflinePhone(server, uid);
     await phone.account.saveEdits([
       buildCreateEdit('targets', 'paid', { ...NEW_TARGET, active: true, order: 9 }),
     ]);
@@ -274,7 +279,10 @@ describe.each([
   ['slow', -365 * DAY_MS],
 ])('a phone whose clock is a year %s', (_direction, offsetMs) => {
   async function editWithWrongClock() {
-    const [phone, otherPhone] = [await startOfflinePhone(), await startPhone(server, uid)];
+    const [phone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
     await saveMood(otherPhone, 1);
     await syncPhones(otherPhone);
     await sleep(EDIT_GAP_MS);

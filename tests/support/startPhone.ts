@@ -1,3 +1,5 @@
+import { ALL_DATES, DATED_COLLECTIONS } from '@midpath/core';
+import { areRowsRestored } from '@/sync';
 import { createHeadlessServices } from '@dev/fakes/createHeadlessServices';
 import { HeadlessPhone } from '@dev/fakes/HeadlessPhone';
 import { createNodeCipher } from './createNodeCipher';
@@ -12,7 +14,7 @@ export async function startPhone(server, uid, configure) {
     createHeadlessServices(server.createBackend(), createNodeCipher()),
   );
   phones.push(phone);
-  configure?.(phone.services);
+  await configure?.(phone.services);
   await phone.launch();
   await phone.signIn(uid);
   return phone;
@@ -24,4 +26,13 @@ export async function syncPhones(...phonesToSync) {
     phone.services.network.setOnline(true);
     expect(await phone.account.syncNow()).toBe(true);
   }
+}
+
+/** Starts a phone that has restored the whole account and gone offline. */
+export async function startOfflinePhone(server, uid) {
+  const phone = await startPhone(server, uid);
+  await phone.waitForState(({ account }) => areRowsRestored(account, DATED_COLLECTIONS, ALL_DATES));
+  await syncPhones(phone);
+  phone.services.network.setOnline(false);
+  return phone;
 }

@@ -109,6 +109,7 @@ const VALID_FIELDS = {
   },
   pinnedWorksheets: { entryDate: '2024-05-13' },
   sessionTopics: { text: 'Sunday evenings', sourceDate: null, journalEntryId: null },
+  unmergedTexts: { source: 'diaryEntries', sourceDate: ROW_DATE, text: 'A note', isHtml: false },
   reminders: { type: 'diary', time: '20:00', days: [0, 6], message: null, enabled: true },
   affirmationSchedules: {
     id: 'current',

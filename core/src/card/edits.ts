@@ -97,12 +97,14 @@ export function buildCardDeleteEdits(card: DiaryCard): RowEdit[] {
   return buildCardRestoreEdits(card).map((edit) => ({ ...edit, isDeleted: true }));
 }
 
-/** Replaces a deleted card with an empty one. */
+/** Replaces a deleted card with an empty one. An answer that `card` does not have is kept. */
 export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
-  return [
+  const edits = [
     buildUpdateEdit('diaryEntries', card.entry, {
-      ...buildEmptyEntryFields(card.date),
-      clearedAt: now,
+      mood: null,
+      note: null,
+      source: 'app',
+      replacedAt: now,
     }),
     ...card.targets.map((row) =>
       buildUpdateEdit('entryTargets', row, { rating: null, acted: null, count: null }),
@@ -110,6 +112,7 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
     ...card.skills.map((row) => buildUpdateEdit('entrySkills', row, { rating: null })),
     ...card.activities.map((row) => buildUpdateEdit('entryActivities', row, { value: null })),
   ];
+  return edits.map((edit) => ({ ...edit, isConditional: true }));
 }
 
 export function listItemAnswers(card: DiaryCard): CardAnswer[] {

@@ -2,7 +2,7 @@ export * from './assemble';
 export * from './builtInItems';
 export * from './cardDate';
 export * from './edits';
-export { needsCardReconciliation, reconcileCardRow } from './merge';
+export { isCardReplaced, needsCardReconciliation, reconcileCardRow } from './merge';
 export * from './noteDraft';
 export * from './ratings';
 export * from './schemas';

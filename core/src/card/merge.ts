@@ -1,62 +1,45 @@
 import type { CardCollection } from '../rows/collections';
-import { buildTombstone, isTombstone, type ServerRow, type UntypedRow } from '../rows/row';
+import { buildTombstone, isTombstone, type ServerRow } from '../rows/row';
+import type { MergeRuleInput } from '../sync/mergeWrite';
 import { mergeSkillRating } from './ratings';
 import type { VoiceCheckIn } from './schemas';
 
-const ANSWER_FIELDS: Record<CardCollection, string[]> = {
-  diaryEntries: ['mood', 'note'],
-  entryTargets: ['rating', 'acted', 'count'],
+const ANSWER_FIELDS: Partial<Record<CardCollection, string[]>> = {
+  entryTargets: ['rating', 'acted'],
   entrySkills: ['rating'],
   entryActivities: ['value'],
 };
 
-function listCheckInsAfter(row: UntypedRow, instant: number): VoiceCheckIn[] {
-  return (row.voiceCheckIns as VoiceCheckIn[]).filter((checkIn) => checkIn.checkedInAt > instant);
+/** A phone's rating withdraws the check-ins that the phone had seen, and cannot lower one that it had not. */
+export function keepUnseenCheckIns({ serverRow, phoneRow, appliedFields }: MergeRuleInput): object {
+  if (!appliedFields.includes('rating')) return {};
+  const lastSeenAt = Math.max(
+    0,
+    ...(phoneRow.voiceCheckIns as VoiceCheckIn[]).map(({ checkedInAt }) => checkedInAt),
+  );
+  const voiceCheckIns = (serverRow.voiceCheckIns as VoiceCheckIn[]).filter(
+    ({ checkedInAt }) => checkedInAt > lastSeenAt,
+  );
+  const rating = voiceCheckIns.reduce(
+    (mergedRating, checkIn) => mergeSkillRating(mergedRating, checkIn.rating),
+    phoneRow.rating as number | null,
+  );
+  return { rating, voiceCheckIns };
 }
 
-function mergeCheckIns(rating: number | null, checkIns: VoiceCheckIn[]): number | null {
-  return checkIns.reduce((merged, checkIn) => mergeSkillRating(merged, checkIn.rating), rating);
-}
-
-/** A phone's rating cannot lower a voice rating that the phone had not seen. */
-export function keepUnseenVoiceRating(rows: {
-  mergedRow: ServerRow;
-  serverRow: ServerRow;
-  phoneRow: UntypedRow;
-}): object {
-  const { mergedRow, serverRow, phoneRow } = rows;
-  const isRatingReplaced = mergedRow.fieldUpdatedAt.rating !== serverRow.fieldUpdatedAt.rating;
-  if (!isRatingReplaced) return {};
-  const lastSeenAt = listCheckInsAfter(phoneRow, 0).pop()?.checkedInAt ?? 0;
-  const unseenCheckIns = listCheckInsAfter(serverRow, lastSeenAt);
-  return { rating: mergeCheckIns(mergedRow.rating as number | null, unseenCheckIns) };
+/** A value keeps the unit that it was entered in, even if another phone has changed the unit. */
+export function keepValueUnit({ phoneRow, serverRow, appliedFields }: MergeRuleInput): object {
+  if (!appliedFields.includes('value') && phoneRow.value === serverRow.value) return {};
+  const { unit, displayUnit = null } = appliedFields.includes('value') ? phoneRow : serverRow;
+  return { unit, displayUnit };
 }
 
 /** Handles an app edit that reaches an entry which a check-in created in the meantime. */
-export function markVoiceEntryMerged(rows: { mergedRow: ServerRow; phoneRow: UntypedRow }): object {
-  return rows.mergedRow.source === 'voice' && rows.phoneRow.source !== 'voice'
-    ? { source: 'merged' }
-    : {};
+export function markVoiceEntryMerged({ mergedRow, phoneRow }: MergeRuleInput): object {
+  return mergedRow.source === 'voice' && phoneRow.source !== 'voice' ? { source: 'merged' } : {};
 }
 
-function discardAnswersBefore(
-  collection: CardCollection,
-  row: ServerRow,
-  clearedAt: number,
-): ServerRow {
-  const result = { ...row };
-  const checkIns = collection === 'entrySkills' ? listCheckInsAfter(row, clearedAt) : [];
-  if (collection === 'entrySkills') result.voiceCheckIns = checkIns;
-  for (const field of ANSWER_FIELDS[collection]) {
-    if ((row.fieldUpdatedAt[field] ?? 0) < clearedAt) result[field] = mergeCheckIns(null, checkIns);
-  }
-  return result;
-}
-
-/**
- * Makes one of a card's rows agree with its diary entry: deleted exactly when the entry is, and
- * without the answers of a card that was replaced.
- */
+/** An answer row is deleted while its card is, and while it has no answer, so that no provider reads it. */
 export function reconcileCardRow(
   collection: CardCollection,
   row: ServerRow,
@@ -64,16 +47,25 @@ export function reconcileCardRow(
 ): ServerRow {
   if (isTombstone(row)) return row;
   if (isTombstone(entry)) return buildTombstone(row);
-  const result = { ...row, deletedAt: entry.deletedAt };
-  return typeof entry.clearedAt === 'number'
-    ? discardAnswersBefore(collection, result, entry.clearedAt)
-    : result;
+  const isUnanswered = ANSWER_FIELDS[collection]?.every((field) => row[field] === null);
+  const clearedAt = isUnanswered ? Math.max(row.updatedAt, row.createdAt) : null;
+  return { ...row, deletedAt: entry.deletedAt ?? clearedAt };
 }
 
-/** True if a change to a diary entry affects what `reconcileCardRow` returns for its rows. */
+/** True if a diary entry was deleted, restored or replaced. */
 export function needsCardReconciliation(
   previousEntry: Record<string, unknown>,
   entry: Record<string, unknown>,
 ): boolean {
-  return previousEntry.deletedAt !== entry.deletedAt || previousEntry.clearedAt !== entry.clearedAt;
+  return previousEntry.deletedAt !== entry.deletedAt || isCardReplaced(previousEntry, entry);
+}
+
+/** True if `entry` is a new card in place of `previousEntry`. */
+export function isCardReplaced(
+  previousEntry: Record<string, unknown>,
+  entry: Record<string, unknown>,
+): boolean {
+  return ['clearedAt', 'replacedAt'].some(
+    (field) => (previousEntry[field] ?? null) !== (entry[field] ?? null),
+  );
 }

@@ -73,10 +73,12 @@ export const diaryEntrySchema = object({
   mood: moodField,
   note: defineText(MAX_NOTE_LENGTH).nullable(),
   source: defineEnum(['app', 'voice', 'merged']),
-  /** When a new card replaced a deleted one. Answers given before this instant are discarded. */
+  /** When a new card replaced a deleted one. */
+  replacedAt: instantField.nullable(),
+  /** Release 1.0's `replacedAt`. A phone on that release discards every earlier answer, so later ones never set it. */
   clearedAt: instantField.nullable(),
-  /** True for a card that was made in another app or a spreadsheet. */
-  isImported: boolean().required(),
+  /** True from a merge of two phones' notes until the note's next edit. */
+  hasMergedText: boolean().required(),
 });
 
 // Each answer copies its item's label and kind, so that reading a card needs no card configuration.

@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 import { moodField } from '../card/schemas';
 import { defineEnum, defineText, idField, localDateField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
@@ -23,6 +23,8 @@ export const journalEntrySchema = object({
   worksheetAnswers: defineText(MAX_WORKSHEET_ANSWERS_LENGTH).nullable(),
   /** The target that a chain analysis is about. */
   targetId: idField.nullable(),
+  /** True from a merge of two phones' texts until the next edit of one. */
+  hasMergedText: boolean().required(),
 });
 
 export type JournalEntry = RowOf<typeof journalEntrySchema>;

@@ -20,6 +20,7 @@ import { reminderSchema } from '../reminders/schemas';
 import type { ShareGrant } from '../sharing/schemas';
 import { customSkillSchema } from '../skills/schemas';
 import type { Entitlement } from '../subscription/entitlement';
+import { unmergedTextSchema } from '../sync/schemas';
 import type { VoiceLink } from '../voice/schemas';
 import { pinnedWorksheetSchema } from '../worksheets/schemas';
 import type { OptionalField } from './defaults';
@@ -47,6 +48,7 @@ export const ROW_SCHEMAS = {
   hiddenMeditations: meditationReferenceSchema,
   homeworkItems: homeworkItemSchema,
   sessionTopics: sessionTopicSchema,
+  unmergedTexts: unmergedTextSchema,
   reminders: reminderSchema,
   affirmationSchedules: affirmationScheduleSchema,
 };
@@ -106,6 +108,11 @@ export function isDatedCollection(collection: CollectionName): collection is Dat
 
 export function isCardCollection(collection: CollectionName): collection is CardCollection {
   return CARD_COLLECTIONS.some((name) => name === collection);
+}
+
+/** True for the user's undated collections. A commit to one also touches the user row, which tells other phones to pull. */
+export function isConfigurationCollection(collection: CollectionName): boolean {
+  return collection in ROW_SCHEMAS && collection !== 'users' && !isDatedCollection(collection);
 }
 
 export function getCollectionPath(uid: string, collection: CollectionName): string {

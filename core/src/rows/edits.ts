@@ -10,6 +10,8 @@ export interface RowEdit {
   changes: Record<string, unknown>;
   /** What the editor showed before `changes`, where a pull can have changed the row since. */
   shownFields?: Record<string, unknown>;
+  /** Changes a field only if the server still has the value that this phone has, and deletes only an unchanged row. */
+  isConditional?: boolean;
   /** False also restores a row that another phone deleted earlier. Null leaves that as it is. */
   isDeleted: boolean | null;
 }

@@ -1,2 +1,4 @@
 export * from './merge';
 export * from './operation';
+export * from './schemas';
+export { isTextField } from './textFields';

@@ -1,7 +1,7 @@
-import { mergeStarterIds } from '../account/starterItems';
-import { keepUnseenVoiceRating, markVoiceEntryMerged, reconcileCardRow } from '../card/merge';
+import { reconcileCardRow } from '../card/merge';
 import { getRowKey, isCardCollection, type EditableCollection } from '../rows/collections';
-import { isEqualValue, isTombstone, type ServerRow, type UntypedRow } from '../rows/row';
+import { isEqualValue, isTombstone, type ServerRow } from '../rows/row';
+import { mergeWrite } from './mergeWrite';
 import type { RowWrite, StampedOperation } from './operation';
 
 export interface MergedRow {
@@ -11,64 +11,29 @@ export interface MergedRow {
   isChanged: boolean;
 }
 
-/** Returns the fields to override after the field-by-field merge. */
-type MergeRule = (rows: {
-  mergedRow: ServerRow;
-  serverRow: ServerRow;
-  phoneRow: UntypedRow;
-}) => object;
-
-const MERGE_RULES: Partial<Record<EditableCollection, MergeRule>> = {
-  users: mergeStarterIds,
-  diaryEntries: markVoiceEntryMerged,
-  entrySkills: keepUnseenVoiceRating,
-};
-
-/** Fields whose non-null value is the time of the edit that set it. */
-const EDIT_TIME_FIELDS = ['deletedAt', 'clearedAt'];
-
-function applyNewerFields(serverRow: ServerRow, write: RowWrite, updatedAt: number): ServerRow {
-  const row: ServerRow = { ...serverRow, fieldUpdatedAt: { ...serverRow.fieldUpdatedAt } };
-  for (const field of write.changedFields) {
-    if (updatedAt > (serverRow.fieldUpdatedAt[field] ?? 0)) {
-      const value = write.row[field];
-      row[field] = EDIT_TIME_FIELDS.includes(field) && value !== null ? updatedAt : value;
-      row.fieldUpdatedAt[field] = updatedAt;
-      row.updatedAt = Math.max(row.updatedAt, updatedAt);
-    }
-  }
-  return row;
-}
-
-function createServerRow(write: RowWrite, updatedAt: number): ServerRow {
-  const row: ServerRow = { ...write.row, createdAt: updatedAt, updatedAt, fieldUpdatedAt: {} };
-  // Only the server adds check-ins, so a row recreated after a purge starts without them.
-  if (write.collection === 'entrySkills') row.voiceCheckIns = [];
-  // The purge has already discarded what an earlier clearedAt would.
-  if (write.collection === 'diaryEntries') row.clearedAt = null;
-  return applyNewerFields(row, write, updatedAt);
-}
-
-function mergeWrite(
-  serverRow: ServerRow | undefined,
+function buildUnmergedTextRow(
   write: RowWrite,
+  field: string,
+  text: string,
   updatedAt: number,
 ): ServerRow {
-  if (!serverRow) return createServerRow(write, updatedAt);
-  if (isTombstone(serverRow)) {
-    const restoresRow = write.changedFields.includes('deletedAt') && write.row.deletedAt === null;
-    return restoresRow && updatedAt > serverRow.updatedAt
-      ? createServerRow(write, updatedAt)
-      : serverRow;
-  }
-  const mergedRow = applyNewerFields(serverRow, write, updatedAt);
-  const overrides = MERGE_RULES[write.collection]?.({ mergedRow, serverRow, phoneRow: write.row });
-  return { ...mergedRow, ...overrides };
+  return {
+    id: `${write.textEditId}-${field}`,
+    userId: write.row.userId,
+    createdAt: updatedAt,
+    updatedAt,
+    deletedAt: null,
+    fieldUpdatedAt: {},
+    source: write.collection,
+    sourceDate: write.row.date ?? null,
+    text,
+    isHtml: field === 'body',
+  };
 }
 
 /**
  * Applies queued operations to the server's rows, which are keyed by `getRowKey`. Where two edits
- * set the same field, the later `updatedAt` wins; edits to different fields both survive.
+ * set the same field, the later `updatedAt` wins, except that two versions of a text both survive.
  */
 export function mergeOperations(
   operations: readonly StampedOperation[],
@@ -78,8 +43,19 @@ export function mergeOperations(
   for (const { writes, updatedAt } of operations) {
     for (const write of writes) {
       const key = getRowKey(write.collection, write.row.id);
-      const row = mergeWrite(results.get(key)?.row ?? serverRows.get(key), write, updatedAt);
+      const { row, displacedTexts = {} } = mergeWrite(
+        results.get(key)?.row ?? serverRows.get(key),
+        write,
+        updatedAt,
+      );
       results.set(key, { collection: write.collection, row });
+      for (const [field, text] of Object.entries(displacedTexts)) {
+        const textRow = buildUnmergedTextRow(write, field, text, updatedAt);
+        results.set(getRowKey('unmergedTexts', textRow.id), {
+          collection: 'unmergedTexts',
+          row: textRow,
+        });
+      }
     }
   }
 

@@ -3,6 +3,8 @@ import { applyFieldDefaults } from '../rows/defaults';
 import type { RowEdit } from '../rows/edits';
 import { isEqualValue, type UntypedRow } from '../rows/row';
 import { isSupportedRow, UnsupportedRowError } from '../rows/support';
+import { mergeTexts } from './mergeTexts';
+import { isTextField } from './textFields';
 
 export interface RowWrite {
   collection: EditableCollection;
@@ -11,6 +13,12 @@ export interface RowWrite {
   changedFields: string[];
   /** `updatedAt` of the server version that the edit was based on, or 0 for a new row. */
   baseUpdatedAt: number;
+  /** What the user saw in each changed text field and, for a conditional write, in every changed field. */
+  baseValues?: Record<string, unknown>;
+  /** Identifies a write that changes text. One from storage format 1 is identified by its time. */
+  textEditId?: string;
+  /** See `RowEdit`. */
+  isConditional?: boolean;
 }
 
 /** One entry of the write queue. */
@@ -21,6 +29,8 @@ export interface Operation {
   /** The edit time on the server's clock. It is fixed before the first send, so replay is idempotent. */
   updatedAt: number | null;
   writes: RowWrite[];
+  /** Sent after the other operations, unless one of those depends on it. */
+  isBulk?: boolean;
 }
 
 export type StampedOperation = Operation & { updatedAt: number };
@@ -54,6 +64,7 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     updatedAt: now,
     deletedAt: edit.isDeleted ? now : null,
   });
+  const shownRow: Record<string, unknown> = { ...currentRow, ...edit.shownFields };
   const editedFields = Object.keys(edit.changes).filter(
     (field) => !currentRow || !isEqualValue(currentRow[field], row[field]),
   );
@@ -62,12 +73,26 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     editedFields.forEach((field) => schema.validateSyncAt(field, row, { strict: true }));
   else schema.validateSync(row, { strict: true });
 
-  return {
+  const write: RowWrite = {
     collection: edit.collection,
     row,
     changedFields: edit.isDeleted === null ? editedFields : [...editedFields, 'deletedAt'],
     baseUpdatedAt,
   };
+  const textFields = editedFields.filter((field) => isTextField(edit.collection, field));
+  const baseFields = edit.isConditional && currentRow ? write.changedFields : textFields;
+  if (baseFields.length > 0)
+    write.baseValues = Object.fromEntries(
+      baseFields.map((field) => [field, shownRow[field] ?? null]),
+    );
+  if (textFields.length > 0) write.textEditId = createShortId();
+  if (edit.isConditional) write.isConditional = true;
+  return write;
+}
+
+/** Returns 8 random characters. They tell apart the writes to one row, and are no secret. */
+export function createShortId(): string {
+  return Math.random().toString(36).slice(2, 10);
 }
 
 /** Returns the row that the phone displays: the server's version with the queued writes on top. */
@@ -77,12 +102,19 @@ export function applyPendingWrites(
 ): UntypedRow | undefined {
   let row = confirmedRow;
   for (const write of writes) {
-    const changes = Object.fromEntries(
-      write.changedFields.map((field) => [field, write.row[field]]),
-    );
-    row = { ...(row ?? write.row), ...changes, updatedAt: write.row.updatedAt };
+    const previousRow = row ?? write.row;
+    row = {
+      ...previousRow,
+      ...mergeTexts(previousRow, write, true).changes,
+      updatedAt: write.row.updatedAt,
+    };
+    for (const field of write.changedFields) {
+      if (!isTextField(write.collection, field)) row[field] = write.row[field];
+    }
   }
-  return row;
+  if (row?.textEditIds === undefined) return row;
+  const { textEditIds, ...displayedRow } = row;
+  return displayedRow;
 }
 
 interface StampContext {

@@ -82,12 +82,12 @@ export function mergeVoiceCheckIn({
   });
   if (!isLiveRow(entry)) return { status: 'cardDeleted' };
 
-  // `clearedAt` comes from a phone's estimate of the server's clock, and discards earlier check-ins.
+  // Release 1.0 discards the check-ins before `clearedAt`, which is a phone's estimate of the server's clock.
   const checkInTime = Math.max(now, Number(entry.clearedAt ?? 0) + 1);
   const skillRows = ratings.map(({ skill, rating, storedRow }) => {
     const id = getEntryItemId(date, skill.id);
     const row = getOrCreateRow(storedRow, context, id, buildEmptySkillFields(date, skill));
-    return appendCheckIn(reconcileCardRow('entrySkills', row, entry), rating, checkInTime);
+    return reconcileCardRow('entrySkills', appendCheckIn(row, rating, checkInTime), entry);
   });
   const source = entry.source === 'voice' ? 'voice' : 'merged';
   return { status: 'merged', entry: { ...entry, source }, skillRows };

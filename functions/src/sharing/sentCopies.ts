@@ -1,6 +1,7 @@
 import {
   canHoldCopies,
   ENTRY_COLLECTIONS,
+  isCardReplaced,
   SHARE_SCOPES,
   type EntryCollection,
   type ShareGrant,
@@ -34,9 +35,7 @@ export async function deleteCopies(
 /** True if `entry` is deleted, was moved before the start date, or is a new card in place of the copied one. */
 export function isWithdrawn(entry: DocumentData, copy: DocumentData, grant: ShareGrant): boolean {
   return (
-    entry.deletedAt !== null ||
-    entry.date < grant.startDate ||
-    entry.clearedAt !== copy.entry.clearedAt
+    entry.deletedAt !== null || entry.date < grant.startDate || isCardReplaced(copy.entry, entry)
   );
 }
 

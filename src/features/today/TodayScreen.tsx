@@ -25,7 +25,7 @@ export function TodayScreen(): ReactElement {
   const { today, selectedDate, selectDate } = useSelectedDate();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const isToday = selectedDate === today;
-  useNoteDraftRecovery(selectedDate);
+  useNoteDraftRecovery();
   useVoiceCheckInPolling();
 
   return (

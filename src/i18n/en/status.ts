@@ -40,6 +40,7 @@ export const status = {
       pinnedWorksheets: 'a worksheet pinned to Crisis',
       homeworkItems: 'homework',
       sessionTopics: 'a topic for your session',
+      unmergedTexts: 'another version of a text',
       reminders: 'a reminder',
       affirmationSchedules: 'your affirmation times',
     },

@@ -57,11 +57,13 @@ export interface Page<Cursor> {
   rows: ServerRow[];
   /** Null on the last page. */
   nextCursor: Cursor | null;
+  /** The position of the page's most recently synced row. Null on an empty page. */
+  latestChange: ChangeCursor | null;
 }
 
 /** One account's rows on the server. Every method rejects with `BackendError`. */
 export interface RemoteRows {
-  /** Merges `operations` in one transaction and returns the server's resulting rows. */
+  /** Merges `operations` atomically and returns the server's resulting rows. */
   commitOperations(operations: readonly StampedOperation[]): Promise<MergedRow[]>;
   fetchChanges(
     collection: CollectionName,

@@ -1,7 +1,8 @@
 import { rejectAfterTimeout, TimeoutError, type CallableErrorDetails } from '@midpath/core';
 import { BackendError, REQUEST_TIMEOUT_MS } from './Backend';
 
-const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
+/** Firestore lite reports every HTTP 400 as `failed-precondition`. */
+const REFUSAL_CODES = ['permission-denied', 'invalid-argument', 'failed-precondition'];
 
 function convertToBackendError(error: unknown): BackendError {
   if (error instanceof TimeoutError) return new BackendError('timeout', { cause: error });

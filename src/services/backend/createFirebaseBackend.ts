@@ -11,6 +11,7 @@ import { httpsCallable, type Functions } from 'firebase/functions';
 import { awaitResponse } from './awaitResponse';
 import type { Backend } from './Backend';
 import { createFirestoreRows } from './createFirestoreRows';
+import { createRequestSender } from './createRequestSender';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -28,6 +29,7 @@ export function createFirebaseBackend({
   functions,
   functionsUrl,
 }: FirebaseClients): FirebaseBackend {
+  const sendRequest = createRequestSender(auth);
   return {
     firestore,
     functionsUrl,
@@ -43,8 +45,8 @@ export function createFirebaseBackend({
     },
     async callFunction(name, request, { timeoutMs } = {}) {
       const callable = httpsCallable<unknown, CallableResponse<typeof name>>(functions, name);
-      return (await awaitResponse(callable(request), timeoutMs)).data;
+      return (await sendRequest(() => callable(request), timeoutMs)).data;
     },
-    createRemoteRows: (uid) => createFirestoreRows(firestore, uid),
+    createRemoteRows: (uid) => createFirestoreRows({ firestore, uid, sendRequest }),
   };
 }

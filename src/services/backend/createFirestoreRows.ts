@@ -1,13 +1,4 @@
-import {
-  getCollectionPath,
-  getRowKey,
-  getRowPath,
-  mergeOperations,
-  type CollectionName,
-  type MergedRow,
-  type ServerRow,
-  type StampedOperation,
-} from '@midpath/core';
+import { getCollectionPath, getRowPath, type CollectionName } from '@midpath/core';
 import {
   collection as getCollection,
   doc,
@@ -17,88 +8,75 @@ import {
   limit,
   orderBy,
   query,
-  runTransaction,
-  serverTimestamp,
   startAfter,
   Timestamp,
   type DocumentData,
-  type Firestore,
   type QueryConstraint,
-  type Transaction,
 } from 'firebase/firestore/lite';
-import { awaitResponse } from './awaitResponse';
-import type { Page, RemoteRows } from './Backend';
+import { getErrorReason, type ChangeCursor, type Page, type RemoteRows } from './Backend';
+import { commitToFirestore } from './commitToFirestore';
+import { convertToRow, type FirestoreAccount } from './FirestoreAccount';
+import { PageSizer } from './PageSizer';
 
-const PAGE_SIZE = 500;
-/** Small enough for 100 kB journal bodies, and for a quick first page on a new phone. */
-const SMALL_PAGE_SIZE = 100;
+/** The assumed size of a row, until a page has been measured. */
+const ROW_BYTE_COUNT = 400;
+const JOURNAL_ROW_BYTE_COUNT = 8000;
 
-function convertToRow({ syncedAt, ...row }: DocumentData): ServerRow {
-  return row as ServerRow;
+function getChangeCursor({ syncedAt, id }: DocumentData): ChangeCursor {
+  return { seconds: syncedAt.seconds, nanoseconds: syncedAt.nanoseconds, id };
 }
 
-export function createFirestoreRows(firestore: Firestore, uid: string): RemoteRows {
-  async function mergeInTransaction(
-    transaction: Transaction,
-    operations: readonly StampedOperation[],
-  ): Promise<MergedRow[]> {
-    const writes = operations.flatMap((operation) => operation.writes);
-    const paths = new Map(
-      writes.map(({ collection, row }) => [
-        getRowKey(collection, row.id),
-        getRowPath(uid, collection, row.id),
-      ]),
-    );
-    const serverRows = new Map<string, ServerRow>();
-    await Promise.all(
-      Array.from(paths, async ([key, path]) => {
-        const snapshot = await transaction.get(doc(firestore, path));
-        if (snapshot.exists()) serverRows.set(key, convertToRow(snapshot.data()));
-      }),
-    );
+function buildPage<Cursor>(documents: DocumentData[], nextCursor: Cursor | null): Page<Cursor> {
+  const latestDocument = [...documents]
+    .sort((left, right) => left.syncedAt.toMillis() - right.syncedAt.toMillis())
+    .pop();
+  return {
+    rows: documents.map(convertToRow),
+    nextCursor,
+    latestChange: latestDocument ? getChangeCursor(latestDocument) : null,
+  };
+}
 
-    const mergedRows = mergeOperations(operations, serverRows);
-    for (const { collection, row } of mergedRows.filter(({ isChanged }) => isChanged)) {
-      transaction.set(doc(firestore, getRowPath(uid, collection, row.id)), {
-        ...row,
-        syncedAt: serverTimestamp(),
-      });
-    }
-    return mergedRows;
-  }
+export function createFirestoreRows(account: FirestoreAccount): RemoteRows {
+  const { firestore, uid, sendRequest } = account;
+  const pageSizers: Partial<Record<CollectionName, PageSizer>> = {};
 
   async function fetchPage<Cursor>(
     collection: CollectionName,
     constraints: QueryConstraint[],
-    requestedPageSize: number,
     getCursor: (lastDocument: DocumentData) => Cursor,
   ): Promise<Page<Cursor>> {
-    const pageSize = collection === 'journalEntries' ? SMALL_PAGE_SIZE : requestedPageSize;
-    const reference = getCollection(firestore, getCollectionPath(uid, collection));
-    const snapshot = await awaitResponse(
-      getDocs(query(reference, ...constraints, limit(pageSize))),
+    const sizer = (pageSizers[collection] ??= new PageSizer(
+      collection === 'journalEntries' ? JOURNAL_ROW_BYTE_COUNT : ROW_BYTE_COUNT,
+    ));
+    const { rowCount, timeoutMs } = sizer;
+    const pageQuery = query(
+      getCollection(firestore, getCollectionPath(uid, collection)),
+      ...constraints,
+      limit(rowCount),
+    );
+    const startTime = performance.now();
+    const snapshot = await sendRequest(() => getDocs(pageQuery), timeoutMs).catch(
+      (error: unknown) => {
+        if (getErrorReason(error) === 'timeout') sizer.recordTimeout();
+        throw error;
+      },
     );
     const documents = snapshot.docs.map((document) => document.data());
-    const lastDocument = documents[pageSize - 1];
-    return {
-      rows: documents.map(convertToRow),
-      nextCursor: lastDocument ? getCursor(lastDocument) : null,
-    };
+    sizer.recordPage(documents, performance.now() - startTime);
+    const lastDocument = documents[rowCount - 1];
+    return buildPage(documents, lastDocument ? getCursor(lastDocument) : null);
   }
 
   return {
-    // The SDK's own retries would hold up the queue for seconds while offline; the sync loop retries instead.
-    commitOperations: (operations) =>
-      awaitResponse(
-        runTransaction(firestore, (transaction) => mergeInTransaction(transaction, operations), {
-          maxAttempts: 1,
-        }),
-      ),
+    commitOperations: (operations) => commitToFirestore(account, operations),
 
     async fetchChanges(collection, cursor) {
       if (collection === 'users') {
-        const snapshot = await awaitResponse(getDoc(doc(firestore, getRowPath(uid, 'users', uid))));
-        return { rows: snapshot.exists() ? [convertToRow(snapshot.data())] : [], nextCursor: null };
+        const snapshot = await sendRequest(() =>
+          getDoc(doc(firestore, getRowPath(uid, 'users', uid))),
+        );
+        return buildPage<ChangeCursor>(snapshot.exists() ? [snapshot.data()] : [], null);
       }
       const constraints: QueryConstraint[] = [orderBy('syncedAt'), orderBy(documentId())];
       if (cursor) {
@@ -107,11 +85,7 @@ export function createFirestoreRows(firestore: Firestore, uid: string): RemoteRo
           cursor.id === null ? startAfter(syncedAt) : startAfter(syncedAt, cursor.id),
         );
       }
-      return fetchPage(collection, constraints, PAGE_SIZE, ({ syncedAt, id }) => ({
-        seconds: syncedAt.seconds,
-        nanoseconds: syncedAt.nanoseconds,
-        id,
-      }));
+      return fetchPage(collection, constraints, getChangeCursor);
     },
 
     fetchHistory(collection, cursor) {
@@ -120,12 +94,7 @@ export function createFirestoreRows(firestore: Firestore, uid: string): RemoteRo
         orderBy(documentId(), 'desc'),
       ];
       if (cursor) constraints.push(startAfter(cursor.date, cursor.id));
-      return fetchPage(
-        collection,
-        constraints,
-        cursor ? PAGE_SIZE : SMALL_PAGE_SIZE,
-        ({ date, id }) => ({ date, id }),
-      );
+      return fetchPage(collection, constraints, ({ date, id }) => ({ date, id }));
     },
   };
 }

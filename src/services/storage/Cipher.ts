@@ -4,6 +4,7 @@ export interface Cipher {
   decrypt(ciphertext: string): Promise<string>;
 }
 
+/** A stored value is damaged, or its key is lost. Reading it again cannot succeed. */
 export class DecryptionError extends Error {
   override name = 'DecryptionError';
 }

@@ -3,7 +3,7 @@ import { DecryptionError, type Cipher } from './Cipher';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 /** Every stored value starts with its format version. */
-const FORMAT_PREFIX = '1:';
+const FORMAT_VERSION = 2;
 
 /**
  * JSON values, encrypted, under a key prefix. Calls take effect in the order in which they are made.
@@ -43,9 +43,7 @@ export class EncryptedStorage {
   /** Returns the values that exist, by key. */
   async readValues<Value>(keys: readonly string[]): Promise<Map<string, Value>> {
     if (keys.length === 0) return new Map();
-    const entries = await this.mutex.runExclusive(() =>
-      this.storage.multiGet(keys.map((key) => this.prefix + key)),
-    );
+    const entries = await this.mutex.runExclusive(() => this.readTexts(keys));
     const values = new Map<string, Value>();
     await Promise.all(
       entries.map(async ([key, text]) => {
@@ -66,7 +64,7 @@ export class EncryptedStorage {
     await this.mutex.runExclusive(async () => {
       const encodedEntries = entries.map(async ([key, value]): Promise<[string, string]> => [
         this.prefix + key,
-        FORMAT_PREFIX + (await this.cipher.encrypt(JSON.stringify(value))),
+        `${FORMAT_VERSION}:${await this.cipher.encrypt(JSON.stringify(value))}`,
       ]);
       await this.storage.multiSet(await Promise.all(encodedEntries));
     });
@@ -101,10 +99,25 @@ export class EncryptedStorage {
     return undecryptableKeys;
   }
 
+  private async readTexts(
+    keys: readonly string[],
+  ): Promise<readonly (readonly [string, string | null])[]> {
+    const entries = await this.storage.multiGet(keys.map((key) => this.prefix + key));
+    const missingKeys = new Set(entries.filter(([, text]) => text === null).map(([key]) => key));
+    // iOS keeps a long value in a file of its own, and reads it as null once that file is lost.
+    if (
+      missingKeys.size > 0 &&
+      (await this.storage.getAllKeys()).some((key) => missingKeys.has(key))
+    )
+      throw new DecryptionError('a listed key has no value');
+    return entries;
+  }
+
   private async decodeValue<Value>(text: string): Promise<Value> {
-    if (!text.startsWith(FORMAT_PREFIX)) {
-      throw new Error(`stored value must start with format version "${FORMAT_PREFIX}"`);
-    }
-    return JSON.parse(await this.cipher.decrypt(text.slice(FORMAT_PREFIX.length))) as Value;
+    const [prefix, version] = /^(\d+):/.exec(text) ?? [];
+    if (prefix === undefined) throw new DecryptionError('stored value has no format version');
+    if (Number(version) > FORMAT_VERSION)
+      throw new RangeError(`stored value has format version=${version}, above ${FORMAT_VERSION}`);
+    return JSON.parse(await this.cipher.decrypt(text.slice(prefix.length))) as Value;
   }
 }

@@ -6,7 +6,7 @@ const SECRET_NAME = 'midpath.storageKey';
 /** The 12-byte nonce at the start of a sealed value, in base64 characters. */
 const ENCODED_NONCE_LENGTH = 16;
 
-async function loadOrCreateKey(secretStorage: SecretStorage): Promise<AESEncryptionKey> {
+async function provisionStorageKey(secretStorage: SecretStorage): Promise<AESEncryptionKey> {
   const encodedKey = await secretStorage.getItem(SECRET_NAME);
   if (encodedKey !== null) return AESEncryptionKey.import(encodedKey, 'base64');
   const key = await AESEncryptionKey.generate();
@@ -19,7 +19,7 @@ export function createAesCipher(secretStorage: SecretStorage): Cipher {
   let keyPromise: Promise<AESEncryptionKey> | null = null;
 
   function getKey(): Promise<AESEncryptionKey> {
-    keyPromise ??= loadOrCreateKey(secretStorage).catch((error: unknown) => {
+    keyPromise ??= provisionStorageKey(secretStorage).catch((error: unknown) => {
       keyPromise = null;
       throw error;
     });

@@ -1,55 +1,90 @@
-import { ALL_DATES, CARD_COLLECTIONS } from '@midpath/core';
+import {
+  ALL_DATES,
+  applyFieldDefaults,
+  CARD_COLLECTIONS,
+  DATED_COLLECTIONS,
+  isLiveRow,
+  isTombstone,
+} from '@midpath/core';
+import { listLoadedRows } from '../loadedRows';
+import { listLines } from './simulatedEdits';
 import { Simulation } from './Simulation';
 
 /** Set SYNC_SCHEDULE_COUNT for a longer run. A failure names its seed. */
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 200);
 const SCHEDULES_PER_TEST = 100;
-const MAX_STEP_COUNT = 60;
+const MAX_STEP_COUNT = 100;
 
-function indexRows(rows) {
-  return Object.fromEntries(rows.map(({ fieldUpdatedAt, ...row }) => [row.id, row]));
+const EDITED_COLLECTIONS = [...CARD_COLLECTIONS, 'journalEntries', 'cardSkills'];
+
+function indexRows(collection, rows) {
+  return Object.fromEntries(
+    rows
+      .filter((row) => !isTombstone(row))
+      .map(({ fieldUpdatedAt, textEditIds, ...row }) => [
+        row.id,
+        applyFieldDefaults(collection, row),
+      ]),
+  );
 }
 
 async function expectReplicasToMatch({ server, uid, devices }) {
   for (const { phone } of devices) {
-    const phoneRows = await phone.loadCardRows(ALL_DATES);
+    await phone.account.loadRowsInRange(DATED_COLLECTIONS, ALL_DATES);
     expect(phone.state.pendingOperationCount).toBe(0);
-    for (const collection of CARD_COLLECTIONS) {
-      expect(indexRows(phoneRows[collection])).toEqual(
-        indexRows(await server.listRows(uid, collection)),
+    for (const collection of EDITED_COLLECTIONS) {
+      expect(indexRows(collection, listLoadedRows(phone.state, collection))).toEqual(
+        indexRows(collection, await server.listRows(uid, collection)),
       );
     }
   }
 }
 
-/** The edit's value, raised by the voice ratings that its phone had not seen. */
-function computeExpectedValue(edit, checkIns) {
-  const unseenRatings = checkIns
+/** The edit's value, raised by the voice ratings that neither its phone nor a correction had seen. */
+function listAllowedValues(edit, { edits, checkIns }) {
+  return edits
     .filter(({ id }) => id === edit.id)
-    .slice(edit.seenCheckInCount)
-    .map(({ rating }) => rating);
-  return unseenRatings.length === 0 ? edit.value : Math.max(edit.value ?? 0, ...unseenRatings);
+    .map((other) => {
+      const lastSeenAt = Math.max(edit.lastSeenCheckInAt, other.lastSeenCheckInAt);
+      const unseenRatings = checkIns
+        .filter(({ id, checkedInAt }) => id === edit.id && checkedInAt > lastSeenAt)
+        .map(({ rating }) => rating);
+      return unseenRatings.length === 0 ? edit.value : Math.max(edit.value ?? 0, ...unseenRatings);
+    });
 }
 
-function expectSavedEditsToSurvive({ server, uid, edits, checkIns }) {
+function expectSavedValuesToSurvive(simulation) {
+  const { server, uid, edits, discardedDates } = simulation;
   edits.forEach((edit, index) => {
-    if (!edit.isSaved) return;
     const { collection, id, field } = edit;
     const laterEdits = edits
       .slice(index + 1)
       .filter((other) => other.id === id && other.field === field);
-    if (laterEdits.some(({ isSaved }) => isSaved)) return;
+    if (!edit.isSaved || discardedDates.has(edit.date) || laterEdits.some(({ isSaved }) => isSaved))
+      return;
 
-    const row = server.readRow(uid, collection, id);
-    const storedValue = field === 'isDeleted' ? row.deletedAt !== null : row[field];
     // A later edit that was interrupted before it showed as saved may or may not have become durable.
-    const allowedResults = [edit, ...laterEdits].map((candidate) => ({
+    const allowedValues = [edit, ...laterEdits].flatMap((candidate) =>
+      listAllowedValues(candidate, simulation),
+    );
+    expect(allowedValues.map((value) => ({ id, field, value }))).toContainEqual({
       id,
       field,
-      value: computeExpectedValue(candidate, checkIns),
-    }));
-    expect(allowedResults).toContainEqual({ id, field, value: storedValue });
+      value: server.readRow(uid, collection, id)[field] ?? null,
+    });
   });
+}
+
+async function expectSavedTextToSurvive({ server, uid, savedLines, removedLines }) {
+  const rows = [
+    ...(await server.listRows(uid, 'diaryEntries')),
+    ...(await server.listRows(uid, 'journalEntries')),
+  ];
+  const liveLines = rows.filter(isLiveRow).flatMap((row) => listLines(row.note ?? row.body));
+  const lostLines = [...savedLines].filter(
+    (line) => !removedLines.has(line) && !liveLines.includes(line),
+  );
+  expect(lostLines).toEqual([]);
 }
 
 async function runSchedule(seed) {
@@ -58,9 +93,10 @@ async function runSchedule(seed) {
     await simulation.start();
     for (let stepIndex = 0; stepIndex <= seed % MAX_STEP_COUNT; stepIndex += 1)
       await simulation.runStep();
-    await simulation.settle();
+    await simulation.syncUntilConverged();
     await expectReplicasToMatch(simulation);
-    expectSavedEditsToSurvive(simulation);
+    expectSavedValuesToSurvive(simulation);
+    await expectSavedTextToSurvive(simulation);
   } catch (error) {
     throw new Error(`schedule with seed=${seed} failed: ${error.stack}`, { cause: error });
   } finally {
@@ -78,7 +114,7 @@ const firstSeeds = Array.from(
 );
 
 it.each(firstSeeds)(
-  'converges and loses no saved edit in the schedules from seed %i',
+  'converges and loses no saved value or text in the schedules from seed %i',
   async (firstSeed) => {
     for (let seed = firstSeed; seed < firstSeed + SCHEDULES_PER_TEST; seed += 1)
       await runSchedule(seed);

@@ -136,6 +136,18 @@ it('does not restore a deleted item that a stale phone reorders', () => {
   expect(row.deletedAt).toBe(200);
 });
 
+it('keeps a value with the unit that it was entered in', () => {
+  const minutesRow = buildServerRow('entryActivities', { unit: 'minutes', value: 30 }, 100);
+
+  const [{ row }] = mergeWrites(
+    [minutesRow],
+    200,
+    buildWrite('entryActivities', { value: 1 }, { unit: 'toggle' }),
+  );
+
+  expect(row).toMatchObject({ unit: 'toggle', value: 1 });
+});
+
 describe('a voice rating of 6', () => {
   const voiceCheckIns = [{ rating: 6, previousRating: null, checkedInAt: 150 }];
   const voiceSkill = buildServerRow('entrySkills', { rating: 6, voiceCheckIns }, 0);
@@ -155,6 +167,16 @@ describe('a voice rating of 6', () => {
       mergeWrites([voiceSkill], 200, buildWrite('entrySkills', { rating: 3 }, { voiceCheckIns }))[0]
         .row.rating,
     ).toBe(3);
+  });
+
+  it('is withdrawn by a phone that had seen it and corrects the rating', () => {
+    const [{ row }] = mergeWrites(
+      [voiceSkill],
+      200,
+      buildWrite('entrySkills', { rating: 3 }, { voiceCheckIns }),
+    );
+
+    expect(row.voiceCheckIns).toEqual([]);
   });
 
   it('makes its entry merged when an app edit arrives', () => {

@@ -104,8 +104,8 @@ it('treats a purged card as no card', () => {
   ]);
 });
 
-it('ignores the rating of a card that was replaced', () => {
-  const storedEntry = { ...APP_ENTRY, clearedAt: NOW - HOUR_MS };
+it('makes a cleared row readable again', () => {
+  const storedRow = { ...buildSkillRow(null), deletedAt: NOW - HOUR_MS };
 
-  expect(mergeRating(2, { storedEntry, storedRow: buildSkillRow(7) }).row.rating).toBe(2);
+  expect(mergeRating(2, { storedEntry: APP_ENTRY, storedRow }).row.deletedAt).toBeNull();
 });
