@@ -77,6 +77,8 @@ export const diaryEntrySchema = object({
   replacedAt: instantField.nullable(),
   /** Release 1.0's `replacedAt`. A phone on that release discards every earlier answer, so later ones never set it. */
   clearedAt: instantField.nullable(),
+  /** True for a card that was made in another app or a spreadsheet. */
+  isImported: boolean().required(),
   /** True from a merge of two phones' notes until the note's next edit. */
   hasMergedText: boolean().required(),
 });
