@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import { assignTheme } from './assignTheme';
 import { normalizeLicense } from './licenses';
 import type { SourceItem } from './SourceItem';
-import { tidyTitle } from './tidyTitle';
+import { normalizeTitle } from './normalizeTitle';
 
 const MIN_DURATION_SEC = 60;
 const MAX_DURATION_SEC = 3600;
@@ -66,7 +66,7 @@ export function getRecordingId({ publisher, id, audioUrl }: SourceItem): string 
 /** Throws yup's `ValidationError` if a field of `item` is missing or out of range. */
 export function buildRecording(item: SourceItem): Recording {
   sourceItemSchema.validateSync(item, { abortEarly: false });
-  const title = tidyTitle(item.title, item.teacher).slice(0, MAX_MEDITATION_TITLE_LENGTH);
+  const title = normalizeTitle(item.title, item.teacher).slice(0, MAX_MEDITATION_TITLE_LENGTH);
   return {
     id: getRecordingId(item),
     title,

@@ -1,70 +1,7 @@
 import { normalizeText } from '@midpath/core';
 import type { SourceItem } from './SourceItem';
 import { compileKeywords, convertToWords } from './keywords';
-
-// A false match costs one recording and a miss can reach someone in crisis, so the lists are broad.
-const SENSITIVE_TOPICS = {
-  'self-harm': compileKeywords([
-    'suicid*',
-    'self harm*',
-    'selfharm*',
-    'self injur*',
-    'self mutilat*',
-    'self destruct*',
-    'overdos*',
-    'kill',
-    'killing',
-    '(cut|hurt|harm)* (my|your|one|our)sel*',
-    '(end|tak)* (my|your|one s|their|his|her) (own )?life',
-    'be forgotten',
-    'cease to exist',
-  ]),
-  'death contemplation': compileKeywords([
-    'death*',
-    'dead',
-    'die',
-    'dies',
-    'died',
-    'dying',
-    'mortal*',
-    'marana*',
-    'memento mori',
-    'corpse*',
-    'charnel',
-    'cemeter*',
-    'graveyard*',
-    'funeral*',
-    'cremat*',
-    'bardo',
-    '(last|final) breaths?',
-    'end of (your |our )?life',
-    '(year|day|hour)s? to live',
-    '(five|5) (daily |subjects for |frequent ){0,2}(recollection|remembrance|reflection|contemplation)*',
-    'recollections',
-    '(heavenly|divine) messengers?',
-    'mort',
-    'muerte',
-    'sterben',
-  ]),
-  'body repulsion': compileKeywords([
-    'asubh*',
-    'patikk?ula*',
-    'kaya(nus|gata ?)sati',
-    'repuls*',
-    'foul*',
-    'loathsome*',
-    'disgust*',
-    'unattractive*',
-    'unbeautiful',
-    'non beaut*',
-    'impurit*',
-    '(31|32|thirty one|thirty two) (body )?parts',
-    'anatomical parts',
-    'skeleton*',
-    'decay*',
-    'decompos*',
-  ]),
-};
+import { SENSITIVE_TOPICS } from './sensitiveTopics';
 
 const OTHER_FORMAT_PATTERN = compileKeywords([
   '(?<!self )talks?',

@@ -65,7 +65,7 @@ it.each([
     { description: '<![CDATA[<p>Imagine your <b>last</b>&nbsp;breath.</p>]]>' },
     'death contemplation',
   ],
-  [{ title: 'Guided Meditation: Thirty-Two Parts of the Body' }, 'body repulsion'],
+  [{ title: 'Guided Meditation: Thirty-Two Parts of the Body' }, 'body parts'],
   [{ title: 'Guided ASUBHA practice' }, 'body repulsion'],
   [{ description: 'Mentions self-harm.' }, 'self-harm'],
   [{ description: 'For suicidal thoughts.' }, 'self-harm'],

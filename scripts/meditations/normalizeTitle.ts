@@ -22,7 +22,7 @@ function removeEnclosingQuotes(text: string): string {
 }
 
 /** Removes the date, the teacher, numbering and the "Guided Meditation" label from a listed title. */
-export function tidyTitle(listedTitle: string, teacher: string): string {
+export function normalizeTitle(listedTitle: string, teacher: string): string {
   let title = listedTitle
     .replace(/^\d{4}-\d\d-\d\d /, '')
     .replace(`${teacher}: `, '')

@@ -1,4 +1,4 @@
-import { tidyTitle } from '../tidyTitle';
+import { normalizeTitle } from '../normalizeTitle';
 
 it.each([
   ['2020-01-02 Sample Teacher: Guided Meditation: Soft Belly', 'Soft Belly'],
@@ -13,6 +13,6 @@ it.each([
   ['10 Minute Body Scan', '10 Minute Body Scan'],
   ['5-4-3-2-1 Grounding', '5-4-3-2-1 Grounding'],
   ['Guided Meditation Online', 'Guided Meditation Online'],
-])('tidies %j to %j', (listedTitle, expectedTitle) => {
-  expect(tidyTitle(listedTitle, 'Sample Teacher')).toBe(expectedTitle);
+])('normalizes %j to %j', (listedTitle, expectedTitle) => {
+  expect(normalizeTitle(listedTitle, 'Sample Teacher')).toBe(expectedTitle);
 });
