@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks';
-import { QuoteCard } from './QuoteCard';
+import { AffirmationPanel } from './AffirmationPanel';
 import { useDailyAffirmation } from './useDailyAffirmation';
 
 export function AffirmationCard(): ReactElement {
@@ -9,7 +9,7 @@ export function AffirmationCard(): ReactElement {
   const navigation = useAppNavigation();
   const { text } = useDailyAffirmation();
   return (
-    <QuoteCard
+    <AffirmationPanel
       overline={t('today')}
       text={text}
       onPress={() => navigation.navigate('Affirmations')}

@@ -7,7 +7,7 @@ import { PermissionNotice, useAffirmationScheduleSummary } from '@/features/remi
 import { usePaidFeature, type ScreenProps } from '@/hooks';
 import { useRows } from '@/store';
 import { AFFIRMATIONS } from '@content/affirmations';
-import { QuoteCard } from './QuoteCard';
+import { AffirmationPanel } from './AffirmationPanel';
 import { ScheduleSheet } from './ScheduleSheet';
 import { ThemeBrowser } from './ThemeBrowser';
 import { useDailyAffirmation } from './useDailyAffirmation';
@@ -27,9 +27,9 @@ export function AffirmationsScreen({ route }: ScreenProps<'Affirmations'>): Reac
   return (
     <StackScreen title={t('title')}>
       {tappedAffirmation && tappedAffirmation !== dailyAffirmation && (
-        <QuoteCard overline={t('tapped')} text={tappedAffirmation.text} palette="sky" />
+        <AffirmationPanel overline={t('tapped')} text={tappedAffirmation.text} palette="sky" />
       )}
-      <QuoteCard isProminent overline={t('today')} text={dailyAffirmation.text} />
+      <AffirmationPanel isProminent overline={t('today')} text={dailyAffirmation.text} />
       {summary !== null && <PermissionNotice hasSchedule />}
       <RowGroup>
         <ListRow

@@ -5,7 +5,7 @@ import { createStyleHook, radii, spacing, type ArtworkPalette } from '@/theme';
 
 const ARTWORK_SIZE = 170;
 
-interface QuoteCardProps {
+interface AffirmationPanelProps {
   overline: string;
   text: string;
   palette?: ArtworkPalette;
@@ -14,13 +14,13 @@ interface QuoteCardProps {
   onPress?: () => void;
 }
 
-export function QuoteCard({
+export function AffirmationPanel({
   overline,
   text,
   palette,
   isProminent = false,
   onPress,
-}: QuoteCardProps): ReactElement {
+}: AffirmationPanelProps): ReactElement {
   const styles = useStyles();
   return (
     <Card style={[styles.card, isProminent && styles.prominent]} onPress={onPress}>
