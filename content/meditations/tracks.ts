@@ -4,3 +4,7 @@ export const TRACK_FILE_NAMES = {
   300: 'bells-5-minutes.mp3',
   600: 'bells-10-minutes.mp3',
 } as const;
+
+export const BELL_FILE_NAME = 'bell.mp3';
+/** `MAX_TIMER_MINUTES` of silence, then the bell. */
+export const TIMER_FILE_NAME = 'timer.m4a';

@@ -11,7 +11,7 @@ class FakeTrack implements Track {
 
   reportState(changes: Partial<TrackState>): void {
     this.state = { ...this.state, ...changes };
-    if (!this.isReleased) this.options.onStateChange(this.state);
+    if (!this.isReleased) this.options.onStateChange?.(this.state);
   }
 
   play(): void {

@@ -14,7 +14,7 @@ const BELL_PARTIALS = [
 ];
 const BELL_FREQUENCY_HZ = 293.66;
 const BELL_ATTACK_SEC = 0.012;
-const CLOSING_BELL_LEAD_SEC = 9;
+const BELL_DURATION_SEC = 9;
 
 /** An open chord on D. The periods are coprime, so the blend never repeats within a track. */
 const DRONE_VOICES = [
@@ -75,13 +75,25 @@ function createFilteredNoise(): Signal {
   };
 }
 
+/** Returns mono samples at `sampleRate`: `silenceSec` of silence, then one bell. */
+export function synthesizeBell(silenceSec: number, sampleRate: number): Float32Array {
+  const computeBell = createBell(0.05, 0.4);
+  const bell = new Float32Array(BELL_DURATION_SEC * sampleRate).map((_, index) => {
+    const timeSec = index / sampleRate;
+    return computeBell(timeSec) * Math.min(1, (BELL_DURATION_SEC - timeSec) / FADE_SEC);
+  });
+  const samples = new Float32Array(silenceSec * sampleRate + bell.length);
+  samples.set(bell, silenceSec * sampleRate);
+  return samples;
+}
+
 /** Returns mono samples: a bell at the start, a faint one halfway and a soft one at the end, over a quiet background. */
 export function synthesizeTrack(durationSec: number): Float32Array {
   const computeNoise = createFilteredNoise();
   const bells = [
     createBell(0.3, 0.24),
     createBell(durationSec / 2, 0.05),
-    createBell(durationSec - CLOSING_BELL_LEAD_SEC, 0.13),
+    createBell(durationSec - BELL_DURATION_SEC, 0.13),
   ];
   return new Float32Array(durationSec * SAMPLE_RATE).map((_, index) => {
     const timeSec = index / SAMPLE_RATE;

@@ -8,7 +8,7 @@ import { TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
-import { PlayerProvider } from '@/features/meditations';
+import { PlayerEffects } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
 import { ReminderCleanup, ReminderSync } from '@/features/reminders';
 import { DeletedAccountCleanup } from '@/features/session';
@@ -51,12 +51,11 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING}>
-      <PlayerProvider>
-        <StackNavigator home={<HomeScreen />} screens={screens} />
-      </PlayerProvider>
+      <StackNavigator home={<HomeScreen />} screens={screens} />
       <CrisisCopySync />
       <DeletedAccountCleanup />
       <ExportCleanup />
+      <PlayerEffects />
       <ReminderCleanup />
       {hasAccount && <TimeZoneSync />}
       {phase === 'ready' && <ReminderSync />}

@@ -6,12 +6,14 @@ export interface Preferences {
   /** An ISO 3166-1 alpha-2 code or `other`. Null follows the phone's region. */
   crisisCountry: string | null;
   readsCaptionsAloud: boolean;
+  timerMinuteCount: number;
 }
 
 const initialState: Preferences = {
   appearance: 'system',
   crisisCountry: null,
   readsCaptionsAloud: true,
+  timerMinuteCount: 10,
 };
 
 export const preferencesSlice = createSlice({

@@ -106,6 +106,19 @@ test('streams and downloads', async ({ app, page }) => {
   await app.pressControl(/^Sample recording with/);
   await expect(app.getControl('Retry')).toBeVisible();
   await app.captureScreen('meditation-player-failed');
+  await app.pressControl('Hide this recording');
+  await app.pressControl('Hidden', 'radio');
+  await app.captureScreen('meditations-hidden');
+});
+
+test('the silent timer', async ({ app, page }) => {
+  await app.signIn();
+  await app.navigateTo('Meditations');
+  await app.pressControl(/^Silent timer/);
+  await app.captureScreen('meditation-timer-sheet');
+  await app.pressControl('Start');
+  await expect(page.getByRole('timer')).toHaveText(/^9:/);
+  await app.captureScreen('meditation-timer');
 });
 
 test('history', async ({ app, page }) => {
@@ -129,11 +142,13 @@ test('history', async ({ app, page }) => {
         durationSec,
         date: addDays(context.today, -index),
         startedAt: context.now - index * DAY_MS,
-        completed: true,
+        listenedSec: index === 1 ? durationSec / 2 : durationSec,
+        completed: index !== 1,
       }),
     ),
   );
-  await app.setOnline(true);
-  await expect(page.getByText('Finished sessions')).toBeVisible();
+  await app.pressControl('Back');
+  await app.navigateTo('MeditationHistory');
+  await expect(page.getByText('Sessions', { exact: true })).toBeVisible();
   await app.captureScreen('meditation-history');
 });

@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { idField, MEDITATION_THEMES } from '@midpath/core';
 import { BUILT_IN_PRACTICES } from '..';
+import { BUILT_IN_SKILLS } from '../../skills';
 import { TRACK_FILE_NAMES } from '../tracks';
 
 const SLOW_SPEECH_WORDS_PER_SEC = 2;
@@ -10,11 +11,15 @@ it('has 24 practices with distinct ids', () => {
 });
 
 it('bundles less than 5 MB of audio', () => {
-  const byteCounts = Object.values(TRACK_FILE_NAMES).map(
+  const byteCounts = readdirSync('assets/audio').map(
     (fileName) => statSync(`assets/audio/${fileName}`).size,
   );
 
   expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeLessThan(5e6);
+});
+
+it.each(BUILT_IN_PRACTICES)('$id practices a library skill', ({ skillId }) => {
+  expect(BUILT_IN_SKILLS.map(({ id }) => id)).toContain(skillId);
 });
 
 describe.each(BUILT_IN_PRACTICES)('$title', ({ id, theme, audioPath, durationSec, captions }) => {

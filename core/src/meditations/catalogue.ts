@@ -22,6 +22,9 @@ export type MeditationTheme = (typeof MEDITATION_THEMES)[number];
 
 export const DEFAULT_MEDITATION_THEME: MeditationTheme = 'awareness';
 
+export const TIMER_MEDITATION_ID = 'midpath-timer';
+export const MAX_TIMER_MINUTES = 60;
+
 export interface MeditationCaption {
   startSec: number;
   text: string;
@@ -60,6 +63,10 @@ export interface RecordingDocument extends Recording {
 
 export function isBuiltInPractice(meditation: Meditation): meditation is BuiltInPractice {
   return 'captions' in meditation;
+}
+
+export function isTimer({ id }: Meditation): boolean {
+  return id === TIMER_MEDITATION_ID;
 }
 
 export function isRecording(meditation: Meditation): meditation is Recording {

@@ -2,11 +2,33 @@ import { isBuiltInPractice, type Meditation, type MeditationCaption } from './ca
 
 /** A position this close to either end is not worth resuming from. */
 const RESUME_MARGIN_SEC = 15;
+/** Long recordings end with silence or announcements, which people leave before. */
+const END_MARGIN_RATIO = 0.05;
+/** How late a status event can be. */
+const SAMPLE_DELAY_SEC = 2;
 const MAX_RESUME_POINT_COUNT = 20;
 
 export interface ResumePoint {
   meditationId: string;
   positionSec: number;
+}
+
+export interface PositionSample {
+  positionSec: number;
+  /** Milliseconds since the Unix epoch. */
+  sampledAt: number;
+}
+
+/** Returns the time played between two samples, or 0 if the position changed by a seek. */
+export function measureListenedSec(previous: PositionSample, current: PositionSample): number {
+  const playedSec = current.positionSec - previous.positionSec;
+  const elapsedSec = (current.sampledAt - previous.sampledAt) / 1000;
+  return playedSec > 0 && playedSec <= elapsedSec + SAMPLE_DELAY_SEC ? playedSec : 0;
+}
+
+/** True where a session counts as completed. */
+export function isNearEnd(positionSec: number, durationSec: number): boolean {
+  return durationSec - positionSec <= Math.max(RESUME_MARGIN_SEC, durationSec * END_MARGIN_RATIO);
 }
 
 /** Returns at least 1. */
@@ -37,6 +59,6 @@ export function updateResumePoints(
 ): ResumePoint[] {
   const otherPoints = points.filter(({ meditationId }) => meditationId !== point.meditationId);
   const isResumable =
-    point.positionSec >= RESUME_MARGIN_SEC && point.positionSec <= durationSec - RESUME_MARGIN_SEC;
+    point.positionSec >= RESUME_MARGIN_SEC && !isNearEnd(point.positionSec, durationSec);
   return isResumable ? [point, ...otherPoints].slice(0, MAX_RESUME_POINT_COUNT) : otherPoints;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { ConfirmDialog, IconButton } from '@/components/ui';
+import { formatNumber } from '@/i18n';
 import type { DownloadedFile } from '@/services/meditations';
 import { sizes, useTheme, type Tone } from '@/theme';
 import { useDownload, useMeditationStores } from './state/hooks';
@@ -107,7 +108,10 @@ function RemoveDownloadDialog({
   return (
     <ConfirmDialog
       title={t('download.removeTitle')}
-      message={t('download.removeMessage', { title, megabytes: (file.byteCount / 1e6).toFixed(1) })}
+      message={t('download.removeMessage', {
+        title,
+        megabytes: formatNumber(file.byteCount / 1e6, 1),
+      })}
       confirmLabel={t('download.confirmRemove')}
       describeError={() => ({ message: t('download.removeFailed') })}
       onConfirm={() => downloads.removeDownload(file.meditationId)}

@@ -2,25 +2,27 @@ import {
   ALL_DATES,
   DEFAULT_MEDITATION_THEME,
   getRangeEndingOn,
-  listCompletedSessions,
+  listMeditationSessions,
   summarizeMeditationSessions,
+  TIMER_MEDITATION_ID,
   type Meditation,
   type MeditationSession,
 } from '@midpath/core';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen, useListPadding } from '@/components/layout';
 import { LoadState } from '@/components/states';
 import { Card, EmptyState, HStack, ListCell, SectionHeader, Text, VStack } from '@/components/ui';
-import { useAppNavigation, useToday } from '@/hooks';
+import { useAppNavigation, useRefresh, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
-import { useRowsInRange } from '@/store';
+import { useRow, useRowsInRange } from '@/store';
 import { spacing } from '@/theme';
-import { formatDuration } from './formatDuration';
+import { formatListenedTime } from './formatDuration';
 import { MeditationCard } from './MeditationCard';
 import { useMiniPlayerFooter } from './player/MiniPlayer';
-import { useCatalogue, useOpenMeditation } from './state/hooks';
+import { useCatalogue, useMeditationStores, useOpenMeditation } from './state/hooks';
+import { buildTimer } from './timer/buildTimer';
 
 const COLLECTIONS = ['meditationSessions'] as const;
 const SUMMARY_DAY_COUNT = 30;
@@ -33,11 +35,14 @@ export function HistoryScreen(): ReactElement {
   const footer = useMiniPlayerFooter();
   const { meditations } = useCatalogue();
   const { rows, ...load } = useRowsInRange(COLLECTIONS, ALL_DATES);
-  const sessions = useMemo(() => listCompletedSessions(rows.meditationSessions), [rows]);
+  const sessions = useMemo(() => listMeditationSessions(rows.meditationSessions), [rows]);
   const meditationsById = useMemo(
     () => new Map(meditations.map((meditation) => [meditation.id, meditation])),
     [meditations],
   );
+  const { player } = useMeditationStores();
+  useEffect(() => player.commitProgress(), [player]);
+  useRefresh(COLLECTIONS);
 
   return (
     <StackScreen isScrollable={false} footer={footer}>
@@ -116,13 +121,18 @@ function SessionCard({
   session: MeditationSession;
   meditation: Meditation | undefined;
 }): ReactElement {
+  const { t } = useTranslation('meditations');
   const openMeditation = useOpenMeditation();
+  const { meditationId, durationSec } = session;
+  const isHidden = useRow('hiddenMeditations', meditationId)?.deletedAt === null;
+  const playable = meditationId === TIMER_MEDITATION_ID ? buildTimer(durationSec) : meditation;
   return (
     <MeditationCard
       theme={meditation?.theme ?? DEFAULT_MEDITATION_THEME}
       title={session.title}
-      subtitle={`${formatDateWithContext(session.date, useToday())} · ${formatDuration(session.durationSec)}`}
-      onPress={meditation && (() => openMeditation(meditation))}
+      subtitle={`${formatDateWithContext(session.date, useToday())} · ${formatListenedTime(session)}`}
+      status={session.completed ? { text: t('history.completed'), tone: 'success' } : undefined}
+      onPress={playable && !isHidden ? () => openMeditation(playable) : undefined}
     />
   );
 }

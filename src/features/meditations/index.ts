@@ -7,8 +7,8 @@ import { PlayerScreen } from './player/PlayerScreen';
 export { MeditationRow } from './MeditationRow';
 export { MeditationsRow } from './MeditationsRow';
 export { MiniPlayer } from './player/MiniPlayer';
-export { useOpenMeditation } from './state/hooks';
-export { PlayerProvider } from './state/PlayerProvider';
+export { useOpenMeditation, usePauseMeditation } from './state/hooks';
+export { PlayerEffects } from './state/PlayerEffects';
 
 export type MeditationRoutes = {
   Meditations: undefined;

@@ -26,10 +26,13 @@ export interface TrackOptions {
   /** A URL, a file URI, or the file name of a bundled track. */
   audioPath: string;
   startSec: number;
-  lockScreenMetadata: { title: string; artist: string };
+  /** Without it, the track has no lock-screen controls. */
+  lockScreenMetadata?: { title: string; artist: string };
+  /** Leaves only play and pause on the lock screen. */
+  hidesLockScreenPosition?: boolean;
   /** Also reports changes made on the lock screen, and interruptions such as a call. */
-  onStateChange: (state: TrackState) => void;
-  onFailure: () => void;
+  onStateChange?: (state: TrackState) => void;
+  onFailure?: () => void;
 }
 
 export interface Track {
@@ -53,7 +56,7 @@ export interface DownloadedFile {
 
 export interface DownloadOptions {
   signal: AbortSignal;
-  /** Receives a fraction from 0 to 1, if the server states the length. */
+  /** Called as data arrives, with a fraction from 0 to 1. It stays 0 if the server states no length. */
   onProgress: (progress: number) => void;
 }
 

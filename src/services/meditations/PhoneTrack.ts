@@ -4,6 +4,7 @@ import {
   type AudioPlayer,
   type AudioStatus,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 import { BUNDLED_TRACKS } from './bundledTracks';
 import type { Track, TrackOptions, TrackStatus } from './MeditationServices';
 
@@ -25,6 +26,7 @@ export class PhoneTrack implements Track {
   private shouldPlay = true;
   private requestedPositionSec: number;
   private pendingSeekCount = 0;
+  private lastStatus: TrackStatus | undefined;
 
   constructor(private readonly options: TrackOptions) {
     this.requestedPositionSec = options.startSec;
@@ -75,13 +77,25 @@ export class PhoneTrack implements Track {
     } else if (this.phase === 'ready') {
       // The lock screen plays and pauses without calling this class.
       if (!status.isBuffering) this.shouldPlay = status.playing;
-      this.options.onStateChange({
-        status: getTrackStatus(status, this.shouldPlay),
+      const trackStatus = getTrackStatus(status, this.shouldPlay);
+      if (trackStatus === 'playing' && this.lastStatus !== 'playing') this.requestAudioFocus();
+      this.lastStatus = trackStatus;
+      this.options.onStateChange?.({
+        status: trackStatus,
         // A status sent during a seek can still hold the previous position.
         positionSec: this.pendingSeekCount > 0 ? this.requestedPositionSec : status.currentTime,
         durationSec: status.duration,
       });
     }
+  }
+
+  /**
+   * On Android, expo-audio abandons audio focus at each seek, stall and pause, and only `play()`
+   * requests it. Without focus, the sound would continue through a call.
+   */
+  private requestAudioFocus(): void {
+    // The status can be older than a pause, which `play()` would undo.
+    if (Platform.OS === 'android' && this.player.playing) this.player.play();
   }
 
   private async preparePlayback(): Promise<void> {
@@ -95,13 +109,19 @@ export class PhoneTrack implements Track {
       this.requestedPositionSec > 0 && this.applySeek(),
     ]);
     if (this.phase !== 'preparing') return;
-    // Without lock-screen controls, Android stops background audio after about three minutes.
-    this.player.setActiveForLockScreen(true, this.options.lockScreenMetadata, {
-      showSeekBackward: true,
-      showSeekForward: true,
-    });
+    this.showLockScreenControls();
     this.phase = 'ready';
     if (this.shouldPlay) this.play();
+  }
+
+  /** Without lock-screen controls, Android stops background audio after about three minutes. */
+  private showLockScreenControls(): void {
+    const { lockScreenMetadata, hidesLockScreenPosition } = this.options;
+    if (!lockScreenMetadata) return;
+    const controls = hidesLockScreenPosition
+      ? { isLiveStream: true }
+      : { showSeekBackward: true, showSeekForward: true };
+    this.player.setActiveForLockScreen(true, lockScreenMetadata, controls);
   }
 
   private async applySeek(): Promise<void> {
@@ -112,6 +132,6 @@ export class PhoneTrack implements Track {
   }
 
   private reportFailure(): void {
-    if (this.phase !== 'released') this.options.onFailure();
+    if (this.phase !== 'released') this.options.onFailure?.();
   }
 }

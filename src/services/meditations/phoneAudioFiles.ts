@@ -40,14 +40,17 @@ export const phoneAudioFiles: AudioFiles = {
     const partialFile = new File(directory, randomUUID() + PARTIAL_EXTENSION);
     const completeFile = new File(directory, id + getAudioExtension(audioPath));
     let minByteCount = durationSec * MIN_BYTES_PER_SEC;
+    const task = File.createDownloadTask(audioPath, partialFile, {
+      // On iOS, a foreground session stops when the screen locks.
+      sessionType: 'background',
+      signal,
+      onProgress({ bytesWritten, totalBytes }) {
+        minByteCount = Math.max(minByteCount, totalBytes);
+        onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0);
+      },
+    });
     try {
-      await File.downloadFileAsync(audioPath, partialFile, {
-        signal,
-        onProgress({ bytesWritten, totalBytes }) {
-          minByteCount = Math.max(minByteCount, totalBytes);
-          if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
-        },
-      });
+      await task.downloadAsync();
       if (signal.aborted) throw new Error('download was aborted');
       if (partialFile.size < minByteCount)
         throw new Error(
@@ -57,6 +60,8 @@ export const phoneAudioFiles: AudioFiles = {
     } catch (error) {
       if (partialFile.exists) partialFile.delete();
       throw error;
+    } finally {
+      task.release();
     }
     return describeFile(completeFile);
   },

@@ -1,4 +1,10 @@
-import { findCaption, formatPlaybackTime, updateResumePoints } from '../playback';
+import {
+  findCaption,
+  formatPlaybackTime,
+  isNearEnd,
+  measureListenedSec,
+  updateResumePoints,
+} from '../playback';
 
 it.each([
   [0, '0:00'],
@@ -39,4 +45,25 @@ it('keeps the 20 newest resume points', () => {
   const newPoint = { meditationId: 'new', positionSec: 60 };
 
   expect(updateResumePoints(points, newPoint, 300)).toEqual([newPoint, ...points.slice(0, 19)]);
+});
+
+it.each([
+  [1192, 1200, true],
+  [1100, 1200, false],
+  [110, 120, true],
+  [100, 120, false],
+])('isNearEnd at %d of %d seconds is %j', (positionSec, durationSec, expectedResult) => {
+  expect(isNearEnd(positionSec, durationSec)).toBe(expectedResult);
+});
+
+it.each([
+  ['a regular status', 100.5, 500, 0.5],
+  ['playback while the app was suspended', 400, 300_000, 300],
+  ['a seek forward', 115, 500, 0],
+  ['a seek back', 85, 500, 0],
+  ['a stall', 100, 20_000, 0],
+])('measures the listened time across %s', (_description, positionSec, sampledAt, expectedSec) => {
+  const previous = { positionSec: 100, sampledAt: 0 };
+
+  expect(measureListenedSec(previous, { positionSec, sampledAt })).toBe(expectedSec);
 });

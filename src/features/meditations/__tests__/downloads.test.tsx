@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigateTo, pressControl, restartApp, typeText } from '@tests/support/launchApp';
 import { createDeferred } from '@tests/support/waitUntil';
+import { STALL_TIMEOUT_MS } from '../state/createStallTimer';
 import { failTrack, openLibrary, playMeditation, STREAM } from './openLibrary';
 
 async function startDownload(runTransfer) {
@@ -70,4 +71,49 @@ it('deletes the download of a recording that left the catalogue', async () => {
   await navigateTo('Meditations');
 
   await waitFor(async () => expect(await services.audioFiles.loadFiles(uid)).toEqual([]));
+});
+
+describe('a transfer that never ends', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function startPendingTransfer() {
+    const runTransfer = jest.fn(() => createDeferred().promise);
+    const { services } = await startDownload(runTransfer);
+    const [{ onProgress, signal }] = runTransfer.mock.lastCall;
+    jest.useFakeTimers();
+    act(() => onProgress(0));
+    return { services, onProgress, signal };
+  }
+
+  it('is aborted, and shown as failed, after the stall timeout', async () => {
+    const { signal } = await startPendingTransfer();
+
+    act(() => jest.advanceTimersByTime(STALL_TIMEOUT_MS));
+
+    expect(signal.aborted).toBe(true);
+    expect(screen.getByText('Download didn’t finish')).toBeOnTheScreen();
+  });
+
+  it('continues while data arrives', async () => {
+    const { onProgress, signal } = await startPendingTransfer();
+
+    act(() => {
+      jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+      onProgress(0.01);
+      jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+    });
+
+    expect(signal.aborted).toBe(false);
+  });
+
+  it('does not count time in the background', async () => {
+    const { services, signal } = await startPendingTransfer();
+
+    act(() => {
+      services.lifecycle.setState('background');
+      jest.advanceTimersByTime(2 * STALL_TIMEOUT_MS);
+    });
+
+    expect(signal.aborted).toBe(false);
+  });
 });

@@ -18,7 +18,7 @@ export const MeditationListItem = memo(function MeditationListItem({
   function describeDownload(): MeditationCardProps['status'] {
     switch (download?.status) {
       case 'downloading':
-        return { text: t('download.progress', { percent: download.percent }), tone: 'info' };
+        return { text: t('download.progress', { count: download.percent }), tone: 'info' };
       case 'complete':
         return { text: t('download.complete'), tone: 'success' };
       case 'failed':

@@ -1,6 +1,7 @@
 import {
   EMPTY_MEDITATION_FILTER,
   isEqualValue,
+  isRecording,
   searchMeditations,
   type Meditation,
   type MeditationFilter,
@@ -9,6 +10,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen, useListPadding, useRefreshControl } from '@/components/layout';
+import { CrisisFirstRow } from '@/components/states';
 import {
   ChipGroup,
   EmptyState,
@@ -19,28 +21,38 @@ import {
   SearchField,
   SectionHeader,
   Skeleton,
+  Text,
   TextButton,
   VStack,
 } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
-import { useIsOnline } from '@/store';
+import { useAppNavigation, useRefresh } from '@/hooks';
+import { useIsOnline, useRows } from '@/store';
 import { spacing } from '@/theme';
 import { useMiniPlayerFooter } from '../player/MiniPlayer';
 import { useCatalogue, useMeditationStores } from '../state/hooks';
+import { TimerRow } from '../timer/TimerRow';
+import { HiddenListItem } from './HiddenListItem';
 import { LengthFilter } from './LengthFilter';
 import { MeditationListItem } from './MeditationListItem';
 import { TeacherFilter } from './TeacherFilter';
 import { ThemePicker } from './ThemePicker';
 import { LIBRARY_SCOPES, useScopedIndex, type LibraryScope } from './useScopedIndex';
 
+const COLLECTIONS = ['meditationFavorites', 'hiddenMeditations'] as const;
+
 const EMPTY_STATE_ARTWORK = {
   noMatch: { icon: 'search-outline', palette: 'sky' },
   favorites: { icon: 'heart-outline', palette: 'rose' },
   downloads: { icon: 'download-outline', palette: 'meadow' },
+  hidden: { icon: 'eye-outline', palette: 'sand' },
 } as const;
 
 function renderMeditation({ item }: { item: Meditation }): ReactElement {
   return <MeditationListItem meditation={item} />;
+}
+
+function renderHiddenMeditation({ item }: { item: Meditation }): ReactElement {
+  return <HiddenListItem meditation={item} />;
 }
 
 export function MeditationsScreen(): ReactElement {
@@ -54,12 +66,15 @@ export function MeditationsScreen(): ReactElement {
   const { meditations, isCacheLoaded, isComplete, hasRefreshFailed } = useCatalogue();
   const [scope, setScope] = useState<LibraryScope>('all');
   const [filter, setFilter] = useState(EMPTY_MEDITATION_FILTER);
+  const hasHiddenScope = useRows('hiddenMeditations').length > 0 || scope === 'hidden';
+  const scopes = LIBRARY_SCOPES.filter((value) => value !== 'hidden' || hasHiddenScope);
   const index = useScopedIndex(meditations, scope);
   const results = useMemo(() => searchMeditations(index, filter), [filter, index]);
   const updateFilter = useCallback(
     (changes: Partial<MeditationFilter>) => setFilter((current) => ({ ...current, ...changes })),
     [],
   );
+  useRefresh(COLLECTIONS);
 
   const isLoading = !isCacheLoaded || (!isComplete && isOnline && !hasRefreshFailed);
   const isFiltered = !isEqualValue(filter, EMPTY_MEDITATION_FILTER);
@@ -80,9 +95,10 @@ export function MeditationsScreen(): ReactElement {
         value={filter.query}
         onChangeText={(query) => updateFilter({ query })}
       />
+      <CrisisFirstRow query={filter.query} />
       <ChipGroup
         label={t('scopes.label')}
-        options={LIBRARY_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
+        options={scopes.map((value) => ({ value, label: t(`scopes.${value}`) }))}
         value={scope}
         onChange={setScope}
       />
@@ -102,6 +118,7 @@ export function MeditationsScreen(): ReactElement {
           actions={[{ label: t('common:retry'), onPress: () => catalogue.refreshRecordings() }]}
         />
       )}
+      {scope === 'all' && !isFiltered && <TimerRow />}
       {results.length > 0 && (
         <SectionHeader
           title={isLoading ? t('library.loading') : t('meditationCount', { count: results.length })}
@@ -115,6 +132,11 @@ export function MeditationsScreen(): ReactElement {
             )
           }
         />
+      )}
+      {results.some(isRecording) && (
+        <Text variant="caption" tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
+          {t('library.notDbt')}
+        </Text>
       )}
     </VStack>
   );
@@ -145,7 +167,7 @@ export function MeditationsScreen(): ReactElement {
       <FlashList
         data={results}
         keyExtractor={(meditation) => meditation.id}
-        renderItem={renderMeditation}
+        renderItem={scope === 'hidden' ? renderHiddenMeditation : renderMeditation}
         CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

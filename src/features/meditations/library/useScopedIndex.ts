@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useRows } from '@/store';
 import { useMeditationStores } from '../state/hooks';
 
-export const LIBRARY_SCOPES = ['all', 'favorites', 'downloads'] as const;
+export const LIBRARY_SCOPES = ['all', 'favorites', 'downloads', 'hidden'] as const;
 
 export type LibraryScope = (typeof LIBRARY_SCOPES)[number];
 
-/** Returns the search index of the meditations within `scope`. */
+/** Returns the search index of the meditations within `scope`. A hidden one is in no other scope. */
 export function useScopedIndex(
   meditations: readonly Meditation[],
   scope: LibraryScope,
@@ -16,6 +16,7 @@ export function useScopedIndex(
   const { t } = useTranslation('meditations');
   const { downloads } = useMeditationStores();
   const favorites = useRows('meditationFavorites');
+  const hiddenRows = useRows('hiddenMeditations');
   // Download progress renders the whole list only in its own scope.
   const downloadsById = useSyncExternalStore(downloads.subscribe, () =>
     scope === 'downloads' ? downloads.getState() : null,
@@ -26,8 +27,11 @@ export function useScopedIndex(
   );
 
   return useMemo(() => {
-    if (scope === 'all') return index;
+    const hiddenIds = new Set(hiddenRows.map(({ meditationId }) => meditationId));
+    if (scope === 'hidden') return index.filter(({ meditation }) => hiddenIds.has(meditation.id));
+    const visibleIndex = index.filter(({ meditation }) => !hiddenIds.has(meditation.id));
+    if (scope === 'all') return visibleIndex;
     const ids = downloadsById ?? new Set(favorites.map(({ meditationId }) => meditationId));
-    return index.filter(({ meditation }) => ids.has(meditation.id));
-  }, [downloadsById, favorites, index, scope]);
+    return visibleIndex.filter(({ meditation }) => ids.has(meditation.id));
+  }, [downloadsById, favorites, hiddenRows, index, scope]);
 }

@@ -2,6 +2,7 @@ import { findCaption } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, Switch, Text, VStack } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
 import { updatePreferences, useAppDispatch, useAppSelector } from '@/store';
 import { typography } from '@/theme';
 import { usePlayback } from '../state/hooks';
@@ -16,10 +17,10 @@ export function CurrentCaption(): ReactElement | null {
     findCaption(meditation, positionSec),
   );
   const isStopped = usePlayback(({ status }) => status === 'finished' || status === 'failed');
+  useAnnouncement(readsCaptionsAloud || isStopped ? undefined : caption?.text);
   if (isStopped) return null;
   return (
     <VStack
-      aria-live={readsCaptionsAloud ? 'off' : 'polite'}
       justify="center"
       style={{ minHeight: CAPTION_LINE_COUNT * typography.quote.lineHeight }}
     >

@@ -5,6 +5,8 @@ import { Icon, Touchable } from '@/components/ui';
 import { radii, useTheme } from '@/theme';
 import { useMeditationStores, usePlayback } from '../state/hooks';
 
+const DEFAULT_SIZE = 78;
+
 const CONTROLS_BY_STATUS = {
   loading: { action: 'pause', icon: null },
   playing: { action: 'pause', icon: 'pause' },
@@ -13,7 +15,7 @@ const CONTROLS_BY_STATUS = {
   finished: { action: 'playAgain', icon: 'refresh' },
 } as const;
 
-export function PlayPauseButton({ size }: { size: number }): ReactElement {
+export function PlayPauseButton({ size = DEFAULT_SIZE }: { size?: number }): ReactElement {
   const { t } = useTranslation('meditations');
   const { player } = useMeditationStores();
   const { fill, onFill } = useTheme().colors.neutral;

@@ -6,8 +6,6 @@ import { useMeditationStores, usePlayback } from '../state/hooks';
 import { PlayPauseButton } from './PlayPauseButton';
 import { SeekBar, SKIP_INTERVAL_SEC } from './SeekBar';
 
-const PLAY_BUTTON_SIZE = 78;
-
 export function PlayerControls(): ReactElement {
   const { t } = useTranslation('meditations');
   const { player } = useMeditationStores();
@@ -26,7 +24,7 @@ export function PlayerControls(): ReactElement {
       <SeekBar />
       <HStack justify="center" gap="xxl">
         <SkipButton direction="back" />
-        <PlayPauseButton size={PLAY_BUTTON_SIZE} />
+        <PlayPauseButton />
         <SkipButton direction="forward" />
       </HStack>
     </VStack>
@@ -41,6 +39,7 @@ function SkipButton({ direction }: { direction: 'back' | 'forward' }): ReactElem
   const isForward = direction === 'forward';
   return (
     <Touchable
+      isRepeatable
       aria-label={t(`player.${direction}`, { seconds: SKIP_INTERVAL_SEC })}
       disabled={isFinished}
       style={styles.skipButton}

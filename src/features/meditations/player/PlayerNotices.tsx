@@ -1,7 +1,8 @@
-import { isRecording, type Meditation } from '@midpath/core';
+import { isBuiltInPractice, isRecording, type Meditation } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/ui';
+import { UsedSkillButton } from '@/features/skillRating';
 import { useIsOnline } from '@/store';
 import { useDownload, useMeditationStores, usePlayback } from '../state/hooks';
 
@@ -21,9 +22,12 @@ export function PlayerNotices({ meditation }: { meditation: Meditation }): React
           message={t('player.finishedMessage')}
         />
       )}
+      {status === 'finished' && isBuiltInPractice(meditation) && (
+        <UsedSkillButton skillId={meditation.skillId} variant="card" tone="success" />
+      )}
       {download?.status === 'downloading' && (
         <Text variant="label" tone="info" align="center">
-          {t('download.progress', { percent: download.percent })}
+          {t('download.progress', { count: download.percent })}
         </Text>
       )}
       {download?.status === 'failed' && (

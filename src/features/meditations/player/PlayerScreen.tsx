@@ -1,4 +1,4 @@
-import { isBuiltInPractice, isRecording } from '@midpath/core';
+import { isBuiltInPractice, isRecording, isTimer } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
@@ -7,12 +7,13 @@ import { sizes } from '@/theme';
 import { DownloadButton } from '../DownloadButton';
 import { formatDuration } from '../formatDuration';
 import { usePlayback } from '../state/hooks';
+import { TimerControls } from '../timer/TimerControls';
 import { CurrentCaption, ReadAloudSwitch } from './Captions';
 import { FavoriteButton } from './FavoriteButton';
 import { PlayerArtwork } from './PlayerArtwork';
 import { PlayerControls } from './PlayerControls';
 import { PlayerNotices } from './PlayerNotices';
-import { SourceLink } from './SourceLink';
+import { RecordingFootnote } from './RecordingFootnote';
 
 /** A longer title would take more than two lines in the title style. */
 const MAX_LARGE_TITLE_LENGTH = 40;
@@ -28,7 +29,7 @@ export function PlayerScreen(): ReactElement {
       backIcon="chevron-down"
       actions={
         <>
-          <FavoriteButton meditationId={id} />
+          {!isTimer(meditation) && <FavoriteButton meditationId={id} />}
           {isRecording(meditation) && <DownloadButton meditation={meditation} />}
         </>
       }
@@ -48,17 +49,25 @@ export function PlayerScreen(): ReactElement {
           </Text>
         )}
         {isRecording(meditation) && (
-          <Text tone="secondary" align="center">
-            {teacher}
-          </Text>
+          <VStack>
+            <Text tone="secondary" align="center">
+              {teacher}
+            </Text>
+            <Text variant="caption" tone="secondary" align="center">
+              {t('player.notDbt')}
+            </Text>
+          </VStack>
         )}
       </VStack>
       {isBuiltInPractice(meditation) && <CurrentCaption />}
       <PlayerNotices meditation={meditation} />
-      <PlayerControls />
-      <VStack align="center" justify="center" style={{ minHeight: sizes.touchTarget }}>
-        {isRecording(meditation) ? <SourceLink recording={meditation} /> : <ReadAloudSwitch />}
-      </VStack>
+      {isTimer(meditation) ? <TimerControls /> : <PlayerControls />}
+      {isRecording(meditation) && <RecordingFootnote recording={meditation} />}
+      {isBuiltInPractice(meditation) && (
+        <VStack align="center" justify="center" style={{ minHeight: sizes.touchTarget }}>
+          <ReadAloudSwitch />
+        </VStack>
+      )}
     </StackScreen>
   );
 }

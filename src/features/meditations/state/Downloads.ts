@@ -2,6 +2,7 @@ import type { Meditation } from '@midpath/core';
 import type { Services } from '@/services';
 import type { DownloadedFile } from '@/services/meditations';
 import { ObservableState } from '@/sync';
+import { createStallTimer } from './createStallTimer';
 
 export type Download =
   | { status: 'downloading'; percent: number }
@@ -14,7 +15,7 @@ export class Downloads extends ObservableState<ReadonlyMap<string, Download>> {
   private loadPromise: Promise<void> | undefined;
 
   constructor(
-    private readonly services: Pick<Services, 'audioFiles' | 'crashReporter'>,
+    private readonly services: Pick<Services, 'audioFiles' | 'crashReporter' | 'lifecycle'>,
     private readonly uid: string,
   ) {
     super(new Map());
@@ -48,14 +49,21 @@ export class Downloads extends ObservableState<ReadonlyMap<string, Download>> {
     this.abortControllers.set(id, abortController);
     this.setDownload(id, { status: 'downloading', percent: 0 });
 
+    const { restartTimer, stopTimer } = createStallTimer(this.services.lifecycle, () => {
+      this.cancelDownload(id);
+      this.setDownload(id, { status: 'failed' });
+    });
+    signal.addEventListener('abort', stopTimer);
     const onProgress = (progress: number): void => {
-      if (!signal.aborted)
-        this.setDownload(id, { status: 'downloading', percent: Math.floor(progress * 100) });
+      if (signal.aborted) return;
+      restartTimer();
+      this.setDownload(id, { status: 'downloading', percent: Math.floor(progress * 100) });
     };
     const file = await this.services.audioFiles
       .downloadFile(this.uid, meditation, { signal, onProgress })
       .catch(() => null);
     if (signal.aborted) return;
+    stopTimer();
     this.abortControllers.delete(id);
     this.setDownload(id, file ? { status: 'complete', file } : { status: 'failed' });
   }

@@ -1,22 +1,22 @@
-import { buildCreateEdit, type Meditation } from '@midpath/core';
+import { isTimer, type Meditation } from '@midpath/core';
 import { i18n } from '@/i18n';
 import type { Services } from '@/services';
-import { getToday } from '@/services/device/getToday';
-import type { Track, TrackState, TrackStatus } from '@/services/meditations';
+import type { Track, TrackOptions, TrackState, TrackStatus } from '@/services/meditations';
 import { ObservableState, type Account } from '@/sync';
+import { startTimerTrack } from '../timer/startTimerTrack';
 import type { Downloads } from './Downloads';
 import { ResumePoints } from './ResumePoints';
+import { SessionLog } from './SessionLog';
 
 /** iOS reports no error when a stream stalls. */
 const LOADING_TIMEOUT_MS = 30_000;
-const RESUME_SAVE_INTERVAL_SEC = 10;
+const SAVE_INTERVAL_SEC = 10;
 
 export interface Playback {
   meditation: Meditation;
   status: TrackStatus | 'failed';
   positionSec: number;
   durationSec: number;
-  startedAt: number;
   isFromDownload: boolean;
   /** True from a start at a saved position until the first seek. */
   isResumed: boolean;
@@ -24,9 +24,10 @@ export interface Playback {
 
 type PlayerServices = Pick<Services, 'audioOutput' | 'clock' | 'crashReporter' | 'createId'>;
 
-/** Plays one meditation at a time for one account, remembers its position, and logs it when it finishes. */
+/** Plays one meditation at a time for one account, remembers its position, and logs its session. */
 export class Player extends ObservableState<Playback | null> {
   private readonly resumePoints: ResumePoints;
+  private readonly sessionLog: SessionLog;
   private track: Track | null = null;
   private loadingTimer: ReturnType<typeof setTimeout> | undefined;
   private savedPositionSec = 0;
@@ -34,11 +35,12 @@ export class Player extends ObservableState<Playback | null> {
 
   constructor(
     private readonly services: PlayerServices,
-    private readonly account: Account,
+    account: Account,
     private readonly downloads: Downloads,
   ) {
     super(null);
     this.resumePoints = new ResumePoints(account.storage.local);
+    this.sessionLog = new SessionLog(services, account);
   }
 
   /** Plays `meditation` from where it was left. Never rejects. */
@@ -50,17 +52,17 @@ export class Player extends ObservableState<Playback | null> {
     ]);
     // Another start, or a sign-out, can happen during the reads.
     if (this.requestedMeditation !== meditation) return;
-    if (this.state?.meditation.id === meditation.id) return this.play();
-    this.saveResumePoint();
-    this.startTrack(meditation, positionSec ?? 0);
+    if (this.state?.meditation.id === meditation.id && !isTimer(meditation)) return this.play();
+    this.commitProgress();
+    this.startSession(meditation, positionSec ?? 0);
   }
 
   /** Resumes, retries after a failure, or starts a new session after the end. */
   play(): void {
     if (!this.state) return;
-    const { meditation, status, positionSec, startedAt } = this.state;
-    if (status === 'finished') this.startTrack(meditation, 0);
-    if (status === 'failed') this.startTrack(meditation, positionSec, startedAt);
+    const { meditation, status, positionSec } = this.state;
+    if (status === 'finished') this.startSession(meditation, 0);
+    if (status === 'failed') this.startTrack(meditation, positionSec);
     if (status === 'paused') {
       this.updatePlayback({ status: 'loading' });
       this.track?.play();
@@ -71,7 +73,7 @@ export class Player extends ObservableState<Playback | null> {
     if (!this.track) return;
     this.track.pause();
     this.updatePlayback({ status: 'paused' });
-    this.saveResumePoint();
+    this.commitProgress();
   }
 
   seekTo(requestedSec: number): void {
@@ -86,9 +88,15 @@ export class Player extends ObservableState<Playback | null> {
     if (this.state) this.seekTo(this.state.positionSec + offsetSec);
   }
 
+  /** Brings the history up to date. */
+  commitProgress(): void {
+    this.saveProgress();
+    void this.sessionLog.commitSessions();
+  }
+
   /** Stops, and keeps the position for the next start. */
   closePlayback(): void {
-    this.saveResumePoint();
+    this.commitProgress();
     this.discardPlayback();
   }
 
@@ -99,70 +107,57 @@ export class Player extends ObservableState<Playback | null> {
     this.setState(null);
   }
 
-  private startTrack(
-    meditation: Meditation,
-    startSec: number,
-    startedAt = this.account.getServerNow(),
-  ): void {
+  private startSession(meditation: Meditation, startSec: number): void {
+    this.sessionLog.startSession(meditation);
+    this.startTrack(meditation, startSec);
+  }
+
+  private startTrack(meditation: Meditation, startSec: number): void {
+    const { audioOutput } = this.services;
+    const { id, teacher, durationSec } = meditation;
     this.releaseTrack();
-    const file = this.downloads.findFile(meditation.id);
+    const file = this.downloads.findFile(id);
     this.savedPositionSec = startSec;
     this.setPlayback({
       meditation,
       status: 'loading',
       positionSec: startSec,
-      durationSec: meditation.durationSec,
-      startedAt,
+      durationSec,
       isFromDownload: file !== undefined,
       isResumed: startSec > 0,
     });
-    this.track = this.services.audioOutput.startTrack({
+    const options: TrackOptions = {
       audioPath: file?.uri ?? meditation.audioPath,
       startSec,
       // A title such as "Urge surfing" would tell anyone who sees the lock screen too much.
-      lockScreenMetadata: {
-        title: i18n.t('player.lockScreenTitle', { ns: 'meditations' }),
-        artist: meditation.teacher,
-      },
+      lockScreenMetadata: { title: i18n.t('meditations:player.lockScreenTitle'), artist: teacher },
       onStateChange: (trackState) => this.handleTrackState(trackState),
       onFailure: () => this.handleFailure(),
-    });
-  }
-
-  private handleTrackState({ status, positionSec, durationSec }: TrackState): void {
-    if (!this.state) return;
-    const playback = {
-      ...this.state,
-      status,
-      positionSec,
-      durationSec: durationSec || this.state.durationSec,
     };
-    if (status === 'finished') return this.handleFinish(playback);
-    this.setPlayback(playback);
-    if (Math.abs(positionSec - this.savedPositionSec) >= RESUME_SAVE_INTERVAL_SEC)
-      this.saveResumePoint();
+    this.track = isTimer(meditation)
+      ? startTimerTrack(audioOutput, durationSec, options)
+      : audioOutput.startTrack(options);
   }
 
-  private handleFinish(playback: Playback): void {
-    const { clock, createId, crashReporter } = this.services;
-    const { meditation, durationSec, startedAt } = playback;
-    this.releaseTrack();
-    this.setPlayback({ ...playback, positionSec: durationSec });
-    const edit = buildCreateEdit('meditationSessions', createId(), {
-      date: getToday(clock),
-      meditationId: meditation.id,
-      title: meditation.title,
-      durationSec: meditation.durationSec,
-      startedAt,
-      completed: true,
-    });
-    this.account.saveEdits([edit]).catch(crashReporter.reportError);
-    this.saveResumePoint();
+  private handleTrackState({ status, ...trackState }: TrackState): void {
+    if (!this.state) return;
+    const durationSec = trackState.durationSec || this.state.durationSec;
+    const positionSec = status === 'finished' ? durationSec : trackState.positionSec;
+    const hasStopped =
+      status !== this.state.status && (status === 'paused' || status === 'finished');
+    if (status === 'finished') this.releaseTrack();
+    this.sessionLog.recordState({ status, positionSec, durationSec });
+    this.updatePlayback({ status, positionSec, durationSec });
+
+    if (hasStopped) this.commitProgress();
+    else if (Math.abs(positionSec - this.savedPositionSec) >= SAVE_INTERVAL_SEC)
+      this.saveProgress();
   }
 
   private handleFailure(): void {
     this.releaseTrack();
     this.updatePlayback({ status: 'failed' });
+    this.commitProgress();
   }
 
   private updatePlayback(changes: Partial<Playback>): void {
@@ -176,10 +171,12 @@ export class Player extends ObservableState<Playback | null> {
     this.setState(playback);
   }
 
-  private saveResumePoint(): void {
+  private saveProgress(): void {
     if (!this.state) return;
     const { meditation, positionSec, durationSec } = this.state;
     this.savedPositionSec = positionSec;
+    this.sessionLog.saveDraft();
+    if (isTimer(meditation)) return;
     this.resumePoints
       .savePoint({ meditationId: meditation.id, positionSec }, durationSec)
       .catch(this.services.crashReporter.reportError);

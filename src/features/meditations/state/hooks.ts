@@ -1,17 +1,25 @@
 import type { Meditation } from '@midpath/core';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '@/hooks';
 import { useServices } from '@/services';
-import { useIsOnline } from '@/store';
+import { useIsOnline, useOptionalAccount } from '@/store';
 import { BUILT_IN_PRACTICES } from '@content/meditations';
 import type { CatalogueState } from './Catalogue';
 import type { Download } from './Downloads';
+import { getMeditationStores, type MeditationStores } from './meditationStores';
 import type { Playback } from './Player';
-import { MeditationStoresContext, type MeditationStores } from './PlayerProvider';
+
+/** Returns null when signed out. */
+export function useOptionalMeditationStores(): MeditationStores | null {
+  const services = useServices();
+  const account = useOptionalAccount();
+  return account && getMeditationStores(services, account);
+}
 
 export function useMeditationStores(): MeditationStores {
-  const stores = useContext(MeditationStoresContext);
+  const stores = useOptionalMeditationStores();
   if (!stores) throw new Error('useMeditationStores requires a signed-in session');
   return stores;
 }
@@ -65,4 +73,20 @@ export function useOpenMeditation(): (meditation: Meditation) => Promise<void> {
     },
     [navigation, player],
   );
+}
+
+/** Returns a function that stops playback and leaves the player screen. */
+export function useClosePlayer(): () => void {
+  const { player } = useMeditationStores();
+  const navigation = useAppNavigation();
+  return () => {
+    navigation.goBack();
+    player.closePlayback();
+  };
+}
+
+/** Pauses any meditation when the screen gains focus. It needs no account. */
+export function usePauseMeditation(): void {
+  const player = useOptionalMeditationStores()?.player;
+  useFocusEffect(useCallback(() => player?.pause(), [player]));
 }

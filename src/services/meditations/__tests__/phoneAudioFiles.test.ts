@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { phoneAudioFiles } from '../phoneAudioFiles';
 
 const MEDITATION = { id: 'abc', audioPath: 'https://audio.invalid/a.mp3', durationSec: 2 };
@@ -8,12 +8,19 @@ afterEach(() => phoneAudioFiles.removeAllFiles());
 
 /** Replaces the network transfer. The files are in expo-file-system's own in-memory mock. */
 function mockTransfer({ bytesWritten = BYTE_COUNT, totalBytes = BYTE_COUNT, afterWrite } = {}) {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file, { onProgress }) => {
-    file.write(new Uint8Array(bytesWritten));
-    onProgress({ bytesWritten, totalBytes });
-    await afterWrite?.();
-    return file;
-  });
+  return jest
+    .spyOn(File, 'createDownloadTask')
+    .mockImplementation((_url, file, { onProgress }) => ({
+      async downloadAsync() {
+        file.write(new Uint8Array(bytesWritten));
+        onProgress({ bytesWritten, totalBytes });
+        await afterWrite?.();
+        // As in NetworkTasks.ts, the last event states the file's size, even if it is truncated.
+        onProgress({ bytesWritten, totalBytes: bytesWritten });
+        return file;
+      },
+      release: jest.fn(),
+    }));
 }
 
 function downloadFile(options, meditation = MEDITATION) {
@@ -39,6 +46,23 @@ it('lists a completed download', async () => {
     byteCount: BYTE_COUNT,
   });
   expect(await phoneAudioFiles.loadFiles('user')).toEqual([file]);
+});
+
+it('uses a background session', async () => {
+  const createTask = mockTransfer();
+
+  await downloadFile();
+
+  expect(createTask.mock.lastCall[2]).toMatchObject({ sessionType: 'background' });
+});
+
+it('reports data that arrives without a stated length', async () => {
+  const onProgress = jest.fn();
+  mockTransfer({ totalBytes: -1 });
+
+  await downloadFile({ onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(0);
 });
 
 it('reports progress as a fraction', async () => {

@@ -1,4 +1,0 @@
-declare module '*.mp3' {
-  const assetId: number;
-  export default assetId;
-}
