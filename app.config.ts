@@ -43,6 +43,8 @@ export default withLargerAsyncStorage({
       backgroundImage: './assets/adaptive-icon-background.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
     },
+    // Once the user allows it, expo-notifications sets exact alarms.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and libraries declare these, and the app uses none of them.
     // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture throws at launch on Android 14 without it.
     blockedPermissions: [

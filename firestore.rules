@@ -359,14 +359,15 @@ service cloud.firestore {
 
       match /diaryEntries/{id} {
         function isValidDiaryEntry(row) {
-          return isOwnRowWrite(uid, id,
-              ['date', 'mood', 'note', 'source', 'clearedAt', 'replacedAt', 'isImported', 'hasMergedText'])
+          return isOwnRowWrite(uid, id, ['date', 'mood', 'note', 'source', 'clearedAt',
+              'replacedAt', 'isImported', 'isFinished', 'hasMergedText'])
             && row.date == id
             && isDate(row.date)
             && isRating(row.mood, 5)
             && isOptionalText(row.note, 5000)
             && row.source in ['app', 'voice', 'merged']
             && row.get('isImported', false) is bool
+            && row.get('isFinished', false) is bool
             && (row.clearedAt == null || isEditTime(row.clearedAt))
             && (row.get('replacedAt', null) == null || isEditTime(row.replacedAt))
             && row.get('hasMergedText', false) is bool;

@@ -8,6 +8,7 @@ import { createPhoneDeviceServices } from '@/services/device/createPhoneDeviceSe
 import { phoneDeviceLock } from '@/services/deviceLock/phoneDeviceLock';
 import { phoneDocuments } from '@/services/documents/phoneDocuments';
 import { PhoneRichTextEditor } from '@/services/editor/PhoneRichTextEditor';
+import { PhonePush } from '@/services/push/PhonePush';
 import { createAesCipher } from '@/services/storage/createAesCipher';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { phoneSecretStorage } from '@/services/storage/phoneSecretStorage';
@@ -28,7 +29,6 @@ export interface DevServices extends Services {
   backend: FirebaseBackend;
   billing: FakeBilling;
   network: FakeNetwork;
-  push: FakePush;
 }
 
 export function createDevServices(): DevServices {
@@ -44,7 +44,7 @@ export function createDevServices(): DevServices {
   const backend = failRequestsWhileOffline(createEmulatorBackend(address, persistence), network);
   const deviceServices = createPhoneDeviceServices();
   deviceServices.network.observeOnline((isOnline) => network.setOnline(isOnline));
-  const push = new FakePush();
+  const push = IS_BROWSER ? new FakePush() : new PhonePush();
 
   return {
     ...deviceServices,

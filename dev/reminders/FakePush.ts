@@ -12,6 +12,7 @@ export class FakePush implements Push, NotificationCenter {
     token: `fake-push-token-${Math.random().toString(36).slice(2)}`,
   };
   isTokenRevoked = false;
+  hasExactAlarmSetting = false;
   private readonly permissionListeners = new Set<() => void>();
   private tapListener: ((data: NotificationData) => void) | null = null;
   private pendingTap: NotificationData | null = null;
@@ -44,6 +45,8 @@ export class FakePush implements Push, NotificationCenter {
     this.isTokenRevoked = false;
     return this.token;
   }
+
+  async openExactAlarmSetting(): Promise<void> {}
 
   async getPermission(): Promise<NotificationPermission> {
     return this.permission;

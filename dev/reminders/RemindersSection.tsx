@@ -1,8 +1,9 @@
-import { REMINDER_TYPES, type ScheduledReminder } from '@midpath/core';
+import { NOTIFICATION_TYPES, type ScheduledReminder } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui';
 import { formatWeekday } from '@/i18n';
 import { DevAction, type DevSectionProps } from '../panel/DevAction';
+import { FakePush } from './FakePush';
 
 function describeReminder({ trigger, content }: ScheduledReminder): string {
   const details = `${trigger.time}: ${content.body}`;
@@ -11,7 +12,9 @@ function describeReminder({ trigger, content }: ScheduledReminder): string {
   return `${trigger.date} ${details}`;
 }
 
-export function RemindersSection({ services: { push } }: DevSectionProps): ReactElement {
+/** Renders nothing on a phone, which shows real notifications. */
+export function RemindersSection({ services: { push } }: DevSectionProps): ReactElement | null {
+  if (!(push instanceof FakePush)) return null;
   return (
     <Card title="Notifications">
       <DevAction label="Deny permission" action={() => push.setPermission('denied')} />
@@ -22,7 +25,7 @@ export function RemindersSection({ services: { push } }: DevSectionProps): React
           [...push.scheduledReminders.values()].map(describeReminder).join('\n') || 'None'
         }
       />
-      {REMINDER_TYPES.map((type) => (
+      {NOTIFICATION_TYPES.map((type) => (
         <DevAction
           key={type}
           label={`Tap ${type} notification`}

@@ -41,7 +41,7 @@ it('clears the banner and schedules on return from the system settings', async (
   await act(async () => services.lifecycle.setState('active'));
 
   await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
-  await waitFor(() => expect([...services.push.scheduledReminders.keys()]).toEqual(['evening']));
+  await waitFor(() => expect(services.push.scheduledReminders.size).toBeGreaterThanOrEqual(28));
 });
 
 it('registers the phone with the server when a subscriber schedules affirmations', async () => {

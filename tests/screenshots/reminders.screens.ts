@@ -21,8 +21,11 @@ test('a subscriber’s reminders', async ({ app, page }) => {
       buildAffirmationScheduleRow(context, { perDay: 2, quietDays: [0] }),
     ],
   });
+  await page.evaluate(() => (midpathDev.services.push.hasExactAlarmSetting = true));
   await app.navigateTo('Reminders');
   await app.captureScreen('reminders');
+  await app.pressControl(/^Therapy/, 'switch');
+  await app.captureScreen('reminders-whole', { height: 1300 });
 
   await app.pressControl(/^Edit Take ten minutes/);
   await app.captureScreen('reminder-editor');

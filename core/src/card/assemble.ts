@@ -1,5 +1,5 @@
 import { DAY_MS } from '../dates';
-import { DELETED_ROW_RETENTION_MS, isLiveRow } from '../rows/row';
+import { DELETED_ROW_RETENTION_MS, isLiveRow, type BaseRow } from '../rows/row';
 import type { DiaryEntry, EntryActivity, EntrySkill, EntryTarget } from './schemas';
 
 export interface CardRows {
@@ -63,9 +63,9 @@ export function assembleCards(rows: CardRows): DiaryCard[] {
 }
 
 /** Returns the whole days left to restore `entry`, rounded up; 0 if it is live or past retention. */
-export function countRestoreDaysLeft(entry: DiaryEntry, now: number): number {
-  if (entry.deletedAt === null) return 0;
-  const elapsedMs = Math.max(0, now - entry.deletedAt);
+export function countRestoreDaysLeft({ deletedAt }: BaseRow, now: number): number {
+  if (deletedAt === null) return 0;
+  const elapsedMs = Math.max(0, now - deletedAt);
   return Math.max(0, Math.ceil((DELETED_ROW_RETENTION_MS - elapsedMs) / DAY_MS));
 }
 

@@ -6,11 +6,14 @@ import type { DiaryEntry } from './schemas';
 /** The local time at which the previous day's evening ends. */
 const EVENING_END_TIME = '04:00';
 
-/** Returns yesterday's date until `EVENING_END_TIME`, and today's from then on. */
+/** Returns the day before `date` until `EVENING_END_TIME`, and `date` from then on. */
+export function getEveningDateAt(date: string, time: string): string {
+  return time < EVENING_END_TIME ? addDays(date, -1) : date;
+}
+
 export function getEveningDate(now: number, timeZone: string): string {
   const instant = new Date(now);
-  const today = getLocalDate(instant, timeZone);
-  return getLocalTime(instant, timeZone) < EVENING_END_TIME ? addDays(today, -1) : today;
+  return getEveningDateAt(getLocalDate(instant, timeZone), getLocalTime(instant, timeZone));
 }
 
 export interface CardDateContext {

@@ -105,6 +105,7 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
       note: null,
       source: 'app',
       replacedAt: now,
+      isFinished: false,
     }),
     ...card.targets.map((row) =>
       buildUpdateEdit('entryTargets', row, { rating: null, acted: null, count: null }),

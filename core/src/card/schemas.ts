@@ -79,6 +79,8 @@ export const diaryEntrySchema = object({
   clearedAt: instantField.nullable(),
   /** True for a card that was made in another app or a spreadsheet. */
   isImported: boolean().required(),
+  /** True once the user has tapped "Save card". It skips that day's diary reminder. */
+  isFinished: boolean().required(),
   /** True from a merge of two phones' notes until the note's next edit. */
   hasMergedText: boolean().required(),
 });

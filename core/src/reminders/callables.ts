@@ -1,4 +1,4 @@
-import { array, object, string, type InferType } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
 import { isTimeZone } from '../dates';
 import { defineEnum, idField, instantField } from '../rows/fields';
 import { MAX_SCHEDULED_NOTIFICATION_COUNT } from './notificationPlan';
@@ -16,6 +16,8 @@ export const pushRegistrationSchema = pushTokenSchema.shape({
   horizonAt: instantField,
   /** The phone repeats these reminders indefinitely, so the server never sends them. */
   repeatingReminderIds: array(idField).max(MAX_SCHEDULED_NOTIFICATION_COUNT).required(),
+  /** Absent from a release that cannot open a homework or agenda notification. */
+  handlesPreparationReminders: boolean(),
 });
 
 export type PushToken = InferType<typeof pushTokenSchema>;

@@ -1,4 +1,5 @@
 export * from './callables';
+export * from './finishedCards';
 export * from './notificationContent';
 export * from './notificationPlan';
 export * from './occurrences';

@@ -58,9 +58,14 @@ function buildSingleReminder({
   return { id, content, trigger: { type: 'once', ...timing } };
 }
 
+/** One day of a repeating trigger cannot be skipped, so a diary reminder never repeats. */
+function canRepeat(reminder: Reminder): boolean {
+  return reminder.type !== 'diary' && hasFixedText(reminder);
+}
+
 /** If the weekly triggers do not all fit, only daily reminders repeat, since each needs one trigger. */
 function selectRepeatingReminders(reminders: readonly Reminder[]): Reminder[] {
-  const candidates = listActiveReminders(reminders).filter(hasFixedText);
+  const candidates = listActiveReminders(reminders).filter(canRepeat);
   const triggerCount = candidates.flatMap(buildRepeatingReminders).length;
   if (triggerCount <= MAX_REPEATING_TRIGGER_COUNT) return candidates;
   return candidates.filter(({ days }) => days.length === 7).slice(0, MAX_REPEATING_TRIGGER_COUNT);

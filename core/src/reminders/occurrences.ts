@@ -1,8 +1,10 @@
+import type { User } from '../account/schemas';
 import { listAffirmationDeliveries } from '../affirmations/deliveryTimes';
 import type { Affirmation, AffirmationSchedule } from '../affirmations/schemas';
 import { selectAffirmation } from '../affirmations/selectAffirmation';
 import { addDays, getLocalDate, getWeekday, listDates } from '../dates';
 import { isLiveRow } from '../rows/row';
+import { omitFinishedCardReminders } from './finishedCards';
 import {
   buildAffirmationContent,
   buildReminderContent,
@@ -12,6 +14,15 @@ import {
 import type { Reminder } from './schemas';
 import { createInstantResolver } from './timeOfDay';
 
+/** The reminders on the day before homework is due, and before therapy. */
+export interface PreparationSettings extends Pick<
+  User,
+  'therapyDay' | 'agendaReminderTime' | 'homeworkReminderTime'
+> {
+  /** The due dates of the open homework. */
+  homeworkDueDates: readonly string[];
+}
+
 /** Everything that decides which notifications an account receives. */
 export interface NotificationSettings {
   uid: string;
@@ -19,6 +30,9 @@ export interface NotificationSettings {
   reminders: readonly Reminder[];
   affirmationSchedule: AffirmationSchedule | undefined;
   affirmations: readonly Affirmation[];
+  preparation?: PreparationSettings;
+  /** No diary reminder asks for these cards. */
+  finishedCardDates?: readonly string[];
 }
 
 /** One delivery. The phone and the server derive the same `id` for it. */
@@ -77,6 +91,24 @@ function listAffirmationOccurrences(
   });
 }
 
+function listPreparationOccurrences(
+  { preparation }: NotificationSettings,
+  date: string,
+): LocalOccurrence[] {
+  if (!preparation) return [];
+  const { therapyDay, agendaReminderTime, homeworkDueDates, homeworkReminderTime } = preparation;
+  const nextDate = addDays(date, 1);
+  const candidates = [
+    { type: 'homework', time: homeworkReminderTime, isDue: homeworkDueDates.includes(nextDate) },
+    { type: 'agenda', time: agendaReminderTime, isDue: getWeekday(nextDate) === therapyDay },
+  ] as const;
+  return candidates.flatMap(({ type, time, isDue }) => {
+    if (time === null || !isDue) return [];
+    const content = buildReminderContent({ type, message: null });
+    return { id: `${type}_${date}`, date, time, content };
+  });
+}
+
 interface OccurrenceQuery {
   /** An exclusive lower bound on `dueAt`. */
   after: number;
@@ -95,11 +127,12 @@ export function listNotificationOccurrences(
   );
   const startDate = getLocalDate(new Date(after), settings.timeZone);
 
-  return listDates({ startDate, endDate: addDays(startDate, dayCount) })
+  const allOccurrences = listDates({ startDate, endDate: addDays(startDate, dayCount) })
     .flatMap((date) => {
       const occurrences = [
         ...listReminderOccurrences({ ...settings, reminders }, date),
         ...listAffirmationOccurrences(settings, date),
+        ...listPreparationOccurrences(settings, date),
       ];
       if (occurrences.length === 0) return [];
       const resolveInstant = createInstantResolver(date, settings.timeZone);
@@ -107,4 +140,5 @@ export function listNotificationOccurrences(
     })
     .filter(({ dueAt }) => dueAt > after)
     .sort((left, right) => left.dueAt - right.dueAt);
+  return omitFinishedCardReminders(allOccurrences, settings.finishedCardDates ?? []);
 }

@@ -8,7 +8,7 @@ export const OPTIONAL_FIELD_DEFAULTS = {
   },
   targets: { isTherapyInterfering: false },
   activities: { displayUnit: null },
-  diaryEntries: { isImported: false, replacedAt: null, hasMergedText: false },
+  diaryEntries: { isImported: false, isFinished: false, replacedAt: null, hasMergedText: false },
   entryTargets: { isTherapyInterfering: false, count: null },
   entryActivities: { displayUnit: null },
   journalEntries: {

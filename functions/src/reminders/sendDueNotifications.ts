@@ -1,19 +1,18 @@
 import {
+  getRemindedCardDate,
   listNotificationOccurrences,
   MINUTE_MS,
-  SINGLETON_ROW_ID,
+  omitFinishedCardReminders,
   type NotificationOccurrence,
   type NotificationSettings,
-  type Reminder,
 } from '@midpath/core';
-import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { AFFIRMATIONS } from '@content/affirmations';
 import { isAccountDeleted } from '../shared/callables';
-import { getRowCollection, readRow } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 import { getPushDevices, type PushDevice } from './pushDevices';
 import { MAX_DELIVERY_DELAY_MS, type PushSender } from './PushSender';
+import { readFinishedCardDates, readSettings } from './readSettings';
 
 const PAGE_SIZE = 100;
 /** Long enough to contain the next occurrence of the sparsest schedule. */
@@ -25,16 +24,20 @@ interface Claim {
   occurrences: NotificationOccurrence[];
 }
 
-async function readSettings(
-  database: Firestore,
-  { uid, timeZone }: PushDevice,
-): Promise<NotificationSettings> {
-  const [{ docs }, affirmationSchedule] = await Promise.all([
-    getRowCollection(database, uid, 'reminders').where('deletedAt', '==', null).get(),
-    readRow(database, uid, 'affirmationSchedules', SINGLETON_ROW_ID),
-  ]);
-  const reminders = docs.map((document) => document.data() as Reminder);
-  return { uid, timeZone, reminders, affirmationSchedule, affirmations: AFFIRMATIONS };
+/** Returns what is due, and at least the next occurrence. Only a sparse schedule needs the whole lookahead. */
+function listPendingOccurrences(
+  settings: NotificationSettings,
+  { horizonAt, repeatingReminderIds }: PushDevice,
+  now: number,
+): NotificationOccurrence[] {
+  const query = {
+    after: Math.max(horizonAt, now - MAX_DELIVERY_DELAY_MS),
+    excludedReminderIds: repeatingReminderIds,
+  };
+  const occurrences = listNotificationOccurrences(settings, { ...query, dayCount: 1 });
+  return occurrences.some(({ dueAt }) => dueAt > now)
+    ? occurrences
+    : listNotificationOccurrences(settings, { ...query, dayCount: LOOKAHEAD_DAY_COUNT });
 }
 
 /** Advances the device's horizon to `now` before anything is sent, so overlapping runs never send twice. */
@@ -46,18 +49,20 @@ function claimDueOccurrences(reference: DocumentReference, now: number): Promise
 
     const occurrences = (await isAccountDeleted(database, device.uid))
       ? []
-      : listNotificationOccurrences(await readSettings(database, device), {
-          after: Math.max(device.horizonAt, now - MAX_DELIVERY_DELAY_MS),
-          dayCount: LOOKAHEAD_DAY_COUNT,
-          excludedReminderIds: device.repeatingReminderIds,
-        });
+      : listPendingOccurrences(await readSettings(database, device, now), device, now);
+    const dueOccurrences = occurrences.filter(({ dueAt }) => dueAt <= now);
+    const cardDates = new Set(dueOccurrences.flatMap((item) => getRemindedCardDate(item) ?? []));
+    const finishedDates = await readFinishedCardDates({ database, uid: device.uid }, [
+      ...cardDates,
+    ]);
+
     const nextOccurrence = occurrences.find(({ dueAt }) => dueAt > now);
     if (nextOccurrence) {
       transaction.update(reference, { horizonAt: now, nextDueAt: nextOccurrence.dueAt });
     } else {
       transaction.delete(reference);
     }
-    return { device, occurrences: occurrences.filter(({ dueAt }) => dueAt <= now) };
+    return { device, occurrences: omitFinishedCardReminders(dueOccurrences, finishedDates) };
   });
 }
 

@@ -12,7 +12,15 @@ import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import { DiscardChangesGuard, TimeRow } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
-import { Button, Card, FormTextField, IconButton, RowGroup, Separator } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FormTextField,
+  IconButton,
+  RowGroup,
+  Separator,
+  SwitchRow,
+} from '@/components/ui';
 import { usePaidFeature, useRowEditor, type ScreenProps } from '@/hooks';
 import { WEEKDAYS } from '@/i18n';
 import { ReminderTypeField } from './ReminderTypeField';
@@ -20,7 +28,7 @@ import { useRequestPermission } from './useRequestPermission';
 import { WeekdaysField } from './WeekdaysField';
 
 const formSchema = reminderSchema
-  .pick(['type', 'time', 'days'])
+  .pick(['type', 'time', 'days', 'enabled'])
   .shape({ message: defineText(MAX_REMINDER_MESSAGE_LENGTH).trim() });
 
 type FormValues = InferType<typeof formSchema>;
@@ -40,18 +48,18 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
       type: row?.type ?? 'diary',
       time: row?.time ?? '20:00',
       days: row?.days ?? WEEKDAYS,
+      enabled: row?.enabled ?? true,
       message: row?.message ?? '',
     }),
     convertToFields: (values) => ({ ...values, message: values.message || null }),
-    buildCreateEdits: (id, fields) => [
-      buildCreateEdit('reminders', id, { ...fields, enabled: true }),
-    ],
+    buildCreateEdits: (id, fields) => [buildCreateEdit('reminders', id, fields)],
     canSave: (fields, row): boolean => fields.type === row?.type || access.requireUnlocked(),
-    onSaved: requestPermission,
+    onSaved: ({ enabled }) => enabled && void requestPermission(),
   });
   const type = useController({ control, name: 'type' }).field;
   const time = useController({ control, name: 'time' }).field;
   const days = useController({ control, name: 'days' }).field;
+  const enabled = useController({ control, name: 'enabled' }).field;
   const access = usePaidFeature(getReminderFeature(type.value));
 
   return (
@@ -72,6 +80,15 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
       }
     >
       <RowGroup>
+        {!editor.isNewRow && (
+          <SwitchRow
+            icon={enabled.value ? 'notifications-outline' : 'notifications-off-outline'}
+            tone={enabled.value ? 'success' : 'neutral'}
+            title={enabled.value ? t('editor.on') : t('editor.off')}
+            isOn={enabled.value}
+            onChange={enabled.onChange}
+          />
+        )}
         <TimeRow
           icon="time-outline"
           title={t('editor.time')}
@@ -84,6 +101,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
         <Separator />
         <WeekdaysField
           label={t('editor.days')}
+          hint={type.value === 'diary' ? t('editor.diaryHint') : undefined}
           error={editor.errors.days && t('editor.noDays')}
           days={days.value}
           onChange={days.onChange}

@@ -25,7 +25,7 @@ export function ReminderItem({ reminder }: { reminder: Reminder }): ReactElement
 
   function setEnabled(enabled: boolean): void {
     void saveEdits([buildUpdateEdit('reminders', reminder, { enabled })]);
-    if (enabled) requestPermission();
+    if (enabled) void requestPermission();
   }
 
   return (

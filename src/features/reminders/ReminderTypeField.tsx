@@ -33,9 +33,10 @@ function TypeChip({
   onChange,
 }: ReminderTypeFieldProps & { type: ReminderType }): ReactElement {
   const { t } = useTranslation('reminders');
-  const { isUnlocked, openPaywall } = usePaidFeature(getReminderFeature(type));
+  const { isUnlocked, runIfUnlocked } = usePaidFeature(getReminderFeature(type));
   const isAvailable = isUnlocked || type === savedType;
   const label = t(`types.${type}`);
+  const selectType = (): void => onChange(type);
   return (
     <Chip
       role="radio"
@@ -43,7 +44,7 @@ function TypeChip({
       aria-label={isAvailable ? label : t('editor.lockedType', { label })}
       icon={isAvailable ? REMINDER_APPEARANCE[type].icon : 'lock-closed-outline'}
       isSelected={type === value}
-      onPress={isAvailable ? () => onChange(type) : openPaywall}
+      onPress={isAvailable ? selectType : () => runIfUnlocked(selectType)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useServices } from '@/services';
 import { useRows } from '@/store';
 import { formatWeekdays } from './formatWeekdays';
 import { useAffirmationScheduleSummary } from './useAffirmationScheduleSummary';
+import { useEnabledReminderCount } from './useEnabledReminderCount';
 import { useNotificationPermission } from './useNotificationPermission';
 
 function useReminderStatus(): string {
@@ -14,13 +15,13 @@ function useReminderStatus(): string {
   const { locale } = useServices();
   const permission = useNotificationPermission();
   const hasAffirmations = useAffirmationScheduleSummary() !== null;
-  const enabledReminders = useRows('reminders').filter(({ enabled }) => enabled);
-  const [reminder] = enabledReminders;
+  const count = useEnabledReminderCount();
+  const reminder = useRows('reminders').find(({ enabled }) => enabled);
 
-  if (!reminder && !hasAffirmations) return t('status.none');
+  if (count === 0 && !hasAffirmations) return t('status.none');
   if (permission !== null && permission !== 'granted') return t('status.notAllowed');
-  if (!reminder) return t('status.affirmationsOnly');
-  if (enabledReminders.length > 1) return t('status.several', { count: enabledReminders.length });
+  if (count === 0) return t('status.affirmationsOnly');
+  if (count > 1 || !reminder) return t('status.enabledCount', { count });
   return t('status.single', {
     days: formatWeekdays(reminder.days),
     time: formatTime(reminder.time, locale.uses24HourClock()),

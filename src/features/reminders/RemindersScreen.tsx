@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { UpdateNotice } from '@/components/states';
 import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useRefresh } from '@/hooks';
 import { useRows } from '@/store';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { PermissionNotice } from './PermissionNotice';
+import { PreparationSection } from './PreparationSection';
 import { REMINDER_APPEARANCE } from './reminderAppearance';
 import { ReminderItem } from './ReminderItem';
 import { useAffirmationScheduleSummary } from './useAffirmationScheduleSummary';
+import { useEnabledReminderCount } from './useEnabledReminderCount';
+
+const COLLECTIONS = ['reminders', 'affirmationSchedules', 'users'] as const;
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation('reminders');
@@ -18,6 +23,8 @@ export function RemindersScreen(): ReactElement {
   const reminders = [...useRows('reminders')].sort(
     (left, right) => left.time.localeCompare(right.time) || left.id.localeCompare(right.id),
   );
+  const hasSchedule = useEnabledReminderCount() > 0 || affirmationSummary !== null;
+  useRefresh(COLLECTIONS);
 
   return (
     <StackScreen
@@ -35,9 +42,7 @@ export function RemindersScreen(): ReactElement {
         )
       }
     >
-      <PermissionNotice
-        hasSchedule={affirmationSummary !== null || reminders.some(({ enabled }) => enabled)}
-      />
+      <PermissionNotice hasSchedule={hasSchedule} />
       <UpdateNotice collections={['reminders']} />
       {reminders.length === 0 ? (
         <EmptyState
@@ -60,6 +65,8 @@ export function RemindersScreen(): ReactElement {
           onPress={() => navigation.navigate('Affirmations')}
         />
       </RowGroup>
+      <PreparationSection />
+      {hasSchedule && <ExactAlarmNotice />}
     </StackScreen>
   );
 }

@@ -19,7 +19,7 @@ export const reminders = {
     notAllowed: 'Not allowed on this phone',
     affirmationsOnly: 'Affirmations only',
     single: '{{days}} at {{time}}',
-    several_other: '{{count}} on',
+    enabledCount: '{{count}} on',
   },
   permission: {
     deniedTitle: 'Notifications are off',
@@ -28,6 +28,23 @@ export const reminders = {
     openSettings: 'Open settings',
     undeterminedMessage: 'This phone needs your permission before anything can arrive.',
     allow: 'Allow notifications',
+    refused: 'Notifications are off, so reminders can’t arrive yet.',
+    settings: 'Settings',
+  },
+  exactAlarms: {
+    title: 'Keep them on time',
+    message:
+      'Android can deliver a reminder up to an hour late, unless “Alarms & reminders” is on for Midpath.',
+    open: 'Open Alarms & reminders',
+  },
+  preparation: {
+    heading: 'The evening before',
+    homework: 'Homework',
+    homeworkHint: 'Only if something is still to do',
+    agenda: 'Therapy',
+    agendaHint: 'To look over your agenda',
+    therapyDay: 'Your therapy day',
+    noTherapyDay: 'Choose a day, so that this reminder can arrive.',
   },
   affirmations: {
     title: 'Affirmations',
@@ -40,6 +57,9 @@ export const reminders = {
     editTitle: 'Edit reminder',
     type: 'What it’s for',
     lockedType: '{{label}}, needs a subscription',
+    on: 'This reminder is on',
+    off: 'This reminder is off',
+    diaryHint: 'It’s skipped on a day when your card is already done.',
     time: 'Time',
     days: 'Days',
     noDays: 'Choose at least one day.',

@@ -7,13 +7,15 @@ import {
   type ScheduledReminder,
 } from '@midpath/core';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { i18n } from '@/i18n';
 import { convertTrigger } from './convertTrigger';
 import type { NotificationCenter, NotificationPermission, Push } from './Push';
 
 /** Offline, iOS answers a token request with neither a token nor an error. */
 const TOKEN_TIMEOUT_MS = 10_000;
+/** Android 12. */
+const MIN_EXACT_ALARM_SETTING_API_LEVEL = 31;
 
 function convertPermission(
   response: Notifications.NotificationPermissionsStatus,
@@ -24,6 +26,8 @@ function convertPermission(
 }
 
 export class PhonePush implements Push, NotificationCenter {
+  readonly hasExactAlarmSetting =
+    Platform.OS === 'android' && Platform.Version >= MIN_EXACT_ALARM_SETTING_API_LEVEL;
   private readonly permissionListeners = new Set<() => void>();
   private hasChannel = false;
 
@@ -71,6 +75,13 @@ export class PhonePush implements Push, NotificationCenter {
 
   async getPermission(): Promise<NotificationPermission> {
     return convertPermission(await Notifications.getPermissionsAsync());
+  }
+
+  openExactAlarmSetting(): Promise<void> {
+    // The app's own settings page has the same switch, on phones that lack this page.
+    return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+      Linking.openSettings(),
+    );
   }
 
   observePermissionRequests(listener: () => void): () => void {

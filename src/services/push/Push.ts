@@ -15,6 +15,9 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** What the system knows about the app's notifications. No method prompts the user. */
 export interface NotificationCenter {
+  /** True if the system delays notifications until the user allows exact alarms. */
+  readonly hasExactAlarmSetting: boolean;
+  openExactAlarmSetting(): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   /** Calls `listener` after each `Push.requestPermission`. */
   observePermissionRequests(listener: () => void): () => void;

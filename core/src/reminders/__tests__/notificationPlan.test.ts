@@ -31,9 +31,51 @@ function listTriggers(settings) {
 }
 
 it('uses one wall-clock trigger, with no horizon, for an everyday reminder', () => {
-  expect(buildNotificationPlan(buildSettings({}), NOW)).toMatchObject({
+  expect(buildNotificationPlan(buildSettings({ type: 'meditation' }), NOW)).toMatchObject({
     scheduledReminders: [{ trigger: { type: 'daily', time: '20:00' } }],
     horizonAt: null,
+  });
+});
+
+it.each([
+  ['20:00', '2026-03-05'],
+  ['00:30', '2026-03-06'],
+])('skips only the %s diary reminder that asks for a finished card', (time, expectedDate) => {
+  const [firstTrigger] = listTriggers({
+    ...buildSettings({ time }),
+    finishedCardDates: ['2026-03-04'],
+  });
+
+  expect(firstTrigger.date).toBe(expectedDate);
+});
+
+it('keeps other notifications on a day whose card is finished', () => {
+  const settings = { ...buildSettings({ type: 'affirmation' }), finishedCardDates: ['2026-03-04'] };
+
+  expect(listTriggers(settings)[0].date).toBe('2026-03-04');
+});
+
+describe('preparation reminders', () => {
+  const preparation = {
+    therapyDay: 5,
+    agendaReminderTime: '19:00',
+    homeworkReminderTime: '18:00',
+    homeworkDueDates: ['2026-03-01', '2026-03-09', '2026-03-09'],
+  };
+  const { scheduledReminders } = buildNotificationPlan({ ...EMPTY_SETTINGS, preparation }, NOW);
+
+  it('arrive once on the day before', () => {
+    expect(scheduledReminders.slice(0, 3).map(({ id }) => id)).toEqual([
+      'agenda_2026-03-05',
+      'homework_2026-03-08',
+      'agenda_2026-03-12',
+    ]);
+  });
+
+  it('do not mention therapy', () => {
+    expect(scheduledReminders.map(({ content }) => content.body).join()).not.toMatch(
+      /therap|homework|agenda|session|skill|group|DBT/i,
+    );
   });
 });
 
@@ -42,9 +84,9 @@ it('schedules nothing for a disabled or deleted reminder', () => {
 });
 
 it('schedules each weekday once when two identical reminders overlap', () => {
-  expect(listTriggers(buildSettings({ days: [0, 2] }, { days: [2, 4] }))).toEqual(
-    [0, 2, 4].map((weekday) => ({ type: 'weekly', time: '20:00', weekday })),
-  );
+  expect(
+    listTriggers(buildSettings({ type: 'custom', days: [0, 2] }, { type: 'custom', days: [2, 4] })),
+  ).toEqual([0, 2, 4].map((weekday) => ({ type: 'weekly', time: '20:00', weekday })));
 });
 
 it('gives an affirmation reminder without a message a new text each day', () => {

@@ -2,6 +2,8 @@ import { buildNotificationPlan, DAY_MS, getRowPath, HOUR_MS, MINUTE_MS } from '@
 import { AFFIRMATIONS } from '@content/affirmations';
 import { FakePushSender } from '@dev/reminders/FakePushSender';
 import { buildAffirmationScheduleRow, buildReminderRow } from '@dev/reminders/sampleRows';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
+import { buildCardRows } from '@tests/support/cardRows';
 import { createIsolatedContext } from '@tests/support/serverContext';
 import {
   getPushDevices,
@@ -9,6 +11,7 @@ import {
   registerPushDevice,
   unregisterPushDevice,
 } from '../pushDevices';
+import { MAX_ROW_COUNT, readSettings } from '../readSettings';
 import { sendDueNotifications } from '../sendDueNotifications';
 
 const UID = 'user';
@@ -137,4 +140,86 @@ it('drops the oldest device of an account that registers too many', async () => 
 
   expect(tokens).toHaveLength(MAX_PUSH_DEVICE_COUNT);
   expect(tokens).not.toContain(TOKEN);
+});
+
+describe('a diary reminder', () => {
+  async function writeCard(answers) {
+    const target = buildSeedRow(SEED_CONTEXT, 'targets', 'urge', { active: true });
+    await Promise.all(
+      [target, ...buildCardRows(SEED_CONTEXT, '2026-03-07', answers)].map(writeRow),
+    );
+  }
+
+  it.each([
+    ['saved', { isFinished: true }],
+    ['fully rated', { mood: 3, targets: { urge: { rating: 0 } } }],
+  ])('is skipped only on the day whose card is %s', async (_description, answers) => {
+    await writeCard(answers);
+
+    await runJob(DUE_AT);
+    await runJob(Date.parse('2026-03-08T20:00-04:00'));
+
+    expect(listSentIds()).toEqual(['evening_2026-03-08']);
+  });
+
+  it('is sent after a single rating', async () => {
+    await writeCard({ mood: 3 });
+
+    await runJob(DUE_AT);
+
+    expect(listSentIds()).toEqual(['evening_2026-03-07']);
+  });
+});
+
+describe('homework and agenda reminders', () => {
+  async function runEveningBefore({ registration, completedDate = null }) {
+    const user = { therapyDay: 0, agendaReminderTime: '20:00', homeworkReminderTime: '20:00' };
+    const homework = { dueDate: '2026-03-08', completedDate };
+    await writeRow(buildSeedRow(SEED_CONTEXT, 'users', UID, user));
+    await writeRow(buildSeedRow(SEED_CONTEXT, 'homeworkItems', 'homework', homework));
+    await registerDevice({ repeatingReminderIds: ['evening'], ...registration });
+    await runJob(DUE_AT);
+  }
+
+  it('go to a phone that handles them', async () => {
+    await runEveningBefore({ registration: { handlesPreparationReminders: true } });
+
+    expect(listSentIds()).toEqual(['homework_2026-03-07', 'agenda_2026-03-07']);
+  });
+
+  it('do not go to a phone whose registration lacks handlesPreparationReminders', async () => {
+    await runEveningBefore({});
+
+    expect(listSentIds()).toEqual([]);
+  });
+
+  it('leave out homework that is done', async () => {
+    await runEveningBefore({
+      registration: { handlesPreparationReminders: true },
+      completedDate: '2026-03-06',
+    });
+
+    expect(listSentIds()).toEqual(['agenda_2026-03-07']);
+  });
+});
+
+describe('the cost of one account', () => {
+  function readAccountSettings() {
+    return readSettings(context.database, { uid: UID, timeZone: TIME_ZONE }, DUE_AT);
+  }
+
+  it('is at most MAX_ROW_COUNT reminders', async () => {
+    const rows = Array.from({ length: MAX_ROW_COUNT + 20 }, (_, index) =>
+      buildReminderRow(SEED_CONTEXT, `reminder-${index}`),
+    );
+    await Promise.all(rows.map(writeRow));
+
+    expect((await readAccountSettings()).reminders).toHaveLength(MAX_ROW_COUNT);
+  });
+
+  it('does not include fieldUpdatedAt', async () => {
+    await writeRow(buildAffirmationScheduleRow(SEED_CONTEXT));
+
+    expect(JSON.stringify(await readAccountSettings())).not.toContain('fieldUpdatedAt');
+  });
 });

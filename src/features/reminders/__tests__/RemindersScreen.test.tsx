@@ -1,6 +1,7 @@
-import { MAX_REMINDER_COUNT } from '@midpath/core';
-import { screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS, MAX_REMINDER_COUNT, NO_ENTITLEMENT, SINGLETON_ROW_ID } from '@midpath/core';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAssortedReminderRows, buildReminderRow } from '@dev/reminders/sampleRows';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
   launchApp,
@@ -10,7 +11,7 @@ import {
   waitForServerRows,
 } from '@tests/support/launchApp';
 
-const EVENING_REMINDER = 'Diary card, 8:00 PM, Every day';
+const EVENING_REMINDER = 'Meditation, 8:00 PM, Every day';
 
 async function openReminders({ reminder, subscription, configure } = {}) {
   const buildExtraRows = (context) =>
@@ -24,6 +25,16 @@ function waitForSchedule({ services }, expectedReminders) {
   return waitFor(() =>
     expect([...services.push.scheduledReminders.values()]).toMatchObject(expectedReminders),
   );
+}
+
+async function subscribeOnPaywall(app) {
+  const entitlement = { plan: 'month', active: true, expiresAt: app.now + DAY_MS, willRenew: true };
+  app.server.callables.getEntitlement = async () => NO_ENTITLEMENT;
+  app.server.callables.verifyPurchase = async () => {
+    await app.server.seedRows([buildSeedRow(app, 'entitlements', SINGLETON_ROW_ID, entitlement)]);
+    return entitlement;
+  };
+  await pressControl(/^Subscribe for/);
 }
 
 it('saves and schedules a new reminder', async () => {
@@ -55,7 +66,7 @@ it('asks for permission when the first reminder is saved', async () => {
 });
 
 it('replaces the daily trigger when a day is taken off', async () => {
-  const app = await openReminders({ reminder: {} });
+  const app = await openReminders({ reminder: { type: 'meditation' } });
 
   await pressControl(`Edit ${EVENING_REMINDER}`);
   await pressControl('Sunday', 'checkbox');
@@ -68,7 +79,7 @@ it('replaces the daily trigger when a day is taken off', async () => {
 });
 
 it('cancels a reminder that is switched off', async () => {
-  const app = await openReminders({ reminder: {} });
+  const app = await openReminders({ reminder: { type: 'meditation' } });
   await waitForSchedule(app, [{ id: 'evening' }]);
 
   await pressControl(EVENING_REMINDER, 'switch');
@@ -77,7 +88,7 @@ it('cancels a reminder that is switched off', async () => {
 });
 
 it('schedules a deleted reminder again after Undo', async () => {
-  const app = await openReminders({ reminder: {} });
+  const app = await openReminders({ reminder: { type: 'meditation' } });
   await pressControl(`Edit ${EVENING_REMINDER}`);
   await pressControl('Delete reminder');
   await waitForSchedule(app, []);
@@ -150,4 +161,76 @@ it('states the limit instead of offering another reminder', async () => {
 
   expect(await screen.findByText(/^You have 40 reminders/)).toBeOnTheScreen();
   expect(screen.queryByText('Add reminder')).toBeNull();
+});
+
+it('selects the Custom type after subscribing from its locked chip', async () => {
+  const app = await openReminders();
+  await pressControl('Add reminder');
+  await pressControl('Custom, needs a subscription', 'radio');
+
+  await subscribeOnPaywall(app);
+
+  expect(await screen.findByRole('radio', { name: 'Custom', checked: true })).toBeOnTheScreen();
+});
+
+it('shows in the editor that a reminder is off', async () => {
+  await openReminders({ reminder: { type: 'meditation', enabled: false } });
+
+  await pressControl(`Edit ${EVENING_REMINDER}`);
+
+  expect(screen.getByRole('switch', { name: 'This reminder is off' })).not.toBeChecked();
+});
+
+it('switches a reminder on from the editor', async () => {
+  const app = await openReminders({ reminder: { type: 'meditation', enabled: false } });
+  await pressControl(`Edit ${EVENING_REMINDER}`);
+
+  await pressControl('This reminder is off', 'switch');
+  await pressControl('Save reminder');
+
+  await waitForSchedule(app, [{ id: 'evening' }]);
+});
+
+describe('a reminder whose type is from a later release', () => {
+  it('says that it needs an update', async () => {
+    await openReminders({ reminder: { type: 'medication' } });
+
+    expect(await screen.findByText('This needs an update')).toBeOnTheScreen();
+  });
+
+  it('is kept, and not scheduled, when another reminder is saved', async () => {
+    const app = await openReminders({ reminder: { type: 'medication' } });
+
+    await pressControl('Add reminder');
+    await pressControl('Meditation', 'radio');
+    await pressControl('Save reminder');
+
+    await waitForSchedule(app, [{ content: { data: { type: 'meditation' } } }]);
+    expect(await app.server.listRows(app.uid, 'reminders')).toContainEqual(
+      expect.objectContaining({ id: 'evening', type: 'medication', deletedAt: null }),
+    );
+  });
+});
+
+describe('on a phone with an exact alarm setting', () => {
+  const options = {
+    reminder: { type: 'meditation' },
+    configure: ({ push }) => void (push.hasExactAlarmSetting = true),
+  };
+
+  it('says that reminders can be late without it', async () => {
+    await openReminders(options);
+
+    expect(screen.getByText(/up to an hour late/)).toBeOnTheScreen();
+  });
+
+  it('sets each alarm again on return from the setting', async () => {
+    const { services } = await openReminders(options);
+    const schedule = jest.spyOn(services.push, 'schedule');
+
+    await pressControl('Open Alarms & reminders');
+    await act(async () => services.lifecycle.setState('active'));
+
+    await waitFor(() => expect(schedule).toHaveBeenCalledTimes(1));
+  });
 });

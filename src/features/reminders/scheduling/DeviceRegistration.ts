@@ -37,7 +37,13 @@ export class DeviceRegistration {
 
       const pushToken = await push.getToken();
       if (!pushToken) return;
-      const registration = { ...pushToken, timeZone, horizonAt, repeatingReminderIds };
+      const registration = {
+        ...pushToken,
+        timeZone,
+        horizonAt,
+        repeatingReminderIds,
+        handlesPreparationReminders: true,
+      };
       if (isEqualValue({ ...registration, uid }, this.confirmedRegistration)) return;
 
       if (stored && stored.pushToken.token !== pushToken.token) {

@@ -36,6 +36,11 @@ export class LocalSchedule {
     });
   }
 
+  /** Makes the next `applyPlan` schedule everything again. */
+  clearSignatures(): void {
+    this.signaturesById.clear();
+  }
+
   clearNotifications(): Promise<void> {
     return this.mutex.runExclusive(() => this.services.notificationCenter.clearNotifications());
   }

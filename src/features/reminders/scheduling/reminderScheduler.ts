@@ -41,6 +41,10 @@ export function applyNotificationPlan(
   void reportUnexpectedFailure(services, registration.applyPlan(uid, plan));
 }
 
+export function invalidateLocalSchedule(services: Services): void {
+  getScheduler(services).localSchedule.clearSignatures();
+}
+
 /** Withdraws a push token that any account but `signedInUid` registered. Never rejects. */
 export function releasePushToken(services: Services, signedInUid: string | null): Promise<void> {
   const release = getScheduler(services).registration.releaseToken(signedInUid);

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { PhonePush } from '../PhonePush';
 
 const CONTENT = { title: 'Midpath', body: 'Hello', data: { type: 'diary' } };
@@ -134,4 +134,22 @@ it('clears delivered notifications as well as pending ones', async () => {
 
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+it.each([
+  [30, false],
+  [31, Platform.OS === 'android'],
+])('at platform version %d, hasExactAlarmSetting is %j', (version, expectedResult) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  expect(new PhonePush().hasExactAlarmSetting).toBe(expectedResult);
+});
+
+it('opens the app’s settings on a phone without a page for exact alarms', async () => {
+  Linking.sendIntent.mockRejectedValue(new Error('Could not launch Intent'));
+
+  await push.openExactAlarmSetting();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
