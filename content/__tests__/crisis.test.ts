@@ -55,3 +55,10 @@ it.each(CRISIS_LINES)('every number for $countryCode can be dialled', (line) => 
 
   expect(numbers.map(parsePhoneNumber)).not.toContain(null);
 });
+
+it.each(BUILT_IN_CRISIS_ITEMS)(
+  '$id has the name of its library skill',
+  ({ skillId, skillName }) => {
+    expect(BUILT_IN_SKILLS.find(({ id }) => id === skillId).name).toBe(skillName);
+  },
+);

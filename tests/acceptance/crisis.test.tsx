@@ -80,3 +80,17 @@ it('syncs a free user’s safety plan', async () => {
     { step: 'supporters', text: 'My neighbour', contact: '202 555 0199' },
   ]);
 });
+
+it('restores a deleted item after the subscription has expired', async () => {
+  const app = await launchApp({ server, account: { subscription: 'expired', hasWriting: true } });
+  await pressControl('Crisis');
+  await pressControl(/^Talk to my sister/);
+  await pressControl('Edit item');
+  await pressControl('Delete this item');
+  await waitForServerRows(app, 'crisisItems', [{ deletedAt: expect.any(Number) }]);
+
+  await pressControl('Recently removed');
+  await pressControl('Restore Talk to my sister');
+
+  await waitForServerRows(app, 'crisisItems', [{ deletedAt: null }]);
+});

@@ -21,8 +21,10 @@ test('crisis lines and skills, signed out', async ({ app, page }) => {
   await app.pressControl(/^5-4-3-2-1 grounding/);
   await app.pressControl('Next');
   await app.captureScreen('crisis-skill');
-  await app.pressControl('Back');
-  await app.pressControl('Back');
+  await app.pressControl('Talk to someone now');
+  await app.captureScreen('crisis-skill-contacts');
+  await app.pressControl('Close');
+  await app.pressControl('Close');
 
   await app.pressControl(/^Cool water/);
   await app.captureScreen('crisis-skill-caution');
@@ -36,6 +38,22 @@ test('own items and the safety plan', async ({ app, page }) => {
   await app.signIn({ subscription: 'active', hasWriting: true });
   await app.pressControl('Crisis');
   await app.captureScreen('crisis');
+
+  await app.pressControl('Make notes');
+  await app
+    .getControl('What happened', 'textbox')
+    .fill('An argument at home, and the urge is at 4');
+  await app.captureScreen('crisis-coaching-notes');
+  await app.pressControl('Back');
+
+  await app.pressControl(/^Think it through/);
+  await app.captureScreen('crisis-suicide-check');
+  await app.pressControl('Yes, or I’m not sure');
+  await app.captureScreen('crisis-suicide-help');
+  await app.pressControl('Try paced breathing');
+  await app.pressControl('Finish');
+  await app.captureScreen('crisis-skill-used');
+  await app.pressControl('Done');
 
   await app.pressControl('Add item');
   await app.getControl('Title', 'textbox').fill('When I can’t sleep');
@@ -61,8 +79,11 @@ test('own items and the safety plan', async ({ app, page }) => {
   await app.captureScreen('safety-plan', { height: 1400 });
   await app.pressControl('Edit my plan');
   await app.captureScreen('safety-plan-editor');
-  await app.pressControl('Edit My sister');
+  await app.pressControl(/^Edit My therapist/);
   await app.captureScreen('safety-plan-line');
+  await app.pressControl('Remove from my plan');
+  await app.navigateTo('CrisisRemovedRows');
+  await app.captureScreen('crisis-removed');
 });
 
 test('first use', async ({ app }) => {

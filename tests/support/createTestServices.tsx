@@ -26,10 +26,12 @@ export function createTestServices(server) {
     createId: randomUUID,
     deviceLock: new FakeDeviceLock(),
     haptics: { playFeedback: jest.fn() },
+    keepScreenAwake: jest.fn(() => jest.fn()),
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
+      observeIncomingUrls: () => () => undefined,
     },
     locale: createFakeLocale(),
     screenReader: { focusElement: jest.fn() },

@@ -1,7 +1,7 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackendError } from '@/services';
 import { FakeServer } from '@dev/fakes/FakeServer';
-import { launchApp, restartApp } from './launchApp';
+import { launchApp, navigateTo, pressControl, restartApp } from './launchApp';
 
 /** Launches a subscriber's new phone, which receives only the newest page of a 30-day history. */
 export function launchRestoringApp() {
@@ -37,4 +37,13 @@ export function failRowReads({ plainStorage }) {
   return () => {
     plainStorage.beforeRead = undefined;
   };
+}
+
+/** Turns the app lock on and leaves the app, which locks it. Unlocking is then refused. */
+export async function lockApp({ deviceLock, lifecycle }) {
+  await navigateTo('Settings');
+  await pressControl(/^App lock/, 'switch');
+  await screen.findByRole('switch', { name: /^App lock/, checked: true });
+  deviceLock.result = 'refused';
+  await act(async () => lifecycle.setState('background'));
 }

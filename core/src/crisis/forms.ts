@@ -1,6 +1,12 @@
-import { string, type InferType } from 'yup';
+import { boolean, string, type InferType } from 'yup';
+import { defineText } from '../rows/fields';
 import { parsePhoneNumber } from './phoneNumbers';
-import { crisisItemSchema, MAX_CONTACT_LENGTH, safetyPlanItemSchema } from './schemas';
+import {
+  crisisItemSchema,
+  MAX_COACHING_HOURS_LENGTH,
+  MAX_CONTACT_LENGTH,
+  safetyPlanItemSchema,
+} from './schemas';
 
 /** A phone number as typed, or an empty string for none. */
 const typedContactField = string()
@@ -17,9 +23,11 @@ export const crisisItemFormSchema = crisisItemSchema
   .pick(['title', 'steps'])
   .shape({ contact: typedContactField });
 
-export const safetyPlanItemFormSchema = safetyPlanItemSchema
-  .pick(['text'])
-  .shape({ contact: typedContactField });
+export const safetyPlanItemFormSchema = safetyPlanItemSchema.pick(['text']).shape({
+  contact: typedContactField,
+  isTherapist: boolean().required(),
+  coachingHours: defineText(MAX_COACHING_HOURS_LENGTH).trim(),
+});
 
 export type CrisisItemFormValues = InferType<typeof crisisItemFormSchema>;
 export type SafetyPlanItemFormValues = InferType<typeof safetyPlanItemFormSchema>;

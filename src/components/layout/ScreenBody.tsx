@@ -13,6 +13,8 @@ export interface ScreenBodyProps {
   onRefresh?: () => Promise<unknown>;
   /** Pinned above the keyboard and the home bar. With large text it scrolls with the content. */
   footer?: ReactNode;
+  /** Keeps a short footer pinned with large text too. */
+  isFooterAlwaysPinned?: boolean;
   children?: ReactNode;
 }
 
@@ -52,11 +54,12 @@ export function ScreenBody({
   isScrollable = true,
   onRefresh,
   footer,
+  isFooterAlwaysPinned = false,
   children,
 }: ScreenBodyProps & { heading: ReactNode }): ReactElement {
   const listPadding = useListPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const isFooterInline = useIsLargeText() && isScrollable;
+  const isFooterInline = useIsLargeText() && isScrollable && !isFooterAlwaysPinned;
   const [footerHeight, setFooterHeight] = useState(0);
   const hasPinnedFooter = Boolean(footer) && !isFooterInline;
 

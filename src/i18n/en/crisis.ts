@@ -5,7 +5,7 @@ export const crisis = {
   rightNow: 'Right now',
   moreSkills: 'More skills',
   moreHelp: 'If you need more help',
-  locked: 'Unlock Midpath to see your safety plan and your own items.',
+  locked: 'Unlock Midpath to see your safety plan, your therapist’s number and your own items.',
   line: {
     availability: '{{country}} · any hour',
     changeCountry: 'Change country',
@@ -27,7 +27,8 @@ export const crisis = {
     callName: 'Call {{name}}',
     textName: 'Text {{name}}',
     field: 'Phone number (optional)',
-    invalid: 'Enter one phone number, in digits. Spaces, dashes and + are fine.',
+    invalid:
+      'Enter one phone number, in digits. Start with + for another country, and put x before an extension.',
     callFailed: {
       title: 'Dial this number',
       message: 'The call didn’t start. You can dial it yourself.',
@@ -35,6 +36,49 @@ export const crisis = {
     textFailed: { title: 'Text this number', message: 'We couldn’t open your messages app.' },
     webFailed: { title: 'Visit this website', message: 'We couldn’t open your browser.' },
     keywordToNumber: '{{keyword}} to {{number}}',
+  },
+  coaching: {
+    call: 'Call my therapist',
+    hours: 'Takes calls: {{hours}}',
+    notesPrompt: 'Not sure what to say?',
+    openNotes: 'Make notes',
+    title: 'Before you call',
+    subtitle: 'Three lines to read from, or to send. You can call without them.',
+    fields: {
+      situation: { label: 'What happened', placeholder: 'A sentence is enough' },
+      skillsTried: { label: 'Skills I’ve tried', placeholder: '“None yet” is fine' },
+      request: { label: 'What I need', placeholder: 'Help choosing what to do next' },
+    },
+    send: 'Send as a text',
+    writtenOn: 'You wrote these on {{date}}.',
+    clear: 'Start new notes',
+    cleared: 'Notes cleared',
+    noAnswer: 'If they can’t answer',
+    isTherapist: 'This is my therapist',
+    isTherapistHint: 'Their number shows beside the crisis line',
+    hoursField: 'When they take calls (optional)',
+    hoursPlaceholder: 'Weekdays until 9 pm',
+  },
+  suicideCheck: {
+    caution:
+      'This skill is for urges such as drinking or lashing out. It isn’t for weighing up whether to stay alive.',
+    question: 'Are you thinking about suicide?',
+    yes: 'Yes, or I’m not sure',
+    no: 'No, it’s another urge',
+    helpTitle: 'Let’s get you support',
+    helpSubtitle: 'Thank you for saying so. You don’t have to decide anything now.',
+    breathe: 'Try paced breathing',
+  },
+  removed: {
+    title: 'Recently removed',
+    subtitle: 'Lines of your safety plan, and your own items, stay here for 30 days.',
+    daysLeft_one: '{{section}} · 1 day left',
+    daysLeft_other: '{{section}} · {{count}} days left',
+    restore: 'Restore',
+    restoreName: 'Restore {{name}}',
+    restored: 'Back in “{{section}}”',
+    emptyTitle: 'Nothing to restore',
+    emptyMessage: 'Anything that you remove will wait here.',
   },
   guide: {
     stepCount: 'Step {{step}} of {{total}}',
@@ -84,7 +128,7 @@ export const crisis = {
     remove: 'Remove from this phone',
     removeTitle: 'Remove this copy?',
     removeMessage:
-      'Your safety plan and your own items stay in your account. You’ll need to sign in to see them.',
+      'Your safety plan, own items and pinned worksheets stay in your account. You’ll need to sign in to see them.',
     confirmRemove: 'Remove',
     readFailed: 'We couldn’t read your safety plan and your own items from this phone.',
   },
@@ -105,6 +149,13 @@ export const crisis = {
     addLineTo: 'Add to {{step}}',
     deleteLine: 'Remove from my plan',
     lineDeleted: 'Removed from your plan',
+    pdf: {
+      share: 'Print or send as a PDF',
+      fileName: 'My plan',
+      failed: 'We couldn’t make the PDF. Check your free space, then try again.',
+      crisisLine: '{{name}}, any hour: call {{callNumber}}, or text {{textAddress}}',
+      emergency: 'In danger right now? Call {{emergencyNumber}}',
+    },
     steps: {
       warningSigns: {
         title: 'Warning signs',

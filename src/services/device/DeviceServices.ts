@@ -33,6 +33,8 @@ export interface Links {
   openSystemSettings(): Promise<void>;
   /** Opens the system share sheet with `message`. */
   shareText(message: string): Promise<void>;
+  /** Calls `listener` with each URL that opens the app, including one that launched it. */
+  observeIncomingUrls(listener: (url: string) => void): () => void;
 }
 
 export interface Locale {
@@ -67,6 +69,8 @@ export interface DeviceServices {
   locale: Locale;
   screenReader: ScreenReader;
   appVersion: string;
+  /** Prevents auto-lock until the returned function is called. */
+  keepScreenAwake: () => () => void;
   /** Returns a random UUID. */
   createId(): string;
   /** Opens when mounted. */

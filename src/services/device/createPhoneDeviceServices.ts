@@ -8,6 +8,7 @@ import { getCalendars } from 'expo-localization';
 import { AppState, Share, type AppStateStatus } from 'react-native';
 import type { DeviceServices, LifecycleState } from './DeviceServices';
 import { phoneLocale } from './phoneLocale';
+import { keepScreenAwake } from './keepScreenAwake';
 import { phoneScreenReader } from './phoneScreenReader';
 import { PhoneTimePicker } from './PhoneTimePicker';
 
@@ -71,10 +72,16 @@ export function createPhoneDeviceServices(): DeviceServices {
       async shareText(message) {
         await Share.share({ message });
       },
+      observeIncomingUrls(listener) {
+        void Linking.getInitialURL().then((url) => url && listener(url));
+        const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+        return () => subscription.remove();
+      },
     },
     locale: phoneLocale,
     screenReader: phoneScreenReader,
     appVersion: Constants.expoConfig?.version ?? '',
+    keepScreenAwake,
     createId: randomUUID,
     TimePicker: PhoneTimePicker,
   };

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
   launchApp,
@@ -37,14 +38,17 @@ it.each([
   expect(services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
 
-it('explains a contact that cannot be dialled, and keeps the form', async () => {
-  await openCrisis();
+it.each(['ask reception', '111, 999'])(
+  'refuses the contact %j, and keeps the form',
+  async (contact) => {
+    await openCrisis();
 
-  await addItem('Night line', 'ask reception');
+    await addItem('Night line', contact);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter one phone number/);
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Night line');
-});
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Enter one phone number/);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Night line');
+  },
+);
 
 it('asks before leaving a form with typed text', async () => {
   await openCrisis();
@@ -88,4 +92,23 @@ it('reorders items', async () => {
 
   const [firstRow] = screen.getAllByRole('button', { name: /^(Night line|Talk to my sister)/ });
   expect(firstRow).toHaveAccessibleName('Night line');
+});
+
+it('keeps a number that another phone changed when a new title is saved', async () => {
+  const app = await openCrisis({ hasWriting: true });
+  await editSampleItem();
+  const [{ title, steps, order }] = await app.server.listRows(app.uid, 'crisisItems');
+  const fields = { title, steps, order, builtIn: false, contact: '202 555 0111' };
+  await app.server.seedRows([
+    buildSeedRow(app, 'crisisItems', 'sister', { ...fields, updatedAt: app.now }),
+  ]);
+  await act(async () => app.services.network.setOnline(true));
+  await screen.findByText('Call 202 555 0111', { includeHiddenElements: true });
+
+  await typeText('Title', 'Call my sister');
+  await pressControl('Save');
+
+  await waitForServerRows(app, 'crisisItems', [
+    { title: 'Call my sister', contact: '202 555 0111' },
+  ]);
 });

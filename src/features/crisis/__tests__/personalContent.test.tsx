@@ -12,7 +12,7 @@ async function launchWithCopy() {
   return app;
 }
 
-function loseSignIn({ backend }) {
+function expireSession({ backend }) {
   return act(() => backend.auth.signOut());
 }
 
@@ -31,7 +31,7 @@ function expectBuiltInContentOnly() {
 
 it('shows the items and the plan after a lost sign-in and a restart', async () => {
   const { services } = await launchWithCopy();
-  await loseSignIn(services);
+  await expireSession(services);
   await restartApp(services);
 
   await pressControl('I need help now');
@@ -45,7 +45,7 @@ it('stays open, without its editing controls, when the sign-in is lost', async (
   const { services } = await launchWithCopy();
   await pressControl('Crisis');
 
-  await loseSignIn(services);
+  await expireSession(services);
 
   expect(await screen.findByText(ITEM_TITLE)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add item' })).toBeNull();
@@ -66,7 +66,7 @@ it('does not write the copy again after removeCrisisCopy', async () => {
 it('removes the copy when another account signs in, even before its first sync', async () => {
   const { services, server } = await launchWithCopy();
   const otherAccount = await seedAccount(server);
-  await loseSignIn(services);
+  await expireSession(services);
   services.requests.intercept = () => new Promise(() => {});
 
   await act(() => services.backend.auth.signInWithToken(createEmulatorToken(otherAccount.uid)));
@@ -76,7 +76,7 @@ it('removes the copy when another account signs in, even before its first sync',
 
 it('lets a signed-out user remove the copy', async () => {
   const { services } = await launchWithCopy();
-  await loseSignIn(services);
+  await expireSession(services);
   await pressControl('I need help now');
 
   await pressControl('Remove from this phone');
@@ -120,7 +120,7 @@ it('shows the copy when the account’s rows cannot be read', async () => {
 
 it('keeps the built-in content when the copy cannot be read', async () => {
   const { services } = await launchWithCopy();
-  await loseSignIn(services);
+  await expireSession(services);
   failReads(services, 'crisisCopy');
 
   await pressControl('I need help now');

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HStack, IconButton, VStack } from '@/components/ui';
+import { IconButton, VStack } from '@/components/ui';
+import { RowWithActions } from '../RowWithActions';
 import { useContactActions } from './useContactActions';
 
 interface ContactRowProps {
@@ -10,14 +11,14 @@ interface ContactRowProps {
   children: ReactNode;
 }
 
-/** Puts call and text buttons beside `children`, if there is a `contact`. */
+/** Adds call and text buttons to `children`, if there is a `contact`. */
 export function ContactRow({ name, contact, children }: ContactRowProps): ReactElement {
   const { t } = useTranslation('crisis');
   const { startCall, startText, fallbackDialog } = useContactActions();
+  if (contact === null) return <VStack>{children}</VStack>;
   return (
-    <HStack gap="sm">
-      <VStack fill>{children}</VStack>
-      {contact !== null && (
+    <RowWithActions
+      actions={
         <>
           <IconButton
             icon="call-outline"
@@ -32,8 +33,10 @@ export function ContactRow({ name, contact, children }: ContactRowProps): ReactE
             onPress={() => startText(contact)}
           />
         </>
-      )}
+      }
+    >
+      {children}
       {fallbackDialog}
-    </HStack>
+    </RowWithActions>
   );
 }

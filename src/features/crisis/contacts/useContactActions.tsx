@@ -14,6 +14,8 @@ interface Fallback {
 export interface ContactActions {
   startCall: (contact: string) => void;
   startText: (contact: string, keyword?: string | null) => void;
+  /** Opens the messages app with `body` filled in. */
+  sendMessage: (contact: string, body: string) => void;
   openWebsite: (host: string) => void;
   /** Shows the number or address when no app could open it. The caller renders it. */
   fallbackDialog: ReactElement | null;
@@ -29,18 +31,24 @@ export function useContactActions(): ContactActions {
     else links.openUrl(url).catch(() => setFallback(fallbackOnFailure));
   }
 
+  function openMessagesApp(contact: string, body: string | null, address: string): void {
+    const phoneNumber = parsePhoneNumber(contact);
+    const url = phoneNumber && buildSmsUrl(phoneNumber, body, Platform.OS);
+    openUrl(url, { reason: 'textFailed', address });
+  }
+
   return {
     startCall(contact) {
       const phoneNumber = parsePhoneNumber(contact);
       openUrl(phoneNumber && buildCallUrl(phoneNumber), { reason: 'callFailed', address: contact });
     },
     startText(contact, keyword = null) {
-      const phoneNumber = parsePhoneNumber(contact);
-      openUrl(phoneNumber && buildSmsUrl(phoneNumber, keyword, Platform.OS), {
-        reason: 'textFailed',
-        address: keyword ? t('contact.keywordToNumber', { keyword, number: contact }) : contact,
-      });
+      const address = keyword
+        ? t('contact.keywordToNumber', { keyword, number: contact })
+        : contact;
+      openMessagesApp(contact, keyword, address);
     },
+    sendMessage: (contact, body) => openMessagesApp(contact, body, contact),
     openWebsite: (host) => openUrl(`https://${host}`, { reason: 'webFailed', address: host }),
     fallbackDialog: fallback && (
       <Dialog

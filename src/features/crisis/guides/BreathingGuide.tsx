@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Button, HStack, Text, VStack } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useLifecycle } from '@/hooks';
 import { BreathingCircle } from './BreathingCircle';
+import { GuideButtons } from './GuideButtons';
 import type { GuideProps } from './GuideProps';
 import { GuideFrame } from './GuideFrame';
 import { StepContent } from './StepContent';
@@ -24,29 +25,26 @@ export function BreathingGuide({ guide, onFinish }: GuideProps): ReactElement {
 
   return (
     <GuideFrame
-      skillTitle={guide.title}
+      guide={guide}
+      isFooterAlwaysPinned
       footer={
-        <VStack gap="lg">
-          <Text variant="caption" tone="secondary" align="center">
-            {phase.completedBreathCount === 0
-              ? t('breathing.hint')
-              : t('breathing.breathCount', { count: phase.completedBreathCount })}
-          </Text>
-          <HStack gap="sm">
-            <Button
-              variant="card"
-              label={isRunning ? t('breathing.pause') : t('breathing.resume')}
-              style={{ flex: 1 }}
-              onPress={() => setIsRunning(!isRunning)}
-            />
-            <Button label={t('breathing.finish')} style={{ flex: 1 }} onPress={onFinish} />
-          </HStack>
-        </VStack>
+        <GuideButtons
+          primary={{ label: t('breathing.finish'), onPress: onFinish }}
+          secondary={{
+            label: isRunning ? t('breathing.pause') : t('breathing.resume'),
+            onPress: () => setIsRunning(!isRunning),
+          }}
+        />
       }
     >
       <StepContent step={isRunning && runningStep ? runningStep : pausedStep}>
         <BreathingCircle phase={phase} isRunning={isRunning} isMotionReduced={isMotionReduced} />
       </StepContent>
+      <Text variant="caption" tone="secondary" align="center">
+        {phase.completedBreathCount === 0
+          ? t('breathing.hint')
+          : t('breathing.breathCount', { count: phase.completedBreathCount })}
+      </Text>
     </GuideFrame>
   );
 }

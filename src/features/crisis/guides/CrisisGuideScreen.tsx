@@ -1,28 +1,42 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '@/hooks';
+import { usePauseMeditation } from '@/features/meditations';
+import { useAppNavigation, type ScreenProps } from '@/hooks';
+import { useServices } from '@/services';
 import { getCrisisGuide } from '@content/crisis';
 import { BreathingGuide } from './BreathingGuide';
 import { GuideCaution } from './GuideCaution';
 import { GuideCompletion } from './GuideCompletion';
 import { StepGuide } from './StepGuide';
+import { SuicideCheck } from './SuicideCheck';
 
 export function CrisisGuideScreen({ route }: ScreenProps<'CrisisGuide'>): ReactElement {
-  const guide = getCrisisGuide(route.params.guideId);
-  const [isCautionAccepted, setIsCautionAccepted] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
+  const { guideId, hidesUsedButton = false } = route.params;
+  const guide = getCrisisGuide(guideId);
+  const navigation = useAppNavigation();
+  const [stage, setStage] = useState<'caution' | 'steps' | 'finished'>('caution');
+  useFocusEffect(useServices().keepScreenAwake);
+  usePauseMeditation();
 
-  if (guide.caution && !isCautionAccepted) {
+  const cautionProps = {
+    guide,
+    onContinue: () => setStage('steps'),
+    onBreatheInstead: () =>
+      navigation.replace('CrisisGuide', { guideId: 'paced-breathing', hidesUsedButton }),
+  };
+  if (stage === 'caution' && guideId === 'pros-and-cons') return <SuicideCheck {...cautionProps} />;
+  if (stage === 'caution' && guide.caution)
+    return <GuideCaution {...cautionProps} caution={guide.caution} />;
+  if (stage === 'finished') {
     return (
-      <GuideCaution
-        skillTitle={guide.title}
-        caution={guide.caution}
-        onAccept={() => setIsCautionAccepted(true)}
+      <GuideCompletion
+        guide={guide}
+        hidesUsedButton={hidesUsedButton}
+        onRepeat={() => setStage('steps')}
       />
     );
   }
-  if (isFinished)
-    return <GuideCompletion skillTitle={guide.title} onRepeat={() => setIsFinished(false)} />;
 
-  const Guide = guide.id === 'paced-breathing' ? BreathingGuide : StepGuide;
-  return <Guide guide={guide} onFinish={() => setIsFinished(true)} />;
+  const Guide = guideId === 'paced-breathing' ? BreathingGuide : StepGuide;
+  return <Guide guide={guide} onFinish={() => setStage('finished')} />;
 }

@@ -1,32 +1,32 @@
-import type { MedicalCaution } from '@midpath/core';
+import type { BuiltInCrisisItem, MedicalCaution } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, HStack, Icon, Separated, Text, VStack } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
 import { GuideFrame } from './GuideFrame';
 
 interface GuideCautionProps {
-  skillTitle: string;
+  guide: BuiltInCrisisItem;
   caution: MedicalCaution;
-  onAccept: () => void;
+  onContinue: () => void;
+  onBreatheInstead: () => void;
 }
 
-export function GuideCaution({ skillTitle, caution, onAccept }: GuideCautionProps): ReactElement {
+export function GuideCaution({
+  guide,
+  caution,
+  onContinue,
+  onBreatheInstead,
+}: GuideCautionProps): ReactElement {
   const { t } = useTranslation('crisis');
-  const navigation = useAppNavigation();
   return (
     <GuideFrame
-      skillTitle={skillTitle}
+      guide={guide}
       title={t('guide.cautionTitle')}
       subtitle={caution.reason}
       footer={
         <VStack gap="sm">
-          <Button label={t('guide.acceptCaution')} onPress={onAccept} />
-          <Button
-            variant="card"
-            label={t('guide.breatheInstead')}
-            onPress={() => navigation.replace('CrisisGuide', { guideId: 'paced-breathing' })}
-          />
+          <Button label={t('guide.acceptCaution')} onPress={onContinue} />
+          <Button variant="card" label={t('guide.breatheInstead')} onPress={onBreatheInstead} />
         </VStack>
       }
     >

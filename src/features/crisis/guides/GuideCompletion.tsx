@@ -1,30 +1,34 @@
+import type { BuiltInCrisisItem } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, HStack } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
+import { UsedSkillButton } from '@/features/skillRating';
 import { useAppNavigation } from '@/hooks';
-import { CrisisLineCard } from '../lines/CrisisLineCard';
+import { CrisisContacts } from '../CrisisContacts';
+import { GuideButtons } from './GuideButtons';
 import { GuideFrame } from './GuideFrame';
 
 interface GuideCompletionProps {
-  skillTitle: string;
+  guide: BuiltInCrisisItem;
+  hidesUsedButton: boolean;
   onRepeat: () => void;
 }
 
-export function GuideCompletion({ skillTitle, onRepeat }: GuideCompletionProps): ReactElement {
+export function GuideCompletion({
+  guide,
+  hidesUsedButton,
+  onRepeat,
+}: GuideCompletionProps): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
   const navigation = useAppNavigation();
   return (
     <GuideFrame
-      skillTitle={skillTitle}
+      guide={guide}
       footer={
-        <HStack gap="sm">
-          <Button variant="card" label={t('guide.repeat')} style={{ flex: 1 }} onPress={onRepeat} />
-          <Button
-            label={t('common:done')}
-            style={{ flex: 1 }}
-            onPress={() => navigation.goBack()}
-          />
-        </HStack>
+        <GuideButtons
+          primary={{ label: t('common:done'), onPress: () => navigation.goBack() }}
+          secondary={{ label: t('guide.repeat'), onPress: onRepeat }}
+        />
       }
     >
       <EmptyState
@@ -33,7 +37,10 @@ export function GuideCompletion({ skillTitle, onRepeat }: GuideCompletionProps):
         title={t('guide.finishTitle')}
         message={t('guide.finishMessage')}
       />
-      <CrisisLineCard />
+      {!hidesUsedButton && (
+        <UsedSkillButton skillId={guide.skillId} variant="card" tone="success" />
+      )}
+      <CrisisContacts />
     </GuideFrame>
   );
 }

@@ -1,25 +1,57 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { BuiltInCrisisItem } from '@midpath/core';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Text } from '@/components/ui';
-import { sizes, spacing } from '@/theme';
+import { IconButton, Sheet, Text, VStack } from '@/components/ui';
+import { CrisisContacts } from '../CrisisContacts';
 
-/** Matches the back button, so that the title is centred on the screen. */
-const TITLE_MARGIN = sizes.touchTarget + spacing.sm;
+/** The header is pinned, so its text grows less than the content's. */
+const MAX_HEADER_TEXT_SCALE = 1.3;
 
-/** The frame of a guided guide. Its name stays small, so that the instruction is the only large text. */
+/** The frame of a guide: Close, its names and the crisis line. Only the instruction is large. */
 export function GuideFrame({
-  skillTitle,
+  guide,
   ...props
-}: ComponentProps<typeof StackScreen> & { skillTitle: string }): ReactElement {
+}: ComponentProps<typeof StackScreen> & { guide: BuiltInCrisisItem }): ReactElement {
+  const { t } = useTranslation('crisis');
+  const [isContactSheetOpen, setIsContactSheetOpen] = useState(false);
   return (
-    <StackScreen
-      hasCrisisButton={false}
-      headerCenter={
-        <Text variant="heading" align="center" maxScale={1.4} style={{ marginRight: TITLE_MARGIN }}>
-          {skillTitle}
-        </Text>
-      }
-      {...props}
-    />
+    <>
+      <StackScreen
+        backIcon="close"
+        hasCrisisButton={false}
+        headerCenter={
+          <VStack>
+            <Text variant="heading" align="center" maxScale={MAX_HEADER_TEXT_SCALE}>
+              {guide.title}
+            </Text>
+            {guide.skillName !== guide.title && (
+              <Text
+                variant="caption"
+                tone="secondary"
+                align="center"
+                maxScale={MAX_HEADER_TEXT_SCALE}
+              >
+                {guide.skillName}
+              </Text>
+            )}
+          </VStack>
+        }
+        actions={
+          <IconButton
+            icon="call"
+            tone="danger"
+            label={t('line.directoryTitle')}
+            onPress={() => setIsContactSheetOpen(true)}
+          />
+        }
+        {...props}
+      />
+      {isContactSheetOpen && (
+        <Sheet title={t('line.directoryTitle')} onClose={() => setIsContactSheetOpen(false)}>
+          <CrisisContacts />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import type { GuidedStep } from '@midpath/core';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Text, Title, VStack } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
 import { spacing, typography, useIsLargeText } from '@/theme';
 
 /** Two lines of each style, so that the artwork stays still from step to step. */
@@ -21,9 +22,7 @@ export function StepContent({
   step: GuidedStep;
   children: ReactNode;
 }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${instruction}. ${detail}`);
-  }, [instruction, detail]);
+  useAnnouncement(`${instruction}. ${detail}`);
 
   return (
     <VStack

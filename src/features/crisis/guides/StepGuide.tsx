@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Artwork, Button, Icon, SegmentedBar, Text, VStack } from '@/components/ui';
+import { Artwork, Icon, SegmentedBar, Text, VStack } from '@/components/ui';
 import { useHardwareBack } from '@/hooks';
 import { useServices } from '@/services';
 import { ON_ARTWORK_COLOR, spacing } from '@/theme';
+import { GuideButtons } from './GuideButtons';
 import type { GuideProps } from './GuideProps';
 import { GuideFrame } from './GuideFrame';
 import { GUIDE_APPEARANCE } from './guideAppearance';
 import { StepContent, useStepArtworkSize } from './StepContent';
 
 export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
-  const { t } = useTranslation('crisis');
+  const { t } = useTranslation(['crisis', 'common']);
   const { haptics } = useServices();
   const artworkSize = useStepArtworkSize();
   const [stepIndex, setStepIndex] = useState(0);
@@ -33,22 +34,15 @@ export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
 
   return (
     <GuideFrame
-      skillTitle={guide.title}
-      onBack={stepIndex > 0 ? showPreviousStep : undefined}
+      guide={guide}
+      isFooterAlwaysPinned
       footer={
-        <VStack gap="lg">
-          <VStack gap="sm" style={{ paddingHorizontal: spacing.xxl }}>
-            <Text variant="overline" tone="secondary" align="center">
-              {progressLabel}
-            </Text>
-            <SegmentedBar
-              label={progressLabel}
-              filledCount={stepIndex + 1}
-              segmentCount={stepCount}
-            />
-          </VStack>
-          <Button label={t('guide.next')} onPress={showNextStep} />
-        </VStack>
+        <GuideButtons
+          primary={{ label: t('guide.next'), onPress: showNextStep }}
+          secondary={
+            stepIndex > 0 ? { label: t('common:back'), onPress: showPreviousStep } : undefined
+          }
+        />
       }
     >
       {step && (
@@ -58,6 +52,12 @@ export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
           </Artwork>
         </StepContent>
       )}
+      <VStack gap="sm" style={{ paddingHorizontal: spacing.xxl }}>
+        <Text variant="overline" tone="secondary" align="center">
+          {progressLabel}
+        </Text>
+        <SegmentedBar label={progressLabel} filledCount={stepIndex + 1} segmentCount={stepCount} />
+      </VStack>
     </GuideFrame>
   );
 }

@@ -1,10 +1,11 @@
 import { sortByOrder } from '@midpath/core';
 import { useMemo } from 'react';
+import { usePinnedWorksheets } from '@/features/worksheets';
 import { useAppSelector, useRows } from '@/store';
-import type { PersonalContent } from './crisisCopy';
+import type { CrisisRows } from './crisisCopy';
 
 /** Returns the open account's items and safety plan, or undefined unless this phone has all of them. */
-export function useAccountContent(): PersonalContent | undefined {
+export function useAccountContent(): CrisisRows | undefined {
   const items = useRows('crisisItems');
   const planItems = useRows('safetyPlanItems');
   const isComplete = useAppSelector(
@@ -19,5 +20,6 @@ export function useAccountContent(): PersonalContent | undefined {
 
 export function useHasPersonalCrisisContent(): boolean {
   const content = useAccountContent();
-  return content !== undefined && content.items.length + content.planItems.length > 0;
+  const pinnedEntries = usePinnedWorksheets();
+  return [content?.items, content?.planItems, pinnedEntries].some((rows) => rows?.length);
 }

@@ -1,14 +1,15 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { usePinnedWorksheets } from '@/features/worksheets';
 import { useServices } from '@/services';
 import { useAppSelector, type Load } from '@/store';
 import { readCrisisCopy, type PersonalContent } from './crisisCopy';
 import { useAccountContent } from './useAccountContent';
 
-const NO_CONTENT: PersonalContent = { items: [], planItems: [] };
+const NO_CONTENT: PersonalContent = { items: [], planItems: [], pinnedEntries: [] };
 
 export interface VisibleContent extends PersonalContent {
-  /** With `hidden`, `loading` and `failed`, both lists are empty. */
+  /** With `hidden`, `loading` and `failed`, the lists are empty. */
   status: 'hidden' | 'loading' | 'failed' | 'copy' | 'account';
   /** True if an account is loaded and the current navigator has the editor routes. */
   canEdit: boolean;
@@ -35,6 +36,7 @@ export function usePersonalContent(): VisibleContent {
     routeNames.includes('CrisisItemEditor'),
   );
   const accountContent = useAccountContent();
+  const pinnedEntries = usePinnedWorksheets() ?? [];
   const [copy, setCopy] = useState<CopyResult>();
   // The lock setting is unknown until the session has been read.
   const isHidden = isLocked || status === 'starting' || status === 'failed';
@@ -57,6 +59,12 @@ export function usePersonalContent(): VisibleContent {
   const defaults = { ...NO_CONTENT, canEdit: false, reloadCopy };
   if (isHidden) return { ...defaults, status: 'hidden' };
   if (accountContent)
-    return { ...defaults, ...accountContent, status: 'account', canEdit: hasEditorRoutes };
+    return {
+      ...defaults,
+      ...accountContent,
+      pinnedEntries,
+      status: 'account',
+      canEdit: hasEditorRoutes,
+    };
   return copy?.uid === uid ? { ...defaults, ...copy } : { ...defaults, status: 'loading' };
 }

@@ -1,6 +1,7 @@
 import {
   buildCreateEdit,
   getNextOrder,
+  isTherapistLine,
   MAX_SAFETY_PLAN_TEXT_LENGTH,
   safetyPlanItemFormSchema,
   type SafetyPlanItem,
@@ -14,6 +15,7 @@ import { Button, FormTextField } from '@/components/ui';
 import { useRowEditor } from '@/hooks';
 import { useRows } from '@/store';
 import { ContactField } from '../contacts/ContactField';
+import { CoachingFields } from './CoachingFields';
 
 const STEPS_WITH_CONTACTS: SafetyPlanStep[] = ['distractions', 'supporters', 'professionals'];
 
@@ -34,8 +36,16 @@ export function PlanItemSheet({ step, item, onClose }: PlanItemSheetProps): Reac
     getInitialValues: (row): SafetyPlanItemFormValues => ({
       text: row?.text ?? '',
       contact: row?.contact ?? '',
+      isTherapist: row
+        ? isTherapistLine(row)
+        : step === 'professionals' && !planItems.some(isTherapistLine),
+      coachingHours: row?.coachingHours ?? '',
     }),
-    convertToFields: ({ text, contact }) => ({ text, contact: contact || null }),
+    convertToFields: (values) => ({
+      ...values,
+      contact: values.contact || null,
+      coachingHours: values.coachingHours || null,
+    }),
     buildCreateEdits: (id, fields) => [
       buildCreateEdit('safetyPlanItems', id, { ...fields, step, order: getNextOrder(planItems) }),
     ],
@@ -62,6 +72,7 @@ export function PlanItemSheet({ step, item, onClose }: PlanItemSheetProps): Reac
         lengthLimit={MAX_SAFETY_PLAN_TEXT_LENGTH}
       />
       {STEPS_WITH_CONTACTS.includes(step) && <ContactField control={control} name="contact" />}
+      {step === 'professionals' && <CoachingFields control={control} />}
       {item && (
         <Button
           isCompact

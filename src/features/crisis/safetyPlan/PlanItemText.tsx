@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui';
 
 export function PlanItemText({ item }: { item: SafetyPlanItem }): ReactElement {
+  const details = [item.contact, item.coachingHours].filter(Boolean).join(' · ');
   return (
     <>
       <Text variant="lead">{item.text}</Text>
-      {item.contact !== null && (
+      {details !== '' && (
         <Text variant="caption" tone="secondary">
-          {item.contact}
+          {details}
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
 import {
-  SAFETY_PLAN_STEPS,
+  groupPlanItems,
   sortByOrder,
   type SafetyPlanItem,
   type SafetyPlanStep,
@@ -11,6 +11,7 @@ import { Button, HStack, Icon, Text, Touchable, VStack } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { useRows } from '@/store';
 import { spacing } from '@/theme';
+import { RemovedRowsButton } from '../removed/RemovedRowsButton';
 import { PlanItemSheet } from './PlanItemSheet';
 import { PlanItemText } from './PlanItemText';
 import { PlanStepCard } from './PlanStepCard';
@@ -28,40 +29,38 @@ export function SafetyPlanEditorScreen(): ReactElement {
       subtitle={t('plan.editorSubtitle')}
       footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
     >
-      {SAFETY_PLAN_STEPS.map((step) => {
-        const items = planItems.filter((item) => item.step === step);
-        return (
-          <PlanStepCard key={step} step={step}>
-            {items.map((item) => (
-              <Touchable
-                key={item.id}
-                aria-label={t('plan.editLine', { text: item.text })}
-                hitSlop={spacing.md}
-                onPress={() => setSelection({ step, item })}
-              >
-                <HStack gap="md">
-                  <VStack fill>
-                    <PlanItemText item={item} />
-                  </VStack>
-                  <Icon name="create-outline" tone="secondary" />
-                </HStack>
-              </Touchable>
-            ))}
+      {groupPlanItems(planItems).map(({ step, items }) => (
+        <PlanStepCard key={step} step={step}>
+          {items.map((item) => (
             <Touchable
-              aria-label={t('plan.addLineTo', { step: t(`plan.steps.${step}.title`) })}
+              key={item.id}
+              aria-label={t('plan.editLine', { text: item.text })}
               hitSlop={spacing.md}
-              onPress={() => setSelection({ step })}
+              onPress={() => setSelection({ step, item })}
             >
-              <HStack gap="md" justify="space-between">
-                <Text font="medium" tone="info">
-                  {items.length === 0 ? t(`plan.steps.${step}.question`) : t('plan.addLine')}
-                </Text>
-                <Icon name="add-circle-outline" tone="info" size={22} />
+              <HStack gap="md">
+                <VStack fill>
+                  <PlanItemText item={item} />
+                </VStack>
+                <Icon name="create-outline" tone="secondary" />
               </HStack>
             </Touchable>
-          </PlanStepCard>
-        );
-      })}
+          ))}
+          <Touchable
+            aria-label={t('plan.addLineTo', { step: t(`plan.steps.${step}.title`) })}
+            hitSlop={spacing.md}
+            onPress={() => setSelection({ step })}
+          >
+            <HStack gap="md" justify="space-between">
+              <Text font="medium" tone="info">
+                {items.length === 0 ? t(`plan.steps.${step}.question`) : t('plan.addLine')}
+              </Text>
+              <Icon name="add-circle-outline" tone="info" size={22} />
+            </HStack>
+          </Touchable>
+        </PlanStepCard>
+      ))}
+      <RemovedRowsButton />
       {selection && <PlanItemSheet {...selection} onClose={() => setSelection(undefined)} />}
     </StackScreen>
   );

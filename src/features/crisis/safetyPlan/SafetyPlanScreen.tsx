@@ -1,4 +1,4 @@
-import { SAFETY_PLAN_STEPS } from '@midpath/core';
+import { groupPlanItems } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
@@ -10,6 +10,7 @@ import { CrisisLineCard } from '../lines/CrisisLineCard';
 import { getContentLoad, usePersonalContent } from '../personalContent/usePersonalContent';
 import { PlanItemText } from './PlanItemText';
 import { PlanStepCard } from './PlanStepCard';
+import { SharePlanButton } from './SharePlanButton';
 
 export function SafetyPlanScreen(): ReactElement {
   const { t } = useTranslation('crisis');
@@ -17,10 +18,7 @@ export function SafetyPlanScreen(): ReactElement {
   const content = usePersonalContent();
   const { planItems, canEdit } = content;
   const hasPlan = planItems.length > 0;
-  const filledSteps = SAFETY_PLAN_STEPS.map((step) => ({
-    step,
-    items: planItems.filter((item) => item.step === step),
-  })).filter(({ items }) => items.length > 0);
+  const filledSteps = groupPlanItems(planItems).filter(({ items }) => items.length > 0);
 
   function openEditor(): void {
     navigation.navigate('SafetyPlanEditor');
@@ -57,6 +55,7 @@ export function SafetyPlanScreen(): ReactElement {
       ))}
       <SectionHeader title={t('moreHelp')} />
       <CrisisLineCard />
+      {hasPlan && <SharePlanButton planItems={planItems} />}
     </StackScreen>
   );
 }

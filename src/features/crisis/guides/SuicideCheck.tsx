@@ -1,0 +1,57 @@
+import type { BuiltInCrisisItem } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, RowGroup, Text, VStack } from '@/components/ui';
+import { CrisisContacts } from '../CrisisContacts';
+import { usePersonalContent } from '../personalContent/usePersonalContent';
+import { SafetyPlanRow } from '../safetyPlan/SafetyPlanRow';
+import { GuideFrame } from './GuideFrame';
+
+interface SuicideCheckProps {
+  guide: BuiltInCrisisItem;
+  onContinue: () => void;
+  onBreatheInstead: () => void;
+}
+
+/** Precedes Pros and Cons. After "yes" there is no way on to its steps. */
+export function SuicideCheck({
+  guide,
+  onContinue,
+  onBreatheInstead,
+}: SuicideCheckProps): ReactElement {
+  const { t } = useTranslation('crisis');
+  const { planItems } = usePersonalContent();
+  const [hasSuicidalThoughts, setHasSuicidalThoughts] = useState(false);
+
+  if (hasSuicidalThoughts) {
+    return (
+      <GuideFrame
+        key="help"
+        guide={guide}
+        title={t('suicideCheck.helpTitle')}
+        subtitle={t('suicideCheck.helpSubtitle')}
+      >
+        {planItems.length > 0 && (
+          <RowGroup>
+            <SafetyPlanRow hasPlan />
+          </RowGroup>
+        )}
+        <CrisisContacts />
+        <Button variant="card" label={t('suicideCheck.breathe')} onPress={onBreatheInstead} />
+      </GuideFrame>
+    );
+  }
+  return (
+    <GuideFrame guide={guide} title={t('guide.cautionTitle')} subtitle={t('suicideCheck.caution')}>
+      <Card>
+        <Text variant="subtitle" role="heading">
+          {t('suicideCheck.question')}
+        </Text>
+        <VStack gap="sm">
+          <Button label={t('suicideCheck.yes')} onPress={() => setHasSuicidalThoughts(true)} />
+          <Button variant="tinted" label={t('suicideCheck.no')} onPress={onContinue} />
+        </VStack>
+      </Card>
+    </GuideFrame>
+  );
+}
