@@ -1,4 +1,5 @@
 export * from './catalog';
+export * from './drafts';
 export * from './responses';
 export * from './schemas';
 export * from './scoring';

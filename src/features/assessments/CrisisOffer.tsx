@@ -1,16 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { ListRow, RowGroup } from '@/components/ui';
-import { useAppNavigation } from '@/hooks';
+import { useAnnouncement, useAppNavigation } from '@/hooks';
 
 export function CrisisOffer(): ReactElement {
   const { t } = useTranslation('assessments');
   const navigation = useAppNavigation();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('crisisOffer.title'));
-  }, [t]);
+  useAnnouncement(t('crisisOffer.title'));
 
   return (
     <RowGroup>

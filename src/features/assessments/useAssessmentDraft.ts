@@ -1,12 +1,16 @@
-import type { AssessmentId } from '@midpath/core';
+import { isAssessmentDraftExpired, type AssessmentDraft, type AssessmentId } from '@midpath/core';
+import { useToday } from '@/hooks';
 import { useDraft, type Draft } from '@/store';
 
-export interface AssessmentDraft {
-  startDate: string;
-  /** One value per answered question, in order. It is never empty. */
-  answers: number[];
+interface CurrentDraft extends Draft<AssessmentDraft> {
+  /** The start of a draft that is too old to finish. `value` is then undefined. */
+  expiredStartDate: string | null;
 }
 
-export function useAssessmentDraft(assessmentId: AssessmentId): Draft<AssessmentDraft> {
-  return useDraft(`assessmentDrafts/${assessmentId}`);
+export function useAssessmentDraft(assessmentId: AssessmentId): CurrentDraft {
+  const today = useToday();
+  const draft = useDraft<AssessmentDraft>(`assessmentDrafts/${assessmentId}`);
+  return draft.value && isAssessmentDraftExpired(draft.value, today)
+    ? { ...draft, value: undefined, expiredStartDate: draft.value.startDate }
+    : { ...draft, expiredStartDate: null };
 }

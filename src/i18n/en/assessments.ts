@@ -20,6 +20,11 @@ export const assessments = {
     start: 'Start',
     resume: 'Carry on',
     restart: 'Start again',
+    restartTitle: 'Start again?',
+    restartMessage: 'This clears the answers that you’ve given so far.',
+    confirmRestart: 'Clear my answers',
+    expired:
+      'You started this on {{date}}. It asks how things have been lately, so after three days it starts again from the first question.',
     startedOn: 'You started this on {{date}}.',
   },
   question: {
@@ -31,6 +36,16 @@ export const assessments = {
   crisisOffer: {
     title: 'Help is here right now',
     subtitle: 'Talk to someone, or try a skill',
+  },
+  risk: {
+    title: 'Please tell your therapist or a doctor today',
+    message:
+      'You said that you’ve had thoughts of being better off dead, or of hurting yourself. That matters, whatever your total. Your answer alerts nobody, so they need to hear it from you.',
+    earlierMessage:
+      'On this date you said that you’d had thoughts of being better off dead, or of hurting yourself. If you still do, or haven’t told anyone, they need to hear it from you.',
+    totalNote: 'This total doesn’t measure how safe you are.',
+    previousTotal: 'It was {{previousTotal}} on {{date}}.',
+    listLabel: 'One to talk about',
   },
   helpSheet: {
     title: 'You’re not alone',

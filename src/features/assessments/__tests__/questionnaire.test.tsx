@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '@midpath/core';
+import { act, screen } from '@testing-library/react-native';
 import {
   getCurrentRoute,
   launchApp,
@@ -50,16 +51,62 @@ it('resumes at the first unanswered question after a killed app', async () => {
   expect(screen.getByText('GAD-7 · question 3 of 7')).toBeOnTheScreen();
 });
 
-it('clears the answers when started again', async () => {
-  await startQuestionnaire('gad-7');
-  await answerQuestions(1, 'Several days');
-  await pressControl('Close');
-  await navigateTo('Questionnaire', { assessmentId: 'gad-7' });
+describe('a draft', () => {
+  async function reopenDraft(elapsedDayCount) {
+    const { services } = await startQuestionnaire('phq-9');
+    await answerQuestions(1, 'Several days');
+    services.clock.offsetMs += elapsedDayCount * DAY_MS;
+    await restartApp(services);
+    await navigateTo('Questionnaire', { assessmentId: 'phq-9' });
+  }
 
-  await pressControl('Start again');
+  function expectUnansweredFirstQuestion() {
+    expect(screen.getByText('PHQ-9 · question 1 of 9')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  }
 
-  expect(screen.getByText('GAD-7 · question 1 of 7')).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  it('is cleared once "Start again" is confirmed', async () => {
+    await reopenDraft(0);
+
+    await pressControl('Start again');
+    await pressControl('Clear my answers');
+
+    expectUnansweredFirstQuestion();
+  });
+
+  it('is kept if "Start again" is cancelled', async () => {
+    await reopenDraft(0);
+
+    await pressControl('Start again');
+    await pressControl('Cancel');
+    await pressControl('Carry on');
+
+    expect(screen.getByText('PHQ-9 · question 2 of 9')).toBeOnTheScreen();
+  });
+
+  it('can be resumed after three days', async () => {
+    await reopenDraft(3);
+
+    expect(screen.getByRole('button', { name: 'Carry on' })).toBeOnTheScreen();
+  });
+
+  it('starts again after four days', async () => {
+    await reopenDraft(4);
+
+    await pressControl('Start');
+
+    expectUnansweredFirstQuestion();
+  });
+
+  it('says why it starts again after 60 days in the background', async () => {
+    const { services } = await startQuestionnaire('phq-9');
+    await answerQuestions(1, 'Several days');
+
+    services.clock.offsetMs += 60 * DAY_MS;
+    await act(async () => services.lifecycle.setState('active'));
+
+    expect(screen.getByText(/after three days it starts again/)).toBeOnTheScreen();
+  });
 });
 
 it('shows the crisis line as soon as PHQ-9 item 9 is above 0', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components/ui';
-import { CrisisLineCard } from '@/features/crisis';
+import { CrisisContacts } from '@/features/crisis';
 import { useAppNavigation } from '@/hooks';
 import { spacing } from '@/theme';
 
@@ -20,7 +20,7 @@ export function CrisisHelpSheet({ onClose }: { onClose: () => void }): ReactElem
       onClose={onClose}
       footer={<Button label={t('helpSheet.close')} onPress={onClose} />}
     >
-      <CrisisLineCard />
+      <CrisisContacts />
       <Text tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
         {t('helpSheet.message')}
       </Text>

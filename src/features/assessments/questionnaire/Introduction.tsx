@@ -1,39 +1,59 @@
-import type { Assessment, AssessmentAssignment } from '@midpath/core';
-import type { ReactElement } from 'react';
+import type { Assessment, AssessmentAssignment, AssessmentDraft } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Button, Card, EmptyState, Notice, Separator, Text, VStack } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  Notice,
+  Separator,
+  Text,
+  VStack,
+} from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { ASSESSMENT_APPEARANCE } from '../assessmentAppearance';
-import type { AssessmentDraft } from '../useAssessmentDraft';
 
 interface IntroductionProps {
   assessment: Assessment;
   assignment: AssessmentAssignment | undefined;
   draft: AssessmentDraft | undefined;
+  expiredStartDate: string | null;
+  onResume: () => void;
+  /** Discards any draft. */
   onStart: () => void;
-  onRestart: () => void;
 }
 
 export function Introduction({
   assessment,
   assignment,
   draft,
+  expiredStartDate,
+  onResume,
   onStart,
-  onRestart,
 }: IntroductionProps): ReactElement {
   const { t } = useTranslation('assessments');
   const today = useToday();
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { icon, palette } = ASSESSMENT_APPEARANCE[assessment.id];
   return (
     <StackScreen
       footer={
         <VStack gap="xs">
-          <Button label={draft ? t('intro.resume') : t('intro.start')} onPress={onStart} />
+          <Button
+            label={draft ? t('intro.resume') : t('intro.start')}
+            onPress={draft ? onResume : onStart}
+          />
           {draft && (
-            <Button isCompact variant="plain" label={t('intro.restart')} onPress={onRestart} />
+            <Button
+              isCompact
+              variant="plain"
+              label={t('intro.restart')}
+              onPress={() => setIsConfirmingRestart(true)}
+            />
           )}
         </VStack>
       }
@@ -48,6 +68,12 @@ export function Introduction({
         <Notice
           icon="bookmark-outline"
           message={t('intro.startedOn', { date: formatDateWithContext(draft.startDate, today) })}
+        />
+      )}
+      {expiredStartDate !== null && (
+        <Notice
+          icon="refresh-outline"
+          message={t('intro.expired', { date: formatDateWithContext(expiredStartDate, today) })}
         />
       )}
       {assignment && (
@@ -70,6 +96,15 @@ export function Introduction({
           {assessment.credit}
         </Text>
       </Card>
+      {isConfirmingRestart && (
+        <ConfirmDialog
+          title={t('intro.restartTitle')}
+          message={t('intro.restartMessage')}
+          confirmLabel={t('intro.confirmRestart')}
+          onConfirm={onStart}
+          onClose={() => setIsConfirmingRestart(false)}
+        />
+      )}
     </StackScreen>
   );
 }

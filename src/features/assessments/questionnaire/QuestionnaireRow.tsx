@@ -1,5 +1,4 @@
 import type { Assessment, AssessmentAssignment } from '@midpath/core';
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
@@ -17,8 +16,7 @@ export function QuestionnaireRow({ assessment, assignment }: QuestionnaireRowPro
   const navigation = useAppNavigation();
   const { id: assessmentId, code, topic, items } = assessment;
   const { icon, tone } = ASSESSMENT_APPEARANCE[assessmentId];
-  const { value: draft, retry: reloadDraft } = useAssessmentDraft(assessmentId);
-  useFocusEffect(reloadDraft);
+  const draft = useAssessmentDraft(assessmentId).value;
 
   const progress = draft
     ? t('inProgress', {

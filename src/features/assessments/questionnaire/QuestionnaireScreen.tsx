@@ -19,7 +19,12 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
   const today = useToday();
   const assessment = getAssessment(assessmentId);
   const assignment = useRows('assessmentAssignments').find(({ id }) => id === assignmentId);
-  const { value: draft, setValue: setDraft, ...load } = useAssessmentDraft(assessmentId);
+  const {
+    value: draft,
+    setValue: setDraft,
+    expiredStartDate,
+    ...load
+  } = useAssessmentDraft(assessmentId);
   const [responseId] = useState(() => createId());
   const [hasStarted, setHasStarted] = useState(false);
   const answers = draft?.answers ?? [];
@@ -36,6 +41,11 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
     await setDraft(undefined);
   });
 
+  function startWithoutDraft(): void {
+    void setDraft(undefined);
+    setHasStarted(true);
+  }
+
   if (load.status !== 'ready') {
     return (
       <StackScreen>
@@ -44,17 +54,16 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
     );
   }
 
-  if (!hasStarted) {
+  // A draft can also expire while its questions are open in the background.
+  if (!hasStarted || expiredStartDate !== null) {
     return (
       <Introduction
         assessment={assessment}
         assignment={assignment}
         draft={draft}
-        onStart={() => setHasStarted(true)}
-        onRestart={() => {
-          void setDraft(undefined);
-          setHasStarted(true);
-        }}
+        expiredStartDate={expiredStartDate}
+        onResume={() => setHasStarted(true)}
+        onStart={startWithoutDraft}
       />
     );
   }

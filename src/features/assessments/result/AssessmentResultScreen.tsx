@@ -8,9 +8,9 @@ import { SharedWithNotice } from '@/features/sharing';
 import { useAppNavigation, useDeleteRow, useToday, type ScreenProps } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { getAssessment } from '@content/assessmentCatalogue';
-import { CrisisOffer } from '../CrisisOffer';
 import { useAssessmentHistory } from '../useAssessmentHistory';
 import { AnswersCard } from './AnswersCard';
+import { RiskAdvice } from './RiskAdvice';
 import { ScoreCard } from './ScoreCard';
 import { ScoreHistoryCard } from './ScoreHistoryCard';
 
@@ -43,6 +43,7 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
   }
 
   const assessment = getAssessment(response.assessmentId);
+  const hasRiskFlag = hasRiskAnswer(assessment, response.answers);
   const earlierResponses = responses.filter(
     ({ assessmentId, completedAt }) =>
       assessmentId === assessment.id && completedAt < response.completedAt,
@@ -55,8 +56,8 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
       })}
       title={t('result.title')}
     >
-      {hasRiskAnswer(assessment, response.answers) && <CrisisOffer />}
-      <ScoreCard assessment={assessment} total={response.total} />
+      {hasRiskFlag && <RiskAdvice isFromToday={response.date === today} />}
+      <ScoreCard assessment={assessment} total={response.total} hasRiskFlag={hasRiskFlag} />
       <SharedWithNotice scope="assessments" date={response.date} />
       <LoadState load={load}>
         <ScoreHistoryCard

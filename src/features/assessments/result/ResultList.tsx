@@ -1,4 +1,9 @@
-import { getMaxTotal, getSeverityBand, type AssessmentResponse } from '@midpath/core';
+import {
+  getMaxTotal,
+  getSeverityBand,
+  hasRiskAnswer,
+  type AssessmentResponse,
+} from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
@@ -18,7 +23,7 @@ export function ResultList({ responses }: { responses: AssessmentResponse[] }): 
     <>
       <SectionHeader title={t('results')} />
       <RowGroup>
-        {responses.slice(0, visibleCount).map(({ id, assessmentId, date, total }) => {
+        {responses.slice(0, visibleCount).map(({ id, assessmentId, date, total, answers }) => {
           const assessment = getAssessment(assessmentId);
           return (
             <ListRow
@@ -26,7 +31,9 @@ export function ResultList({ responses }: { responses: AssessmentResponse[] }): 
               title={assessment.topic}
               subtitle={t('resultSummary', {
                 date: formatDateWithContext(date, today),
-                band: getSeverityBand(assessment, total).label,
+                band: hasRiskAnswer(assessment, answers)
+                  ? t('risk.listLabel')
+                  : getSeverityBand(assessment, total).label,
               })}
               value={t('resultValue', { total, maxTotal: getMaxTotal(assessment) })}
               onPress={() => navigation.navigate('AssessmentResult', { responseId: id })}

@@ -6,9 +6,12 @@ import { Badge, Card, HStack, ProportionBar, Separator, Text } from '@/component
 export function ScoreCard({
   assessment,
   total,
+  hasRiskFlag,
 }: {
   assessment: Assessment;
   total: number;
+  /** Hides the band, whose wording can reassure. */
+  hasRiskFlag: boolean;
 }): ReactElement {
   const { t } = useTranslation('assessments');
   const band = getSeverityBand(assessment, total);
@@ -20,10 +23,10 @@ export function ScoreCard({
           <Text variant="figure">{total}</Text>
           <Text tone="secondary">{t('result.maxTotal', { maxTotal })}</Text>
         </HStack>
-        <Badge label={band.label} />
+        {!hasRiskFlag && <Badge label={band.label} />}
       </HStack>
       <ProportionBar label={t('resultValue', { total, maxTotal })} proportion={total / maxTotal} />
-      <Text>{band.description}</Text>
+      <Text>{hasRiskFlag ? t('risk.totalNote') : band.description}</Text>
       <Separator />
       <Text variant="caption" tone="secondary">
         {t('notDiagnosis')}

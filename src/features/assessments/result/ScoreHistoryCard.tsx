@@ -1,4 +1,9 @@
-import { getMaxTotal, type Assessment, type AssessmentResponse } from '@midpath/core';
+import {
+  getMaxTotal,
+  hasRiskAnswer,
+  type Assessment,
+  type AssessmentResponse,
+} from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '@/components/charts';
@@ -19,11 +24,12 @@ export function ScoreHistoryCard({
   assessment,
   response,
   earlierResponses,
-}: ScoreHistoryCardProps): ReactElement {
+}: ScoreHistoryCardProps): ReactElement | null {
   const { t } = useTranslation('assessments');
   const today = useToday();
   const { code } = assessment;
   const [previousResponse] = earlierResponses;
+  const hasRiskFlag = hasRiskAnswer(assessment, response.answers);
   const points = [response, ...earlierResponses]
     .slice(0, MAX_POINT_COUNT)
     .reverse()
@@ -35,10 +41,12 @@ export function ScoreHistoryCard({
       previousTotal: previous.total,
       date: formatDateWithContext(previous.date, today),
     };
+    if (hasRiskFlag) return t('risk.previousTotal', values);
     if (values.difference === 0) return t('result.unchanged', values);
     return response.total < previous.total ? t('result.lower', values) : t('result.higher', values);
   }
 
+  if (hasRiskFlag && !previousResponse) return null;
   return (
     <Card title={t('result.history')}>
       {previousResponse ? (
