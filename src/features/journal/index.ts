@@ -14,5 +14,6 @@ export const journalScreens: ScreenDefinitions<JournalRoutes> = {
 };
 
 export { useDraftSummaries, type DraftSummary } from './drafts';
+export { isJournalDraft } from './isJournalDraft';
 export { JournalScreen } from './list/JournalScreen';
 export { useOpenJournalEntry } from './useOpenJournalEntry';
