@@ -3,7 +3,6 @@ import type { Documents, PdfDocument, TextDocument } from '@/services/documents/
 /** Keeps shared documents in memory until they are removed, as Android keeps their files. */
 export class FakeDocuments implements Documents {
   files: (PdfDocument | TextDocument)[] = [];
-  areFilesExpired = false;
 
   async sharePdf(document: PdfDocument): Promise<void> {
     this.files.push(document);
@@ -17,9 +16,7 @@ export class FakeDocuments implements Documents {
     return this.removeAllFiles();
   }
 
-  async removeExpiredFiles(): Promise<void> {
-    if (this.areFilesExpired) await this.removeAllFiles();
-  }
+  async removeExpiredFiles(): Promise<void> {}
 
   async removeAllFiles(): Promise<void> {
     this.files = [];

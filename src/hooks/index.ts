@@ -1,9 +1,9 @@
 export * from './useAnnouncement';
 export * from './useAppNavigation';
 export * from './useCardDate';
-export * from './useCardTable';
 export * from './useClockValue';
 export * from './useCloseScreen';
+export * from './useConfigurationRows';
 export * from './useDeleteRow';
 export * from './useHardwareBack';
 export * from './useHomework';
@@ -20,3 +20,4 @@ export * from './useSkillsById';
 export * from './useSubscription';
 export * from './useSystemPrompt';
 export * from './useToast';
+export * from './useWeekRange';

@@ -10,6 +10,7 @@ const BULLET_INDENT = 14;
 const TEXT_STYLES = {
   title: { fontSize: 16, lineHeight: 20, marginTop: 16, isBold: true, keepsWithNext: true },
   heading: { fontSize: 11, lineHeight: 15, marginTop: 11, isBold: true, keepsWithNext: true },
+  overline: { fontSize: 8, lineHeight: 14, marginTop: 13, isBold: true, keepsWithNext: true },
   label: { fontSize: 10, lineHeight: 14, marginTop: 6, isBold: true, keepsWithNext: true },
   body: { fontSize: 10, lineHeight: 14, marginTop: 1, isBold: false, keepsWithNext: false },
   bullet: { fontSize: 10, lineHeight: 14, marginTop: 2, isBold: false, keepsWithNext: false },
@@ -30,6 +31,7 @@ export function buildTextCss(): string {
   );
   return `${rules.join('')}
     p.bullet { display: list-item; margin-inline-start: ${BULLET_INDENT}pt; }
+    p.overline { padding-left: 4pt; background: #e8e8e8; letter-spacing: 0.5pt; }
     p.caption { color: #444; }`;
 }
 

@@ -1,3 +1,4 @@
+import { useSystemPrompt } from '@/hooks';
 import { useServices } from '@/services';
 import { selectUser, useAppStore } from '@/store';
 import { getPageLayout } from './paper';
@@ -9,11 +10,12 @@ import { renderPdfHtml, type PdfContent } from './renderPdfHtml';
  */
 export function useSharePdf(): (baseName: string, content: PdfContent) => Promise<void> {
   const { documents, locale } = useServices();
+  const runSystemPrompt = useSystemPrompt();
   const store = useAppStore();
   return (baseName, content) => {
     const page = getPageLayout(locale.getRegionCode());
     const displayName = selectUser(store.getState())?.displayName ?? null;
     const html = renderPdfHtml(content, { page, displayName });
-    return documents.sharePdf({ baseName, html, page });
+    return runSystemPrompt(() => documents.sharePdf({ baseName, html, page }));
   };
 }

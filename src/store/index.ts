@@ -1,4 +1,5 @@
 export * from './cardSelectors';
+export * from './cardTables';
 export { createAppStore, type AppStore, type RootState } from './createAppStore';
 export * from './draftHooks';
 export * from './hooks';

@@ -1,22 +1,30 @@
 import { LARGE_CARD_ITEMS } from '@dev/sampleData/largeCardItems';
 import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
+import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { expect, test } from '@tests/support/browserApp';
 
-test('a subscriber’s trends', async ({ app, page }) => {
-  await app.signIn({ historyDayCount: 95, subscription: 'active' });
+test('a subscriber’s progress', async ({ app, page }) => {
+  await app.signIn({
+    cardItems: STANDARD_CARD_ITEMS,
+    historyDayCount: 160,
+    hasWriting: true,
+    subscription: 'active',
+  });
   await app.pressControl('Analytics', 'tab');
   await expect(page.getByText('average mood')).toBeVisible();
   await app.captureScreen('analytics');
+  await app.captureScreen('analytics-30-days', { height: 3200 });
 
-  await app.getControl('Mood, last 30 days', 'slider').click({ position: { x: 120, y: 40 } });
-  await app.captureScreen('analytics-30-days', { height: 2050 });
+  await app.pressControl('Since I started', 'radio');
+  await expect(page.getByText(/^mood lately/)).toBeVisible();
+  await app.captureScreen('analytics-progress');
+  await app.captureScreen('analytics-progress-whole', { height: 3900 });
 
-  await app.pressControl('90 days', 'radio');
-  await app.pressControl('By module');
-  await app.captureScreen('analytics-90-days', { height: 2050 });
+  await app.pressControl('Year', 'radio');
+  await app.captureScreen('analytics-year', { height: 2000 });
 
   await app.pressControl('7 days', 'radio');
-  await app.captureScreen('analytics-7-days', { height: 2050 });
+  await app.captureScreen('analytics-7-days');
 });
 
 test('trends with long labels', async ({ app, page }) => {

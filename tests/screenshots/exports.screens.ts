@@ -3,10 +3,11 @@ import { LARGE_CARD_ITEMS } from '@dev/sampleData/largeCardItems';
 import { expect, test } from '@tests/support/browserApp';
 import { buildCardRows } from '@tests/support/cardRows';
 import { openPrintedDocument } from '@tests/support/printedDocument';
+import { THERAPY_DAY_ACCOUNT } from '@tests/support/therapyWeek';
 
 /** Writes `screenshots/<name>.pdf`. */
-async function capturePdf(app, name, range, { includesNotes = false } = {}) {
-  const printedPage = await openPrintedDocument(app, range, { includesNotes });
+async function capturePdf(app, name, range, includedParts) {
+  const printedPage = await openPrintedDocument(app, range, includedParts);
   await printedPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
   await printedPage.close();
   await app.pressControl('Back');
@@ -27,20 +28,14 @@ test('the export screens', async ({ app }) => {
 });
 
 test('the PDF card', async ({ app }) => {
-  const note = '=1+1, "quoted" & <b>not bold</b> 🌧️\nA second line.';
-  const { today } = await app.signIn({
-    historyDayCount: 90,
-    subscription: 'active',
-    buildExtraRows: (context) =>
-      buildCardRows(context, context.today, {
-        mood: 1,
-        note,
-        targets: { 'self-harm': { rating: 5, acted: true } },
-      }),
-  });
-  await capturePdf(app, 'card-one-week', getRangeEndingOn(today, 7), { includesNotes: true });
-  await capturePdf(app, 'card-90-days', getRangeEndingOn(today, 90));
-  await capturePdf(app, 'card-empty', getRangeEndingOn(addDays(today, -200), 7));
+  const { today } = await app.signIn(THERAPY_DAY_ACCOUNT);
+  await capturePdf(app, 'card-one-week', getRangeEndingOn(today, 7));
+  await capturePdf(app, 'card-worksheets', getRangeEndingOn(today, 7), [
+    'topics',
+    'notes',
+    'worksheets',
+  ]);
+  await capturePdf(app, 'card-empty', getRangeEndingOn(addDays(today, -70), 7));
 });
 
 test('the PDF card with long labels', async ({ app }) => {
@@ -59,5 +54,5 @@ test('the PDF card with long labels', async ({ app }) => {
       }),
   });
   await capturePdf(app, 'card-long-labels', getRangeEndingOn(today, 7));
-  await capturePdf(app, 'card-long-note', getRangeEndingOn(today, 7), { includesNotes: true });
+  await capturePdf(app, 'card-long-note', getRangeEndingOn(today, 7), ['notes']);
 });

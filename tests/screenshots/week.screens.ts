@@ -1,44 +1,35 @@
-import { addDays, getWeekday } from '@midpath/core';
 import { LARGE_CARD_ITEMS } from '@dev/sampleData/largeCardItems';
 import { expect, test } from '@tests/support/browserApp';
-import { buildCardRows } from '@tests/support/cardRows';
+import { THERAPY_DAY_ACCOUNT } from '@tests/support/therapyWeek';
 
 test('a week', async ({ app, page }) => {
-  const { today } = await app.signIn({
-    historyDayCount: 8,
-    subscription: 'active',
-    buildExtraRows: (context) =>
-      buildCardRows(context, context.today, {
-        mood: 1,
-        note: 'Hard evening. I called my sister afterwards.',
-        targets: { 'self-harm': { rating: 5, acted: true }, shame: { rating: 4 } },
-        activities: { walk: { value: 120 } },
-      }),
-  });
+  await app.signIn(THERAPY_DAY_ACCOUNT);
   await app.navigateTo('WeekGrid');
-  await expect(page.getByText('For your session')).toBeVisible();
-  await app.captureScreen('week');
-  await app.captureScreen('week-whole', { height: 1700 });
+  await expect(page.getByText('Chain ready')).toBeVisible();
+  await app.captureScreen('week-agenda');
+  await app.captureScreen('week-agenda-whole', { height: 1250 });
+
+  await app.pressControl('Add a topic');
+  await app.captureScreen('week-topic');
+  await app.pressControl('Close');
+
+  await app.pressControl('Grid', 'radio');
+  await app.captureScreen('week-grid');
+  await app.captureScreen('week-grid-whole', { height: 1900 });
+
+  await app.pressControl('Agenda', 'radio');
+  await app.getControl('Previous week').click({ clickCount: 3 });
+  await expect(page.getByText('7 days without a card')).toBeVisible();
+  await app.captureScreen('week-empty');
 
   await app.pressControl(/^Therapy day/);
   await app.captureScreen('week-therapy-day');
-  await app
-    .getControl('Therapy day', 'radiogroup')
-    .getByRole('radio')
-    .nth(getWeekday(addDays(today, 2)))
-    .click();
-  await app.getControl('Previous week').scrollIntoViewIfNeeded();
-  await app.captureScreen('week-in-progress');
-
-  await app.pressControl('Previous week');
-  await app.pressControl('Previous week');
-  await expect(page.getByText('No cards this week')).toBeVisible();
-  await app.captureScreen('week-empty');
 });
 
 test('a week with long labels', async ({ app, page }) => {
   await app.signIn({ historyDayCount: 7, cardItems: LARGE_CARD_ITEMS });
   await app.navigateTo('WeekGrid');
+  await app.pressControl('Grid', 'radio');
   await expect(page.getByText('– not answered')).toBeVisible();
   await app.captureScreen('week-long-labels', { height: 1700 });
 });

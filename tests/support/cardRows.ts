@@ -1,23 +1,29 @@
 import {
   addDays,
+  applyFieldDefaults,
   assembleCards,
+  buildCardTable,
   buildEmptyEntryFields,
   buildEmptySkillFields,
   CARD_COLLECTIONS,
   countDaysBetween,
   DAY_MS,
   getEntryItemId,
+  getRangeEndingOn,
+  listDates,
 } from '@midpath/core';
-import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
+import { SAMPLE_CARD_ITEMS, STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 
 function findSampleItem(section, id) {
-  return SAMPLE_CARD_ITEMS[section].find((item) => item.id === id);
+  return [...SAMPLE_CARD_ITEMS[section], ...STANDARD_CARD_ITEMS[section]].find(
+    (item) => item.id === id,
+  );
 }
 
 /**
  * Builds the rows of one card with exact answers. `targets`, `skills` and `activities` map an item's
- * id to the fields of its answer; an id from `SAMPLE_CARD_ITEMS` brings its own label and kind.
+ * id to the fields of its answer; a sample or standard item's id brings its own label and kind.
  */
 export function buildCardRows(
   context,
@@ -79,7 +85,17 @@ export function buildCards(endDate, days) {
   );
   const entries = CARD_COLLECTIONS.map((name) => [
     name,
-    seedRows.filter(({ collection }) => collection === name).map(({ row }) => row),
+    seedRows
+      .filter(({ collection }) => collection === name)
+      .map(({ row }) => applyFieldDefaults(name, row)),
   ]);
   return assembleCards(Object.fromEntries(entries));
+}
+
+/** Returns the `CardTable` of consecutive `days`, the last on `endDate`. */
+export function buildTable(days, endDate = '2026-03-10') {
+  return buildCardTable(
+    buildCards(endDate, days),
+    listDates(getRangeEndingOn(endDate, days.length)),
+  );
 }

@@ -7,9 +7,13 @@ import {
   type ActivitySeries,
   type CardTable,
   type DailyValues,
+  type RecordedActivity,
+  type RecordedSkill,
+  type RecordedTarget,
   type SkillSeries,
   type TargetSeries,
 } from '../week/cardTable';
+import { computeActedTotal } from '../week/targetSeries';
 import { computeMoodCorrelation, type MoodCorrelation } from './moodCorrelation';
 import {
   computeRatingStatistics,
@@ -21,12 +25,16 @@ import {
 /** The fewest cards, over the account's whole history, from which the app shows trends. */
 export const MIN_TREND_CARD_COUNT = 7;
 
-export interface TargetAnalytics extends Omit<TargetSeries, 'ratings' | 'acted'> {
+export interface TargetAnalytics extends RecordedTarget {
   rating: RatingStatistics | null;
   actedDayCount: number;
+  /** The days on which "acted" was answered, with yes or no. */
+  actedAnswerCount: number;
+  /** The sum of the counts. Null unless every day acted on has one. */
+  actedTotal: number | null;
 }
 
-export interface SkillAnalytics extends Omit<SkillSeries, 'ratings'> {
+export interface SkillAnalytics extends RecordedSkill {
   usedDayCount: number;
   helpedDayCount: number;
   correlation: MoodCorrelation | null;
@@ -39,7 +47,8 @@ export interface ModuleAnalytics {
   helpedCount: number;
 }
 
-export interface ActivityAnalytics extends Omit<ActivitySeries, 'values'> {
+export interface ActivityAnalytics extends RecordedActivity {
+  answeredDayCount: number;
   doneDayCount: number;
   /** Null for a toggle. */
   totalMinutes: number | null;
@@ -63,11 +72,14 @@ export interface Analytics {
   activities: ActivityAnalytics[];
 }
 
-function summarizeTarget({ ratings, acted, ...target }: TargetSeries): TargetAnalytics {
+export function summarizeTarget(series: TargetSeries): TargetAnalytics {
+  const { ratings, acted, counts, ...target } = series;
   return {
     ...target,
     rating: computeRatingStatistics(ratings),
     actedDayCount: acted.filter(Boolean).length,
+    actedAnswerCount: acted.filter((answer) => answer !== null).length,
+    actedTotal: computeActedTotal(series),
   };
 }
 
@@ -96,30 +108,40 @@ function summarizeActivity(
   const answers = listAnswers(values);
   return {
     ...activity,
+    answeredDayCount: answers.length,
     doneDayCount: answers.filter((value) => value > 0).length,
     totalMinutes: activity.unit === 'minutes' ? computeSum(answers) : null,
     correlation: computeMoodCorrelation(moods, values),
   };
 }
 
-export function summarizeCardTable(table: CardTable): Analytics {
-  const skills = table.skills
-    .map((skill) => summarizeSkill(skill, table.moods))
+export function summarizeSkills({ skills, moods }: CardTable): SkillAnalytics[] {
+  return skills
+    .map((skill) => summarizeSkill(skill, moods))
     .sort((left, right) => right.usedDayCount - left.usedDayCount);
+}
+
+export function summarizeModules(skills: SkillAnalytics[]): ModuleAnalytics[] {
+  return SKILL_MODULES.map((module) => summarizeModule(module, skills));
+}
+
+export function summarizeActivities({ activities, moods }: CardTable): ActivityAnalytics[] {
+  return activities
+    .map((activity) => summarizeActivity(activity, moods))
+    .sort((left, right) => right.doneDayCount - left.doneDayCount);
+}
+
+/** `cards` come from `assembleCards`. Those outside `range` are ignored. */
+export function computeAnalytics(cards: readonly DiaryCard[], range: DateRange): Analytics {
+  const table = buildCardTable(cards, listDates(range));
+  const skills = summarizeSkills(table);
   return {
     dayCount: table.dates.length,
     filledDayCount: table.filledDayCount,
     mood: computeRatingStatistics(table.moods),
     targets: table.targets.map(summarizeTarget),
     skills,
-    modules: SKILL_MODULES.map((module) => summarizeModule(module, skills)),
-    activities: table.activities
-      .map((activity) => summarizeActivity(activity, table.moods))
-      .sort((left, right) => right.doneDayCount - left.doneDayCount),
+    modules: summarizeModules(skills),
+    activities: summarizeActivities(table),
   };
-}
-
-/** `cards` come from `assembleCards`. Those outside `range` are ignored. */
-export function computeAnalytics(cards: readonly DiaryCard[], range: DateRange): Analytics {
-  return summarizeCardTable(buildCardTable(cards, listDates(range)));
 }

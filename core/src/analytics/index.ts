@@ -1,3 +1,12 @@
+export * from './activityComparisons';
+export * from './assessmentChanges';
 export * from './computeAnalytics';
 export * from './moodCorrelation';
-export { computePearsonCorrelation, type RatingStatistics } from './statistics';
+export * from './moodLinks';
+export * from './periodComparison';
+export {
+  computePearsonCorrelation,
+  computeRatingStatistics,
+  type RatingStatistics,
+} from './statistics';
+export * from './strongUrgeDays';

@@ -18,7 +18,7 @@ export function computeSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function computeMean(values: readonly number[]): number {
+export function computeMean(values: readonly number[]): number {
   return computeSum(values) / values.length;
 }
 

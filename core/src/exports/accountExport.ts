@@ -10,10 +10,16 @@ export interface AccountExport {
   /** ISO 8601, in UTC. */
   exportedAt: string;
   collections: AccountRows;
+  /** This phone's unfinished input, by draft key. */
+  drafts: Record<string, unknown>;
 }
 
 /** Leaves out deleted rows, and the answers of deleted cards. Card rows are in date order. */
-export function buildAccountExport(rows: AccountRows, now: number): AccountExport {
+export function buildAccountExport(
+  rows: AccountRows,
+  now: number,
+  drafts: AccountExport['drafts'] = {},
+): AccountExport {
   const liveRows = Object.fromEntries(
     COLLECTIONS.map((collection) => [collection, rows[collection].filter(isLiveRow)]),
   ) as AccountRows;
@@ -29,5 +35,6 @@ export function buildAccountExport(rows: AccountRows, now: number): AccountExpor
       entrySkills: cards.flatMap((card) => card.skills),
       entryActivities: cards.flatMap((card) => card.activities),
     },
+    drafts,
   };
 }

@@ -1,3 +1,2 @@
 export * from './accountExport';
 export * from './pdfRange';
-export { escapeHtml } from 'xss';

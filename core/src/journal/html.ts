@@ -60,12 +60,14 @@ export function convertHtmlToText(html: string): string {
     .trim();
 }
 
+/** Escapes `text` for an element's content, not for an attribute. */
+export function escapeHtml(text: string): string {
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}
+
 /** Returns a journal body that shows `text` literally, a block per line. */
 export function convertTextToHtml(text: string, tag: 'div' | 'h3' = 'div'): string {
-  return text
-    .replace(/&/g, '&amp;')
-    .replace(/</g, '&lt;')
-    .replace(/>/g, '&gt;')
+  return escapeHtml(text)
     .split(/\r?\n/)
     .map((line) => `<${tag}>${line || '<br>'}</${tag}>`)
     .join('');

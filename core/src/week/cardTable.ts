@@ -1,37 +1,50 @@
 import type { DiaryCard } from '../card/assemble';
-import type { ActivityUnit, TargetKind } from '../card/schemas';
+import {
+  pickActivityDetails,
+  pickTargetDetails,
+  type ActivityDetails,
+  type DiaryEntry,
+  type TargetDetails,
+} from '../card/schemas';
 import type { SkillModule } from '../skills/schemas';
 
 /** One value for each of a table's `dates`. Null means unanswered. */
 export type DailyValues<Value = number> = (Value | null)[];
 
-export interface TargetSeries {
+export interface RecordedTarget extends TargetDetails {
   targetId: string;
-  label: string;
-  kind: TargetKind;
-  isSafetyRelated: boolean;
-  ratings: DailyValues;
-  acted: DailyValues<boolean>;
 }
 
-export interface SkillSeries {
+export interface RecordedSkill {
   skillId: string;
   label: string;
   module: SkillModule;
+}
+
+export interface RecordedActivity extends ActivityDetails {
+  activityId: string;
+}
+
+export interface TargetSeries extends RecordedTarget {
+  ratings: DailyValues;
+  acted: DailyValues<boolean>;
+  /** How many times, on the days on which `acted` is true. */
+  counts: DailyValues;
+}
+
+export interface SkillSeries extends RecordedSkill {
   ratings: DailyValues;
 }
 
-export interface ActivitySeries {
-  activityId: string;
-  label: string;
-  unit: ActivityUnit;
+export interface ActivitySeries extends RecordedActivity {
   values: DailyValues;
 }
 
-/** Cards arranged by item: one series for each item that was answered at least once. */
+/** Cards arranged by item. An item has one series for each label, kind and unit that its answers recorded. */
 export interface CardTable {
   dates: string[];
   filledDayCount: number;
+  entries: DailyValues<DiaryEntry>;
   moods: DailyValues;
   notes: { date: string; text: string }[];
   targets: TargetSeries[];
@@ -39,74 +52,84 @@ export interface CardTable {
   activities: ActivitySeries[];
 }
 
-interface ItemAnswers<Answer> {
+export function getTargetKey({ targetId, kind, label }: RecordedTarget): string {
+  return `${targetId}/${kind}/${label}`;
+}
+
+export function getSkillKey({ skillId, module, label }: RecordedSkill): string {
+  return `${skillId}/${module}/${label}`;
+}
+
+export function getActivityKey({ activityId, unit, displayUnit, label }: RecordedActivity): string {
+  return `${activityId}/${unit}/${displayUnit}/${label}`;
+}
+
+export function createBlankValues<Value>(dayCount: number): DailyValues<Value> {
+  return new Array<Value | null>(dayCount).fill(null);
+}
+
+interface SeriesAnswers<Answer> {
   latest: Answer;
   answers: DailyValues<Answer>;
 }
 
-function groupAnswersByItem<Answer>(
+function groupAnswersBySeries<Answer>(
   answersByDay: readonly (readonly Answer[])[],
-  getItemKey: (answer: Answer) => string,
-): ItemAnswers<Answer>[] {
-  const items = new Map<string, ItemAnswers<Answer>>();
+  getSeriesKey: (answer: Answer) => string,
+): SeriesAnswers<Answer>[] {
+  const groups = new Map<string, SeriesAnswers<Answer>>();
   answersByDay.forEach((dayAnswers, dayIndex) => {
     for (const answer of dayAnswers) {
-      const key = getItemKey(answer);
-      let item = items.get(key);
-      if (!item) {
-        item = { latest: answer, answers: answersByDay.map(() => null) };
-        items.set(key, item);
+      const key = getSeriesKey(answer);
+      let group = groups.get(key);
+      if (!group) {
+        group = { latest: answer, answers: createBlankValues(answersByDay.length) };
+        groups.set(key, group);
       }
-      item.latest = answer;
-      item.answers[dayIndex] = answer;
+      group.latest = answer;
+      group.answers[dayIndex] = answer;
     }
   });
-  return [...items.values()];
+  return [...groups.values()];
 }
 
-/** An activity whose unit changed has one series per unit, since a toggle's 1 is not a minute. */
-export function getActivityKey(activity: { activityId: string; unit: ActivityUnit }): string {
-  return `${activity.activityId}/${activity.unit}`;
-}
-
-/** Ignores cards that are not on one of the ascending `dates`. A series is labelled by its latest answer. */
+/** Ignores cards that are not on one of the ascending `dates`. */
 export function buildCardTable(cards: readonly DiaryCard[], dates: string[]): CardTable {
   const cardsByDate = new Map(cards.map((card) => [card.date, card]));
   const days = dates.map((date) => cardsByDate.get(date));
   return {
     dates,
     filledDayCount: days.filter((card) => card !== undefined).length,
+    entries: days.map((card) => card?.entry ?? null),
     moods: days.map((card) => card?.entry.mood ?? null),
     notes: days.flatMap((card) =>
       card?.entry.note ? [{ date: card.date, text: card.entry.note }] : [],
     ),
-    targets: groupAnswersByItem(
+    targets: groupAnswersBySeries(
       days.map((card) => card?.targets ?? []),
-      (answer) => answer.targetId,
+      getTargetKey,
     ).map(({ latest, answers }) => ({
+      ...pickTargetDetails(latest),
       targetId: latest.targetId,
-      label: latest.label,
-      kind: latest.kind,
-      isSafetyRelated: latest.isSafetyRelated,
       ratings: answers.map((answer) => answer?.rating ?? null),
       acted: answers.map((answer) => answer?.acted ?? null),
+      counts: answers.map((answer) => (answer?.acted ? (answer.count ?? null) : null)),
     })),
-    skills: groupAnswersByItem(
+    skills: groupAnswersBySeries(
       days.map((card) => card?.skills ?? []),
-      (answer) => answer.skillId,
+      getSkillKey,
     ).map(({ latest, answers }) => ({
       skillId: latest.skillId,
       label: latest.label,
       module: latest.module,
       ratings: answers.map((answer) => answer?.rating ?? null),
     })),
-    activities: groupAnswersByItem(
+    activities: groupAnswersBySeries(
       days.map((card) => card?.activities ?? []),
       getActivityKey,
     ).map(({ latest, answers }) => ({
+      ...pickActivityDetails(latest),
       activityId: latest.activityId,
-      label: latest.label,
-      unit: latest.unit,
       values: answers.map((answer) => answer?.value ?? null),
     })),
   };

@@ -2,7 +2,10 @@ import type { Activity, CardSkill, Target } from '../card/schemas';
 import type { CardTable } from './cardTable';
 
 export interface CardConfiguration {
-  targets: readonly Pick<Target, 'id' | 'order' | 'isSafetyRelated'>[];
+  targets: readonly Pick<
+    Target,
+    'id' | 'order' | 'label' | 'isSafetyRelated' | 'isTherapyInterfering'
+  >[];
   cardSkills: readonly Pick<CardSkill, 'id' | 'order'>[];
   activities: readonly Pick<Activity, 'id' | 'order'>[];
 }
@@ -19,14 +22,16 @@ function sortByConfiguredOrder<Series>(
 
 /**
  * Orders each section as the card does, except that safety-related targets come first, as a therapist
- * reads them. A target's current setting overrides the one that its answers recorded.
+ * reads them. A target's current rank overrides the recorded one, unless it was renamed since.
  */
 export function sortCardTable(table: CardTable, configuration: CardConfiguration): CardTable {
   const targetsById = new Map(configuration.targets.map((target) => [target.id, target]));
-  const targets = table.targets.map((target) => ({
-    ...target,
-    isSafetyRelated: (targetsById.get(target.targetId) ?? target).isSafetyRelated,
-  }));
+  const targets = table.targets.map((target) => {
+    const current = targetsById.get(target.targetId);
+    const { isSafetyRelated, isTherapyInterfering } =
+      current?.label === target.label ? current : target;
+    return { ...target, isSafetyRelated, isTherapyInterfering };
+  });
   return {
     ...table,
     targets: sortByConfiguredOrder(targets, configuration.targets, (item) => item.targetId).sort(

@@ -1,6 +1,6 @@
-import { addDays, getRangeEndingOn, getWeekday, type DateRange } from '../dates';
+import { addDays, countDaysBetween, getRangeEndingOn, getWeekday, type DateRange } from '../dates';
 
-const WEEK_DAY_COUNT = 7;
+export const WEEK_DAY_COUNT = 7;
 
 /** Returns the seven days that contain `date` and end on `lastWeekday`, 0 (Sunday) to 6. */
 export function getWeekRange(date: string, lastWeekday: number): DateRange {
@@ -8,13 +8,25 @@ export function getWeekRange(date: string, lastWeekday: number): DateRange {
   return getRangeEndingOn(addDays(date, remainingDayCount), WEEK_DAY_COUNT);
 }
 
-/** Returns the whole weeks that overlap `range`, oldest first. */
-export function listWeekRanges(range: DateRange, lastWeekday: number): DateRange[] {
-  const weeks: DateRange[] = [];
-  let week = getWeekRange(range.startDate, lastWeekday);
-  while (week.startDate <= range.endDate) {
-    weeks.push(week);
-    week = getWeekRange(addDays(week.endDate, 1), lastWeekday);
-  }
+export function getPreviousWeekRange({ startDate }: DateRange): DateRange {
+  return getRangeEndingOn(addDays(startDate, -1), WEEK_DAY_COUNT);
+}
+
+/** Splits the daily `values` that begin on `startDate` into weeks. The first and the last can be shorter. */
+export function splitIntoWeeks<Value>(
+  values: readonly Value[],
+  startDate: string,
+  lastWeekday: number,
+): Value[][] {
+  const firstWeekLength =
+    countDaysBetween(startDate, getWeekRange(startDate, lastWeekday).endDate) + 1;
+  const weeks = [values.slice(0, firstWeekLength)];
+  for (let index = firstWeekLength; index < values.length; index += WEEK_DAY_COUNT)
+    weeks.push(values.slice(index, index + WEEK_DAY_COUNT));
   return weeks;
+}
+
+/** Returns the range of the ascending `dates`, which must not be empty. */
+export function getRangeOfDates(dates: readonly string[]): DateRange {
+  return { startDate: dates[0] as string, endDate: dates[dates.length - 1] as string };
 }

@@ -7,7 +7,7 @@ const BRAND_MARK = `<svg aria-hidden="true" width="42" viewBox="-1 -1 98 66" fil
 
 /** Returns HTML that shows `text` literally, in an element or a double-quoted attribute. */
 export function escapeText(text: string): string {
-  return escapeHtml(text.replace(/&/g, '&amp;')).replace(/"/g, '&quot;');
+  return escapeHtml(text).replace(/"/g, '&quot;');
 }
 
 /** `title` and `summary` are plain text. As in the app, the title's last word is in the serif. */

@@ -33,13 +33,17 @@ function hasValueAt(values: readonly (number | null)[], index: number): boolean 
   return typeof values[index] === 'number';
 }
 
+function formatPoint(index: number, value: number, scale: PlotScale): string {
+  return `${scale.getX(index).toFixed(1)} ${scale.getY(value).toFixed(1)}`;
+}
+
 /** Returns SVG path data that starts a new subpath after each null. */
 export function buildLinePath(values: readonly (number | null)[], scale: PlotScale): string {
   return values
     .map((value, index) => {
       if (value === null) return '';
       const command = hasValueAt(values, index - 1) ? 'L' : 'M';
-      return `${command}${scale.getX(index).toFixed(1)} ${scale.getY(value).toFixed(1)}`;
+      return command + formatPoint(index, value, scale);
     })
     .join('');
 }
@@ -49,12 +53,36 @@ export function isIsolatedPoint(values: readonly (number | null)[], index: numbe
   return !hasValueAt(values, index - 1) && !hasValueAt(values, index + 1);
 }
 
-/** Returns evenly spaced whole-number ticks, or only the range's ends if no step divides it. */
-export function listTicks({ minimum, maximum }: ValueRange): number[] {
-  const span = maximum - minimum;
-  const intervalCount = [4, 5, 3, 2].find((count) => span % count === 0) ?? 1;
-  return Array.from(
-    { length: intervalCount + 1 },
-    (_, index) => minimum + (span * index) / intervalCount,
+/** Returns SVG path data that draws `shape`, in relative commands, at each value. */
+export function buildMarkerPath(
+  values: readonly (number | null)[],
+  scale: PlotScale,
+  shape: string,
+): string {
+  return values
+    .map((value, index) => (value === null ? '' : `M${formatPoint(index, value, scale)}${shape}`))
+    .join('');
+}
+
+/** Returns SVG path data with one closed area for each run of consecutive `ranges`. */
+export function buildBandPath(ranges: readonly (ValueRange | null)[], scale: PlotScale): string {
+  let path = '';
+  let outline: string[] = [];
+  ranges.forEach((range, index) => {
+    if (!range) return;
+    outline.unshift(formatPoint(index, range.minimum, scale));
+    outline.push(formatPoint(index, range.maximum, scale));
+    if (ranges[index + 1]) return;
+    path += `M${outline.join('L')}Z`;
+    outline = [];
+  });
+  return path;
+}
+
+/** Returns up to `count` evenly spaced indexes, the first and the last included. */
+export function listTickIndexes(pointCount: number, count: number): number[] {
+  const indexes = Array.from({ length: count }, (_, tickIndex) =>
+    Math.floor((tickIndex * (pointCount - 1)) / (count - 1)),
   );
+  return [...new Set(indexes)];
 }

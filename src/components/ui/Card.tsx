@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   title?: string;
+  subtitle?: string;
   /** Shown opposite the title. A string is set as a caption. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -14,6 +15,7 @@ interface CardProps extends ViewProps {
 
 export function Card({
   title,
+  subtitle,
   accessory,
   onPress,
   style,
@@ -36,6 +38,11 @@ export function Card({
             accessory
           )}
         </HStack>
+      )}
+      {subtitle !== undefined && (
+        <Text variant="caption" tone="secondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
       )}
       {children}
     </>
@@ -62,4 +69,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     // Android draws `elevation` through a translucent card.
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
+  subtitle: { marginTop: 2 - spacing.md },
 }));

@@ -53,7 +53,7 @@ export function Chip({
 
 interface ChipGroupProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: IconName; accessibleName?: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
 }
@@ -72,6 +72,7 @@ export function ChipGroup<Value>({
           key={option.label}
           role="radio"
           label={option.label}
+          aria-label={option.accessibleName ?? option.label}
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -2,8 +2,8 @@ import { addDays, ALL_DATES, getMonthRange, getWeekday, listDates } from '@midpa
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeDay, formatDate, formatWeekday, listWeekdays } from '@/i18n';
-import { createStyleHook, sizes, spacing } from '@/theme';
+import { describeDay, formatDate, formatWeekday, getMoodLabel, listWeekdays } from '@/i18n';
+import { createStyleHook, listRatingShades, sizes, spacing, useTheme } from '@/theme';
 import { DayCircle } from './DayCircle';
 import { IconButton } from './IconButton';
 import { HStack, VStack } from './Stack';
@@ -15,7 +15,8 @@ interface MonthCalendarProps {
   minDate?: string;
   /** Later dates cannot be chosen. */
   maxDate: string;
-  filledDates?: readonly string[];
+  /** Has the dates with a card. Null is a card without a mood. */
+  moodsByDate?: ReadonlyMap<string, number | null>;
   onSelect: (date: string) => void;
   /** Receives a date in the month that is now shown. */
   onMonthChange?: (date: string) => void;
@@ -28,12 +29,13 @@ export function MonthCalendar({
   selectedDate,
   minDate = ALL_DATES.startDate,
   maxDate,
-  filledDates = [],
+  moodsByDate,
   onSelect,
   onMonthChange,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const moodShades = listRatingShades(useTheme().colors, 'info');
   const [visibleDate, setVisibleDate] = useState(selectedDate);
   const month = getMonthRange(visibleDate);
   const weekdays = listWeekdays();
@@ -44,15 +46,22 @@ export function MonthCalendar({
   }
 
   function renderDay(date: string): ReactElement {
-    const isFilled = filledDates.includes(date);
-    const unselectedAppearance = isFilled ? 'marked' : 'plain';
+    const isFilled = moodsByDate?.has(date) ?? false;
+    const mood = moodsByDate?.get(date) ?? null;
+    const isSelected = date === selectedDate;
+    const filledAppearance = mood === null ? 'ringed' : 'marked';
+    const unselectedAppearance = isFilled ? filledAppearance : 'plain';
     return (
       <View key={date} style={styles.cell}>
         <DayCircle
           text={formatDate(date, 'day')}
           aria-label={describeDay(date, isFilled)}
-          aria-selected={date === selectedDate}
-          appearance={date === selectedDate ? 'selected' : unselectedAppearance}
+          aria-selected={isSelected}
+          aria-valuetext={
+            mood === null ? undefined : t('moodOption', { mood, label: getMoodLabel(mood) })
+          }
+          appearance={isSelected ? 'selected' : unselectedAppearance}
+          shade={isSelected || mood === null ? undefined : moodShades[mood]}
           disabled={date < minDate || date > maxDate}
           onPress={() => onSelect(date)}
         />

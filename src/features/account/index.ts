@@ -2,6 +2,7 @@ import type { ScreenDefinitions } from '@/hooks';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { SettingsScreen } from './SettingsScreen';
 
+export { DisplayNameRow } from './DisplayNameRow';
 export { TimeZoneSync } from './TimeZoneSync';
 export { YouScreen } from './YouScreen';
 

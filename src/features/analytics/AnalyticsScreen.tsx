@@ -1,72 +1,96 @@
 import {
   CARD_COLLECTIONS,
-  getRangeEndingOn,
   MIN_TREND_CARD_COUNT,
-  summarizeCardTable,
+  WEEK_DAY_COUNT,
+  type CardTable,
 } from '@midpath/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/layout';
-import { LoadState } from '@/components/states';
-import { ChipGroup } from '@/components/ui';
-import { useCardTable, usePaidFeature, useRefresh, useToday } from '@/hooks';
+import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
+import { LoadState, UpdateNotice } from '@/components/states';
+import { ChipGroup, ListCell, VStack } from '@/components/ui';
+import { usePaidFeature, useRefresh } from '@/hooks';
+import { i18n } from '@/i18n';
 import { combineLoads } from '@/store';
-import { ActivitiesCard } from './ActivitiesCard';
-import { CorrelationsCard } from './CorrelationsCard';
-import { MoodCard } from './MoodCard';
-import { MoreDaysPrompt } from './MoreDaysPrompt';
-import { SkillsCard } from './SkillsCard';
-import { TargetsCard } from './TargetsCard';
-import { UpgradePrompt } from './UpgradePrompt';
+import { AnalyticsCard, listCardNames } from './AnalyticsCard';
+import { ANALYTICS_RANGES, RANGE_DAY_COUNTS, type AnalyticsRange } from './ranges';
+import { TreatmentStartButton } from './TreatmentStartButton';
+import { useAnalyticsTable } from './useAnalyticsTable';
 import { useCappedCardCount } from './useCappedCardCount';
 
-const FREE_DAY_COUNT = 7;
-const DEFAULT_DAY_COUNT = 30;
-const DAY_COUNTS = [FREE_DAY_COUNT, DEFAULT_DAY_COUNT, 90];
+const LONG_RANGE_COLLECTIONS = [...CARD_COLLECTIONS, 'assessmentResponses'] as const;
+
+function describeCardCount({ filledDayCount: count, dates }: CardTable): string {
+  return dates.length > RANGE_DAY_COUNTS.quarter
+    ? i18n.t('analytics:filledWeeks', {
+        count,
+        weekCount: Math.round(dates.length / WEEK_DAY_COUNT),
+      })
+    : i18n.t('analytics:filledDays', {
+        count,
+        period: i18n.t('analytics:dayCount', { count: dates.length }),
+      });
+}
 
 export function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation('analytics');
-  const pullCards = useRefresh(CARD_COLLECTIONS);
-  const { isUnlocked, openPaywall } = usePaidFeature('advancedAnalytics');
-  const [selectedDayCount, setSelectedDayCount] = useState(DEFAULT_DAY_COUNT);
-  const dayCount = isUnlocked ? selectedDayCount : FREE_DAY_COUNT;
-  const { table, ...tableLoad } = useCardTable(getRangeEndingOn(useToday(), dayCount));
-  const { cardCount, ...countLoad } = useCappedCardCount(MIN_TREND_CARD_COUNT);
+  const { isUnlocked } = usePaidFeature('advancedAnalytics');
+  const [selectedRange, setSelectedRange] = useState<AnalyticsRange>('month');
+  const range = isUnlocked ? selectedRange : 'week';
+  const isShortRange = range === 'week' || range === 'month';
+  const refreshControl = useRefreshControl(
+    useRefresh(isShortRange ? CARD_COLLECTIONS : LONG_RANGE_COLLECTIONS),
+  );
+  const listPadding = useListPadding();
+  const { table, ...tableLoad } = useAnalyticsTable(range);
+  const { cardCount, ...countLoad } = useCappedCardCount(
+    MIN_TREND_CARD_COUNT,
+    table?.filledDayCount,
+  );
   const load = combineLoads(tableLoad, countLoad);
-  const analytics = useMemo(() => summarizeCardTable(table), [table]);
-  const hasTrends = cardCount >= MIN_TREND_CARD_COUNT;
 
-  return (
-    <TabScreen
-      title={t('title')}
-      overline={
-        load.status === 'ready'
-          ? t('filledDays', { count: analytics.filledDayCount, dayCount })
-          : t('lastDays', { dayCount })
-      }
-      onRefresh={pullCards}
-    >
+  const header = (
+    <VStack gap="md">
       {isUnlocked && (
         <ChipGroup
           label={t('range')}
-          options={DAY_COUNTS.map((count) => ({ value: count, label: t('dayCount', { count }) }))}
-          value={dayCount}
-          onChange={setSelectedDayCount}
+          options={ANALYTICS_RANGES.map((value) => ({
+            value,
+            label: t(`ranges.${value}.label`),
+            accessibleName: t(`ranges.${value}.name`),
+          }))}
+          value={range}
+          onChange={setSelectedRange}
         />
       )}
-      <LoadState load={load} skeletonHeights={[330, 220]}>
-        {!hasTrends && <MoreDaysPrompt cardCount={cardCount} />}
-        {cardCount > 0 && <MoodCard table={table} statistics={analytics.mood} />}
-        {!isUnlocked && <UpgradePrompt onPress={openPaywall} />}
-        {isUnlocked && hasTrends && (
-          <>
-            <SkillsCard analytics={analytics} />
-            <TargetsCard table={table} targets={analytics.targets} />
-            <ActivitiesCard analytics={analytics} />
-            <CorrelationsCard analytics={analytics} />
-          </>
-        )}
-      </LoadState>
+      {range === 'treatment' && table?.dates[0] && (
+        <TreatmentStartButton startDate={table.dates[0]} />
+      )}
+      <UpdateNotice collections={CARD_COLLECTIONS} />
+      <LoadState load={load} skeletonHeights={[330, 220]} />
+    </VStack>
+  );
+
+  return (
+    <TabScreen
+      isScrollable={false}
+      title={t('title')}
+      overline={table ? describeCardCount(table) : t(`ranges.${range}.name`)}
+    >
+      <FlashList
+        CellRendererComponent={ListCell}
+        data={table && load.status === 'ready' ? listCardNames(table, cardCount, isUnlocked) : []}
+        keyExtractor={(name) => name}
+        getItemType={(name) => name}
+        renderItem={({ item }) =>
+          table && <AnalyticsCard name={item} table={table} cardCount={cardCount} />
+        }
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={listPadding}
+        refreshControl={refreshControl}
+      />
     </TabScreen>
   );
 }

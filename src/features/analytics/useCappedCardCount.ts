@@ -3,17 +3,26 @@ import { useEffect, useState } from 'react';
 import { useToday } from '@/hooks';
 import { useCardsInRange, useUser, type Load } from '@/store';
 
-const INITIAL_DAY_COUNT = 14;
 const EXTENSION_DAY_COUNT = 120;
 
-/** Counts the account's cards up to `limit`. It loads older months only until it has found that many. */
-export function useCappedCardCount(limit: number): Load & { cardCount: number } {
+/**
+ * Counts the account's cards up to `limit`. It waits for `knownCount`, a lower bound, and then loads
+ * older months only until it has found enough.
+ */
+export function useCappedCardCount(
+  limit: number,
+  knownCount: number | undefined,
+): Load & { cardCount: number } {
   const today = useToday();
   const { createdAt } = useUser();
-  const [startDate, setStartDate] = useState(addDays(today, -INITIAL_DAY_COUNT));
-  const { cards, status, retry } = useCardsInRange({ ...ALL_DATES, startDate });
-  const isLimitReached = cards.length >= limit;
-  const shouldExtend = !isLimitReached && status === 'ready' && startDate > ALL_DATES.startDate;
+  const [startDate, setStartDate] = useState(today);
+  const { cards, status, retry } = useCardsInRange({ startDate, endDate: today });
+  const isLimitReached = Math.max(knownCount ?? 0, cards.length) >= limit;
+  const shouldExtend =
+    knownCount !== undefined &&
+    !isLimitReached &&
+    status === 'ready' &&
+    startDate > ALL_DATES.startDate;
 
   useEffect(() => {
     if (!shouldExtend) return;

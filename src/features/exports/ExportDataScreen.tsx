@@ -3,24 +3,44 @@ import {
   assembleCards,
   buildAccountExport,
   CARD_COLLECTIONS,
-  DATED_COLLECTIONS,
-  type AccountRows,
+  COLLECTIONS,
+  isDatedCollection,
+  type CollectionName,
 } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { Artwork, Button, Icon, Notice, OptionRow, VStack } from '@/components/ui';
-import { useCardTableBuilder, useRequest, useToday } from '@/hooks';
+import { Artwork, Icon, Notice, OptionRow, VStack } from '@/components/ui';
+import { useSystemPrompt, useToday } from '@/hooks';
 import { useServices } from '@/services';
 import type { TextDocument } from '@/services/documents/Documents';
-import { useAccount, useAppSelector, useAppStore } from '@/store';
+import {
+  buildDisplayTable,
+  CONFIGURATION_COLLECTIONS,
+  selectConfigurationRows,
+  selectRowsInRange,
+  useAccount,
+  useAppSelector,
+  useAppStore,
+  type RootState,
+} from '@/store';
 import { areRowsRestored } from '@/sync';
 import { ON_ARTWORK_COLOR } from '@/theme';
 import { buildCardsCsv } from './buildCardsCsv';
+import { ExportButton } from './ExportButton';
 import { selectAccountRows } from './selectAccountRows';
 
 const FORMATS = ['json', 'csv'] as const;
-const COLLECTIONS_BY_FORMAT = { json: DATED_COLLECTIONS, csv: CARD_COLLECTIONS };
+const COLLECTIONS_BY_FORMAT = {
+  json: COLLECTIONS,
+  csv: [...CARD_COLLECTIONS, ...CONFIGURATION_COLLECTIONS],
+};
+
+function serializeCards(state: RootState): string {
+  const cards = assembleCards(selectRowsInRange(state, CARD_COLLECTIONS, ALL_DATES));
+  const dates = cards.map(({ date }) => date);
+  return buildCardsCsv(buildDisplayTable(cards, dates, selectConfigurationRows(state)));
+}
 
 export function ExportDataScreen(): ReactElement {
   const { t } = useTranslation('dataExport');
@@ -28,26 +48,30 @@ export function ExportDataScreen(): ReactElement {
   const account = useAccount();
   const store = useAppStore();
   const today = useToday();
-  const buildTable = useCardTableBuilder();
+  const runSystemPrompt = useSystemPrompt();
   const [format, setFormat] = useState<TextDocument['format']>('json');
-  const collections = COLLECTIONS_BY_FORMAT[format];
+  const collections: CollectionName[] = COLLECTIONS_BY_FORMAT[format];
+  const datedCollections = collections.filter(isDatedCollection);
   const isRestored = useAppSelector((state) =>
-    areRowsRestored(state.account, collections, ALL_DATES),
+    areRowsRestored(state.account, datedCollections, ALL_DATES),
   );
 
-  function serializeRows(rows: AccountRows): string {
-    if (format === 'json')
-      return JSON.stringify(buildAccountExport(rows, account.getServerNow()), null, 2);
-    const cards = assembleCards(rows);
-    const dates = cards.map(({ date }) => date);
-    return buildCardsCsv(buildTable(cards, dates));
+  function serializeAccount(state: RootState): string {
+    const drafts = Object.fromEntries(
+      Array.from(account.drafts.getState(), ([key, { value }]) => [key, value]),
+    );
+    const rows = selectAccountRows(state.account);
+    return JSON.stringify(buildAccountExport(rows, account.getServerNow(), drafts), null, 2);
   }
 
-  const exportRequest = useRequest(async () => {
-    await account.loadRowsInRange(collections, ALL_DATES);
-    const content = serializeRows(selectAccountRows(store.getState().account));
-    await documents.shareTextFile({ baseName: `midpath-${today}`, format, content });
-  });
+  async function shareFile(): Promise<void> {
+    await account.loadRowsInRange(datedCollections, ALL_DATES);
+    const state = store.getState();
+    const content = format === 'json' ? serializeAccount(state) : serializeCards(state);
+    await runSystemPrompt(() =>
+      documents.shareTextFile({ baseName: `midpath-${today}`, format, content }),
+    );
+  }
 
   return (
     <StackScreen
@@ -56,13 +80,11 @@ export function ExportDataScreen(): ReactElement {
       footer={
         <>
           {!isRestored && <Notice icon="cloud-download-outline" message={t('restoring')} />}
-          {exportRequest.error && <Notice tone="danger" message={t('failed')} />}
-          <Button
-            icon="share-outline"
+          <ExportButton
             label={t(`data.${format}.action`)}
+            collections={collections}
             disabled={!isRestored}
-            isLoading={exportRequest.isPending}
-            onPress={() => exportRequest.run()}
+            onExport={shareFile}
           />
         </>
       }
@@ -84,7 +106,7 @@ export function ExportDataScreen(): ReactElement {
           />
         ))}
       </VStack>
-      <Notice tone="neutral" icon="lock-open-outline" message={t('privacy')} />
+      <Notice isStatic tone="neutral" icon="lock-open-outline" message={t('privacy')} />
     </StackScreen>
   );
 }

@@ -1,22 +1,47 @@
-import type { CardTable, DailyValues, TargetSeries } from '@midpath/core';
+import type { ActivitySeries, CardTable, DailyValues, TargetSeries } from '@midpath/core';
 import Papa from 'papaparse';
 import { i18n } from '@/i18n';
 
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Papa's default pattern misses a formula that contains a line break or follows white space. */
-const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@])/;
+/**
+ * Papa's default pattern misses a formula that contains a line break or follows white space. Text that
+ * already starts with an apostrophe gains another, so that an import can remove exactly one.
+ */
+const FORMULA_PATTERN = /^'*([\t\r]|\s*[=+\-@])/;
 
 interface Column {
   heading: string;
   values: DailyValues<string | number>;
 }
 
-function buildTargetColumns({ label, kind, ratings, acted }: TargetSeries): Column[] {
-  const ratingColumn = { heading: i18n.t('dataExport:csv.target', { label }), values: ratings };
-  if (kind !== 'behaviour' && acted.every((value) => value === null)) return [ratingColumn];
-  const values = acted.map((value) => (value === null ? null : Number(value)));
-  return [ratingColumn, { heading: i18n.t('dataExport:csv.acted', { label }), values }];
+function hasAnswer(values: DailyValues<unknown>): boolean {
+  return values.some((value) => value !== null);
+}
+
+function buildTargetColumns({ label, kind, ratings, acted, counts }: TargetSeries): Column[] {
+  const columns: Column[] = [
+    { heading: i18n.t('dataExport:csv.target', { label }), values: ratings },
+  ];
+  if (kind === 'behaviour' || hasAnswer(acted)) {
+    const values = acted.map((value) => (value === null ? null : Number(value)));
+    columns.push({ heading: i18n.t('dataExport:csv.acted', { label }), values });
+  }
+  if (hasAnswer(counts))
+    columns.push({ heading: i18n.t('dataExport:csv.count', { label }), values: counts });
+  return columns;
+}
+
+function buildActivityColumn({ label, unit, displayUnit, values }: ActivitySeries): Column {
+  if (unit === 'toggle' || displayUnit === null)
+    return { heading: i18n.t(`dataExport:csv.${unit}`, { label }), values };
+  return {
+    heading: i18n.t('dataExport:csv.hours', { label }),
+    // Two decimals identify the minute.
+    values: values.map((minutes) =>
+      minutes === null ? null : Math.round((minutes / 60) * 100) / 100,
+    ),
+  };
 }
 
 /** Returns one row per date and one column per item. An unanswered cell is empty. */
@@ -30,10 +55,7 @@ export function buildCardsCsv(table: CardTable): string {
       heading: i18n.t('dataExport:csv.skill', { label }),
       values: ratings,
     })),
-    ...table.activities.map(({ label, unit, values }) => ({
-      heading: i18n.t(`dataExport:csv.${unit}`, { label }),
-      values,
-    })),
+    ...table.activities.map(buildActivityColumn),
     {
       heading: i18n.t('dataExport:csv.note'),
       values: table.dates.map((date) => notesByDate.get(date) ?? null),

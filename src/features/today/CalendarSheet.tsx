@@ -1,8 +1,9 @@
 import { getMonthRange } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MoodShadeLegend } from '@/components/charts';
 import { Button, MonthCalendar, Notice, Sheet, Text } from '@/components/ui';
-import { useFilledDates } from './useFilledDates';
+import { useCardsInRange } from '@/store';
 
 interface CalendarSheetProps {
   selectedDate: string;
@@ -19,11 +20,11 @@ export function CalendarSheet({
 }: CalendarSheetProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const [visibleDate, setVisibleDate] = useState(selectedDate);
-  const { filledDates, status, retry } = useFilledDates(getMonthRange(visibleDate));
+  const { cards, status, retry } = useCardsInRange(getMonthRange(visibleDate));
   const captions = {
     loading: t('common:loading'),
     restoring: t('calendar.restoring'),
-    ready: t('calendar.filledCount', { count: filledDates.length }),
+    ready: t('calendar.filledCount', { count: cards.length }),
   };
 
   function selectDate(date: string): void {
@@ -46,10 +47,11 @@ export function CalendarSheet({
       <MonthCalendar
         selectedDate={selectedDate}
         maxDate={today}
-        filledDates={filledDates}
+        moodsByDate={new Map(cards.map(({ date, entry }) => [date, entry.mood]))}
         onSelect={selectDate}
         onMonthChange={setVisibleDate}
       />
+      <MoodShadeLegend />
       {status === 'failed' ? (
         <Notice
           tone="danger"

@@ -1,1 +1,4 @@
 export { BringToSessionButton } from './BringToSessionButton';
+export { TopicRow } from './TopicRow';
+export { TopicSheet } from './TopicSheet';
+export { selectTopics, useTopics } from './useTopics';

@@ -2,11 +2,10 @@ import { findUpcomingSession, getLocalTime, listDates } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui';
-import { useAppNavigation, useClockValue, useToday } from '@/hooks';
+import { useAppNavigation, useClockValue, useToday, useWeekRange } from '@/hooks';
 import { useServices } from '@/services';
 import { getToday } from '@/services/device/getToday';
 import { useCardsInRange, useUser } from '@/store';
-import { useWeekRange } from './useWeekRange';
 
 function AgendaLinkRow({ session }: { session: 'today' | 'tomorrow' }): ReactElement {
   const { t } = useTranslation('week');

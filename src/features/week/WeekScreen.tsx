@@ -1,112 +1,110 @@
-import { addDays, type CardTable, type DateRange } from '@midpath/core';
+import {
+  addDays,
+  CARD_COLLECTIONS,
+  WEEK_DAY_COUNT,
+  type CardTable,
+  type DateRange,
+} from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenTitle, StackScreen } from '@/components/layout';
-import { LoadState } from '@/components/states';
-import { Button, EmptyState, HStack, IconButton, RowGroup, VStack } from '@/components/ui';
-import {
-  useAppNavigation,
-  useCardTable,
-  usePaidFeature,
-  useToday,
-  type ScreenProps,
-} from '@/hooks';
-import { formatDate, formatDateRange } from '@/i18n';
-import { SessionTopics } from './SessionTopics';
+import { StackScreen } from '@/components/layout';
+import { LoadState, UpdateNotice } from '@/components/states';
+import { ChipGroup, HStack, IconButton, RowGroup, VStack } from '@/components/ui';
+import { useRefresh, useToday, useWeekRange, type ScreenProps } from '@/hooks';
+import { formatDate, formatDateRange, i18n } from '@/i18n';
+import { useUser } from '@/store';
+import { WeekAgenda } from './agenda/WeekAgenda';
+import { WeekGrid } from './grid/WeekGrid';
+import { WeekNotes } from './grid/WeekNotes';
+import { useWeekReport } from './useWeekReport';
+import { WeekActions } from './WeekActions';
 import { TherapyDayRow } from './WeekdayRows';
-import { useWeekRange } from './useWeekRange';
-import { WeekGrid } from './WeekGrid';
-import { WeekNotes } from './WeekNotes';
 
-function WeekContent({
-  table,
-  elapsedRange,
-}: {
-  table: CardTable;
-  elapsedRange: DateRange;
-}): ReactElement {
-  const { t } = useTranslation('week');
-  const navigation = useAppNavigation();
-  const today = useToday();
-  if (table.filledDayCount === 0) {
-    return (
-      <EmptyState
-        icon="grid-outline"
-        palette="sky"
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{
-          label: t('empty.action', { weekday: formatDate(elapsedRange.endDate, 'weekday') }),
-          variant: 'card',
-          onPress: () => navigation.navigate('Card', { date: elapsedRange.endDate }),
-        }}
-      />
-    );
-  }
-  return (
-    <>
-      <WeekGrid table={table} today={today} />
-      <SessionTopics table={table} range={elapsedRange} />
-      <WeekNotes notes={table.notes} />
-    </>
-  );
+const VIEWS = ['agenda', 'grid'] as const;
+const COLLECTIONS = [
+  ...CARD_COLLECTIONS,
+  'journalEntries',
+  'homeworkItems',
+  'sessionTopics',
+] as const;
+
+function describeWeek(week: DateRange, today: string, table: CardTable | undefined): string {
+  const year = week.endDate.slice(0, 4);
+  const dates = formatDateRange(week);
+  const period =
+    year < today.slice(0, 4) ? i18n.t('week:periodWithYear', { period: dates, year }) : dates;
+  if (!table) return period;
+  const counts = { filledCount: table.filledDayCount, count: table.dates.length };
+  return `${period} · ${i18n.t('week:filledDays', counts)}`;
 }
 
 export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const { t } = useTranslation('week');
-  const navigation = useAppNavigation();
-  const pdfExport = usePaidFeature('pdfExport');
+  const pullRows = useRefresh(COLLECTIONS);
   const today = useToday();
+  const { therapyDay } = useUser();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('agenda');
   const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
-  const { startDate, endDate } = useWeekRange(selectedDate);
-  const { table, ...load } = useCardTable({ startDate, endDate });
-  const isCurrentWeek = endDate >= today;
-  const lastDate = isCurrentWeek ? today : endDate;
-  const elapsedRange = { startDate, endDate: lastDate };
-  const nextEndDate = addDays(endDate, table.dates.length);
-
-  const isCurrentYear = lastDate.slice(0, 4) === today.slice(0, 4);
-  const period = formatDateRange({ startDate, endDate });
-  const overlineParts = [
-    isCurrentYear ? period : t('periodWithYear', { period, year: lastDate.slice(0, 4) }),
-  ];
-  if (load.status === 'ready' && table.filledDayCount > 0) {
-    const elapsedDayCount = table.dates.indexOf(lastDate) + 1;
-    overlineParts.push(
-      t('filledDays', { filledCount: table.filledDayCount, count: elapsedDayCount }),
-    );
-  }
+  const week = useWeekRange(selectedDate < today ? selectedDate : today);
+  const isCurrentWeek = week.endDate >= today;
+  const elapsedRange = isCurrentWeek ? { ...week, endDate: today } : week;
+  const { report, ...load } = useWeekReport(elapsedRange, today);
 
   return (
     <StackScreen
+      title={
+        therapyDay === null
+          ? t('title')
+          : t('sessionTitle', { weekday: formatDate(week.endDate, 'weekday') })
+      }
+      overline={describeWeek(week, today, report?.table)}
+      onRefresh={pullRows}
       footer={
-        <Button
-          icon={pdfExport.isUnlocked ? 'share-outline' : 'lock-closed-outline'}
-          label={t('exportPdf')}
-          onPress={() =>
-            pdfExport.runIfUnlocked(() => navigation.navigate('ExportPdf', elapsedRange))
-          }
+        <WeekActions
+          range={elapsedRange}
+          canAddTopic={view === 'agenda'}
+          onTopicAdded={() => setSelectedDate(today)}
         />
       }
     >
-      <HStack gap="sm" align="flex-end">
+      <HStack gap="sm">
         <VStack fill>
-          <ScreenTitle title={t('title')} overline={overlineParts.join(' · ')} />
+          <ChipGroup
+            label={t('view')}
+            options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
         </VStack>
         <IconButton
+          isRepeatable
           icon="arrow-back"
           label={t('previousWeek')}
-          onPress={() => setSelectedDate(addDays(startDate, -1))}
+          onPress={() => setSelectedDate(addDays(week.startDate, -1))}
         />
         <IconButton
+          isRepeatable
           icon="arrow-forward"
           label={t('nextWeek')}
           disabled={isCurrentWeek}
-          onPress={() => setSelectedDate(nextEndDate < today ? nextEndDate : today)}
+          onPress={() => setSelectedDate(addDays(week.endDate, WEEK_DAY_COUNT))}
         />
       </HStack>
-      <LoadState load={load} skeletonHeights={[360, 100]}>
-        <WeekContent table={table} elapsedRange={elapsedRange} />
+      <UpdateNotice collections={CARD_COLLECTIONS} range={elapsedRange} />
+      <LoadState load={load} skeletonHeights={[100, 100, 160]}>
+        {report && view === 'agenda' && (
+          <WeekAgenda
+            report={report}
+            showsTopics={isCurrentWeek}
+            onShowGrid={() => setView('grid')}
+          />
+        )}
+        {report && view === 'grid' && (
+          <>
+            <WeekGrid table={report.table} week={week} today={today} />
+            <WeekNotes notes={report.table.notes} />
+          </>
+        )}
       </LoadState>
       <RowGroup>
         <TherapyDayRow />

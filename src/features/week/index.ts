@@ -1,10 +1,10 @@
 import type { ScreenDefinitions } from '@/hooks';
 import { WeekScreen } from './WeekScreen';
 
-export { buildGridSections, type GridCell, type GridSection } from './gridSections';
 export { AgendaLink } from './AgendaLink';
+export { buildCardPdf } from './pdf/buildCardPdf';
+export { getSourceRanges, HOMEWORK_COLLECTIONS } from './sourceRanges';
 export { GroupDayRow, TherapyDayRow } from './WeekdayRows';
-export { useWeekRange } from './useWeekRange';
 
 export type WeekRoutes = { WeekGrid: { date: string } | undefined };
 

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { affirmations } from './affirmations';
+export { agenda } from './agenda';
 export { analytics } from './analytics';
 export { appLock } from './appLock';
 export { assessments } from './assessments';

@@ -1,4 +1,5 @@
 import { darkColors, lightColors } from '../colors';
+import { listRatingShades } from '../ratingShades';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TONES = ['neutral', 'accent', 'emotion', 'info', 'success', 'danger'];
@@ -57,6 +58,17 @@ describe.each([
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+
+  it.each(['accent', 'emotion', 'info', 'success'])(
+    'has a readable number on each %s shade',
+    (tone) => {
+      const contrasts = listRatingShades(colors, tone).map(({ color, backgroundColor }) =>
+        computeContrast(color, [...card, backgroundColor]),
+      );
+
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 
   it.each(TONES)('has a readable label on the %s fill', (tone) => {
     expect(computeContrast(colors[tone].onFill, [colors[tone].fill])).toBeGreaterThanOrEqual(

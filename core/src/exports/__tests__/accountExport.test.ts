@@ -9,6 +9,7 @@ it('names its format, and lists every collection even when it is empty', () => {
     version: 1,
     exportedAt: '2026-03-10T12:00:00.000Z',
     collections: NO_ROWS,
+    drafts: {},
   });
 });
 

@@ -1,16 +1,5 @@
-import { buildCards } from '@tests/support/cardRows';
-import { getRangeEndingOn, listDates } from '../../dates';
-import { buildCardTable } from '../cardTable';
+import { buildTable } from '@tests/support/cardRows';
 import { sortCardTable } from '../sortCardTable';
-
-const END_DATE = '2026-03-10';
-
-function buildTable(days) {
-  return buildCardTable(
-    buildCards(END_DATE, days),
-    listDates(getRangeEndingOn(END_DATE, days.length)),
-  );
-}
 
 describe('buildCardTable', () => {
   it('gives a missing or unanswered day null, never 0', () => {
@@ -19,13 +8,38 @@ describe('buildCardTable', () => {
     expect(table.moods).toEqual([0, null, null, 2]);
   });
 
-  it('keeps a renamed target in one series, under its latest label', () => {
+  it.each([
+    ['targets', 'self-harm', { rating: 4 }, 'Self-harm'],
+    ['skills', 'stop', { rating: 5 }, 'STOP'],
+    ['activities', 'walk', { value: 30 }, 'Walk'],
+  ])(
+    'keeps the answers of renamed %s under their recorded labels',
+    (section, id, answer, label) => {
+      const table = buildTable([
+        { [section]: { [id]: answer } },
+        { [section]: { [id]: { ...answer, label: 'Renamed' } } },
+      ]);
+
+      expect(table[section].map((series) => series.label)).toEqual([label, 'Renamed']);
+    },
+  );
+
+  it('splits a target whose kind changed', () => {
     const table = buildTable([
-      { targets: { shame: { rating: 1 } } },
-      { targets: { shame: { rating: 2, label: 'Guilt' } } },
+      { targets: { 'self-harm': { acted: true } } },
+      { targets: { 'self-harm': { kind: 'thought', rating: 2 } } },
     ]);
 
-    expect(table.targets).toMatchObject([{ label: 'Guilt', ratings: [1, 2] }]);
+    expect(table.targets).toMatchObject([
+      { kind: 'behaviour', acted: [true, null] },
+      { kind: 'thought', ratings: [null, 2] },
+    ]);
+  });
+
+  it('ignores a count that remains after "acted" was changed to no', () => {
+    const table = buildTable([{ targets: { 'self-harm': { acted: false, count: 2 } } }]);
+
+    expect(table.targets[0].counts).toEqual([null]);
   });
 
   it('splits an activity whose unit changed', () => {
@@ -47,13 +61,22 @@ describe('sortCardTable', () => {
   it('puts the targets that are now safety-related first', () => {
     const table = buildTable([{ targets: { 'self-harm': { rating: 1 }, shame: { rating: 1 } } }]);
     const targets = [
-      { id: 'self-harm', order: 0, isSafetyRelated: false },
-      { id: 'shame', order: 1, isSafetyRelated: true },
+      { id: 'self-harm', label: 'Self-harm', order: 0, isSafetyRelated: false },
+      { id: 'shame', label: 'Shame', order: 1, isSafetyRelated: true },
     ];
 
     const sortedTable = sortCardTable(table, { ...NO_CONFIGURATION, targets });
 
     expect(sortedTable.targets.map(({ targetId }) => targetId)).toEqual(['shame', 'self-harm']);
+  });
+
+  it('keeps the recorded rank of a target that was renamed since', () => {
+    const table = buildTable([{ targets: { 'self-harm': { rating: 1 } } }]);
+    const targets = [{ id: 'self-harm', label: 'Overspending', order: 0, isSafetyRelated: false }];
+
+    expect(sortCardTable(table, { ...NO_CONFIGURATION, targets }).targets[0].isSafetyRelated).toBe(
+      true,
+    );
   });
 
   it('follows the card’s order, with skills that are not on the card last', () => {

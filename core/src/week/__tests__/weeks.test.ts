@@ -1,4 +1,4 @@
-import { getWeekRange, listWeekRanges } from '../weeks';
+import { getWeekRange, splitIntoWeeks } from '../weeks';
 
 const TUESDAY = 2;
 
@@ -16,8 +16,12 @@ it('starts a new week on the day after the therapy day', () => {
   });
 });
 
-it('lists every week that a range overlaps', () => {
-  const weeks = listWeekRanges({ startDate: '2026-03-10', endDate: '2026-03-18' }, TUESDAY);
+it('splits daily values after each therapy day', () => {
+  const daysOfMonth = [10, 11, 12, 13, 14, 15, 16, 17, 18];
 
-  expect(weeks.map(({ endDate }) => endDate)).toEqual(['2026-03-10', '2026-03-17', '2026-03-24']);
+  expect(splitIntoWeeks(daysOfMonth, '2026-03-10', TUESDAY)).toEqual([
+    [10],
+    [11, 12, 13, 14, 15, 16, 17],
+    [18],
+  ]);
 });

@@ -1,4 +1,10 @@
-import { buildLinePath, createPlotScale, isIsolatedPoint, listTicks } from '../geometry';
+import {
+  buildBandPath,
+  buildLinePath,
+  createPlotScale,
+  isIsolatedPoint,
+  listTickIndexes,
+} from '../geometry';
 
 const SIZE = { width: 116, height: 66 };
 const MOOD_RANGE = { minimum: 0, maximum: 5 };
@@ -26,10 +32,18 @@ it('centres a single point', () => {
   expect(createPlotScale(SIZE, 1, MOOD_RANGE).getX(0)).toBe(58);
 });
 
+it('leaves a gap in the band at a week without answers', () => {
+  const range = { minimum: 1, maximum: 4 };
+
+  expect(buildBandPath([range, null, range], scale)).toBe(
+    'M8.0 48.0L8.0 18.0ZM108.0 48.0L108.0 18.0Z',
+  );
+});
+
 it.each([
-  [5, [0, 1, 2, 3, 4, 5]],
-  [27, [0, 9, 18, 27]],
-  [80, [0, 20, 40, 60, 80]],
-])('gives whole-number ticks from 0 to %d', (maximum, expected) => {
-  expect(listTicks({ minimum: 0, maximum })).toEqual(expected);
+  [1, [0]],
+  [2, [0, 1]],
+  [30, [0, 14, 29]],
+])('spreads three ticks over %d points', (pointCount, expected) => {
+  expect(listTickIndexes(pointCount, 3)).toEqual(expected);
 });

@@ -34,6 +34,12 @@ describe('the card count', () => {
     expect(screen.getByLabelText('So far, 6 of 7 days')).toBeOnTheScreen();
   });
 
+  it('tells a free user how many more cards trends need', async () => {
+    await openAnalytics([{ mood: 4 }, { mood: 2 }], {});
+
+    expect(screen.getByText(/trends need 5 more cards/)).toBeOnTheScreen();
+  });
+
   it('includes a card from years before the range', async () => {
     await openAnalytics([{ mood: 1 }, ...Array(1000).fill(null), ...SIX_CARDS]);
 
@@ -144,7 +150,7 @@ describe('a subscriber’s trends', () => {
     expect(screen.getByLabelText('Self-harm, last 30 days')).toHaveAccessibilityValue({
       text: /5 of 5, acted$/,
     });
-    expect(screen.getByText('Acted on 1 day')).toBeOnTheScreen();
+    expect(screen.getAllByText('Acted on 1 of 1 day answered')).toHaveLength(2);
   });
 
   it('chart the chosen target', async () => {
@@ -184,9 +190,9 @@ describe('correlations', () => {
   it('show an uncertain link as an early sign, with the note on cause', async () => {
     await openWithRatings([0, 5, 5, 0, 0, 0, 0, 5, 5, 0, 5, 0, 0, 0]);
 
-    expect(screen.getByText('STOP and better mood')).toBeOnTheScreen();
+    expect(screen.getByText('STOP goes with better mood')).toBeOnTheScreen();
     expect(screen.getByText('Linked')).toBeOnTheScreen();
-    expect(screen.getByText('r = 0.42 over 14 days · early sign')).toBeOnTheScreen();
+    expect(screen.getByText('An early sign · r = 0.42 over 14 days')).toBeOnTheScreen();
     expect(screen.getByText(/^Correlation does not imply cause/)).toBeOnTheScreen();
   });
 
@@ -200,8 +206,14 @@ describe('correlations', () => {
   it('do not label a weak correlation as linked', async () => {
     await openWithRatings([5, 0, 0, 5, 0, 0, 0, 0, 0, 5, 5, 0, 0, 5]);
 
-    expect(screen.getByText('r = −0.02 over 14 days · no clear link')).toBeOnTheScreen();
+    expect(screen.getByText('No clear link · r = −0.02 over 14 days')).toBeOnTheScreen();
     expect(screen.queryByText('Linked')).toBeNull();
+  });
+
+  it('leave out a skill that was never used', async () => {
+    await openWithRatings(MOODS.map((mood) => Math.floor(mood / 2)));
+
+    expect(screen.getByText(/^Use a skill on 3 days/)).toBeOnTheScreen();
   });
 
   it('show no r without variance', async () => {

@@ -27,6 +27,26 @@ it('writes a row per card and a column per item, with unanswered cells empty', (
   ]);
 });
 
+it.each([
+  [{ activities: { medication: { value: 0 } } }, 'Activity: Took medication (1 = yes)', '0'],
+  [{ activities: { sleep: { value: 380 } } }, 'Activity: Sleep (hours)', '6.33'],
+  [{ targets: { 'self-harm': { acted: true, count: 2 } } }, 'Count: Self-harm', '2'],
+])('writes %j under "%s" as %s', (answers, heading, expected) => {
+  expect(Papa.parse(buildCsv([answers]), { header: true }).data[0][heading]).toBe(expected);
+});
+
+it('keeps an act under the label that it was recorded with', () => {
+  const csv = buildCsv([
+    { targets: { 'self-harm': { acted: true } } },
+    { targets: { 'self-harm': { acted: false, label: 'Overspending' } } },
+  ]);
+
+  expect(Papa.parse(csv, { header: true }).data[0]).toMatchObject({
+    'Acted: Self-harm (1 = yes)': '1',
+    'Acted: Overspending (1 = yes)': '',
+  });
+});
+
 it('writes a byte order mark and the headings even without cards', () => {
   expect(buildCsv([])).toBe('\uFEFFDate,Mood (0-5),Note');
 });
@@ -37,7 +57,7 @@ it('keeps commas, quotes, line breaks, markup and emoji in a note', () => {
   expect(exportNote(note)).toBe(note);
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', '  =1+1', '\n=1+1'])(
+it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', '  =1+1', '\n=1+1', "'=1+1"])(
   'keeps the note %j from being read as a formula',
   (note) => {
     expect(exportNote(note)).toBe(`'${note}`);

@@ -1,4 +1,5 @@
 import {
+  CARD_COLLECTIONS,
   findPdfRangeError,
   getRangeEndingOn,
   MAX_PDF_DAY_COUNT,
@@ -8,19 +9,25 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateRow } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
+import { UpdateNotice } from '@/components/states';
 import { Button, ChipGroup, Notice, RowGroup, SwitchRow } from '@/components/ui';
-import { useWeekRange } from '@/features/week';
-import { useToday, type ScreenProps } from '@/hooks';
-import { SharePdfButton } from './SharePdfButton';
+import { DisplayNameRow } from '@/features/account';
+import { useToday, useWeekRange, type ScreenProps } from '@/hooks';
+import { SharePdfButton, type PdfParts } from './SharePdfButton';
 
 const PRESET_DAY_COUNTS = [30, 90];
+const OPTIONAL_PARTS = [
+  { name: 'topics', icon: 'chatbubbles-outline' },
+  { name: 'notes', icon: 'create-outline' },
+  { name: 'worksheets', icon: 'document-text-outline' },
+] as const;
 
 export function ExportPdfScreen({ route }: ScreenProps<'ExportPdf'>): ReactElement {
   const { t } = useTranslation('dataExport');
   const today = useToday();
   const currentWeek = { startDate: useWeekRange(today).startDate, endDate: today };
   const [range, setRange] = useState<DateRange>(route.params ?? currentWeek);
-  const [includesNotes, setIncludesNotes] = useState(false);
+  const [parts, setParts] = useState<PdfParts>({ topics: false, notes: false, worksheets: false });
   const rangeError = findPdfRangeError(range);
 
   const presets = [
@@ -48,7 +55,7 @@ export function ExportPdfScreen({ route }: ScreenProps<'ExportPdf'>): ReactEleme
             <Button disabled icon="share-outline" label={t('pdf.action')} />
           </>
         ) : (
-          <SharePdfButton range={range} includesNotes={includesNotes} />
+          <SharePdfButton range={range} parts={parts} />
         )
       }
     >
@@ -71,15 +78,22 @@ export function ExportPdfScreen({ route }: ScreenProps<'ExportPdf'>): ReactEleme
         />
       </RowGroup>
       <RowGroup>
-        <SwitchRow
-          icon="create-outline"
-          title={t('pdf.includeNotes')}
-          subtitle={t('pdf.includeNotesHint')}
-          isOn={includesNotes}
-          onChange={setIncludesNotes}
-        />
+        {OPTIONAL_PARTS.map(({ name, icon }) => (
+          <SwitchRow
+            key={name}
+            icon={icon}
+            title={t(`pdf.parts.${name}.title`)}
+            subtitle={t(`pdf.parts.${name}.hint`)}
+            isOn={parts[name]}
+            onChange={(isIncluded) => setParts({ ...parts, [name]: isIncluded })}
+          />
+        ))}
       </RowGroup>
-      <Notice tone="neutral" icon="lock-open-outline" message={t('privacy')} />
+      <RowGroup>
+        <DisplayNameRow />
+      </RowGroup>
+      <UpdateNotice collections={CARD_COLLECTIONS} range={range} />
+      <Notice isStatic tone="neutral" icon="lock-open-outline" message={t('privacy')} />
     </StackScreen>
   );
 }

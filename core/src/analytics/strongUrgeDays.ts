@@ -1,0 +1,34 @@
+import { isSkillHelpful, isSkillUsed } from '../card/ratings';
+import type { CardTable, RecordedSkill } from '../week/cardTable';
+import { isStrongUrge, listUrgeSeries } from '../week/targetSeries';
+
+export interface StrongUrgeDays {
+  dayCount: number;
+  /** The skills used on at least one of those days, most often helpful first. */
+  skills: (RecordedSkill & { usedDayCount: number; helpedDayCount: number })[];
+}
+
+/** Counts, among the days with any urge at 4 or 5, how often each skill helped when it was used. */
+export function summarizeStrongUrgeDays(table: CardTable): StrongUrgeDays {
+  const urges = listUrgeSeries(table);
+  const dayIndexes = [...table.dates.keys()].filter((dayIndex) =>
+    urges.some(({ ratings }) => isStrongUrge(ratings[dayIndex] ?? null)),
+  );
+  const skills = table.skills.map(({ ratings, ...skill }) => {
+    const dayRatings = dayIndexes.map((dayIndex) => ratings[dayIndex] ?? null);
+    return {
+      ...skill,
+      usedDayCount: dayRatings.filter(isSkillUsed).length,
+      helpedDayCount: dayRatings.filter(isSkillHelpful).length,
+    };
+  });
+  return {
+    dayCount: dayIndexes.length,
+    skills: skills
+      .filter(({ usedDayCount }) => usedDayCount > 0)
+      .sort(
+        (left, right) =>
+          right.helpedDayCount - left.helpedDayCount || left.usedDayCount - right.usedDayCount,
+      ),
+  };
+}

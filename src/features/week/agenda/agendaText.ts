@@ -1,0 +1,135 @@
+import {
+  getWeekday,
+  MIN_LISTED_RATINGS,
+  type AgendaLine,
+  type AgendaTargetLine,
+  type WeekSuccesses,
+} from '@midpath/core';
+import { formatUrgeLabel, formatWeekday, i18n } from '@/i18n';
+
+const MAX_LONG_WEEKDAY_COUNT = 2;
+const MAX_NAMED_SKILL_COUNT = 3;
+
+export interface AgendaText {
+  title: string;
+  /** The days acted on, which lead the details in bold. */
+  actedText?: string;
+  details: string;
+}
+
+function joinDetails(parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function formatDays(dates: readonly string[]): string {
+  const format = dates.length > MAX_LONG_WEEKDAY_COUNT ? 'short' : 'long';
+  return dates.map((date) => formatWeekday(getWeekday(date), format)).join(', ');
+}
+
+function describeLastWeek({ lastWeek }: AgendaTargetLine): string {
+  const { highestRating: rating, actedDayCount: count } = lastWeek;
+  return rating === null
+    ? i18n.t('agenda:target.lastWeekUnrated', { count })
+    : i18n.t('agenda:target.lastWeekHighest', { count, rating });
+}
+
+/** "Didn't act" without days appears only if it holds for every day that the line reports. */
+function describeNotActed({ notActedDates, unstatedDates }: AgendaTargetLine): string | false {
+  if (unstatedDates.length === 0)
+    return notActedDates.length > 0 && i18n.t('agenda:target.notActed');
+  if (notActedDates.length === 0) return i18n.t('agenda:target.unstated');
+  return i18n.t('agenda:target.partlyUnstated', {
+    count: notActedDates.length,
+    days: formatDays(unstatedDates),
+  });
+}
+
+function describeActedTarget(line: AgendaTargetLine): AgendaText {
+  const { target, highestRating: rating, actedTotal: total, unstatedDates } = line;
+  const days = formatDays(line.actedDates);
+  const highestDays = formatDays(line.highestDates);
+  const reachedKey = highestDays === days ? 'reachedSameDay' : 'reachedOn';
+  return {
+    title: target.label,
+    actedText: i18n.t(total === null ? 'agenda:target.acted' : 'agenda:target.actedTotal', {
+      days,
+      total,
+    }),
+    details: joinDetails([
+      rating !== null && i18n.t(`agenda:target.${reachedKey}`, { rating, days: highestDays }),
+      unstatedDates.length > 0 &&
+        i18n.t('agenda:target.unstatedOn', { days: formatDays(unstatedDates) }),
+      describeLastWeek(line),
+    ]),
+  };
+}
+
+function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
+  if (line.actedDates.length > 0) return describeActedTarget(line);
+  const { highestRating: rating, highestDates, elevatedDayCount, ratedDayCount } = line;
+  const label = formatUrgeLabel(line.target);
+  if (rating === null) {
+    return {
+      title: i18n.t('agenda:target.unanswered', { label }),
+      details: joinDetails([i18n.t('agenda:target.unknown'), describeLastWeek(line)]),
+    };
+  }
+  const dayDetails = line.meetsRule
+    ? [
+        formatDays(highestDates),
+        elevatedDayCount > highestDates.length &&
+          i18n.t('agenda:target.elevatedDays', {
+            elevatedDayCount,
+            rating: MIN_LISTED_RATINGS[line.rank],
+          }),
+      ]
+    : [i18n.t('agenda:target.ratedDays', { ratedDayCount, count: dayCount })];
+  return {
+    title: i18n.t(line.meetsRule ? 'agenda:target.reached' : 'agenda:target.highest', {
+      label,
+      rating,
+    }),
+    details: joinDetails([...dayDetails, describeNotActed(line), describeLastWeek(line)]),
+  };
+}
+
+/** `dayCount` is the number of days that the agenda covers. */
+export function describeAgendaLine(line: AgendaLine, dayCount: number): AgendaText {
+  switch (line.type) {
+    case 'target':
+      return describeTarget(line, dayCount);
+    case 'noSafetyAnswers':
+      return { title: i18n.t('agenda:noSafetyAnswers'), details: i18n.t('agenda:target.unknown') };
+    case 'missedCards':
+      return {
+        title: i18n.t('agenda:missedCards', { dayCount: line.dates.length }),
+        details: formatDays(line.dates),
+      };
+    case 'openHomework':
+      return {
+        title: line.title,
+        details: i18n.t('agenda:openHomework', { day: formatDays([line.dueDate]) }),
+      };
+    case 'missedMedication':
+      return {
+        title: line.label,
+        details: i18n.t('agenda:missedMedication', { days: formatDays(line.dates) }),
+      };
+  }
+}
+
+/** Returns null if the week's data shows nothing that went well. */
+export function describeSuccesses(successes: WeekSuccesses): AgendaText | null {
+  const { resistedUrgeCount, helpfulSkills, completedHomeworkCount } = successes;
+  const otherSkillCount = helpfulSkills.length - MAX_NAMED_SKILL_COUNT;
+  const [title, ...details] = [
+    resistedUrgeCount > 0 && i18n.t('agenda:successes.resistedUrges', { count: resistedUrgeCount }),
+    ...helpfulSkills
+      .slice(0, MAX_NAMED_SKILL_COUNT)
+      .map(({ label, dayCount }) => i18n.t('agenda:successes.skill', { label, count: dayCount })),
+    otherSkillCount > 0 && i18n.t('agenda:successes.otherSkills', { count: otherSkillCount }),
+    completedHomeworkCount > 0 &&
+      i18n.t('agenda:successes.homework', { count: completedHomeworkCount }),
+  ].filter(Boolean);
+  return title ? { title, details: joinDetails(details) } : null;
+}

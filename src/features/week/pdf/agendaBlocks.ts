@@ -1,0 +1,39 @@
+import { AGENDA_RANKS, type Agenda, type SessionTopic } from '@midpath/core';
+import { i18n } from '@/i18n';
+import type { PdfBlock } from '@/pdf/paginateBlocks';
+import { buildTextBlocks } from '@/pdf/textBlocks';
+import { describeAgendaLine, describeSuccesses, type AgendaText } from '../agenda/agendaText';
+
+function buildLineBlocks({ title, actedText, details }: AgendaText): PdfBlock[] {
+  return [
+    ...buildTextBlocks('label', actedText ? `${title} · ${actedText}` : title),
+    ...buildTextBlocks('body', details),
+  ];
+}
+
+function buildSectionBlocks(title: string, lines: AgendaText[]): PdfBlock[] {
+  const lineBlocks = lines.flatMap(buildLineBlocks);
+  return [
+    ...buildTextBlocks('overline', title.toUpperCase()),
+    ...(lineBlocks.length > 0
+      ? lineBlocks
+      : buildTextBlocks('body', i18n.t('agenda:nothingListed'))),
+  ];
+}
+
+export function buildAgendaBlocks(agenda: Agenda, topics: readonly SessionTopic[]): PdfBlock[] {
+  const successes = describeSuccesses(agenda.successes);
+  const topicLines = topics.map(({ text }) => ({
+    title: text,
+    details: i18n.t('topics:source.typed'),
+  }));
+  return [
+    ...AGENDA_RANKS.flatMap((rank, rankIndex) =>
+      buildSectionBlocks(`${rankIndex + 1}. ${i18n.t(`agenda:ranks.${rank}`)}`, [
+        ...agenda[rank].map((line) => describeAgendaLine(line, agenda.dayCount)),
+        ...(rank === 'qualityOfLife' ? topicLines : []),
+      ]),
+    ),
+    ...(successes ? buildSectionBlocks(i18n.t('agenda:successes.title'), [successes]) : []),
+  ];
+}
