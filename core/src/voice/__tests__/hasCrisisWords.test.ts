@@ -16,6 +16,8 @@ it.each([
   'cutting',
   'Help!',
   'please help me',
+  'Nothing is working, help me',
+  'I can’t do this anymore',
   'I really need help',
   'I’m in crisis',
 ])('finds crisis words in "%s"', (text) => {

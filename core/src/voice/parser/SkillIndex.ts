@@ -1,5 +1,6 @@
 import type { Skill } from '../../skills/schemas';
 import { PUNCTUATION, splitWords } from './splitWords';
+import { SPOKEN_NAMES } from './spokenNames';
 import { DETERMINERS, NUMBER_WORDS } from './vocabulary';
 
 export interface SkillMatch {
@@ -28,25 +29,41 @@ function getStem(word: string): string {
   return collapseDoubledLetters(getSpelling(word).replace(/([a-z]{3})(?:ing|ed|es|ly|e|s)$/, '$1'));
 }
 
-function addSkillId(index: Map<string, string[]>, key: string, skillId: string): void {
-  if (key !== '') index.set(key, [...(index.get(key) ?? []), skillId]);
+/** A prefix of a name maps to no skill, which lets a search stop as soon as no name can match. */
+type SkillsByPrefix = Map<string, Skill[]>;
+
+function addName(index: SkillsByPrefix, key: string, skill: Skill): void {
+  for (let length = 1; length <= key.length; length += 1) {
+    const prefix = key.slice(0, length);
+    if (!index.has(prefix)) index.set(prefix, []);
+  }
+  index.get(key)?.push(skill);
+}
+
+/** A user's own skill wins over a built-in one that sounds the same. */
+function selectSkillIds(skills: Skill[]): string[] {
+  const customSkills = skills.filter(({ isCustom }) => isCustom);
+  return (customSkills.length > 0 ? customSkills : skills).map(({ id }) => id);
 }
 
 /** Finds skill names in speech. Keys have no spaces, so "self soothe" and "S T O P" both match. */
 export class SkillIndex {
-  private readonly idsBySpelling = new Map<string, string[]>();
-  private readonly idsByStem = new Map<string, string[]>();
-  private maxKeyLength = 0;
+  private readonly skillsBySpelling: SkillsByPrefix = new Map();
+  private readonly skillsByStem: SkillsByPrefix = new Map();
 
   constructor(skills: readonly Skill[]) {
-    for (const { id, name } of skills) {
-      const words = splitWords(name);
-      const spelling = words.map(getSpelling).join('');
-      this.maxKeyLength = Math.max(this.maxKeyLength, spelling.length);
-      addSkillId(this.idsBySpelling, collapseDoubledLetters(spelling), id);
-      // An acronym has no inflections: "pleased" is not PLEASE.
-      const isAcronym = name === name.toUpperCase();
-      if (!isAcronym) addSkillId(this.idsByStem, words.map(getStem).join(''), id);
+    for (const skill of skills) {
+      for (const name of [skill.name, ...(SPOKEN_NAMES.get(skill.id) ?? [])]) {
+        const words = splitWords(name);
+        addName(
+          this.skillsBySpelling,
+          collapseDoubledLetters(words.map(getSpelling).join('')),
+          skill,
+        );
+        // An acronym has no inflections: "pleased" is not PLEASE.
+        const isAcronym = name === name.toUpperCase();
+        if (!isAcronym) addName(this.skillsByStem, words.map(getStem).join(''), skill);
+      }
     }
   }
 
@@ -66,19 +83,20 @@ export class SkillIndex {
     let match: SkillMatch | null = null;
     let spelling = '';
     let stem = '';
-    for (
-      let index = startIndex;
-      index < stems.length && stem.length < this.maxKeyLength;
-      index += 1
-    ) {
+    for (let index = startIndex; index < stems.length; index += 1) {
       if (spellings[index] === '') continue;
       spelling += spellings[index];
       stem += stems[index];
-      const isTrimmed = stems[startIndex] !== '' && stems[index] !== '';
-      const skillIds =
-        this.idsBySpelling.get(collapseDoubledLetters(spelling)) ??
-        (isTrimmed ? this.idsByStem.get(stem) : undefined);
-      if (skillIds) match = { skillIds, wordCount: index - startIndex + 1 };
+      const spellingMatches = this.skillsBySpelling.get(collapseDoubledLetters(spelling));
+      // A determiner adds nothing to the stem, so only a single one inside a name is skipped.
+      const isDeterminer = stems[index] === '';
+      const canMatchStem = stems[startIndex] !== '' && !(isDeterminer && stems[index - 1] === '');
+      const stemMatches = canMatchStem ? this.skillsByStem.get(stem) : undefined;
+      if (!spellingMatches && !stemMatches) break;
+
+      const skills = spellingMatches?.length || isDeterminer ? spellingMatches : stemMatches;
+      if (skills?.length)
+        match = { skillIds: selectSkillIds(skills), wordCount: index - startIndex + 1 };
     }
     return match;
   }

@@ -1,10 +1,9 @@
-import { MAX_SKILL_RATING } from '../../card/schemas';
 import { NUMBER_WORDS } from './vocabulary';
 
 export interface SpokenNumber {
   value: number;
-  /** The top of the scale: 10 in "5 out of 10". */
-  scale: number;
+  /** The top of the scale: 10 in "5 out of 10". Null if none was said. */
+  scale: number | null;
   wordCount: number;
 }
 
@@ -34,6 +33,6 @@ export function readNumber(words: readonly string[], startIndex: number): Spoken
   if (value === undefined) return null;
   value += (acceptNumeralAfter('point') ?? 0) / 10;
   if (acceptPhrase('and', 'a', 'half')) value += 0.5;
-  const scale = acceptNumeralAfter('out', 'of') ?? acceptNumeralAfter('of') ?? MAX_SKILL_RATING;
+  const scale = acceptNumeralAfter('out', 'of') ?? acceptNumeralAfter('of') ?? null;
   return { value: isNegative ? 0 - value : value, scale, wordCount: index - startIndex };
 }

@@ -1,96 +1,71 @@
-import { PUNCTUATION } from './splitWords';
-import { findNeighbor, type Token } from './tokenize';
-import {
-  CONTEXT_WORDS,
-  DETERMINERS,
-  EVERYDAY_WORDS,
-  LINKING_WORDS,
-  PHRASE_MARKERS,
-  RATING_PREPOSITIONS,
-  USE_VERBS,
-  VERB_MARKERS,
-} from './vocabulary';
+import { formatToken, type Token } from './tokenize';
+import { defineWords, matchAny, RATING_VERB, USE_VERB } from './vocabulary';
 
-function isClauseBoundary(token: Token | undefined): boolean {
-  return token === undefined || token.type === 'separator';
-}
+/** Skill names that are far more often ordinary words. */
+const EVERYDAY_WORDS = defineWords('stop, give, please, fast, improve, accepts, effectively, tip');
 
-/** True for "used STOP", "the STOP skill" and "4 for STOP". */
-function isNamedAsSkill(tokens: readonly Token[], index: number): boolean {
-  const previousWord =
-    findNeighbor(tokens, index, -1, ({ text }) => DETERMINERS.has(text))?.text ?? '';
-  const isAfterRating =
-    RATING_PREPOSITIONS.has(previousWord) && tokens[index - 2]?.type === 'number';
+const CONTEXT_TOKEN_COUNT = 4;
+const DETERMINER = '(?: (?:an?|the|my|some))?';
+const NAMING_WORD = matchAny(`${USE_VERB}, ${RATING_VERB}, NUMBER (?:for|to|on)`);
+
+// These match the tokens before or after a name, in which every separator is a comma.
+const NAMED_PATTERN = new RegExp(`\\b${NAMING_WORD}${DETERMINER}$`);
+const LISTED_PATTERN = /(?:,|\b(?:NUMBER|SKILL|for|with|today|tonight|first|just))$/;
+const NOUN_POSITION_PATTERN = new RegExp(
+  `(?:,|\\b${matchAny(`${NAMING_WORD}, NUMBER, SKILL, for, with, on, of, from, about, to, in, down, or,
+    not, wasnt, was, is, i, think, today, tonight, morning, afternoon, evening, first, just`)})${DETERMINER}$`,
+);
+const NAME_END_PATTERN = new RegExp(
+  `^(?:,|${matchAny(`NUMBER, SKILL, was, is, were, gets, got, deserves, an?, as, at, with, in, on, for,
+    to, down, during, before, after, instead, today, tonight, this, twice, once, earlier, i, id,
+    helped, worked, didnt, rating, rated, score, level`)}\\b)`,
+);
+const RECIPIENT_PATTERN = /^(?:, )?(?:an? )?NUMBER (?:for|to) SKILL/;
+
+function formatContext(tokens: readonly Token[]): string {
   return (
-    USE_VERBS.has(previousWord) ||
-    /^skills?$/.test(tokens[index + 1]?.text ?? '') ||
-    (isAfterRating && tokens[index + 1]?.type !== 'unknown')
+    tokens.map((token) => (token.type === 'separator' ? ',' : formatToken(token))).join(' ') || ','
   );
 }
 
-/** True for "bus stop" and "a walk". */
-function isPartOfPhrase(tokens: readonly Token[], index: number): boolean {
-  const precedingToken = findNeighbor(tokens, index, -1, ({ type }) => type === 'filler');
-  return precedingToken?.type === 'unknown' || tokens[index - 1]?.text === 'a';
-}
+type Reading = 'skill' | 'word' | 'either';
 
-/** True for "give a 5 to Wise Mind". */
-function hasRecipient(tokens: readonly Token[], index: number): boolean {
-  const token = findNeighbor(
-    tokens,
-    index,
-    1,
-    ({ type, text }) => type === 'number' || DETERMINERS.has(text),
-  );
-  return token?.text === 'to' || token?.text === 'for';
-}
-
-/** Decides whether "stop", "give" or "please" names a skill. `unknown` means that either reading fits. */
-function classifyEverydayWord(
-  tokens: readonly Token[],
-  index: number,
-  word: string,
-): 'skill' | 'filler' | 'unknown' {
-  const previous = tokens[index - 1];
-  const next = tokens[index + 1];
-  if (VERB_MARKERS.has(previous?.text ?? '')) return 'filler';
-  if (next?.type === 'unknown') return word === 'please' ? 'filler' : 'unknown';
-
-  const isBeforeRating =
-    findNeighbor(tokens, index, 1, ({ text }) => LINKING_WORDS.has(text) || text === PUNCTUATION)
-      ?.type === 'number';
-  if (!isBeforeRating && (word === 'please' || word === 'give')) {
-    if (CONTEXT_WORDS.has(next?.text ?? '')) return 'unknown';
-    return word === 'give' && isClauseBoundary(next) ? 'skill' : 'filler';
+function readEverydayWord(word: string, before: string, after: string): Reading {
+  if (!NAME_END_PATTERN.test(after)) return 'word';
+  if (NAMED_PATTERN.test(before)) return 'skill';
+  if (!LISTED_PATTERN.test(before)) return 'word';
+  if (word === 'give' || word === 'please') {
+    const isRated = /^(?:, )?NUMBER|^(?:was|is|gets|got)\b/.test(after);
+    if (!isRated || (RECIPIENT_PATTERN.test(after) && !before.endsWith('for'))) return 'word';
   }
-  if (word === 'give' && hasRecipient(tokens, index)) return 'filler';
-  if (word === 'stop' && previous?.type === 'skill') return 'skill';
-
-  // In "Wise Mind fast, 5" and "Wise Mind, please, 5", the rating could belong to either skill.
-  const isParenthetical = word === 'please' && next?.text === PUNCTUATION;
-  const precedingToken = findNeighbor(
-    tokens,
-    index,
-    -1,
-    ({ type, text }) => type === 'filler' || (isParenthetical && text === PUNCTUATION),
-  );
-  return precedingToken?.type === 'skill' || PHRASE_MARKERS.has(previous?.text ?? '')
-    ? 'unknown'
-    : 'skill';
+  // In "Wise Mind fast, 5" and "Wise Mind please 5", the rating could belong to either skill.
+  return before.endsWith('SKILL') && word !== 'stop' ? 'either' : 'skill';
 }
 
-/** Demotes each one-word skill name that is used as an ordinary word, as in "bus stop" or "give it a 5". */
-export function resolveAmbiguousWords(tokens: readonly Token[]): Token[] {
-  const resolvedTokens = [...tokens];
-  tokens.forEach(({ type, text }, index) => {
-    if (type !== 'skill' || text.includes(' ') || isNamedAsSkill(resolvedTokens, index)) return;
-    const wordType = EVERYDAY_WORDS.has(text)
-      ? classifyEverydayWord(resolvedTokens, index, text)
-      : 'skill';
+function readSingleWordName(word: string, before: string, after: string): Reading {
+  if (/^skills?\b/.test(after)) return 'skill';
+  if (EVERYDAY_WORDS.has(word)) return readEverydayWord(word, before, after);
+  const isVerbWithObject = /\b(?:i|to)$/.test(before) && after.startsWith('NUMBER');
+  return NOUN_POSITION_PATTERN.test(before) && !isVerbWithObject ? 'skill' : 'word';
+}
 
-    if (wordType !== 'skill') resolvedTokens[index] = { type: wordType, text };
-    else if (isPartOfPhrase(resolvedTokens, index))
-      resolvedTokens[index] = { type: 'skill', text, skillIds: [] };
+/** Demotes each one-word skill name that is an ordinary word here, as in "bus stop" or "give it a 5". */
+export function resolveAmbiguousWords(tokens: readonly Token[]): Token[] {
+  const resolvedTokens: Token[] = [];
+  tokens.forEach((token, index) => {
+    const { type, text } = token;
+    if (type !== 'skill' || text.includes(' ')) {
+      resolvedTokens.push(token);
+      return;
+    }
+    const reading = readSingleWordName(
+      text,
+      `, ${formatContext(resolvedTokens.slice(-CONTEXT_TOKEN_COUNT))}`,
+      formatContext(tokens.slice(index + 1, index + 1 + CONTEXT_TOKEN_COUNT)),
+    );
+    if (reading === 'skill') resolvedTokens.push(token);
+    else if (reading === 'either') resolvedTokens.push({ ...token, skillIds: [] });
+    else if (text !== 'please') resolvedTokens.push({ type: 'word', text });
   });
   return resolvedTokens;
 }

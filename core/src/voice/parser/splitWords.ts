@@ -3,7 +3,7 @@ import { normalizeText } from '../../text';
 /** Stands for any punctuation that ends a clause. */
 export const PUNCTUATION = ',';
 
-const WORD_CHARACTER = '[a-z0-9%\\u00c0-\\u1fff\\u3040-\\ud7ff]';
+const WORD_CHARACTER = '[a-z0-9%$£€\\u00c0-\\u1fff\\u3040-\\ud7ff]';
 const WORD_PATTERN = new RegExp(`(?:\\d+[.:])?${WORD_CHARACTER}+|${PUNCTUATION}`, 'g');
 
 /** Returns the lower-case words and numerals of `text`, with `PUNCTUATION` between clauses. */
@@ -17,6 +17,6 @@ export function splitWords(text: string): string[] {
     .replace(/(^| )\.(?=\d)/g, '$1 0.')
     .replace(/(\d),(?=\d)/g, '$1.')
     .replace(/½/g, ' and a half ')
-    .replace(/[;!?]|\.(?!\d)/g, PUNCTUATION);
+    .replace(/[;!?—]| [-–] |[.:](?!\d)/g, PUNCTUATION);
   return spelledText.match(WORD_PATTERN) ?? [];
 }

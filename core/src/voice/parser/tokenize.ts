@@ -1,19 +1,26 @@
 import { readNumber } from './readNumber';
 import type { SkillIndex } from './SkillIndex';
 import { PUNCTUATION, splitWords } from './splitWords';
-import { FILLER_WORDS, SEPARATOR_WORDS } from './vocabulary';
+import { CONJUNCTIONS, defineWords } from './vocabulary';
 
-/** A `skill` with no `skillIds` is a name that may be part of another phrase, as in "bus stop". */
-export type Token = { text: string } & (
-  | { type: 'skill'; skillIds: string[] }
-  | { type: 'number'; value: number; scale: number }
-  | { type: 'separator' | 'filler' | 'unknown' }
-);
-
-function classifyWord(text: string): Token {
-  if (text === PUNCTUATION || SEPARATOR_WORDS.has(text)) return { type: 'separator', text };
-  return { type: FILLER_WORDS.has(text) ? 'filler' : 'unknown', text };
+/** With no `skillIds`, a word that may or may not name a skill, as in "Wise Mind fast". */
+export interface SkillToken {
+  type: 'skill';
+  text: string;
+  skillIds: string[];
 }
+
+export interface NumberToken {
+  type: 'number';
+  text: string;
+  value: number;
+  scale: number | null;
+}
+
+export type Token = SkillToken | NumberToken | { type: 'separator' | 'word'; text: string };
+
+/** After these, "one" is a pronoun. */
+const PRONOUN_MARKERS = defineWords('no, that, this, the, which, any, every');
 
 /** Skill names take precedence, so a number or an "and" inside a name stays part of it. */
 export function tokenizeUtterance(utterance: string, skillIndex: SkillIndex): Token[] {
@@ -24,25 +31,22 @@ export function tokenizeUtterance(utterance: string, skillIndex: SkillIndex): To
   let index = 0;
   while (index < words.length) {
     const skillMatch = skillMatches[index];
-    const number = readNumber(words, index);
+    const isPronoun = words[index] === 'one' && PRONOUN_MARKERS.has(words[index - 1] ?? '');
+    const number = isPronoun ? null : readNumber(words, index);
     const wordCount = (skillMatch ?? number)?.wordCount ?? 1;
     const text = words.slice(index, index + wordCount).join(' ');
     if (skillMatch) tokens.push({ type: 'skill', text, skillIds: skillMatch.skillIds });
     else if (number)
       tokens.push({ type: 'number', text, value: number.value, scale: number.scale });
-    else tokens.push(classifyWord(text));
+    else if (text === PUNCTUATION || CONJUNCTIONS.has(text))
+      tokens.push({ type: 'separator', text });
+    else tokens.push({ type: 'word', text });
     index += wordCount;
   }
   return tokens;
 }
 
-/** Returns the nearest token before (`step` -1) or after (`step` 1) `index` that is not skipped. */
-export function findNeighbor(
-  tokens: readonly Token[],
-  index: number,
-  step: -1 | 1,
-  shouldSkip: (token: Token) => boolean,
-): Token | undefined {
-  const token = tokens[index + step];
-  return token && shouldSkip(token) ? findNeighbor(tokens, index + step, step, shouldSkip) : token;
+/** Returns `token` as patterns see it: `SKILL` for any skill, and `NUMBER` for any number. */
+export function formatToken({ type, text }: Token): string {
+  return type === 'skill' || type === 'number' ? type.toUpperCase() : text;
 }

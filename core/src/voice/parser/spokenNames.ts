@@ -1,0 +1,20 @@
+/** What people call a built-in skill besides its name, by skill id. Inflections need no entry. */
+export const SPOKEN_NAMES: ReadonlyMap<string, readonly string[]> = new Map([
+  ['non-judgementally', ['non judgemental stance']],
+  ['loving-kindness', ['metta']],
+  ['effectively', ['effectiveness']],
+  ['improve', ['improve the moment']],
+  ['radical-acceptance', ['radically accept']],
+  ['half-smiling-and-willing-hands', ['half smile', 'willing hands']],
+  ['urge-surfing', ['surf the urge']],
+  ['alternate-rebellion', ['alternative rebellion']],
+  ['mindfulness-of-current-thoughts', ['mindfulness of thoughts']],
+  ['mindfulness-of-current-emotions', ['mindfulness of emotions']],
+  ['opposite-action', ['act opposite', 'opposite to emotion action']],
+  ['accumulate-positive-emotions', ['accumulate positives', 'accumulate positive experiences']],
+  ['sleep-habits', ['sleep hygiene']],
+  ['rehearsing-a-new-dream', ['nightmare protocol']],
+  ['how-firmly-to-ask', ['how firmly to ask', 'dime game']],
+  ['self-validation', ['self validate']],
+  ['walking-the-middle-path', ['middle path']],
+]);
