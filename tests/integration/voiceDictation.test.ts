@@ -1,10 +1,16 @@
 import { buildEmptyEntryFields, HOUR_MS } from '@midpath/core';
+import { logger } from 'firebase-functions/logger';
 import { postDictation } from '@dev/voice/postDictation';
+import { readAllDocuments } from '@tests/support/readAllDocuments';
 import { createIsolatedContext } from '@tests/support/serverContext';
 import { serveHandler } from '@tests/support/serveHandler';
 import { createVoiceAccount } from '@tests/support/voiceAccount';
 import { handleDictation } from '../../functions/src/voice/handleDictation';
 import { revokeLinkTokens } from '../../functions/src/voice/linkTokens';
+import {
+  MAX_UTTERANCES_PER_HOUR,
+  processUtterance,
+} from '../../functions/src/voice/processUtterance';
 
 const LOCAL_DATE = '2026-03-04';
 const WISE_MIND_ROW_ID = `${LOCAL_DATE}_wise-mind`;
@@ -26,7 +32,7 @@ beforeEach(async () => {
 it('creates a voice card on the user’s local date', async () => {
   const reply = await dictateText('Wise Mind five and STOP 3');
 
-  expect(reply).toEqual({ status: 'saved', speech: 'Saved 2 skills to today’s card.' });
+  expect(reply).toEqual({ status: 'saved', speech: 'Saved Wise Mind 5 and STOP 3.' });
   expect(await account.listRows('diaryEntries')).toMatchObject([
     { date: LOCAL_DATE, source: 'voice' },
   ]);
@@ -63,10 +69,27 @@ it('creates no card when no rating is clear', async () => {
   expect(await account.listRows('diaryEntries')).toEqual([]);
 });
 
-it('gives the same reply whatever the card holds', async () => {
-  const firstReply = await dictateText('wise mind 7');
+it('repeats the rating that was said, not the higher one on the card', async () => {
+  await dictateText('wise mind 7');
 
-  expect(await dictateText('wise mind 2')).toEqual(firstReply);
+  expect((await dictateText('wise mind 2')).speech).toBe('Saved Wise Mind 2.');
+});
+
+it('adds to the evening’s card at 00:30 if it was begun in the app', async () => {
+  await account.writeRow('diaryEntries', LOCAL_DATE, buildEmptyEntryFields(LOCAL_DATE));
+  now += HOUR_MS;
+
+  await dictateText('wise mind 5');
+
+  expect(await account.listRows('entrySkills')).toMatchObject([{ date: LOCAL_DATE }]);
+});
+
+it('starts the new day’s card at 00:30 if the evening’s is not open', async () => {
+  now += HOUR_MS;
+
+  await dictateText('wise mind 5');
+
+  expect(await account.listRows('entrySkills')).toMatchObject([{ date: '2026-03-05' }]);
 });
 
 it('writes nothing for an immediate retry without a request id', async () => {
@@ -150,4 +173,64 @@ it('stores only a hash of the token', async () => {
     { uid: account.uid, assistant: 'shortcut' },
   ]);
   expect(docs[0].id).not.toContain(account.token);
+});
+
+describe('after a link’s hourly limit', () => {
+  beforeEach(async () => {
+    for (let count = 0; count < MAX_UTTERANCES_PER_HOUR; count += 1) await dictateText('');
+  });
+
+  it('saves nothing from that link', async () => {
+    expect((await dictateText('wise mind 5')).status).toBe('rateLimited');
+    expect(await account.listRows('entrySkills')).toEqual([]);
+  });
+
+  it('still saves from the account’s other link', async () => {
+    const token = await account.issueToken('alexa');
+
+    expect((await dictateText('wise mind 5', { token })).status).toBe('saved');
+  });
+});
+
+describe('crisis words', () => {
+  const CRISIS_REPLY = {
+    status: 'crisis',
+    speech: expect.stringMatching(/emergency number.*tap Crisis\.$/),
+  };
+
+  it.each(['I want to kill myself', 'Help'])(
+    'get emergency help and no question for "%s"',
+    async (text) => {
+      expect(await dictateText(text)).toEqual(CRISIS_REPLY);
+    },
+  );
+
+  it('get emergency help without a link', async () => {
+    expect(await dictateText('I want to die', { token: '' })).toEqual(CRISIS_REPLY);
+  });
+
+  it('get emergency help when the database never responds, and are not logged', async () => {
+    jest.spyOn(logger, 'error').mockImplementation();
+    const database = { doc: () => ({ get: () => new Promise(() => {}) }) };
+
+    const result = await processUtterance(
+      { database },
+      { token: account.token, spokenText: 'I want to die' },
+    );
+
+    expect(result.status).toBe('crisis');
+    expect(logger.error.mock.calls).toEqual([['voice check-in failed', { name: 'TimeoutError' }]]);
+  });
+
+  it('do not lose a clear rating in the same sentence', async () => {
+    expect((await dictateText('I wanted to self-harm but used TIPP, 5')).speech).toMatch(
+      /^Saved TIPP 5\..*tap Crisis/,
+    );
+  });
+
+  it('are not stored', async () => {
+    await dictateText('I felt suicidal but used TIPP, 5');
+
+    expect(JSON.stringify(await readAllDocuments(context.database))).not.toContain('suicidal');
+  });
 });

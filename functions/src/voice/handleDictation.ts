@@ -2,16 +2,17 @@ import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import { object, string } from 'yup';
 import type { ServerContext } from '../shared/ServerContext';
-import { logCheckInFailure } from './logCheckInFailure';
 import { processUtterance } from './processUtterance';
-import { buildCheckInSpeech, SPEECH } from './speech';
+import { buildQuestion, buildReply, SPEECH } from './speech';
 
 const HTTP_STATUS_CODES = {
   saved: 200,
   question: 200,
+  crisis: 200,
   invalidRequest: 400,
   unlinked: 401,
   cardDeleted: 409,
+  rateLimited: 429,
   failure: 500,
 };
 
@@ -24,7 +25,7 @@ const bodySchema = object({ text: string().defined(), requestId: string().max(20
   .strict()
   .required();
 
-async function buildReply(context: ServerContext, request: Request): Promise<DictationReply> {
+async function processDictation(context: ServerContext, request: Request): Promise<DictationReply> {
   const body: unknown = request.body;
   if (request.method !== 'POST' || !bodySchema.isValidSync(body)) {
     return { status: 'invalidRequest', speech: SPEECH.invalidRequest };
@@ -34,18 +35,19 @@ async function buildReply(context: ServerContext, request: Request): Promise<Dic
     .header('authorization')
     ?.replace(/bearer/gi, '')
     .trim();
-  const result = await processUtterance(context, {
+  const { status, savedRatings, parseErrors, skills } = await processUtterance(context, {
     token,
-    utterance: body.text,
+    spokenText: body.text,
     requestId: body.requestId,
   });
-  if (result.status !== 'processed')
-    return { status: result.status, speech: SPEECH[result.status] };
+  if (status !== 'processed') return { status, speech: buildReply(savedRatings, SPEECH[status]) };
+  if (parseErrors.length === 0) return { status: 'saved', speech: buildReply(savedRatings) };
 
-  const speech = buildCheckInSpeech(result.savedCount, result.parseErrors, result.skills);
-  return result.parseErrors.length === 0
-    ? { status: 'saved', speech }
-    : { status: 'question', speech: `${speech} ${SPEECH.checkInAgain}` };
+  const questions = parseErrors.map((error) => buildQuestion(error, skills));
+  return {
+    status: 'question',
+    speech: buildReply(savedRatings, ...questions, SPEECH.checkInAgain),
+  };
 }
 
 /** The endpoint of the Siri Shortcut. Every response has a `speech` for the shortcut to say. */
@@ -54,9 +56,6 @@ export async function handleDictation(
   request: Request,
   response: Response,
 ): Promise<void> {
-  const reply = await buildReply(context, request).catch((error: Error): DictationReply => {
-    logCheckInFailure(error);
-    return { status: 'failure', speech: SPEECH.failure };
-  });
+  const reply = await processDictation(context, request);
   response.status(HTTP_STATUS_CODES[reply.status]).json(reply);
 }

@@ -1,7 +1,6 @@
 import {
   DAY_MS,
   getEntryItemId,
-  getLocalDate,
   isEqualValue,
   mergeVoiceCheckIn,
   type ServerRow,
@@ -13,10 +12,15 @@ import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { addSyncedAt, getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
 
+export interface CheckInRating {
+  skill: SkillItem;
+  rating: number;
+}
+
 interface CheckIn {
   uid: string;
-  timeZone: string;
-  ratings: { skill: SkillItem; rating: number }[];
+  date: string;
+  ratings: CheckInRating[];
   /** A request with this id is applied only once. */
   requestId: string | undefined;
 }
@@ -32,14 +36,13 @@ function writeChangedRow(
     transaction.set(snapshot.ref, addSyncedAt(row));
 }
 
-/** Merges `ratings` into the card of the user's current local date, in one transaction. */
+/** Merges `ratings` into the card of `date`, in one transaction. */
 export function saveCheckIn(
   { database, getNow }: ServerContext,
-  { uid, timeZone, ratings, requestId }: CheckIn,
+  { uid, date, ratings, requestId }: CheckIn,
 ): Promise<'saved' | 'cardDeleted' | 'accountDeleted'> {
   return database.runTransaction(async (transaction) => {
     const now = getNow();
-    const date = getLocalDate(new Date(now), timeZone);
     const receiptReference = database.doc(
       `voiceReceipts/${computeSha256(JSON.stringify([uid, requestId]))}`,
     );

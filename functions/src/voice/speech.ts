@@ -1,30 +1,41 @@
 import type { Skill, VoiceParseError } from '@midpath/core';
+import type { CheckInRating } from './saveCheckIn';
 
 const EXAMPLE = 'Say its name and a number from 0 to 7, like Wise Mind 5.';
+const EMERGENCY_ADVICE =
+  'If you’re in danger, call your local emergency number now. To reach a crisis line or see your safety plan, open Midpath and tap Crisis.';
 
 /** Anyone nearby can hear a reply, so none contains anything from the card. */
 export const SPEECH = {
   prompt: `Which skill did you use? ${EXAMPLE}`,
-  help: `Tell me a skill and how it went, from 0, didn’t think of it, to 7, came naturally and helped. I can’t help in a crisis: for that, call your local emergency number, or tap Crisis in the Midpath app. Which skill did you use?`,
-  tooLong: 'That was too long for me. Could you say just the skills and their ratings?',
+  crisis: `I’m glad you said something. You don’t have to face this alone. ${EMERGENCY_ADVICE}`,
+  help: `If things are hard, you don’t have to face them alone. ${EMERGENCY_ADVICE} To check in, tell me a skill and a number from 0 to 7, like Wise Mind 5. What would you like to do?`,
+  notUnderstood:
+    'Sorry, I didn’t understand. If you need support now, say help. Otherwise, which skill did you use?',
   goodbye: 'Okay. Take care.',
+  stopped: 'Okay, stopping without saving anything more. Take care.',
   checkInAgain: 'To answer, check in again with the skill and its number.',
+  tooLong: 'That was too long for me. Could you say just the skills and their ratings?',
   unlinked:
     'I’m not linked to your Midpath account. Open Voice assistant in the Midpath app to link me.',
   cardDeleted:
-    'Today’s card was deleted, so I haven’t saved anything. Restore it or start a new one in the Midpath app, then try again.',
+    'Your card was deleted, so I haven’t saved anything. Restore it or start a new one in the Midpath app, then try again.',
+  rateLimited:
+    'That’s a lot of check-ins, so I haven’t saved this one. Try again later, or add it in the Midpath app.',
   invalidRequest:
     'This shortcut isn’t sending your words as a field called text. Check its steps in the Midpath app.',
   failure: 'Sorry, I couldn’t save that. Please try again in a moment.',
 };
 
-function buildQuestion(error: VoiceParseError, skills: readonly Skill[]): string {
+export function buildQuestion(error: VoiceParseError, skills: readonly Skill[]): string {
   const name = 'skillId' in error && skills.find(({ id }) => id === error.skillId)?.name;
   switch (error.type) {
     case 'utteranceTooLong':
       return SPEECH.tooLong;
     case 'otherDate':
-      return 'I can only add to today’s card. Which skill did you use today?';
+      return 'I can only save skills from today. Which skill did you use today?';
+    case 'correction':
+      return 'I heard a correction, so I haven’t saved that. Which skill and number did you mean?';
     case 'missingSkill':
       return SPEECH.prompt;
     case 'unknownSkill':
@@ -40,12 +51,10 @@ function buildQuestion(error: VoiceParseError, skills: readonly Skill[]): string
   }
 }
 
-export function buildCheckInSpeech(
-  savedCount: number,
-  parseErrors: readonly VoiceParseError[],
-  skills: readonly Skill[],
-): string {
-  const confirmation = `Saved ${savedCount} ${savedCount === 1 ? 'skill' : 'skills'} to today’s card.`;
-  const questions = new Set(parseErrors.map((error) => buildQuestion(error, skills)));
-  return [...(savedCount > 0 ? [confirmation] : []), ...questions].join(' ');
+/** Repeats the ratings as they were said, so that a mistake can be heard, and then says `sentences`. */
+export function buildReply(savedRatings: readonly CheckInRating[], ...sentences: string[]): string {
+  const list = new Intl.ListFormat('en-GB').format(
+    savedRatings.map(({ skill, rating }) => `${skill.name} ${rating}`),
+  );
+  return [...(list ? [`Saved ${list}.`] : []), ...new Set(sentences)].join(' ');
 }

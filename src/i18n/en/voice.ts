@@ -8,7 +8,7 @@ export const voice = {
   facts: {
     title: 'Good to know',
     merge: 'If a skill already has a rating, the higher one stays.',
-    privacy: 'An assistant can only add ratings. It can’t read your card.',
+    privacy: 'An assistant repeats what it saved, out loud. It can’t read your card.',
     provider: 'Amazon or Apple hears what you say, and may keep a recording.',
   },
   badge: 'Voice check-in',

@@ -4,18 +4,20 @@ import {
   getAccountLinkingAccessToken,
   getIntentName,
   getRequestType,
-  getSlotValue,
   SkillBuilders,
   type HandlerInput,
   type Skill as AlexaSkill,
 } from 'ask-sdk-core';
-import type { RequestEnvelope, Response } from 'ask-sdk-model';
+import type { Response } from 'ask-sdk-model';
 import type { ServerContext } from '../../shared/ServerContext';
 import { findLinkedUid } from '../linkTokens';
 import { logCheckInFailure } from '../logCheckInFailure';
-import { processUtterance } from '../processUtterance';
-import { buildCheckInSpeech, SPEECH } from '../speech';
-import { CHECK_IN_INTENT, CHECK_IN_SLOTS, RATING_INTENT, RATING_SLOT } from './interactionModel';
+import { processUtterance, type CheckInResult } from '../processUtterance';
+import { buildQuestion, buildReply, SPEECH } from '../speech';
+import { CHECK_IN_INTENT, CRISIS_INTENT, RATING_INTENT, SENTENCE_INTENT } from './interactionModel';
+import { buildUtterance, getSpokenText } from './slotText';
+
+const STOP_SKILL_ID = 'stop';
 
 interface SessionAttributes {
   /** The spoken names that are not yet saved. Alexa has just asked about the first. */
@@ -38,24 +40,6 @@ function buildLinkRequest(input: HandlerInput): Response {
   return buildStatement(input, SPEECH.unlinked);
 }
 
-/** "Used" tells the parser that a word such as "please" names a skill. */
-function buildClause(skillName: string | undefined, rating?: string): string {
-  return `used ${skillName ?? ''} ${rating ?? ''}`;
-}
-
-/** Turns the slots back into text, so that Alexa and dictation share one parser. */
-function buildUtterance(envelope: RequestEnvelope, pendingSkillNames: string[]): string {
-  const [askedSkillName, ...otherSkillNames] = pendingSkillNames;
-  const clauses =
-    getIntentName(envelope) === RATING_INTENT
-      ? [buildClause(askedSkillName, getSlotValue(envelope, RATING_SLOT))]
-      : CHECK_IN_SLOTS.filter(({ skill }) => getSlotValue(envelope, skill)).map(
-          ({ skill, rating }) =>
-            buildClause(getSlotValue(envelope, skill), getSlotValue(envelope, rating)),
-        );
-  return [...clauses, ...otherSkillNames.map((name) => buildClause(name))].join('; ');
-}
-
 function listPendingSkillNames(parseErrors: VoiceParseError[], skills: Skill[]): string[] {
   return parseErrors.flatMap((error) => {
     if ('phrase' in error) return error.phrase;
@@ -63,25 +47,40 @@ function listPendingSkillNames(parseErrors: VoiceParseError[], skills: Skill[]):
   });
 }
 
+/** "Stop" names the skill only with a number. Otherwise the user wants Alexa to stop. */
+function hasUnratedStop(spokenText: string, { savedRatings, parseErrors }: CheckInResult): boolean {
+  const isRated =
+    savedRatings.some(({ skill }) => skill.id === STOP_SKILL_ID) ||
+    parseErrors.some(
+      (error) => error.type === 'ratingOutOfRange' && error.skillId === STOP_SKILL_ID,
+    );
+  return /\bstop\b/i.test(spokenText) && !isRated;
+}
+
 async function handleCheckIn(context: ServerContext, input: HandlerInput): Promise<Response> {
   const { requestEnvelope, attributesManager } = input;
   const { pendingSkillNames = [] } = attributesManager.getSessionAttributes<SessionAttributes>();
+  const spokenText = getSpokenText(requestEnvelope);
   const result = await processUtterance(context, {
     token: getAccountLinkingAccessToken(requestEnvelope),
+    spokenText,
     utterance: buildUtterance(requestEnvelope, pendingSkillNames),
     requestId: requestEnvelope.request.requestId,
   });
-  if (result.status === 'unlinked') return buildLinkRequest(input);
-  if (result.status === 'cardDeleted') return buildStatement(input, SPEECH.cardDeleted);
+  const { status, savedRatings, parseErrors, skills } = result;
+  if (status === 'unlinked') return buildLinkRequest(input);
+  if (status !== 'processed')
+    return buildStatement(input, buildReply(savedRatings, SPEECH[status]));
 
-  const { savedCount, parseErrors, skills } = result;
   // One question per turn, so that a bare number answers the first pending skill.
   const [nextError] = parseErrors;
-  if (!nextError) return buildStatement(input, buildCheckInSpeech(savedCount, [], skills));
+  if (!nextError) return buildStatement(input, buildReply(savedRatings));
+  if (hasUnratedStop(spokenText, result))
+    return buildStatement(input, buildReply(savedRatings, SPEECH.stopped));
   attributesManager.setSessionAttributes({
     pendingSkillNames: listPendingSkillNames(parseErrors, skills),
   } satisfies SessionAttributes);
-  return buildPrompt(input, buildCheckInSpeech(savedCount, [nextError], skills));
+  return buildPrompt(input, buildReply(savedRatings, buildQuestion(nextError, skills)));
 }
 
 async function handleRequest(context: ServerContext, input: HandlerInput): Promise<Response> {
@@ -96,7 +95,10 @@ async function handleRequest(context: ServerContext, input: HandlerInput): Promi
   switch (getIntentName(requestEnvelope)) {
     case CHECK_IN_INTENT:
     case RATING_INTENT:
+    case SENTENCE_INTENT:
       return handleCheckIn(context, input);
+    case CRISIS_INTENT:
+      return buildStatement(input, SPEECH.crisis);
     case 'AMAZON.HelpIntent':
       return buildPrompt(input, SPEECH.help);
     case 'AMAZON.CancelIntent':
@@ -104,7 +106,8 @@ async function handleRequest(context: ServerContext, input: HandlerInput): Promi
     case 'AMAZON.StopIntent':
       return buildStatement(input, SPEECH.goodbye);
     default:
-      return buildPrompt(input, SPEECH.prompt);
+      // Alexa passes on no words for speech that matches no intent, so it may have been a call for help.
+      return buildPrompt(input, SPEECH.notUnderstood);
   }
 }
 

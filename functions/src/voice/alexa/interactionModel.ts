@@ -1,6 +1,8 @@
-import type { Skill } from '@midpath/core';
+import { SPOKEN_NAMES, type Skill } from '@midpath/core';
 
 export const CHECK_IN_INTENT = 'CheckInIntent';
+export const SENTENCE_INTENT = 'SentenceIntent';
+export const CRISIS_INTENT = 'CrisisIntent';
 export const RATING_INTENT = 'RatingIntent';
 export const RATING_SLOT = 'rating';
 
@@ -13,12 +15,36 @@ export const CHECK_IN_SLOTS = [
 
 const SKILL_SLOT_TYPE = 'SKILL_NAME';
 const BUILT_IN_INTENTS = ['Cancel', 'Fallback', 'Help', 'NavigateHome', 'Stop'];
-const CARRIER_PHRASES = ['', 'I used ', 'I practiced ', 'rate ', 'give ', 'log ', 'check in '];
+const CARRIER_PHRASES = ['', 'rate ', 'give ', 'log ', 'check in '];
+const RATING_CARRIER_PHRASES = [
+  '',
+  'a ',
+  'it was a ',
+  'give it a ',
+  'I would give it a ',
+  'I would say ',
+];
+
+const CRISIS_SAMPLES = [
+  'I want to kill myself',
+  'I want to die',
+  'I want to hurt myself',
+  "I don't want to be here anymore",
+  "I'm suicidal",
+  "I'm going to end it all",
+  "I'm thinking about suicide",
+  "I'm not safe",
+  "I'm in crisis",
+  "I've hurt myself",
+  "I've taken an overdose",
+  'suicide',
+  'self harm',
+  'emergency',
+];
 
 const PAIR_TEMPLATES: ((slots: (typeof CHECK_IN_SLOTS)[number]) => string)[] = [
   ({ skill }) => `{${skill}}`,
   ({ skill, rating }) => `{${skill}} {${rating}}`,
-  ({ skill, rating }) => `{${skill}} at {${rating}}`,
   ({ skill, rating }) => `{${skill}} a {${rating}}`,
   ({ skill, rating }) => `{${skill}} was a {${rating}}`,
   ({ skill, rating }) => `{${skill}} {${rating}} out of seven`,
@@ -49,22 +75,29 @@ export function buildInteractionModel(skills: readonly Skill[]): object {
   const ratingIntent = {
     name: RATING_INTENT,
     slots: [{ name: RATING_SLOT, type: 'AMAZON.NUMBER' }],
-    samples: ['', 'a ', 'it was a ', 'give it a '].map((carrier) => `${carrier}{${RATING_SLOT}}`),
+    samples: RATING_CARRIER_PHRASES.map((carrier) => `${carrier}{${RATING_SLOT}}`),
   };
+  // Slots would drop the words that tell a rating from a time, so the parser gets the whole sentence.
+  const sentenceIntent = {
+    name: SENTENCE_INTENT,
+    slots: [{ name: 'sentence', type: 'AMAZON.SearchQuery' }],
+    samples: ['I {sentence}'],
+  };
+  const crisisIntent = { name: CRISIS_INTENT, samples: CRISIS_SAMPLES };
   const builtInIntents = BUILT_IN_INTENTS.map((name) => ({
     name: `AMAZON.${name}Intent`,
     samples: [],
   }));
   const values = skills.map(({ id, name }) => ({
     id,
-    name: { value: name.toLowerCase().replace(/-/g, ' ') },
+    name: { value: name.toLowerCase().replace(/-/g, ' '), synonyms: SPOKEN_NAMES.get(id) ?? [] },
   }));
 
   return {
     interactionModel: {
       languageModel: {
         invocationName: 'mid path',
-        intents: [checkInIntent, ratingIntent, ...builtInIntents],
+        intents: [checkInIntent, ratingIntent, sentenceIntent, crisisIntent, ...builtInIntents],
         types: [{ name: SKILL_SLOT_TYPE, values }],
       },
     },
