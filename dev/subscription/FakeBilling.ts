@@ -4,10 +4,12 @@ import {
   type Entitlement,
   type Plan,
   type PlanOffer,
+  type PurchaseReceipt,
 } from '@midpath/core';
 import { BackendError, type Backend } from '@/services/backend/Backend';
 import type { Billing, StoreFailure } from '@/services/billing/Billing';
 import { ServerBilling } from '@/services/billing/ServerBilling';
+import type { StoreClient } from '@/services/billing/StoreClient';
 import type { StorePurchase } from '../../functions/src/subscription/PurchaseVerifier';
 
 const SAMPLE_OFFERS: PlanOffer[] = [
@@ -15,16 +17,25 @@ const SAMPLE_OFFERS: PlanOffer[] = [
   { plan: 'sixMonth', price: 26.99, currencyCode: 'USD' },
 ];
 
+type PurchaseState = Omit<StorePurchase, 'purchaseId' | 'accountId'>;
+
+function buildActiveState(plan: Plan): PurchaseState {
+  const expiresAt = Date.now() + MONTH_COUNT_BY_PLAN[plan] * 30 * DAY_MS;
+  return { plan, active: true, expiresAt, willRenew: true };
+}
+
 /** A store whose receipts `fakePurchaseVerifier` accepts. The server writes every entitlement. */
-export class FakeBilling implements Billing {
+export class FakeBilling implements Billing, StoreClient {
   /** How every purchase fails, or null if it succeeds. */
   failure: StoreFailure | null = null;
   latencyMs = 0;
   private uid: string | undefined;
+  /** The store's record of the last charge. */
+  private receipt: PurchaseReceipt | null = null;
   private readonly serverBilling: ServerBilling;
 
   constructor(private readonly backend: Backend) {
-    this.serverBilling = new ServerBilling(backend.callFunction);
+    this.serverBilling = new ServerBilling(backend.callFunction, this);
     backend.auth.observeUid((uid) => (this.uid = uid ?? undefined));
   }
 
@@ -34,14 +45,22 @@ export class FakeBilling implements Billing {
     return SAMPLE_OFFERS;
   }
 
-  async purchase(plan: Plan): Promise<Entitlement> {
+  async buyPlan(plan: Plan): Promise<PurchaseReceipt> {
     await this.simulateLatency();
     if (this.failure) throw new BackendError(this.failure);
-    return this.grantEntitlement(plan);
+    return this.issueReceipt(buildActiveState(plan));
   }
 
-  async restore(): Promise<Entitlement> {
+  async listReceipts(): Promise<PurchaseReceipt[]> {
     await this.simulateLatency();
+    return this.receipt ? [this.receipt] : [];
+  }
+
+  purchase(plan: Plan): Promise<Entitlement> {
+    return this.serverBilling.purchase(plan);
+  }
+
+  restore(): Promise<Entitlement> {
     return this.serverBilling.restore();
   }
 
@@ -50,8 +69,7 @@ export class FakeBilling implements Billing {
   }
 
   grantEntitlement(plan: Plan, { willRenew = true } = {}): Promise<Entitlement> {
-    const expiresAt = Date.now() + MONTH_COUNT_BY_PLAN[plan] * 30 * DAY_MS;
-    return this.sendReceipt({ plan, active: true, expiresAt, willRenew });
+    return this.sendReceipt({ ...buildActiveState(plan), willRenew });
   }
 
   async expireEntitlement(): Promise<Entitlement> {
@@ -64,14 +82,14 @@ export class FakeBilling implements Billing {
     });
   }
 
-  private sendReceipt(
-    state: Omit<StorePurchase, 'purchaseId' | 'accountId'>,
-  ): Promise<Entitlement> {
+  private issueReceipt(state: PurchaseState): PurchaseReceipt {
     const purchase: StorePurchase = { ...state, purchaseId: 'fake', accountId: this.uid };
-    return this.backend.callFunction('verifyPurchase', {
-      store: 'appStore',
-      token: JSON.stringify(purchase),
-    });
+    this.receipt = { store: 'appStore', token: JSON.stringify(purchase) };
+    return this.receipt;
+  }
+
+  private sendReceipt(state: PurchaseState): Promise<Entitlement> {
+    return this.backend.callFunction('verifyPurchase', this.issueReceipt(state));
   }
 
   private simulateLatency(): Promise<void> {

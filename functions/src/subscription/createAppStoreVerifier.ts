@@ -16,8 +16,11 @@ interface AppStoreSettings {
 const STATUS_ACTIVE = 1;
 const STATUS_BILLING_GRACE_PERIOD = 4;
 const AUTO_RENEW_ON = 1;
-/** Returned for a malformed and for an unknown transaction id. */
-const UNKNOWN_TRANSACTION_HTTP_STATUSES = [400, 404];
+/**
+ * InvalidTransactionId, AccountNotFound, OriginalTransactionIdNotFound and TransactionIdNotFound.
+ * Other errors with the same HTTP statuses are retryable, or concern the app's settings.
+ */
+const UNKNOWN_TRANSACTION_ERROR_CODES = [4000006, 4040001, 4040005, 4040010];
 
 const lastTransactionSchema = object({
   originalTransactionId: string().required(),
@@ -76,23 +79,30 @@ function findLatestPurchase(responseBody: unknown): StorePurchase | null {
   return purchases.sort((left, right) => right.expiresAt - left.expiresAt)[0] ?? null;
 }
 
+async function isUnknownTransaction(response: Response): Promise<boolean> {
+  if (response.status !== 400 && response.status !== 404) return false;
+  const { errorCode } = (await response.json()) as { errorCode: number };
+  return UNKNOWN_TRANSACTION_ERROR_CODES.includes(errorCode);
+}
+
 /** Calls Get All Subscription Statuses. `getSettings` runs per call, when secrets are readable. */
 export function createAppStoreVerifier(getSettings: () => AppStoreSettings): PurchaseVerifier {
   return {
     async fetchPurchase(transactionId) {
       const settings = getSettings();
       const headers = { authorization: `Bearer ${await signRequestToken(settings)}` };
+      const failureStatuses: number[] = [];
+      // Production answers 401 until the app's first release, so a failure there still tries the sandbox.
       for (const baseUrl of settings.baseUrls) {
         const response = await fetch(
           `${baseUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`,
           { headers, signal: AbortSignal.timeout(STORE_TIMEOUT_MS) },
         );
         if (response.ok) return findLatestPurchase(await response.json());
-        if (!UNKNOWN_TRANSACTION_HTTP_STATUSES.includes(response.status)) {
-          throw new Error(`App Store Server API responded with status=${response.status}`);
-        }
+        if (!(await isUnknownTransaction(response))) failureStatuses.push(response.status);
       }
-      return null;
+      if (failureStatuses.length === 0) return null;
+      throw new Error(`App Store Server API responded with status=${failureStatuses.join()}`);
     },
   };
 }

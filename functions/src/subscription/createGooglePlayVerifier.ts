@@ -17,10 +17,14 @@ const ACTIVE_STATES = [
 /** Returned for a malformed token, an unknown one, and one that expired over 60 days ago. */
 const UNKNOWN_TOKEN_HTTP_STATUSES = [400, 404, 410];
 
+const accountIdentifiersSchema = object({ obfuscatedExternalAccountId: string() });
+
 const subscriptionSchema = object({
   subscriptionState: string().required(),
   acknowledgementState: string(),
-  externalAccountIdentifiers: object({ obfuscatedExternalAccountId: string() }),
+  externalAccountIdentifiers: accountIdentifiersSchema,
+  /** Present for a resubscription made in the Play Store, until it is acknowledged. */
+  outOfAppPurchaseContext: object({ expiredExternalAccountIdentifiers: accountIdentifiersSchema }),
   lineItems: array(
     object({
       productId: string().required(),
@@ -33,36 +37,46 @@ const subscriptionSchema = object({
 
 /** Calls `purchases.subscriptionsv2.get` and `purchases.subscriptions.acknowledge`. */
 export function createGooglePlayVerifier(settings: GooglePlaySettings): PurchaseVerifier {
-  async function sendRequest(method: 'GET' | 'POST', path: string): Promise<Response> {
+  /** Sends a POST if there is a `body`, and otherwise a GET. */
+  async function sendRequest(path: string, body?: object): Promise<Response> {
     const applicationUrl = `${settings.baseUrl}/androidpublisher/v3/applications/${settings.getPackageName()}`;
+    const headers = new Headers(await settings.getAuthHeaders());
+    headers.set('content-type', 'application/json');
     return fetch(`${applicationUrl}/purchases/${path}`, {
-      method,
-      headers: await settings.getAuthHeaders(),
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: JSON.stringify(body),
       signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
     });
   }
 
-  async function acknowledgePurchase(plan: Plan, token: string): Promise<void> {
+  /** Google takes an account id only for a resubscription, which names no buyer afterwards without it. */
+  async function acknowledgePurchase(
+    plan: Plan,
+    token: string,
+    resubscriberId?: string,
+  ): Promise<void> {
     const { ok, status } = await sendRequest(
-      'POST',
       `subscriptions/${PRODUCT_ID_BY_PLAN[plan]}/tokens/${encodeURIComponent(token)}:acknowledge`,
+      resubscriberId ? { externalAccountIds: { obfuscatedAccountId: resubscriberId } } : {},
     );
     if (!ok) throw new Error(`subscriptions.acknowledge responded with status=${status}`);
   }
 
   return {
     async fetchPurchase(token) {
-      const response = await sendRequest(
-        'GET',
-        `subscriptionsv2/tokens/${encodeURIComponent(token)}`,
-      );
+      const response = await sendRequest(`subscriptionsv2/tokens/${encodeURIComponent(token)}`);
       if (UNKNOWN_TOKEN_HTTP_STATUSES.includes(response.status)) return null;
       if (!response.ok) {
         throw new Error(`subscriptionsv2.get responded with status=${response.status}`);
       }
 
-      const { subscriptionState, acknowledgementState, externalAccountIdentifiers, lineItems } =
-        subscriptionSchema.validateSync(await response.json());
+      const subscription = subscriptionSchema.validateSync(await response.json());
+      const { subscriptionState, acknowledgementState, lineItems } = subscription;
+      const buyerId = subscription.externalAccountIdentifiers.obfuscatedExternalAccountId;
+      const resubscriberId =
+        subscription.outOfAppPurchaseContext.expiredExternalAccountIdentifiers
+          .obfuscatedExternalAccountId;
       // During a deferred plan change there are two items, and only the upcoming one renews.
       const [currentItem] = lineItems
         .map(({ productId, expiryTime }) => ({
@@ -78,13 +92,13 @@ export function createGooglePlayVerifier(settings: GooglePlaySettings): Purchase
         active && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
       return {
         purchaseId: token,
-        accountId: externalAccountIdentifiers.obfuscatedExternalAccountId,
+        accountId: buyerId ?? resubscriberId,
         plan,
         active,
         expiresAt,
         willRenew: lineItems.some((item) => item.autoRenewingPlan.autoRenewEnabled),
         acknowledgePurchase: needsAcknowledgement
-          ? () => acknowledgePurchase(plan, token)
+          ? () => acknowledgePurchase(plan, token, resubscriberId)
           : undefined,
       };
     },

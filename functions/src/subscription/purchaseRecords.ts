@@ -7,7 +7,7 @@ import {
   type Entitlement,
   type PurchaseReceipt,
 } from '@midpath/core';
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { addSyncedAt, buildRowDocument, getRowReference, readRow } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
@@ -16,6 +16,8 @@ import type { ServerContext } from '../shared/ServerContext';
 const RENEWAL_LEAD_MS = HOUR_MS;
 /** Longer than either store's billing retry (60 days) and Google Play's pause (3 months). */
 const RECOVERY_WINDOW_MS = 120 * DAY_MS;
+/** How far each run extends an entitlement that is waiting for its store's answer. */
+const PROVISIONAL_EXTENSION_MS = HOUR_MS;
 
 /** The server-only document at `users/{uid}/purchases/{id}`. */
 export interface PurchaseRecord extends Omit<Entitlement, 'store'>, PurchaseReceipt {
@@ -48,43 +50,75 @@ export async function readEntitlement(
   return deriveEntitlement(row ? [row] : [], getNow());
 }
 
-/** Writes `record`, and the entitlement that follows from all of its account's purchases. */
-export function savePurchaseRecord(
+/** A purchase ends only on an answer that its store gave after `expiresAt`. It may have renewed. */
+function extendUncheckedPurchase(record: PurchaseRecord, now: number): PurchaseRecord {
+  const isAwaitingCheck =
+    record.active && record.checkedAt < record.expiresAt && record.expiresAt <= now;
+  return isAwaitingCheck ? { ...record, expiresAt: now + PROVISIONAL_EXTENSION_MS } : record;
+}
+
+async function listPurchaseRecords(
+  database: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<PurchaseRecord[]> {
+  const { docs } = await transaction.get(getPurchaseCollection(database, uid));
+  return docs.map((document) => document.data() as PurchaseRecord);
+}
+
+/** It reads before it writes, so it must precede the transaction's other writes. */
+async function writeEntitlement(
   { database, getNow }: ServerContext,
-  record: PurchaseRecord,
+  transaction: Transaction,
+  { uid, records }: { uid: string; records: PurchaseRecord[] },
 ): Promise<void> {
+  const reference = getRowReference(database, uid, 'entitlements', SINGLETON_ROW_ID);
+  const storedRow = (await transaction.get(reference)).data();
+  const now = getNow();
+  const entitlement = deriveEntitlement(
+    records.map((record) => extendUncheckedPurchase(record, now)),
+    now,
+  );
+  if (storedRow && !isDeepStrictEqual(storedRow, { ...storedRow, ...entitlement })) {
+    transaction.update(reference, addSyncedAt({ ...entitlement, updatedAt: now }));
+  } else if (!storedRow && records.length > 0) {
+    transaction.create(
+      reference,
+      buildRowDocument<'entitlements'>({ uid, id: SINGLETON_ROW_ID, now }, entitlement),
+    );
+  }
+}
+
+/** Writes the entitlement that follows from the account's recorded purchases at this time. */
+export function updateEntitlement(context: ServerContext, uid: string): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const records = await listPurchaseRecords(context.database, transaction, uid);
+    await writeEntitlement(context, transaction, { uid, records });
+  });
+}
+
+/** Writes `record`, and the entitlement that follows from all of its account's purchases. */
+export function savePurchaseRecord(context: ServerContext, record: PurchaseRecord): Promise<void> {
+  const { database } = context;
   const { uid } = record;
-  const collection = getPurchaseCollection(database, uid);
-  const entitlementReference = getRowReference(database, uid, 'entitlements', SINGLETON_ROW_ID);
+  const reference = getPurchaseCollection(database, uid).doc(record.id);
 
   return database.runTransaction(async (transaction) => {
-    const [deletionMarker, storedEntitlement, purchases] = await Promise.all([
+    const [deletionMarker, storedRecords] = await Promise.all([
       transaction.get(getDeletionMarkers(database).doc(uid)),
-      transaction.get(entitlementReference),
-      transaction.get(collection),
+      listPurchaseRecords(database, transaction, uid),
     ]);
     if (deletionMarker.exists) {
-      transaction.delete(collection.doc(record.id));
+      transaction.delete(reference);
       return;
     }
-    const storedRecords = purchases.docs.map((document) => document.data() as PurchaseRecord);
     const isStale = storedRecords.some(
       ({ id, checkedAt }) => id === record.id && checkedAt > record.checkedAt,
     );
     if (isStale) return;
-    transaction.set(collection.doc(record.id), record);
 
-    const now = getNow();
-    const otherRecords = storedRecords.filter(({ id }) => id !== record.id);
-    const entitlement = deriveEntitlement([record, ...otherRecords], now);
-    const storedRow = storedEntitlement.data();
-    if (!storedRow) {
-      transaction.create(
-        entitlementReference,
-        buildRowDocument<'entitlements'>({ uid, id: SINGLETON_ROW_ID, now }, entitlement),
-      );
-    } else if (!isDeepStrictEqual(storedRow, { ...storedRow, ...entitlement })) {
-      transaction.update(entitlementReference, addSyncedAt({ ...entitlement, updatedAt: now }));
-    }
+    const records = [record, ...storedRecords.filter(({ id }) => id !== record.id)];
+    await writeEntitlement(context, transaction, { uid, records });
+    transaction.set(reference, record);
   });
 }

@@ -1,26 +1,28 @@
-import { isEntitled, type Entitlement } from '@midpath/core';
-import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { addSyncedAt } from '../shared/rows';
-import type { ServerContext } from '../shared/ServerContext';
-import type { PurchaseRecord } from './purchaseRecords';
+import { MINUTE_MS } from '@midpath/core';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { runConcurrently, throwJobErrors } from '../shared/jobs';
+import { updateEntitlement, type PurchaseRecord } from './purchaseRecords';
 import type { SubscriptionContext } from './SubscriptionContext';
 import { refreshPurchase } from './verifyPurchase';
 
-/** With every store request timing out, a run still ends within the function's 540 s limit. */
-const MAX_PURCHASE_COUNT_PER_RUN = 500;
-const BATCH_SIZE = 20;
+export const PAGE_SIZE = 100;
+const WORKER_COUNT = 20;
+/** No page of store checks starts after this, so that a run ends at about the time the next begins. */
+const CHECK_DURATION_LIMIT_MS = 4 * MINUTE_MS;
 
-/** Runs `task` on every document, `BATCH_SIZE` at a time. Returns the errors. */
-async function runInBatches(
-  documents: QueryDocumentSnapshot[],
+/** Runs `task` on the results of `query`, one page in memory at a time. Returns the errors. */
+async function processPages(
+  query: Query,
   task: (document: QueryDocumentSnapshot) => Promise<void>,
+  shouldContinue = (): boolean => true,
 ): Promise<unknown[]> {
   const errors: unknown[] = [];
-  for (let index = 0; index < documents.length; index += BATCH_SIZE) {
-    const batch = documents.slice(index, index + BATCH_SIZE);
-    await Promise.all(
-      batch.map((document) => task(document).catch((error: unknown) => errors.push(error))),
-    );
+  let pageQuery = query.limit(PAGE_SIZE);
+  while (shouldContinue()) {
+    const { docs } = await pageQuery.get();
+    errors.push(...(await runConcurrently(docs, WORKER_COUNT, task)));
+    if (docs.length < PAGE_SIZE) break;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
   }
   return errors;
 }
@@ -38,49 +40,30 @@ async function refreshDuePurchase(
   }
 }
 
-function expireEntitlement(
-  { database, getNow }: ServerContext,
-  reference: DocumentReference,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const entitlement = (await transaction.get(reference)).data() as Entitlement | undefined;
-    const now = getNow();
-    if (entitlement && !isEntitled(entitlement, now)) {
-      transaction.update(reference, addSyncedAt({ active: false, updatedAt: now }));
-    }
-  });
-}
-
 /**
- * Checks the due purchases with their stores, then writes `active: false` to every entitlement that
- * is still past its `expiresAt`, even during a store outage: only that write closes a provider's
- * open listener. Throws at the end if any document failed.
+ * Checks the due purchases with their stores. Each entitlement that is still past its `expiresAt`
+ * is then extended if its purchase awaits a check, and otherwise gets `active: false`: only that
+ * write closes a provider's open listener. Throws at the end if any document failed.
  */
 export async function renewEntitlements(context: SubscriptionContext): Promise<void> {
-  const { database } = context;
-  const startTime = context.getNow();
+  const { database, getNow } = context;
+  const startTime = getNow();
 
-  const duePurchases = await database
-    .collectionGroup('purchases')
-    .where('nextCheckAt', '<=', startTime)
-    .orderBy('nextCheckAt')
-    .limit(MAX_PURCHASE_COUNT_PER_RUN)
-    .get();
-  const refreshErrors = await runInBatches(duePurchases.docs, (document) =>
-    refreshDuePurchase(context, document),
+  const refreshErrors = await processPages(
+    database
+      .collectionGroup('purchases')
+      .where('nextCheckAt', '<=', startTime)
+      .orderBy('nextCheckAt'),
+    (document) => refreshDuePurchase(context, document),
+    () => getNow() < startTime + CHECK_DURATION_LIMIT_MS,
   );
-
-  const expiredEntitlements = await database
-    .collectionGroup('entitlements')
-    .where('active', '==', true)
-    .where('expiresAt', '<=', startTime)
-    .get();
-  const expiryErrors = await runInBatches(expiredEntitlements.docs, ({ ref }) =>
-    expireEntitlement(context, ref),
+  const expiryErrors = await processPages(
+    database
+      .collectionGroup('entitlements')
+      .where('active', '==', true)
+      .where('expiresAt', '<=', startTime)
+      .orderBy('expiresAt'),
+    (document) => updateEntitlement(context, document.get('userId')),
   );
-
-  const errors = [...refreshErrors, ...expiryErrors];
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `renewEntitlements ended with errorCount=${errors.length}`);
-  }
+  throwJobErrors('renewEntitlements', [...refreshErrors, ...expiryErrors]);
 }

@@ -72,20 +72,24 @@ export async function verifyPurchase(
   return readEntitlement(context, uid);
 }
 
-/** Updates `record` from its store. It ends if the store no longer lists it for the same account. */
+/**
+ * Updates `record` from its store. It ends at once if the store names another account. If the store
+ * does not list it, which a wrong setting can cause too, it runs to the end of its paid period.
+ */
 export async function refreshPurchase(
   context: SubscriptionContext,
   record: PurchaseRecord,
 ): Promise<void> {
   const checkedAt = context.getNow();
   const purchase = await fetchPurchase(context, record);
-  if (purchase?.accountId === record.uid) {
+  if (purchase && (purchase.accountId ?? record.uid) === record.uid) {
     await recordPurchase(context, { ...record, checkedAt }, purchase);
     return;
   }
-  const endedState = { active: false, expiresAt: Math.min(record.expiresAt, checkedAt) };
-  const nextCheckAt = computeNextCheckAt(endedState, checkedAt);
-  await savePurchaseRecord(context, { ...record, ...endedState, checkedAt, nextCheckAt });
+  const expiresAt = purchase ? Math.min(record.expiresAt, checkedAt) : record.expiresAt;
+  const state = { active: record.active && expiresAt > checkedAt, expiresAt };
+  const nextCheckAt = computeNextCheckAt(state, checkedAt);
+  await savePurchaseRecord(context, { ...record, ...state, checkedAt, nextCheckAt });
 }
 
 export async function restorePurchases(

@@ -1,48 +1,21 @@
-import { generateKeyPairSync } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
-import { createAppStoreVerifier } from '../createAppStoreVerifier';
+import { jwtVerify } from 'jose';
+import {
+  APP_STORE_KEYS,
+  buildAppStoreResponse,
+  connectToAppStore,
+  EXPIRES_AT,
+  UID,
+} from './storeFixtures';
 import { startStoreServer } from './storeServer';
 
-const UID = '7e3fb20b-4cdb-47cc-936d-99d65f608138';
-const EXPIRES_AT = Date.parse('2026-09-01T00:00:00Z');
 const NOT_FOUND_RESPONSE = { status: 404, body: { errorCode: 4040010 } };
-const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-
-function createVerifier(...servers) {
-  return createAppStoreVerifier(() => ({
-    baseUrls: servers.map(({ baseUrl }) => baseUrl),
-    bundleId: 'test.midpath',
-    issuerId: 'issuer-id',
-    keyId: 'key-id',
-    privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
-  }));
-}
-
-function signPayload(payload) {
-  return new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(privateKey);
-}
-
-async function buildStatusResponse({ status = 1, transaction, renewal } = {}) {
-  const lastTransaction = {
-    originalTransactionId: '1000',
-    status,
-    signedTransactionInfo: await signPayload({
-      productId: 'midpath.six_month',
-      appAccountToken: UID.toUpperCase(),
-      expiresDate: EXPIRES_AT,
-      ...transaction,
-    }),
-    signedRenewalInfo: await signPayload({ autoRenewStatus: 1, ...renewal }),
-  };
-  return { body: { data: [{ lastTransactions: [lastTransaction] }] } };
-}
 
 async function fetchPurchase(response) {
-  return createVerifier(await startStoreServer(await response)).fetchPurchase('1001');
+  return connectToAppStore(await startStoreServer(await response)).fetchPurchase('1001');
 }
 
 it('reads an active subscription', async () => {
-  expect(await fetchPurchase(buildStatusResponse())).toEqual({
+  expect(await fetchPurchase(buildAppStoreResponse())).toEqual({
     purchaseId: '1000',
     accountId: UID,
     plan: 'sixMonth',
@@ -55,10 +28,12 @@ it('reads an active subscription', async () => {
 it('authenticates with an ES256 token for the app', async () => {
   const server = await startStoreServer(NOT_FOUND_RESPONSE);
 
-  await createVerifier(server).fetchPurchase('1001');
+  await connectToAppStore(server).fetchPurchase('1001');
 
   const token = server.requests[0].headers.authorization.replace('Bearer ', '');
-  expect(await jwtVerify(token, publicKey, { requiredClaims: ['iat', 'exp'] })).toMatchObject({
+  expect(
+    await jwtVerify(token, APP_STORE_KEYS.publicKey, { requiredClaims: ['iat', 'exp'] }),
+  ).toMatchObject({
     protectedHeader: { alg: 'ES256', kid: 'key-id', typ: 'JWT' },
     payload: { iss: 'issuer-id', aud: 'appstoreconnect-v1', bid: 'test.midpath' },
   });
@@ -67,7 +42,7 @@ it('authenticates with an ES256 token for the app', async () => {
 it('keeps the transaction id within one path segment', async () => {
   const server = await startStoreServer(NOT_FOUND_RESPONSE);
 
-  await createVerifier(server).fetchPurchase('1/2?3');
+  await connectToAppStore(server).fetchPurchase('1/2?3');
 
   expect(server.requests[0].url).toBe('/inApps/v1/subscriptions/1%2F2%3F3');
 });
@@ -87,24 +62,44 @@ it.each([
   ],
   ['cancelled', { renewal: { autoRenewStatus: 0 } }, { active: true, willRenew: false }],
 ])('reads a subscription that is %s', async (_name, overrides, expected) => {
-  expect(await fetchPurchase(buildStatusResponse(overrides))).toMatchObject(expected);
+  expect(await fetchPurchase(buildAppStoreResponse(overrides))).toMatchObject(expected);
 });
 
-it('asks the sandbox when production does not have the transaction', async () => {
-  const production = await startStoreServer(NOT_FOUND_RESPONSE);
-  const sandbox = await startStoreServer(await buildStatusResponse());
+it.each([
+  ['does not have the transaction', NOT_FOUND_RESPONSE],
+  ['answers 401 before the first release', { status: 401 }],
+])('asks the sandbox when production %s', async (_description, response) => {
+  const production = await startStoreServer(response);
+  const sandbox = await startStoreServer(await buildAppStoreResponse());
 
-  const purchase = await createVerifier(production, sandbox).fetchPurchase('1001');
+  const purchase = await connectToAppStore(production, sandbox).fetchPurchase('1001');
 
   expect(purchase).toMatchObject({ active: true });
 });
+
+it.each([
+  { status: 401 },
+  { status: 404, body: { errorCode: 4040002 } },
+  { status: 404, body: { errorCode: 4040004 } },
+  { status: 404, body: { errorCode: 4040006 } },
+])(
+  'rejects when production answers %j and the sandbox has no such transaction',
+  async (response) => {
+    const verifier = connectToAppStore(
+      await startStoreServer(response),
+      await startStoreServer(NOT_FOUND_RESPONSE),
+    );
+
+    await expect(verifier.fetchPurchase('1001')).rejects.toThrow(`status=${response.status}`);
+  },
+);
 
 it('finds no purchase for an unknown transaction', async () => {
   expect(await fetchPurchase(NOT_FOUND_RESPONSE)).toBeNull();
 });
 
 it('finds no purchase for another product', async () => {
-  const response = buildStatusResponse({ transaction: { productId: 'other' } });
+  const response = buildAppStoreResponse({ transaction: { productId: 'other' } });
 
   expect(await fetchPurchase(response)).toBeNull();
 });

@@ -1,50 +1,38 @@
-import { createGooglePlayVerifier } from '../createGooglePlayVerifier';
+import {
+  buildPlayResponse,
+  connectToGooglePlay,
+  EXPIRES_AT,
+  PLAY_LINE_ITEM,
+  UID,
+} from './storeFixtures';
 import { startStoreServer } from './storeServer';
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/test.midpath/purchases';
-const LINE_ITEM = {
-  productId: 'midpath.month',
-  expiryTime: '2026-09-01T00:00:00.123456789Z',
-  autoRenewingPlan: { autoRenewEnabled: true },
-};
 const UNACKNOWLEDGED = { acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' };
 
-function buildResponse(overrides) {
-  const body = {
-    subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
-    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
-    externalAccountIdentifiers: { obfuscatedExternalAccountId: 'uid' },
-    lineItems: [LINE_ITEM],
-    ...overrides,
-  };
-  return { body };
-}
-
 async function fetchPurchase(...responses) {
-  const { baseUrl, requests } = await startStoreServer(...responses);
-  const verifier = createGooglePlayVerifier({
-    baseUrl,
-    getPackageName: () => 'test.midpath',
-    getAuthHeaders: async () => new Headers({ authorization: 'Bearer access-token' }),
-  });
-  return { purchase: await verifier.fetchPurchase('token/1'), requests };
+  const server = await startStoreServer(...responses);
+  return {
+    purchase: await connectToGooglePlay(server).fetchPurchase('token/1'),
+    requests: server.requests,
+  };
 }
 
 it('reads an active subscription', async () => {
-  const { purchase } = await fetchPurchase(buildResponse());
+  const { purchase } = await fetchPurchase(buildPlayResponse());
 
   expect(purchase).toEqual({
     purchaseId: 'token/1',
-    accountId: 'uid',
+    accountId: UID,
     plan: 'month',
     active: true,
-    expiresAt: Date.parse('2026-09-01T00:00:00.123Z'),
+    expiresAt: EXPIRES_AT,
     willRenew: true,
   });
 });
 
 it('requests the encoded token with the access token', async () => {
-  const { requests } = await fetchPurchase(buildResponse());
+  const { requests } = await fetchPurchase(buildPlayResponse());
 
   expect(requests).toMatchObject([
     {
@@ -63,39 +51,40 @@ it.each([
   ['PAUSED', false],
   ['EXPIRED', false],
 ])('reads the state %s as active=%s', async (state, active) => {
-  const response = buildResponse({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+  const response = buildPlayResponse({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
 
   expect((await fetchPurchase(response)).purchase).toMatchObject({ active });
 });
 
 it('reads an omitted autoRenewEnabled as false', async () => {
-  const response = buildResponse({ lineItems: [{ ...LINE_ITEM, autoRenewingPlan: {} }] });
+  const response = buildPlayResponse({ lineItems: [{ ...PLAY_LINE_ITEM, autoRenewingPlan: {} }] });
 
   expect((await fetchPurchase(response)).purchase.willRenew).toBe(false);
 });
 
 it('keeps the paid plan during a deferred plan change', async () => {
-  const upcomingItem = { ...LINE_ITEM, productId: 'midpath.six_month', expiryTime: undefined };
-  const lineItems = [upcomingItem, { ...LINE_ITEM, autoRenewingPlan: {} }];
+  const upcomingItem = { ...PLAY_LINE_ITEM, productId: 'midpath.six_month', expiryTime: undefined };
+  const lineItems = [upcomingItem, { ...PLAY_LINE_ITEM, autoRenewingPlan: {} }];
 
-  const { purchase } = await fetchPurchase(buildResponse({ lineItems }));
+  const { purchase } = await fetchPurchase(buildPlayResponse({ lineItems }));
 
   expect(purchase).toMatchObject({ plan: 'month', willRenew: true });
 });
 
 it('acknowledges a new purchase on request', async () => {
-  const { purchase, requests } = await fetchPurchase(buildResponse(UNACKNOWLEDGED), {});
+  const { purchase, requests } = await fetchPurchase(buildPlayResponse(UNACKNOWLEDGED), {});
 
   await purchase.acknowledgePurchase();
 
   expect(requests[1]).toMatchObject({
     method: 'POST',
     url: `${PURCHASES_PATH}/subscriptions/midpath.month/tokens/token%2F1:acknowledge`,
+    body: '{}',
   });
 });
 
 it('rejects a failed acknowledgement', async () => {
-  const { purchase } = await fetchPurchase(buildResponse(UNACKNOWLEDGED), { status: 503 });
+  const { purchase } = await fetchPurchase(buildPlayResponse(UNACKNOWLEDGED), { status: 503 });
 
   await expect(purchase.acknowledgePurchase()).rejects.toThrow('status=503');
 });
@@ -105,7 +94,7 @@ it.each([400, 404, 410])('finds no purchase on status %i', async (status) => {
 });
 
 it('finds no purchase for another product', async () => {
-  const response = buildResponse({ lineItems: [{ ...LINE_ITEM, productId: 'other' }] });
+  const response = buildPlayResponse({ lineItems: [{ ...PLAY_LINE_ITEM, productId: 'other' }] });
 
   expect((await fetchPurchase(response)).purchase).toBeNull();
 });

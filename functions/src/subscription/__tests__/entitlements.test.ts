@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, NO_ENTITLEMENT } from '@midpath/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, NO_ENTITLEMENT } from '@midpath/core';
 import { logger } from 'firebase-functions/logger';
 import { createIsolatedContext } from '@tests/support/serverContext';
 import { createSubscriptionFunctions } from '..';
@@ -206,12 +206,34 @@ describe('renewEntitlements', () => {
     expect(await readEntitlementRow()).toMatchObject({ active: true });
   });
 
-  it('writes active=false after expiry during a store outage', async () => {
-    fetchPurchase.mockRejectedValue(new Error('status=503'));
+  it('keeps a plan that its store no longer lists until the end of its paid period', async () => {
+    fetchPurchase.mockResolvedValue(null);
 
-    await expect(runJobAt(EXPIRES_AT)).rejects.toThrow('errorCount=1');
+    await runJobAt(START_TIME + DAY_MS);
 
-    expect(await readEntitlementRow()).toMatchObject({ active: false });
+    expect(await readEntitlementRow()).toMatchObject({ active: true, expiresAt: EXPIRES_AT });
+  });
+
+  describe('during a store outage at expiry', () => {
+    beforeEach(async () => {
+      fetchPurchase.mockRejectedValue(new Error('status=503'));
+      await expect(runJobAt(EXPIRES_AT)).rejects.toThrow('errorCount=1');
+    });
+
+    it('extends the plan by an hour', async () => {
+      expect(await readEntitlementRow()).toMatchObject({
+        active: true,
+        expiresAt: EXPIRES_AT + HOUR_MS,
+      });
+    });
+
+    it('ends the plan once the store says that it did not renew', async () => {
+      setStorePurchase({ active: false });
+
+      await runJobAt(EXPIRES_AT + 5 * MINUTE_MS);
+
+      expect(await readEntitlementRow()).toMatchObject({ active: false, expiresAt: EXPIRES_AT });
+    });
   });
 
   it('reactivates a plan whose payment recovers after expiry', async () => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 
 const servers = [];
 
@@ -13,9 +14,11 @@ afterEach(() => {
 /** Starts a loopback server that sends `responses` in order, and leaves later requests unanswered. */
 export async function startStoreServer(...responses) {
   const requests = [];
-  const server = createServer(({ method, url, headers }, response) => {
+  const server = createServer(async (request, response) => {
+    const { method, url, headers } = request;
+    const body = await readText(request);
     const nextResponse = responses[requests.length];
-    requests.push({ method, url, headers });
+    requests.push({ method, url, headers, body });
     if (!nextResponse) return;
     response.writeHead(nextResponse.status ?? 200, { 'content-type': 'application/json' });
     response.end(JSON.stringify(nextResponse.body ?? {}));

@@ -127,6 +127,15 @@ describe('the paywall', () => {
     expect(await findUnlockedForm()).toBeOnTheScreen();
   });
 
+  it('restores a charge whose receipt never reached the server', async () => {
+    const { services } = await openPaywall();
+    await services.billing.buyPlan('sixMonth');
+
+    await pressControl('Restore purchases');
+
+    expect(await findUnlockedForm()).toBeOnTheScreen();
+  });
+
   it('says when there is nothing to restore', async () => {
     await openPaywall();
 
