@@ -60,7 +60,9 @@ export function createNppesDirectory({ apiUrl, timeoutMs }: NppesOptions): Provi
       if (response?.Errors) throw createSharingError('searchRefused');
       if (!response?.results) throw createSharingError('directoryUnavailable');
       return {
-        providers: response.results.slice(0, MAX_RESULT_COUNT).map(convertNppesRecord),
+        providers: response.results
+          .slice(0, MAX_RESULT_COUNT)
+          .map((record) => convertNppesRecord(record, search)),
         hasMore: response.results.length > MAX_RESULT_COUNT,
       };
     },

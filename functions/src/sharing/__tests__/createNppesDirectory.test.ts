@@ -102,6 +102,20 @@ it('describes a person by primary taxonomy and practice location', async () => {
   ]);
 });
 
+it.each([
+  ['a secondary practice address', { city: ' Los  Angeles' }, 'Los Angeles, CA'],
+  ['the mailing address', { city: 'tacoma' }, 'Tacoma, WA'],
+  ['an address in the state', { state: 'WA' }, 'Tacoma, WA'],
+  ['several addresses', { state: 'CA' }, 'San Diego, CA'],
+  ['no address', { city: 'Boise' }, 'San Diego, CA'],
+])('shows the right location when the search matches %s', async (_description, terms, location) => {
+  respondWithRecords([{ ...PERSON, practiceLocations: [{ city: 'LOS ANGELES', state: 'CA' }] }]);
+
+  const { providers } = await searchProviders({ kind: 'person', lastName: 'Sample', ...terms });
+
+  expect(providers).toMatchObject([{ location }]);
+});
+
 it('describes an organization whose number is not a string', async () => {
   respondWithRecords([ORGANIZATION]);
 
