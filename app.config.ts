@@ -5,6 +5,7 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.midpath';
 const LIGHT_BACKGROUND = '#E6EAEE';
 const DARK_BACKGROUND = '#141719';
+const FACE_ID_PERMISSION = 'Midpath uses Face ID to unlock the app.';
 
 /** Android's AsyncStorage holds 6 MB by default, which is about two years of cards. */
 function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
@@ -29,6 +30,8 @@ export default withLargerAsyncStorage({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // The EAS CLI cannot write the id into this file. Its build servers set the second variable.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || process.env.EAS_BUILD_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -56,6 +59,10 @@ export default withLargerAsyncStorage({
     ],
   },
   plugins: [
+    // An app built with Xcode 27 fails at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // From Android 12, `allowBackup` does not stop a phone-to-phone transfer. This plugin's rules do.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',
       {
@@ -69,7 +76,7 @@ export default withLargerAsyncStorage({
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
     ],
-    ['expo-local-authentication', { faceIDPermission: 'Midpath uses Face ID to unlock the app.' }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2460A' }],
     '@react-native-community/datetimepicker',
     '@sentry/react-native/expo',

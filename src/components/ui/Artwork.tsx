@@ -31,8 +31,13 @@ export function Artwork({
             <Stop offset={0.92} stopColor={halo} stopOpacity={0.13} />
             <Stop offset={1} stopColor={halo} stopOpacity={0} />
           </RadialGradient>
-          <RadialGradient id={`${id}body`} fx="39%" fy="37%">
+          {/* Android ignores a gradient's focal point, so the highlight has its own circle. */}
+          <RadialGradient id={`${id}highlight`}>
             <Stop offset={0} stopColor={highlight} />
+            <Stop offset={0.7} stopColor={highlight} stopOpacity={0.2} />
+            <Stop offset={1} stopColor={highlight} stopOpacity={0} />
+          </RadialGradient>
+          <RadialGradient id={`${id}body`}>
             <Stop offset={0.5} stopColor={body} />
             <Stop offset={0.68} stopColor={body} stopOpacity={0.82} />
             <Stop offset={0.84} stopColor={body} stopOpacity={0.34} />
@@ -42,6 +47,7 @@ export function Artwork({
         </Defs>
         <Circle cx={55} cy={55} r={44} fill={`url(#${id}halo)`} />
         <Circle cx={48} cy={48} r={48} fill={`url(#${id}body)`} />
+        <Circle cx={39} cy={37} r={27} fill={`url(#${id}highlight)`} />
       </Svg>
       <VStack align="center" justify="center" style={StyleSheet.absoluteFill}>
         {children}
