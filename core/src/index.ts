@@ -14,6 +14,7 @@ export * from './meditations';
 export * from './quiz';
 export * from './random';
 export * from './reminders';
+export * from './rightNow';
 export * from './rows';
 export * from './sharing';
 export * from './skills';

@@ -21,7 +21,7 @@ test('taking a quiz', async ({ app, page }) => {
     if (number === 4) await app.captureScreen('quiz-correct');
     await app.pressControl(number < 10 ? 'Next question' : 'See my score');
   }
-  await app.captureScreen('quiz-result');
+  await app.captureScreen('quiz-result', { height: 1700 });
   await app.pressControl('Done');
   await app.captureScreen('quiz');
 });

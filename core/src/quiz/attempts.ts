@@ -8,6 +8,11 @@ export interface DrawnQuestion extends QuizQuestion {
   shuffledOptions: { index: number; text: string }[];
 }
 
+export interface AnsweredQuestion extends QuizQuestion {
+  chosenIndex: number;
+  isCorrect: boolean;
+}
+
 function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
   return items
     .map((item) => ({ item, sortKey: random() }))
@@ -31,14 +36,20 @@ export function drawQuizQuestions(
 }
 
 /** `answers` holds the chosen option index for each of `questions`. */
-export function scoreQuiz(
+export function scoreQuiz(questions: readonly QuizQuestion[], answers: readonly number[]): number {
+  return questions.filter(({ correctIndex }, index) => answers[index] === correctIndex).length;
+}
+
+/** Pairs an attempt's answers with their questions. It omits any that `questions` lacks, such as a later release's. */
+export function listAnsweredQuestions(
   questions: readonly QuizQuestion[],
-  answers: readonly number[],
-): { score: number; missedQuestions: QuizQuestion[] } {
-  const missedQuestions = questions.filter(
-    ({ correctIndex }, index) => answers[index] !== correctIndex,
-  );
-  return { score: questions.length - missedQuestions.length, missedQuestions };
+  { questionIds, answers }: Pick<QuizAttempt, 'questionIds' | 'answers'>,
+): AnsweredQuestion[] {
+  return answers.flatMap((chosenIndex, index) => {
+    const question = questions.find(({ id }) => id === questionIds[index]);
+    if (!question) return [];
+    return { ...question, chosenIndex, isCorrect: chosenIndex === question.correctIndex };
+  });
 }
 
 export function sortAttemptsNewestFirst(attempts: readonly QuizAttempt[]): QuizAttempt[] {

@@ -1,10 +1,12 @@
 import type { DiaryCard } from '../card/assemble';
 import { isSkillHelpful, isSkillUsed } from '../card/ratings';
 
-export function countSkillDays(
-  cards: readonly DiaryCard[],
-  skillId: string,
-): { usedDayCount: number; helpedDayCount: number } {
+export interface SkillRecord {
+  usedDayCount: number;
+  helpedDayCount: number;
+}
+
+export function countSkillDays(cards: readonly DiaryCard[], skillId: string): SkillRecord {
   const ratings = cards.map(
     (card) => card.skills.find((row) => row.skillId === skillId)?.rating ?? null,
   );

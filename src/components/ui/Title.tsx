@@ -7,13 +7,15 @@ interface TitleProps {
   /** How many of the last words are set in the italic serif. The first word never is. */
   serifWordCount?: number;
   align?: 'center';
+  /** `subtitle` is for a card's title. */
+  variant?: 'title' | 'subtitle';
 }
 
 export function SerifText({
   variant,
   children,
 }: {
-  variant: 'title' | 'display';
+  variant: 'subtitle' | 'title' | 'display';
   children: string;
 }): ReactElement {
   const fontSize = getTextStyle(useTheme(), variant).fontSize * SERIF_SCALE;
@@ -24,15 +26,20 @@ export function SerifText({
   );
 }
 
-export function Title({ children, serifWordCount = 1, align }: TitleProps): ReactElement {
+export function Title({
+  children,
+  serifWordCount = 1,
+  align,
+  variant = 'title',
+}: TitleProps): ReactElement {
   const words = children.split(' ');
   const splitIndex = Math.max(1, words.length - serifWordCount);
   const serifWords = words.slice(splitIndex).join(' ');
   return (
-    <Text variant="title" role="heading" align={align}>
+    <Text variant={variant} role="heading" align={align}>
       {words.slice(0, splitIndex).join(' ')}
       {serifWords !== '' && ' '}
-      {serifWords !== '' && <SerifText variant="title">{serifWords}</SerifText>}
+      {serifWords !== '' && <SerifText variant={variant}>{serifWords}</SerifText>}
     </Text>
   );
 }

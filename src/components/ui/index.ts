@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmDialog';
+export * from './CornerArtwork';
 export * from './DayCircle';
 export * from './Dialog';
 export * from './Disclosure';

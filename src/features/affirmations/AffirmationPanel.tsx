@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Artwork, Card, Text } from '@/components/ui';
-import { createStyleHook, radii, spacing, type ArtworkPalette } from '@/theme';
+import { Card, CORNER_ARTWORK_CLEARANCE, CornerArtwork, Text } from '@/components/ui';
+import { createStyleHook, spacing, type ArtworkPalette } from '@/theme';
 
-const ARTWORK_SIZE = 170;
+const PROMINENT_HEIGHT = 170;
 
 interface AffirmationPanelProps {
   overline: string;
@@ -24,9 +23,7 @@ export function AffirmationPanel({
   const styles = useStyles();
   return (
     <Card style={[styles.card, isProminent && styles.prominent]} onPress={onPress}>
-      <View style={[StyleSheet.absoluteFill, styles.artworkClip]}>
-        <Artwork size={ARTWORK_SIZE} palette={palette} style={styles.artwork} />
-      </View>
+      <CornerArtwork palette={palette} />
       <Text variant="overline" tone="secondary" style={styles.text}>
         {overline}
       </Text>
@@ -37,16 +34,8 @@ export function AffirmationPanel({
   );
 }
 
-const useStyles = createStyleHook(({ scheme }) => ({
+const useStyles = createStyleHook(() => ({
   card: { gap: spacing.sm },
-  prominent: { minHeight: ARTWORK_SIZE, justifyContent: 'space-between' },
-  artworkClip: { borderRadius: radii.card - 1, overflow: 'hidden' },
-  artwork: {
-    position: 'absolute',
-    top: -ARTWORK_SIZE / 4,
-    right: -ARTWORK_SIZE / 4,
-    // Text can overlap the artwork's edge, and light text needs the dimmer glow.
-    opacity: scheme === 'dark' ? 0.5 : 0.75,
-  },
-  text: { marginRight: ARTWORK_SIZE * 0.4 },
+  prominent: { minHeight: PROMINENT_HEIGHT, justifyContent: 'space-between' },
+  text: { marginRight: CORNER_ARTWORK_CLEARANCE },
 }));

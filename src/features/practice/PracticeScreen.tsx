@@ -1,33 +1,53 @@
-import { SKILL_MODULES, type SkillModule } from '@midpath/core';
+import { DAY_MS, SKILL_MODULES, type SkillModule } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout';
-import { Card, HStack, IconBadge, ListRow, RowGroup, Text, VStack } from '@/components/ui';
+import {
+  Card,
+  HStack,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Text,
+  VStack,
+} from '@/components/ui';
 import { AffirmationCard } from '@/features/affirmations';
 import { AssessmentsRow } from '@/features/assessments';
+import { HomeworkSection } from '@/features/homework';
 import { MeditationsRow } from '@/features/meditations';
 import { QuizRow } from '@/features/quiz';
-import { MODULE_APPEARANCES } from '@/features/skills';
+import { RightNowCard } from '@/features/rightNow';
+import { EmotionGuideRow, MODULE_APPEARANCES, OrientationRow } from '@/features/skills';
+import { WorksheetsRow } from '@/features/worksheets';
 import { useAppNavigation } from '@/hooks';
-import { useAccount } from '@/store';
+import { useAccount, useUser } from '@/store';
 import { useIsLargeText, useIsNarrowScreen } from '@/theme';
+
+/** For this long after sign-up, "New to DBT" comes before the library. */
+const NEW_USER_DURATION_MS = 14 * DAY_MS;
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation('practice');
   const navigation = useAppNavigation();
   const account = useAccount();
+  const isNewUser = account.getServerNow() - useUser().createdAt < NEW_USER_DURATION_MS;
   return (
     <TabScreen overline={t('overline')} title={t('title')} onRefresh={() => account.syncNow()}>
-      <AffirmationCard />
+      <RightNowCard />
+      <HomeworkSection />
+      {isNewUser && (
+        <RowGroup>
+          <OrientationRow />
+        </RowGroup>
+      )}
+      <SectionHeader title={t('library')} />
       <HStack align="stretch" gap="md" wrap>
         {SKILL_MODULES.map((module) => (
           <ModuleTile key={module} module={module} />
         ))}
       </HStack>
       <RowGroup>
-        <MeditationsRow />
-        <QuizRow />
-        <AssessmentsRow />
         <ListRow
           icon="search-outline"
           tone="neutral"
@@ -35,7 +55,17 @@ export function PracticeScreen(): ReactElement {
           subtitle={t('allSkillsHint')}
           onPress={() => navigation.navigate('SkillLibrary')}
         />
+        <EmotionGuideRow />
+        {!isNewUser && <OrientationRow />}
       </RowGroup>
+      <SectionHeader title={t('exercises')} />
+      <RowGroup>
+        <WorksheetsRow />
+        <MeditationsRow />
+        <QuizRow />
+        <AssessmentsRow />
+      </RowGroup>
+      <AffirmationCard />
     </TabScreen>
   );
 }

@@ -1,7 +1,6 @@
 import { QUIZ_QUESTION_COUNT, type DrawnQuestion } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { StackScreen } from '@/components/layout';
 import { Button, Icon, Notice, OptionRow, SegmentedBar, Text, VStack } from '@/components/ui';
 import { useServices } from '@/services';
@@ -59,7 +58,6 @@ export function QuestionStep({
   function checkAnswer(): void {
     if (chosenIndex === null) return;
     haptics.playFeedback(isCorrect ? 'success' : 'soft');
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${explanation}`);
     onAnswer(chosenIndex);
   }
 

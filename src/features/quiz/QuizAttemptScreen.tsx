@@ -16,7 +16,11 @@ export function QuizAttemptScreen({ route }: ScreenProps<'QuizAttempt'>): ReactE
   const blocked = useLeaveGuard(isPartlyAnswered);
 
   const question = questions[questionIndex];
-  if (!question) return <QuizResult module={module} {...scoreQuiz(questions, answers)} />;
+  if (!question) {
+    const questionIds = questions.map(({ id }) => id);
+    const score = scoreQuiz(questions, answers);
+    return <QuizResult attempt={{ module, questionIds, answers, score }} />;
+  }
 
   return (
     <>

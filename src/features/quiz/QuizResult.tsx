@@ -1,23 +1,13 @@
-import { QUIZ_QUESTION_COUNT, type QuizQuestion, type SkillModule } from '@midpath/core';
+import { listAnsweredQuestions, QUIZ_QUESTION_COUNT, type QuizAttempt } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import {
-  Artwork,
-  Button,
-  Card,
-  HStack,
-  Icon,
-  SectionHeader,
-  SegmentedBar,
-  Separator,
-  Text,
-  TextButton,
-  VStack,
-} from '@/components/ui';
+import { Artwork, Button, Card, HStack, Icon, SegmentedBar, Text, VStack } from '@/components/ui';
 import { MODULE_APPEARANCES } from '@/features/skills';
-import { useAppNavigation, useSkillsById } from '@/hooks';
+import { useAppNavigation } from '@/hooks';
 import { ON_ARTWORK_COLOR } from '@/theme';
+import { QUIZ_QUESTIONS } from '@content/quiz';
+import { AnswerReview } from './AnswerReview';
 
 const MIN_HIGH_SCORE = 7;
 
@@ -26,34 +16,14 @@ function getScoreBand(score: number): 'perfect' | 'high' | 'low' {
   return score >= MIN_HIGH_SCORE ? 'high' : 'low';
 }
 
-function MissedQuestionCard({ question }: { question: QuizQuestion }): ReactElement {
-  const { t } = useTranslation('quiz');
-  const navigation = useAppNavigation();
-  const { skillId, prompt, options, correctIndex } = question;
-  const skill = useSkillsById().get(skillId);
-  return (
-    <Card>
-      <Text>{prompt}</Text>
-      <Text font="semibold" tone="success">
-        {t('correctAnswer', { answer: options[correctIndex] })}
-      </Text>
-      <Separator />
-      <TextButton
-        role="link"
-        label={t('result.skillLink', { name: skill?.name })}
-        onPress={() => navigation.navigate('SkillDetail', { skillId })}
-      />
-    </Card>
-  );
-}
-
 interface QuizResultProps {
-  module: SkillModule;
-  score: number;
-  missedQuestions: QuizQuestion[];
+  attempt: Pick<QuizAttempt, 'module' | 'score' | 'questionIds' | 'answers'>;
+  /** When a past attempt was taken. */
+  dateLabel?: string;
 }
 
-export function QuizResult({ module, score, missedQuestions }: QuizResultProps): ReactElement {
+export function QuizResult({ attempt, dateLabel }: QuizResultProps): ReactElement {
+  const { module, score } = attempt;
   const { t } = useTranslation(['quiz', 'common']);
   const navigation = useAppNavigation();
   const { icon, palette } = MODULE_APPEARANCES[module];
@@ -63,7 +33,7 @@ export function QuizResult({ module, score, missedQuestions }: QuizResultProps):
   return (
     <StackScreen
       backIcon="close"
-      overline={t(`common:modules.${module}`)}
+      overline={[t(`common:modules.${module}`), dateLabel].filter(Boolean).join(' · ')}
       title={t(`result.${band}.title`)}
       footer={
         <HStack gap="sm" align="stretch">
@@ -98,10 +68,7 @@ export function QuizResult({ module, score, missedQuestions }: QuizResultProps):
           segmentCount={QUIZ_QUESTION_COUNT}
         />
       </Card>
-      {missedQuestions.length > 0 && <SectionHeader title={t('result.missed')} />}
-      {missedQuestions.map((question) => (
-        <MissedQuestionCard key={question.id} question={question} />
-      ))}
+      <AnswerReview questions={listAnsweredQuestions(QUIZ_QUESTIONS, attempt)} />
     </StackScreen>
   );
 }

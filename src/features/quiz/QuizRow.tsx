@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { useRecentAttempts } from './useRecentAttempts';
+import { useAttempts } from './useAttempts';
 
 export function QuizRow(): ReactElement {
   const { t } = useTranslation('quiz');
   const navigation = useAppNavigation();
-  const [lastAttempt] = useRecentAttempts().attempts;
+  const [lastAttempt] = useAttempts('recent').attempts;
   return (
     <ListRow
       icon="school-outline"

@@ -43,7 +43,7 @@ export function useQuizAttempt(module: SkillModule): AttemptInProgress {
         date: getLocalDate(new Date(takenAt), clock.getTimeZone()),
         questionIds: questions.map(({ id }) => id),
         answers: nextAnswers,
-        score: scoreQuiz(questions, nextAnswers).score,
+        score: scoreQuiz(questions, nextAnswers),
       }),
     ]);
   }

@@ -8,3 +8,5 @@ export type RightNowRoutes = {
 export const rightNowScreens: ScreenDefinitions<RightNowRoutes> = {
   RightNow: { getComponent: () => RightNowScreen, options: SLIDE_UP_OPTIONS },
 };
+
+export { RightNowCard } from './RightNowCard';

@@ -7,10 +7,19 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
+import { CrisisFirstRow, UpdateNotice } from '@/components/states';
 import { Button, EmptyState, ListRow, RowGroup, SearchField } from '@/components/ui';
-import { useAppNavigation, usePaidFeature, useSkillsById, type ScreenProps } from '@/hooks';
+import {
+  useAppNavigation,
+  usePaidFeature,
+  useRefresh,
+  useSkillsById,
+  type ScreenProps,
+} from '@/hooks';
 import { useServices } from '@/services';
 import { SkillGroup } from './SkillGroup';
+
+const COLLECTIONS = ['skills', 'cardSkills'] as const;
 
 function SearchResults({ skills }: { skills: LibrarySkill[] }): ReactElement {
   const { t } = useTranslation('skills');
@@ -58,6 +67,7 @@ export function SkillLibraryScreen({ route }: ScreenProps<'SkillLibrary'>): Reac
   const searchSkills = useMemo(() => createSkillSearch(skills), [skills]);
   const [query, setQuery] = useState('');
   const selectedModule = route.params?.module;
+  useRefresh(COLLECTIONS);
 
   return (
     <StackScreen
@@ -66,8 +76,10 @@ export function SkillLibraryScreen({ route }: ScreenProps<'SkillLibrary'>): Reac
       subtitle={selectedModule ? t(`moduleIntros.${selectedModule}`) : t('subtitle')}
     >
       <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      <CrisisFirstRow query={query} />
       {query.trim() === '' ? (
         <>
+          <UpdateNotice collections={COLLECTIONS} />
           <CreateSkillRow module={selectedModule} />
           {(selectedModule ? [selectedModule] : SKILL_MODULES).map((module) => (
             <SkillGroup

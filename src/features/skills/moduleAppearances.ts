@@ -11,6 +11,6 @@ interface ModuleAppearance {
 export const MODULE_APPEARANCES: Record<SkillModule, ModuleAppearance> = {
   mindfulness: { icon: 'eye-outline', tone: 'info', palette: 'sky' },
   distressTolerance: { icon: 'umbrella-outline', tone: 'accent', palette: 'sunrise' },
-  emotionRegulation: { icon: 'pulse-outline', tone: 'success', palette: 'meadow' },
-  interpersonalEffectiveness: { icon: 'chatbubbles-outline', tone: 'danger', palette: 'rose' },
+  emotionRegulation: { icon: 'pulse-outline', tone: 'emotion', palette: 'dusk' },
+  interpersonalEffectiveness: { icon: 'chatbubbles-outline', tone: 'success', palette: 'meadow' },
 };

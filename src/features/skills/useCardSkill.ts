@@ -1,8 +1,9 @@
 import {
   buildCardSkillAddEdit,
-  buildCardSkillRemoveEdits,
+  buildUpdateEdit,
   isCardSectionFull,
   MAX_CARD_SECTION_ITEM_COUNT,
+  type CardSkill,
 } from '@midpath/core';
 import { useTranslation } from 'react-i18next';
 import { useSaveEdits, useToast } from '@/hooks';
@@ -12,18 +13,28 @@ import { listUndatedRows } from '@/sync';
 
 /** Subscribes to the row of `skillId` only, so that a tap renders one library row again. */
 export function useCardSkill(skillId: string): { isOnCard: boolean; toggleSkill: () => void } {
-  const { t } = useTranslation('skills');
+  const { t } = useTranslation(['skills', 'common']);
   const { haptics } = useServices();
   const store = useAppStore();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
-  const isOnCard = useRow('cardSkills', skillId)?.active ?? false;
+  const cardSkill = useRow('cardSkills', skillId);
+
+  async function removeSkill(row: CardSkill): Promise<void> {
+    const saveActive = (active: boolean): Promise<boolean> =>
+      saveEdits([buildUpdateEdit('cardSkills', row, { active })]);
+    if (!(await saveActive(false))) return;
+    showToast({
+      message: t('card.removed'),
+      action: { label: t('common:undo'), onPress: () => void saveActive(true) },
+    });
+  }
 
   function toggleSkill(): void {
     const cardSkills = listUndatedRows(store.getState().account, 'cardSkills');
     haptics.playFeedback('selection');
-    if (isOnCard) {
-      void saveEdits(buildCardSkillRemoveEdits(skillId, cardSkills));
+    if (cardSkill?.active) {
+      void removeSkill(cardSkill);
     } else if (isCardSectionFull(cardSkills)) {
       showToast({ message: t('card.full', { limit: MAX_CARD_SECTION_ITEM_COUNT }) });
     } else {
@@ -31,5 +42,5 @@ export function useCardSkill(skillId: string): { isOnCard: boolean; toggleSkill:
     }
   }
 
-  return { isOnCard, toggleSkill };
+  return { isOnCard: cardSkill?.active ?? false, toggleSkill };
 }

@@ -20,6 +20,7 @@ export { quiz } from './quiz';
 export { reminders } from './reminders';
 export { rightNow } from './rightNow';
 export { sharing } from './sharing';
+export { skillGuides } from './skillGuides';
 export { skillRating } from './skillRating';
 export { skills } from './skills';
 export { status } from './status';

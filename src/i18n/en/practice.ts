@@ -1,6 +1,8 @@
 export const practice = {
   overline: 'Learn and rehearse',
   title: 'Your practice',
+  library: 'Learn a skill',
+  exercises: 'Practise and check in',
   moduleTaglines: {
     mindfulness: 'Be where you are',
     distressTolerance: 'Get through it',
@@ -8,5 +10,5 @@ export const practice = {
     interpersonalEffectiveness: 'Ask, or say no',
   },
   allSkills: 'All skills',
-  allSkillsHint: 'Search the library, or add your own',
+  allSkillsHint: 'Search in your own words, or add one',
 };

@@ -1,4 +1,7 @@
+import { addDays, buildNewUserFields, DAY_MS } from '@midpath/core';
 import { act, screen } from '@testing-library/react-native';
+import { QUIZ_QUESTIONS } from '@content/quiz';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
   launchApp,
@@ -66,4 +69,63 @@ it('keeps an offline attempt across a restart', async () => {
   await openTab('Practice');
 
   expect(await screen.findByText('Last time: 4 out of 10')).toBeOnTheScreen();
+});
+
+it('explains a missed question in the result', async () => {
+  await startQuiz();
+
+  const [{ explanation }] = await completeQuiz(9);
+
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
+
+describe('past attempts', () => {
+  const questions = QUIZ_QUESTIONS.slice(0, 10);
+
+  async function openQuizWithAttempt(ageInDays) {
+    const buildExtraRows = (context) => {
+      const pastContext = { ...context, now: context.now - ageInDays * DAY_MS };
+      return [
+        buildSeedRow(pastContext, 'users', context.uid, {
+          ...buildNewUserFields(context.uid),
+          timezone: 'UTC',
+          onboardingDone: true,
+        }),
+        buildSeedRow(pastContext, 'quizAttempts', 'attempt', {
+          module: 'mindfulness',
+          date: addDays(context.today, -ageInDays),
+          takenAt: pastContext.now,
+          questionIds: questions.map(({ id }) => id),
+          answers: questions.map(({ correctIndex }, index) => (index === 0 ? 0 : correctIndex)),
+          score: 9,
+        }),
+      ];
+    };
+    await launchApp({ account: { buildExtraRows } });
+    await navigateTo('Quiz');
+  }
+
+  it('reopens one with the chosen answer', async () => {
+    await openQuizWithAttempt(40);
+
+    await pressControl(/^9 out of 10/);
+
+    expect(screen.getByText(`You chose: ${questions[0].options[0]}`)).toBeOnTheScreen();
+  });
+
+  it('explains the correct answers too', async () => {
+    await openQuizWithAttempt(40);
+
+    await pressControl(/^9 out of 10/);
+
+    expect(screen.getByText(questions[1].explanation)).toBeOnTheScreen();
+  });
+
+  it('loads one that is over a year old on request', async () => {
+    await openQuizWithAttempt(400);
+
+    await pressControl('Show earlier quizzes');
+
+    expect(await screen.findByRole('button', { name: /^9 out of 10/ })).toBeOnTheScreen();
+  });
 });

@@ -113,3 +113,13 @@ it('explains an unknown skill id', async () => {
 
   expect(screen.getByText('We can’t find that skill')).toBeOnTheScreen();
 });
+
+it('lists Crisis before the results of a search about self-harm', async () => {
+  await launchApp();
+  await navigateTo('SkillLibrary');
+
+  await typeText(SEARCH_LABEL, 'I want to hurt myself');
+
+  const [firstRow] = screen.getAllByRole('button', { name: /^(Get help now|STOP),/ });
+  expect(firstRow).toHaveAccessibleName(/^Get help now/);
+});

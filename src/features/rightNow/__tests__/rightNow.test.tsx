@@ -1,0 +1,276 @@
+import { addDays, MAX_NOTE_LENGTH } from '@midpath/core';
+import { act, screen } from '@testing-library/react-native';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
+import { buildRecentCardRows } from '@tests/support/cardRows';
+import {
+  getCurrentRoute,
+  launchApp,
+  navigateTo,
+  openTab,
+  pressControl,
+  restartApp,
+  typeText,
+  waitForServerRows,
+} from '@tests/support/launchApp';
+
+const NOTE_LABEL = 'What’s going on?';
+
+/** `days` are the most recent cards, the last one today's. */
+async function openRightNow({
+  days = [],
+  now = '2026-01-09T14:14:00Z',
+  buildExtraRows = (context) => buildRecentCardRows(context, days),
+} = {}) {
+  const app = await launchApp({
+    account: { buildExtraRows },
+    configure: ({ clock }) => clock.setNow(now),
+  });
+  await navigateTo('RightNow');
+  return app;
+}
+
+function selectStrength(strength) {
+  return pressControl(`Strength ${strength} of 5`, 'radio');
+}
+
+async function rateSubject(label, strength) {
+  await pressControl(label, 'radio');
+  await selectStrength(strength);
+}
+
+async function finishPacedBreathing() {
+  await pressControl('Start Paced breathing');
+  await pressControl('Close');
+}
+
+async function typeNoteLine(text) {
+  await pressControl('Add a line to my note');
+  await typeText(NOTE_LABEL, text);
+}
+
+describe('suggestions', () => {
+  it('opens from Practice', async () => {
+    await launchApp();
+    await openTab('Practice');
+
+    await pressControl('Right now');
+
+    expect(getCurrentRoute().name).toBe('RightNow');
+  });
+
+  it('starts the lead skill offline', async () => {
+    const { services } = await openRightNow();
+    act(() => services.network.setOnline(false));
+    await rateSubject('Anger', 4);
+
+    await pressControl('Start Paced breathing');
+
+    expect(getCurrentRoute().params).toMatchObject({ guideId: 'paced-breathing' });
+  });
+
+  it('starts another skill from its row', async () => {
+    await openRightNow();
+    await rateSubject('A conflict', 2);
+
+    await pressControl(/^DEAR MAN,/);
+
+    expect(getCurrentRoute().params).toEqual({ worksheetId: 'dear-man' });
+  });
+
+  it('leads with a skill that has helped, and shows its count', async () => {
+    await openRightNow({ days: [5, 4, 7, 3].map((rating) => ({ skills: { stop: { rating } } })) });
+
+    await rateSubject('Anger', 4);
+
+    expect(await screen.findByRole('button', { name: 'Start STOP' })).toBeOnTheScreen();
+    expect(screen.getByText('Helped you on 2 of 3 days')).toBeOnTheScreen();
+  });
+
+  it('shows crisis help first for a life-threatening urge, before any strength', async () => {
+    await openRightNow();
+    await pressControl('An urge');
+
+    await pressControl('Suicide', 'radio');
+
+    const controls = screen.getAllByRole('button', { name: /^(My safety plan|Call 988|Start )/ });
+    expect(controls).toHaveLength(3);
+    expect(controls[2]).toHaveAccessibleName('Start Paced breathing');
+  });
+
+  it('opens the Pros and Cons that the user wrote', async () => {
+    const buildExtraRows = (context) => [
+      buildSeedRow(context, 'journalEntries', 'own', {
+        date: context.today,
+        title: 'Pros and Cons',
+        body: '<p>To drink</p>',
+        mood: null,
+        worksheetId: 'pros-and-cons',
+        worksheetAnswers: { urge: 'To drink' },
+      }),
+    ];
+    await openRightNow({ buildExtraRows });
+    await pressControl('An urge');
+    await rateSubject('Alcohol or drugs', 2);
+
+    await pressControl(/^Your Pros and Cons/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'WorksheetResult',
+      params: { entryId: 'own' },
+    });
+  });
+});
+
+describe('the card', () => {
+  const buildShameCard = (rating) => [{ targets: { shame: { rating } } }];
+
+  it('records an emotion that is not on the card', async () => {
+    const app = await openRightNow();
+
+    await rateSubject('Anger', 4);
+
+    expect(screen.getByText('Your card keeps today’s highest: Anger 4.')).toBeOnTheScreen();
+    await waitForServerRows(app, 'entryTargets', [{ targetId: 'anger', rating: 4 }]);
+  });
+
+  it('keeps a higher rating', async () => {
+    await openRightNow({ days: buildShameCard(5) });
+
+    await rateSubject('Shame', 3);
+
+    expect(screen.getByText('Your card keeps today’s highest: Shame 5.')).toBeOnTheScreen();
+  });
+
+  it('restores the original rating on Undo after two raises', async () => {
+    await openRightNow({ days: buildShameCard(1) });
+    await rateSubject('Shame', 3);
+    await selectStrength(5);
+
+    await pressControl('Undo Shame 5');
+
+    expect(screen.getByText('Your card keeps today’s highest: Shame 1.')).toBeOnTheScreen();
+  });
+
+  it('keeps Undo available after another subject is chosen', async () => {
+    const app = await openRightNow();
+    await rateSubject('Anger', 4);
+    await pressControl('Fear', 'radio');
+
+    await pressControl('Undo Anger 4');
+
+    await waitForServerRows(app, 'entryTargets', [{ targetId: 'anger', rating: null }]);
+  });
+
+  it('does not record a strength of 0', async () => {
+    await openRightNow();
+
+    await rateSubject('Anger', 0);
+
+    expect(screen.queryByText(/^Your card keeps/)).toBeNull();
+  });
+
+  it('uses the card of the evening at 00:30', async () => {
+    const app = await openRightNow({ days: [{ mood: 2 }, null], now: '2026-01-09T00:30:00Z' });
+
+    await rateSubject('Anger', 4);
+
+    expect(screen.getByText('Your card keeps Thursday’s highest: Anger 4.')).toBeOnTheScreen();
+    await waitForServerRows(app, 'entryTargets', [{ date: addDays(app.today, -1) }]);
+  });
+
+  it('does not restore a deleted card', async () => {
+    await openRightNow({ days: buildShameCard(1) });
+    await pressControl('Close');
+    await pressControl(/^Delete this card/);
+    await navigateTo('RightNow');
+
+    await rateSubject('Anger', 4);
+
+    expect(screen.getByText(/^You deleted this day’s card/)).toBeOnTheScreen();
+  });
+});
+
+describe('after a skill', () => {
+  async function reachFollowUp() {
+    const app = await openRightNow();
+    await rateSubject('Anger', 4);
+    await finishPacedBreathing();
+    return app;
+  }
+
+  it('compares the two strengths without lowering the card', async () => {
+    await reachFollowUp();
+
+    await selectStrength(2);
+
+    expect(screen.getByLabelText('Anger, Before and after, from 4 to 2')).toBeOnTheScreen();
+    expect(screen.getByText('Your card keeps today’s highest: Anger 4.')).toBeOnTheScreen();
+  });
+
+  it('raises the card if the strength has risen', async () => {
+    const app = await reachFollowUp();
+
+    await selectStrength(5);
+
+    await waitForServerRows(app, 'entryTargets', [{ rating: 5 }]);
+  });
+
+  it('rates the skill that was used', async () => {
+    const app = await reachFollowUp();
+
+    await pressControl('Rate TIPP on my card');
+    await pressControl(/Used it, and it helped/, 'radio');
+
+    await waitForServerRows(app, 'entrySkills', [{ skillId: 'tipp', rating: 5 }]);
+  });
+
+  it.each([
+    [4, 'Start STOP'],
+    [2, 'Start Check the Facts'],
+  ])('offers another skill for the strength %i', async (strength, expectedLabel) => {
+    await reachFollowUp();
+    await selectStrength(strength);
+
+    await pressControl('Try another');
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+});
+
+describe('the note line', () => {
+  it('appends the line with the time', async () => {
+    const app = await openRightNow({ days: [{ note: 'Slept badly.' }] });
+    await rateSubject('Anger', 4);
+    await typeNoteLine(' Call with Dad ');
+
+    await pressControl('Add to my note');
+
+    await waitForServerRows(app, 'diaryEntries', [
+      { note: 'Slept badly.\n2:14 PM · Anger 4: Call with Dad' },
+    ]);
+  });
+
+  it('keeps the text if the note would be too long', async () => {
+    await openRightNow({ days: [{ note: 'a'.repeat(MAX_NOTE_LENGTH) }] });
+    await rateSubject('Anger', 4);
+    await typeNoteLine('Call with Dad');
+
+    await pressControl('Add to my note');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The most is 5000/);
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Call with Dad');
+  });
+
+  it('restores unsaved text after the app is killed', async () => {
+    const { services } = await openRightNow();
+    await rateSubject('Anger', 4);
+    await typeNoteLine('Call with Dad');
+
+    await restartApp(services);
+    await navigateTo('RightNow');
+    await rateSubject('Anger', 3);
+    await pressControl('Add a line to my note');
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Call with Dad');
+  });
+});
