@@ -1,2 +1,3 @@
+export * from './ratingRaises';
 export * from './subjects';
 export * from './suggestSkills';

@@ -1,5 +1,10 @@
 import { mergeStarterIds } from '../account/starterItems';
-import { keepUnseenCheckIns, keepValueUnit, markVoiceEntryMerged } from '../card/merge';
+import {
+  keepHigherRating,
+  keepUnseenCheckIns,
+  keepValueUnit,
+  markVoiceEntryMerged,
+} from '../card/merge';
 import type { EditableCollection } from '../rows/collections';
 import { applyFieldDefaults } from '../rows/defaults';
 import { isEqualValue, isTombstone, type ServerRow, type UntypedRow } from '../rows/row';
@@ -13,12 +18,14 @@ export interface MergeRuleInput {
   phoneRow: UntypedRow;
   /** The fields, other than text, that took the phone's value. */
   appliedFields: string[];
+  isRaiseOnly?: boolean;
 }
 
 /** Each returns the fields to override after the field-by-field merge. */
 const MERGE_RULES: Partial<Record<EditableCollection, (input: MergeRuleInput) => object>> = {
   users: mergeStarterIds,
   diaryEntries: markVoiceEntryMerged,
+  entryTargets: keepHigherRating,
   entrySkills: keepUnseenCheckIns,
   entryActivities: keepValueUnit,
 };
@@ -96,8 +103,8 @@ function applyWrite(serverRow: ServerRow, write: RowWrite, updatedAt: number): W
   }
   for (const field of [...appliedFields, ...mergedTextFields]) {
     row.updatedAt = Math.max(row.updatedAt, updatedAt);
-    // A conditional write leaves the edit time, so that an edit which has yet to sync still wins.
-    if (!write.isConditional)
+    // A conditional write or a raise leaves the edit time, so that an edit which has yet to sync still wins.
+    if (!write.isConditional && !write.isRaiseOnly)
       row.fieldUpdatedAt[field] = Math.max(row.fieldUpdatedAt[field] ?? 0, updatedAt);
   }
   if (mergedTextFields.length > 0 && isAddingText(write)) row.deletedAt = null;
@@ -107,6 +114,7 @@ function applyWrite(serverRow: ServerRow, write: RowWrite, updatedAt: number): W
     serverRow,
     phoneRow: write.row,
     appliedFields,
+    isRaiseOnly: write.isRaiseOnly,
   });
   return { row: { ...row, ...overrides }, displacedTexts };
 }

@@ -19,6 +19,7 @@ export interface RowWrite {
   textEditId?: string;
   /** See `RowEdit`. */
   isConditional?: boolean;
+  isRaiseOnly?: boolean;
 }
 
 /** One entry of the write queue. */
@@ -87,6 +88,7 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     );
   if (textFields.length > 0) write.textEditId = createShortId();
   if (edit.isConditional) write.isConditional = true;
+  if (edit.isRaiseOnly) write.isRaiseOnly = true;
   return write;
 }
 

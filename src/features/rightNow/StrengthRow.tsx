@@ -2,6 +2,7 @@ import { MAX_TARGET_RATING, type RightNowSubject } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingRow } from '@/components/ui';
+import { useServices } from '@/services';
 import { TARGET_GROUP_TONES, type Tone } from '@/theme';
 
 export const SUBJECT_TONES: Record<RightNowSubject['group'], Tone> = {
@@ -19,6 +20,7 @@ interface StrengthRowProps {
 /** A second tap on the chosen strength reports it again, and does not clear it. */
 export function StrengthRow({ subject, strength, onChange }: StrengthRowProps): ReactElement {
   const { t } = useTranslation('rightNow');
+  const { haptics } = useServices();
   return (
     <RatingRow
       label={t('strength')}
@@ -26,7 +28,10 @@ export function StrengthRow({ subject, strength, onChange }: StrengthRowProps): 
       tone={SUBJECT_TONES[subject.group]}
       value={strength}
       getRatingLabel={(rating) => t('strengthOption', { strength: rating })}
-      onChange={(rating) => onChange(rating ?? strength ?? 0)}
+      onChange={(rating) => {
+        haptics.playFeedback('selection');
+        onChange(rating ?? strength ?? 0);
+      }}
     />
   );
 }

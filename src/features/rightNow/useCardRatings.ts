@@ -1,18 +1,17 @@
-import { getEntryItemId, type TargetItem } from '@midpath/core';
+import {
+  buildRaiseEdits,
+  buildRaiseUndoEdits,
+  getEntryItemId,
+  isLiveRow,
+  type RatingRaise,
+  type TargetItem,
+} from '@midpath/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardDate, useSaveAnswer, useToast } from '@/hooks';
+import { useCardDate, useSaveEdits, useToast } from '@/hooks';
 import { selectRow, useAppStore, useRowsInRange } from '@/store';
 
 const COLLECTIONS = ['diaryEntries', 'entryTargets'] as const;
-
-export interface RatingRaise {
-  date: string;
-  target: TargetItem;
-  /** The rating before this screen first raised it. */
-  previousRating: number | null;
-  rating: number;
-}
 
 export interface CardRatings {
   date: string;
@@ -31,20 +30,17 @@ export function useCardRatings(): CardRatings {
   const store = useAppStore();
   const showToast = useToast();
   const date = useCardDate();
-  const saveAnswer = useSaveAnswer(date);
+  const saveEdits = useSaveEdits();
   const { rows } = useRowsInRange(COLLECTIONS, { startDate: date, endDate: date });
   const [raisesByTargetId, setRaisesByTargetId] = useState<Record<string, RatingRaise>>({});
-  const isCardDeleted = rows.diaryEntries.some(({ deletedAt }) => deletedAt !== null);
+  const [entry] = rows.diaryEntries;
+  const isCardDeleted = entry !== undefined && !isLiveRow(entry);
   const raises = Object.values(raisesByTargetId).filter(
     (raise) => raise.date === date && raise.rating === getRating(raise.target),
   );
 
   function getRating({ id }: TargetItem): number | null {
     return selectRow(store.getState(), 'entryTargets', getEntryItemId(date, id))?.rating ?? null;
-  }
-
-  function saveRating(target: TargetItem, rating: number | null): Promise<boolean> {
-    return saveAnswer({ type: 'target', target, changes: { rating } });
   }
 
   async function raiseRating(target: TargetItem, strength: number): Promise<void> {
@@ -54,11 +50,12 @@ export function useCardRatings(): CardRatings {
     const previousRating = earlierRaise ? earlierRaise.previousRating : currentRating;
     const raise = { date, target, previousRating, rating: strength };
     setRaisesByTargetId((current) => ({ ...current, [target.id]: raise }));
-    await saveRating(target, strength);
+    await saveEdits(buildRaiseEdits(raise, entry));
   }
 
-  async function undoRaise({ target, previousRating }: RatingRaise): Promise<void> {
-    if (await saveRating(target, previousRating)) showToast({ message: t('card.undone') });
+  async function undoRaise(raise: RatingRaise): Promise<void> {
+    if (await saveEdits(buildRaiseUndoEdits(raise, entry)))
+      showToast({ message: t('card.undone') });
   }
 
   return { date, isCardDeleted, raises, getRating, raiseRating, undoRaise };

@@ -40,7 +40,8 @@ async function rateSubject(label, strength) {
 
 async function finishPacedBreathing() {
   await pressControl('Start Paced breathing');
-  await pressControl('Close');
+  await pressControl('Finish');
+  await pressControl('Done');
 }
 
 async function typeNoteLine(text) {
@@ -105,7 +106,7 @@ describe('suggestions', () => {
         body: '<p>To drink</p>',
         mood: null,
         worksheetId: 'pros-and-cons',
-        worksheetAnswers: { urge: 'To drink' },
+        worksheetAnswers: JSON.stringify({ urge: { type: 'text', text: 'To drink' } }),
       }),
     ];
     await openRightNow({ buildExtraRows });
@@ -170,7 +171,8 @@ describe('the card', () => {
   });
 
   it('uses the card of the evening at 00:30', async () => {
-    const app = await openRightNow({ days: [{ mood: 2 }, null], now: '2026-01-09T00:30:00Z' });
+    const eveningCard = { mood: 2, updatedAt: Date.parse('2026-01-08T22:00:00Z') };
+    const app = await openRightNow({ days: [eveningCard, null], now: '2026-01-09T00:30:00Z' });
 
     await rateSubject('Anger', 4);
 

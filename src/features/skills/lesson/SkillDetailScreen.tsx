@@ -13,7 +13,7 @@ import { CardToggleButton, ExerciseList, LessonFooter } from './LessonActions';
 import { BuiltInSkillLesson, CustomSkillLesson } from './SkillLesson';
 import { SkillRecordCard } from './SkillRecordCard';
 
-const COLLECTIONS = ['skills', 'cardSkills', 'diaryEntries', 'entrySkills'] as const;
+const COLLECTIONS = ['users', 'diaryEntries', 'entrySkills'] as const;
 
 export function SkillDetailScreen({ route }: ScreenProps<'SkillDetail'>): ReactElement {
   const { t } = useTranslation('skills');
