@@ -102,6 +102,7 @@ describe('suggestions', () => {
     const buildExtraRows = (context) => [
       buildSeedRow(context, 'journalEntries', 'own', {
         date: context.today,
+        kind: 'freeText',
         title: 'Pros and Cons',
         body: '<p>To drink</p>',
         mood: null,
