@@ -1,3 +1,4 @@
 export * from './CrisisFirstRow';
 export * from './LoadState';
+export * from './MergedTextNotice';
 export * from './UpdateNotice';

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Overlay, useOverlayFocus } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { VStack } from './Stack';
 import { Text } from './Text';
 import { useEnterAnimation } from './useEnterAnimation';
@@ -41,7 +41,7 @@ export function Dialog({
         onAccessibilityEscape={onClose}
         style={[styles.dialog, { marginVertical: insets.top + spacing.lg }, enterStyle]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <OverlayScrollView contentStyle={styles.content}>
           <VStack ref={headingRef} accessible gap="sm">
             <Text variant="subtitle" role="heading" align="center">
               {title}
@@ -57,7 +57,7 @@ export function Dialog({
             ))}
             <Button variant="tinted" label={closeLabel ?? t('cancel')} onPress={onClose} />
           </VStack>
-        </ScrollView>
+        </OverlayScrollView>
       </Animated.View>
     </Overlay>
   );

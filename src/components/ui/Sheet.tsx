@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay, useOverlayFocus } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { Title } from './Title';
@@ -48,9 +48,7 @@ export function Sheet({ title, overline, onClose, footer, children }: SheetProps
           </VStack>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </HStack>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
         {footer !== undefined && (
           <VStack gap="sm" style={styles.footer}>
             {footer}

@@ -5,7 +5,7 @@ import { Background, MessageScreen } from '@/components/layout';
 import { EmptyState } from '@/components/ui';
 import { useTheme } from '@/theme';
 
-const QUIET_PERIOD_MS = 500;
+const SPINNER_DELAY_MS = 500;
 
 /** Only the background during a normal launch. A slow one gets a spinner and the way to Crisis. */
 export function LoadingScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function LoadingScreen(): ReactElement {
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), QUIET_PERIOD_MS);
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 

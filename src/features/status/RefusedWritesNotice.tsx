@@ -1,9 +1,10 @@
-import { getLocalDate, type Operation } from '@midpath/core';
+import { getLocalDate, inferRefusalReason, type Operation } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice } from '@/components/ui';
+import { useSubscription } from '@/hooks';
 import { useServices } from '@/services';
-import { useAccount } from '@/store';
+import { useAccount, useAppSelector } from '@/store';
 import { describeOperations, getOperationCardDate } from './describeOperations';
 import { FutureCardNotice } from './FutureCardNotice';
 
@@ -11,6 +12,8 @@ export function RefusedWritesNotice({ operations }: { operations: Operation[] })
   const { t } = useTranslation(['status', 'common']);
   const account = useAccount();
   const { clock } = useServices();
+  const { isSubscribed } = useSubscription();
+  const isAccessRefused = useAppSelector((state) => state.account.isAccessRefused);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardOperations(): Promise<void> {
@@ -27,13 +30,14 @@ export function RefusedWritesNotice({ operations }: { operations: Operation[] })
     return <FutureCardNotice futureDate={futureDate} serverToday={serverToday} />;
 
   const items = describeOperations(operations);
+  const reason = inferRefusalReason(operations, { isAccessRefused, isSubscribed, serverToday });
   return (
     <>
       <Notice
         tone="accent"
         icon="sync-outline"
         title={t('refused.title', { count: operations.length })}
-        message={t('refused.message', { items })}
+        message={t('refused.message', { items, reason: t(`refused.reasons.${reason}`) })}
         actions={[
           { label: t('common:retry'), onPress: () => account.retryRefusedOperations() },
           { label: t('refused.discard'), onPress: () => setIsConfirming(true) },

@@ -2,11 +2,13 @@ import { ALL_DATES } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, Icon, Notice, Text, type IconName } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
 import { formatDate } from '@/i18n';
-import { useAccount, useAppSelector, useIsOnline, type RootState } from '@/store';
+import { useAccount, useAppSelector, useIsOnline, useRows, type RootState } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
 import { DamagedStorageNotice } from './DamagedStorageNotice';
 import { RefusedWritesNotice } from './RefusedWritesNotice';
+import { UnmergedTextNotice } from './UnmergedTextNotice';
 
 /** Returns the date back to which every collection is restored, or undefined once the restore is complete. */
 function selectRestoreBoundary(state: RootState): string | undefined {
@@ -28,6 +30,7 @@ export function SyncBanner(): ReactElement | null {
     (state) => state.account.hasSyncError && state.account.pendingOperationCount > 0,
   );
   const restoreBoundary = useAppSelector(selectRestoreBoundary);
+  const [unmergedText] = useRows('unmergedTexts');
 
   if (hasSaveFailed) {
     return (
@@ -41,11 +44,13 @@ export function SyncBanner(): ReactElement | null {
   }
   if (hasDamagedStorage) return <DamagedStorageNotice />;
   if (refusedOperations.length > 0) return <RefusedWritesNotice operations={refusedOperations} />;
+  if (unmergedText) return <UnmergedTextNotice key={unmergedText.id} row={unmergedText} />;
   if (!isOnline) return <StatusLine icon="cloud-offline-outline" message={t('offline')} />;
   if (isPushFailing) return <StatusLine icon="cloud-offline-outline" message={t('unreachable')} />;
   if (restoreBoundary)
     return (
       <StatusLine
+        isProgress
         icon="cloud-download-outline"
         message={t('restoring', { month: formatDate(restoreBoundary, 'monthYear') })}
       />
@@ -53,11 +58,18 @@ export function SyncBanner(): ReactElement | null {
   return null;
 }
 
-function StatusLine({ icon, message }: { icon: IconName; message: string }): ReactElement {
+interface StatusLineProps {
+  icon: IconName;
+  message: string;
+  /** Its message changes too often to announce. */
+  isProgress?: boolean;
+}
+
+function StatusLine({ icon, message, isProgress = false }: StatusLineProps): ReactElement {
   const backgroundColor = useTheme().colors.track;
+  useAnnouncement(isProgress ? undefined : message);
   return (
     <HStack
-      aria-live="polite"
       justify="center"
       gap="sm"
       style={{

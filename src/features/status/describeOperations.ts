@@ -1,13 +1,25 @@
-import { isCardCollection, type Operation, type RowWrite } from '@midpath/core';
+import {
+  getRowName,
+  isCardCollection,
+  type EditableCollection,
+  type Operation,
+  type RowWrite,
+} from '@midpath/core';
 import { formatDate, i18n } from '@/i18n';
 
-function describeWrite({ collection, row }: RowWrite): string {
+/** Names a row by its kind, such as "a target" or "the card for Jan 9". */
+export function describeRow(collection: EditableCollection, date: unknown): string {
   return isCardCollection(collection)
-    ? i18n.t('status:refused.card', { date: formatDate(String(row.date), 'monthDay') })
+    ? i18n.t('status:refused.card', { date: formatDate(String(date), 'monthDay') })
     : i18n.t(`status:refused.items.${collection}`);
 }
 
-/** Names what `operations` change, such as "a target, the card for Jan 9". */
+function describeWrite({ collection, row }: RowWrite): string {
+  const item = describeRow(collection, row.date);
+  const name = isCardCollection(collection) ? undefined : getRowName(row);
+  return name === undefined ? item : i18n.t('status:refused.namedItem', { item, name });
+}
+
 export function describeOperations(operations: readonly Operation[]): string {
   return [...new Set(operations.flatMap(({ writes }) => writes.map(describeWrite)))].join(', ');
 }

@@ -8,13 +8,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, EmptyState } from '@/components/ui';
 import { useSaveEdits } from '@/hooks';
-import { useAccount } from '@/store';
+import { getNoteDraftKey, useAccount } from '@/store';
 
 export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
   const { t } = useTranslation('today');
   const account = useAccount();
   const saveEdits = useSaveEdits();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function replaceCard(): Promise<void> {
+    await account.drafts.setDraft(getNoteDraftKey(card.date), undefined);
+    await saveEdits(buildCardReplaceEdits(card, account.getServerNow()));
+  }
+
   return (
     <>
       <EmptyState
@@ -32,7 +38,7 @@ export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
           title={t('deleted.confirmTitle')}
           message={t('deleted.confirmMessage')}
           confirmLabel={t('deleted.confirm')}
-          onConfirm={() => saveEdits(buildCardReplaceEdits(card, account.getServerNow()))}
+          onConfirm={replaceCard}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,14 +1,23 @@
+import { MAX_NOTE_LENGTH, type NoteDraft } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, Text } from '@/components/ui';
-import { selectRow, useAppSelector } from '@/store';
+import { getNoteDraftKey, selectRow, useAppSelector, useDraft, type Draft } from '@/store';
 
-/** Follows the date in a card's overline. It is absent until the day has an entry. */
+/** Returns the status of a note that is not on its card yet, or null if there is none. */
+function getDraftStatus({ value, isUnsaved }: Draft<NoteDraft>): 'draft' | 'failed' | null {
+  if (!value || value.text === value.baseNote) return null;
+  return isUnsaved || value.text.length > MAX_NOTE_LENGTH ? 'failed' : 'draft';
+}
+
+/** Follows the date in a card's overline. It is absent until the day has an entry or a draft. */
 export function SaveStatus({ date }: { date: string }): ReactElement | null {
-  const { t } = useTranslation('today');
-  const status = useAppSelector((state) =>
+  const { t } = useTranslation('status');
+  const draftStatus = getDraftStatus(useDraft(getNoteDraftKey(date)));
+  const entryStatus = useAppSelector((state) =>
     selectRow(state, 'diaryEntries', date)?.deletedAt === null ? state.account.saveStatus : null,
   );
+  const status = entryStatus === 'failed' ? entryStatus : (draftStatus ?? entryStatus);
   if (status === null) return null;
   return (
     <HStack gap="xs">

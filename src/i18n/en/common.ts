@@ -29,6 +29,7 @@ export const common = {
   archivedLabel: '{{label}} (archived)',
   saveFailed: 'That didn’t save. Your phone may be out of space.',
   saveRejected: 'We couldn’t save that, so nothing was changed.',
+  mergedText: 'This was also written on another phone. Both versions are here.',
   notRefreshed: 'Done. This screen will catch up when you reconnect.',
   update: {
     title: 'This needs an update',

@@ -2,7 +2,23 @@ export const status = {
   offline: 'You’re offline. Everything is saved on this phone.',
   unreachable: 'Saved on this phone. It will sync when we can reach Midpath.',
   restoring: 'Restoring your history, now back to {{month}}',
+  saveStatus: { saving: 'Saving', saved: 'Saved', draft: 'Draft', failed: 'Not saved' },
+  unmergedText: {
+    title: 'Two versions didn’t fit together',
+    message: 'Two phones changed {{item}}. One version is there, and we’ve kept the other for you.',
+    open: 'Read it',
+    sheetTitle: 'The other version',
+    keep: 'Keep it in my journal',
+    kept: 'Saved in your journal',
+    discard: 'Discard it',
+    discarded: 'Discarded',
+  },
   backup: {
+    draftsTitle: 'What you’ve saved is backed up.',
+    draftsMessage_one: '1 draft is only on this phone until you finish it.',
+    draftsMessage_other: '{{count}} drafts are only on this phone until you finish them.',
+    unknownTitle: 'We can’t check your backup.',
+    unknownMessage: 'Nothing on this phone is waiting to be sent. We’ll keep trying.',
     syncedTitle: 'Everything is backed up.',
     syncedMessage: 'Private until you choose to share it.',
     pendingTitle: 'Waiting to back up.',
@@ -16,8 +32,14 @@ export const status = {
   refused: {
     title_one: '1 change hasn’t synced',
     title_other: '{{count}} changes haven’t synced',
-    message:
-      'Midpath didn’t accept: {{items}}. It’s still on this phone, and everything else is syncing.',
+    message: 'Midpath didn’t accept {{items}}. {{reason}} It’s still on this phone.',
+    namedItem: '{{item}} (“{{name}}”)',
+    reasons: {
+      noAccess: 'Your account isn’t accepting changes.',
+      needsSubscription: 'Adding it needs a subscription.',
+      futureDate: 'It’s dated in the future, so check your phone’s date.',
+      unknown: 'It didn’t pass our checks, and updating the app may help.',
+    },
     discard: 'Discard',
     confirmTitle: 'Discard what didn’t sync?',
     confirmMessage: 'This removes your unsynced changes to: {{items}}. It can’t be undone.',
@@ -69,9 +91,9 @@ export const status = {
     repair: 'Repair',
   },
   repair: {
-    title: 'Download your entries again?',
+    title: 'Download what’s damaged again?',
     message:
-      'This removes anything on this phone that is damaged beyond reading, and restores your entries from your account. Damaged changes that never synced can’t be recovered.',
+      'This removes only what is damaged beyond reading, and restores it from your account once you’re online. Damaged changes that never synced can’t be recovered.',
     confirm: 'Download again',
   },
   crash: {

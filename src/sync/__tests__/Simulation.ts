@@ -1,4 +1,4 @@
-import { addDays, createSeededRandom, DAY_MS, MINUTE_MS } from '@midpath/core';
+import { addDays, CARD_COLLECTIONS, createSeededRandom, DAY_MS, MINUTE_MS } from '@midpath/core';
 import { FakeServer } from '@dev/fakes/FakeServer';
 import { seedAccount } from '@tests/support/seedAccount';
 import { checkInByVoice, editCard, editJournalEntry, reorderSkills } from './simulatedEdits';
@@ -55,10 +55,11 @@ export class Simulation {
     this.heldResponses.splice(0).forEach((release) => release());
   }
 
-  purgeDeletedRows() {
-    for (const date of this.dates) {
-      if (this.server.readRow(this.uid, 'diaryEntries', date)?.deletedAt)
-        this.discardedDates.add(date);
+  async purgeDeletedRows() {
+    for (const collection of CARD_COLLECTIONS) {
+      for (const row of await this.server.listRows(this.uid, collection)) {
+        if (row.deletedAt) this.discardedDates.add(row.date);
+      }
     }
     this.server.purgeDeletedRows(this.uid);
   }

@@ -1,16 +1,21 @@
 import { addDays, DATED_COLLECTIONS, DAY_MS, getMonth } from '@midpath/core';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { BackendError } from '@/services';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { FakeServer } from '@dev/fakes/FakeServer';
 import {
   launchApp,
   navigateTo,
+  openTab,
   pressControl,
   restartApp,
+  typeText,
   waitForServerRows,
 } from '@tests/support/launchApp';
 
-function failStorage() {
-  throw new Error('simulated storage failure');
+function failStorage(key) {
+  if (key.startsWith('midpath/')) throw new Error('simulated storage failure');
 }
 
 it('says that the phone is offline', async () => {
@@ -81,7 +86,7 @@ describe('a failed save', () => {
     return services;
   }
 
-  it('says so and keeps the answer', async () => {
+  it('shows Not saved and keeps the answer', async () => {
     await failToSaveMood();
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
@@ -126,6 +131,72 @@ describe('a refused write', () => {
       expect(screen.getByRole('radio', { name: 'Mood 3, Okay' })).not.toBeChecked(),
     );
   });
+});
+
+it('names a refused item and the reason', async () => {
+  const { server, services, uid } = await launchApp({ account: { subscription: 'active' } });
+  server.shouldRefuse = ({ collection }) => collection === 'crisisItems';
+  await navigateTo('CrisisItemEditor');
+  await typeText('Title', 'Call home');
+  await pressControl('Save');
+  const [entitlement] = await server.listRows(uid, 'entitlements');
+
+  server.writeRow('entitlements', { ...entitlement, active: false, expiresAt: 1 });
+  await restartApp(services);
+
+  expect(
+    await screen.findByText(/a crisis item \(“Call home”\). Adding it needs a subscription/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a toast above the tab bar’s banner', async () => {
+  const { services } = await launchApp();
+  fireEvent(screen.getByRole('tab', { name: 'Today' }), 'layout', {
+    nativeEvent: { layout: { height: 240 } },
+  });
+  services.plainStorage.beforeWrite = failStorage;
+
+  await pressControl('Mood 3, Okay', 'radio');
+
+  await screen.findByText(/^That didn’t save/);
+  const bottoms = screen.root.findAll(({ props }) => StyleSheet.flatten(props.style)?.bottom > 240);
+  expect(within(bottoms[0]).getByText(/^That didn’t save/)).toBeOnTheScreen();
+});
+
+it('announces a banner to the screen reader', async () => {
+  const { services } = await launchApp();
+
+  act(() => services.network.setOnline(false));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^You’re offline/),
+  );
+});
+
+it('does not claim a backup while the server refuses the account', async () => {
+  const { services } = await launchApp();
+  services.requests.intercept = () => Promise.reject(new BackendError('refused'));
+
+  await restartApp(services);
+  await openTab('You');
+
+  expect(await screen.findByText('We can’t check your backup.')).toBeOnTheScreen();
+});
+
+it('moves a text that a merge had no room for to the journal', async () => {
+  const fields = { source: 'crisisItems', sourceDate: null, text: 'Other steps', isHtml: false };
+  const app = await launchApp({
+    account: {
+      buildExtraRows: (context) => [buildSeedRow(context, 'unmergedTexts', 'text', fields)],
+    },
+  });
+
+  await pressControl('Read it');
+  await pressControl('Keep it in my journal');
+
+  await waitForServerRows(app, 'journalEntries', [
+    { body: expect.stringContaining('Other steps') },
+  ]);
 });
 
 it('moves a card that a fast clock dated next year to today', async () => {

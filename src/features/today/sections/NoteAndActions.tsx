@@ -7,7 +7,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { MergedTextNotice } from '@/components/states';
 import { Button, Card, ListRow, RowGroup, TextField } from '@/components/ui';
+import { BringToSessionButton } from '@/features/topics';
 import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { selectCard, useAccount, useAppSelector, useAppStore } from '@/store';
@@ -45,6 +47,8 @@ export function NoteAndActions({
               : undefined
           }
         />
+        <MergedTextNotice collection="diaryEntries" id={date} />
+        <BringToSessionButton text={note.text} sourceDate={date} />
       </Card>
       <SaveCardButton date={date} commitNote={note.commitText} />
       <RowGroup>
