@@ -104,6 +104,7 @@ it.each([
   ['diaryEntries', { mood: -1 }],
   ['diaryEntries', { mood: 2.5 }],
   ['diaryEntries', { source: 'portal' }],
+  ['diaryEntries', { isFinished: 'yes' }],
   ['diaryEntries', { date: '2026-03-08' }],
   ['diaryEntries', { id: '2026-02-30', date: '2026-02-30' }],
   ['diaryEntries', { deletedAt: 0 }],

@@ -95,3 +95,27 @@ test('first use', async ({ app }) => {
   await app.pressControl('Make my plan');
   await app.captureScreen('safety-plan-editor-empty');
 });
+
+test('the printed plan, and Crisis while locked', async ({ app, page }) => {
+  await app.signIn({ hasWriting: true });
+  await app.navigateTo('SafetyPlan');
+  await app.pressControl('Print or send as a PDF');
+  const printedPage = await page.context().newPage();
+  await printedPage.setViewportSize({ width: 720, height: 960 });
+  await printedPage.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
+  await printedPage.screenshot({ path: 'screenshots/safety-plan-pdf.png' });
+  await printedPage.close();
+
+  await app.navigateTo('Settings');
+  await app.pressControl(/^App lock/, 'switch');
+  await expect(app.getControl(/^App lock/, 'switch')).toBeChecked();
+  await page.evaluate(() => {
+    midpathDev.services.deviceLock.result = 'refused';
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await app.pressControl('I need help now');
+  await app.captureScreen('crisis-locked');
+});

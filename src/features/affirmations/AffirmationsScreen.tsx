@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Icon, ListRow, RowGroup } from '@/components/ui';
 import { PermissionNotice, useAffirmationScheduleSummary } from '@/features/reminders';
-import { usePaidFeature, type ScreenProps } from '@/hooks';
+import { usePaidFeature, useRefresh, type ScreenProps } from '@/hooks';
 import { useRows } from '@/store';
 import { AFFIRMATIONS } from '@content/affirmations';
 import { AffirmationPanel } from './AffirmationPanel';
@@ -12,17 +12,21 @@ import { ScheduleSheet } from './ScheduleSheet';
 import { ThemeBrowser } from './ThemeBrowser';
 import { useDailyAffirmation } from './useDailyAffirmation';
 
+const COLLECTIONS = ['affirmationSchedules'] as const;
+
 export function AffirmationsScreen({ route }: ScreenProps<'Affirmations'>): ReactElement {
   const { t } = useTranslation('affirmations');
   const dailyAffirmation = useDailyAffirmation();
   const tappedAffirmation = AFFIRMATIONS.find(({ id }) => id === route.params?.affirmationId);
   const [schedule] = useRows('affirmationSchedules');
   const summary = useAffirmationScheduleSummary();
-  const { isUnlocked, openPaywall } = usePaidFeature('affirmationReminders');
+  const { isUnlocked, runIfUnlocked } = usePaidFeature('affirmationReminders');
   const [isEditing, setIsEditing] = useState(false);
   // After a subscription ends, the daily count can stay or fall, but not rise.
   const maxPerDay = isUnlocked ? MAX_AFFIRMATIONS_PER_DAY : (schedule?.perDay ?? 0);
   const isLocked = maxPerDay === 0;
+  const openEditor = (): void => setIsEditing(true);
+  useRefresh(COLLECTIONS);
 
   return (
     <StackScreen title={t('title')}>
@@ -40,7 +44,7 @@ export function AffirmationsScreen({ route }: ScreenProps<'Affirmations'>): Reac
           trailing={
             isLocked ? <Icon name="lock-closed-outline" tone="secondary" size={18} /> : undefined
           }
-          onPress={isLocked ? openPaywall : () => setIsEditing(true)}
+          onPress={isLocked ? () => runIfUnlocked(openEditor) : openEditor}
         />
       </RowGroup>
       <ThemeBrowser />

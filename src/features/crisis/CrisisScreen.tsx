@@ -39,7 +39,7 @@ export function CrisisScreen(): ReactElement {
     >
       <CrisisContacts />
       {session.isLocked && <UnlockCard />}
-      <SectionHeader title={t('rightNow')} />
+      <SectionHeader title={t('startHere')} />
       <RowGroup>
         {hasPlan && <SafetyPlanRow hasPlan />}
         {guideRows.slice(0, FEATURED_GUIDE_COUNT)}

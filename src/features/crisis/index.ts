@@ -52,4 +52,3 @@ export { useCrisisLine } from './lines/useCrisisLine';
 export { removeCrisisCopy } from './personalContent/crisisCopy';
 export { CrisisCopySync } from './personalContent/CrisisCopySync';
 export { useHasPersonalCrisisContent } from './personalContent/useAccountContent';
-export { SafetyPlanRow } from './safetyPlan/SafetyPlanRow';

@@ -43,7 +43,7 @@ export const assessments = {
       'You said that you’ve had thoughts of being better off dead, or of hurting yourself. That matters, whatever your total. Your answer alerts nobody, so they need to hear it from you.',
     earlierMessage:
       'On this date you said that you’d had thoughts of being better off dead, or of hurting yourself. If you still do, or haven’t told anyone, they need to hear it from you.',
-    totalNote: 'This total doesn’t measure how safe you are.',
+    totalNote: 'This total isn’t a measure of safety.',
     previousTotal: 'It was {{previousTotal}} on {{date}}.',
     listLabel: 'One to talk about',
   },

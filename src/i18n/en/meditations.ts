@@ -75,7 +75,7 @@ export const meditations = {
   timer: {
     title: 'Silent timer',
     summary: 'A bell to begin and a bell to end',
-    hint: 'You can lock your phone. The bell rings at your media volume.',
+    hint: 'The bell rings even if you lock your phone.',
     decrease: 'One minute less',
     increase: 'One minute more',
     start: 'Start',

@@ -94,6 +94,15 @@ it.each([/^STOP/, /^Paced breathing/, /^Cool water/])(
   },
 );
 
+it('pauses paced breathing while the crisis line is open', async () => {
+  await openGuide(/^Paced breathing/);
+
+  await pressControl('Talk to someone now');
+  await pressControl('Close');
+
+  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});
+
 it('keeps the screen awake until the guide closes', async () => {
   const { keepScreenAwake } = await openGuide(/^Paced breathing/);
   const releaseScreen = keepScreenAwake.mock.results[0].value;

@@ -26,6 +26,7 @@ export function BreathingGuide({ guide, onFinish }: GuideProps): ReactElement {
   return (
     <GuideFrame
       guide={guide}
+      onOpenContacts={() => setIsRunning(false)}
       isFooterAlwaysPinned
       footer={
         <GuideButtons

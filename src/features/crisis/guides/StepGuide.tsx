@@ -1,21 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Artwork, Icon, SegmentedBar, Text, VStack } from '@/components/ui';
+import { SegmentedBar, Text, VStack } from '@/components/ui';
 import { useHardwareBack } from '@/hooks';
 import { useServices } from '@/services';
-import { ON_ARTWORK_COLOR, spacing } from '@/theme';
+import { spacing } from '@/theme';
+import { GuideArtwork } from './GuideArtwork';
 import { GuideButtons } from './GuideButtons';
 import type { GuideProps } from './GuideProps';
 import { GuideFrame } from './GuideFrame';
-import { GUIDE_APPEARANCE } from './guideAppearance';
-import { StepContent, useStepArtworkSize } from './StepContent';
+import { StepContent } from './StepContent';
 
 export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
   const { t } = useTranslation(['crisis', 'common']);
   const { haptics } = useServices();
-  const artworkSize = useStepArtworkSize();
   const [stepIndex, setStepIndex] = useState(0);
-  const { icon, palette } = GUIDE_APPEARANCE[guide.id];
   const step = guide.steps[stepIndex];
   const stepCount = guide.steps.length;
   const progressLabel = t('guide.stepCount', { step: stepIndex + 1, total: stepCount });
@@ -39,17 +37,18 @@ export function StepGuide({ guide, onFinish }: GuideProps): ReactElement {
       footer={
         <GuideButtons
           primary={{ label: t('guide.next'), onPress: showNextStep }}
-          secondary={
-            stepIndex > 0 ? { label: t('common:back'), onPress: showPreviousStep } : undefined
-          }
+          // Back is always there, so that it never appears under a finger that was tapping Next.
+          secondary={{
+            label: t('common:back'),
+            disabled: stepIndex === 0,
+            onPress: showPreviousStep,
+          }}
         />
       }
     >
       {step && (
         <StepContent step={step}>
-          <Artwork size={artworkSize} palette={palette}>
-            <Icon name={icon} size={artworkSize / 4} color={ON_ARTWORK_COLOR} />
-          </Artwork>
+          <GuideArtwork guideId={guide.id} />
         </StepContent>
       )}
       <VStack gap="sm" style={{ paddingHorizontal: spacing.xxl }}>

@@ -1,11 +1,13 @@
 import type { BuiltInCrisisItem } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, RowGroup, Text, VStack } from '@/components/ui';
+import { Button, RowGroup, VStack } from '@/components/ui';
 import { CrisisContacts } from '../CrisisContacts';
 import { usePersonalContent } from '../personalContent/usePersonalContent';
 import { SafetyPlanRow } from '../safetyPlan/SafetyPlanRow';
+import { GuideArtwork } from './GuideArtwork';
 import { GuideFrame } from './GuideFrame';
+import { StepContent } from './StepContent';
 
 interface SuicideCheckProps {
   guide: BuiltInCrisisItem;
@@ -42,16 +44,20 @@ export function SuicideCheck({
     );
   }
   return (
-    <GuideFrame guide={guide} title={t('guide.cautionTitle')} subtitle={t('suicideCheck.caution')}>
-      <Card>
-        <Text variant="subtitle" role="heading">
-          {t('suicideCheck.question')}
-        </Text>
+    <GuideFrame
+      guide={guide}
+      footer={
         <VStack gap="sm">
           <Button label={t('suicideCheck.yes')} onPress={() => setHasSuicidalThoughts(true)} />
-          <Button variant="tinted" label={t('suicideCheck.no')} onPress={onContinue} />
+          <Button variant="card" label={t('suicideCheck.no')} onPress={onContinue} />
         </VStack>
-      </Card>
+      }
+    >
+      <StepContent
+        step={{ instruction: t('suicideCheck.question'), detail: t('suicideCheck.caution') }}
+      >
+        <GuideArtwork guideId={guide.id} />
+      </StepContent>
     </GuideFrame>
   );
 }

@@ -31,6 +31,7 @@ export function buildPlanPdf(
     ...buildTextBlocks('bullet', items.map(formatPlanItem).join('\n')),
   ]);
   const blocks = [
+    ...buildTextBlocks('title', t('plan.title')),
     ...buildTextBlocks('body', t('plan.subtitle')),
     ...stepBlocks,
     ...buildTextBlocks('heading', t('moreHelp')),

@@ -23,6 +23,7 @@ export function PlayerScreen(): ReactElement {
   const meditation = usePlayback((playback) => playback.meditation);
   if (!meditation) return <StackScreen backIcon="chevron-down" />;
   const { id, title, theme, teacher, durationSec } = meditation;
+  const duration = formatDuration(durationSec);
 
   return (
     <StackScreen
@@ -36,11 +37,9 @@ export function PlayerScreen(): ReactElement {
     >
       <PlayerArtwork theme={theme} />
       <VStack gap="xs">
-        <Text
-          variant="overline"
-          tone="secondary"
-          align="center"
-        >{`${t(`themes.${theme}`)} · ${formatDuration(durationSec)}`}</Text>
+        <Text variant="overline" tone="secondary" align="center">
+          {isTimer(meditation) ? duration : `${t(`themes.${theme}`)} · ${duration}`}
+        </Text>
         {title.length <= MAX_LARGE_TITLE_LENGTH ? (
           <Title align="center">{title}</Title>
         ) : (

@@ -2,8 +2,8 @@ import { formatPlaybackTime } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text, VStack } from '@/components/ui';
-import { useClosePlayer, usePlayback } from '../state/hooks';
 import { PlayPauseButton } from '../player/PlayPauseButton';
+import { useClosePlayer, usePlayback } from '../state/hooks';
 
 export function TimerControls(): ReactElement {
   const { t } = useTranslation(['meditations', 'common']);
@@ -19,6 +19,7 @@ export function TimerControls(): ReactElement {
         aria-label={t('player.timeLeft', { time })}
         variant="display"
         font="regular"
+        style={{ fontVariant: ['tabular-nums'] }}
       >
         {time}
       </Text>

@@ -1,7 +1,7 @@
 import { MAX_TIMER_MINUTES } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, HStack, IconButton, Sheet, Text, VStack } from '@/components/ui';
+import { Button, Chip, HStack, IconButton, Sheet, Text, VStack } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
 import { updatePreferences, useAppDispatch, useAppSelector } from '@/store';
 import { sizes, spacing } from '@/theme';
@@ -10,6 +10,8 @@ import { useOpenMeditation } from '../state/hooks';
 import { buildTimer } from './buildTimer';
 
 const PRESET_MINUTE_COUNTS = [3, 5, 10, 15, 20, 30, 45, 60];
+/** Four to a row. */
+const PRESET_STYLE = { flexGrow: 1, minWidth: '22%' } as const;
 
 export function TimerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('meditations');
@@ -63,15 +65,18 @@ export function TimerSheet({ onClose }: { onClose: () => void }): ReactElement {
           onPress={() => setMinuteCount(minuteCount + 1)}
         />
       </HStack>
-      <ChipGroup
-        label={t('lengths.title')}
-        options={PRESET_MINUTE_COUNTS.map((value) => ({
-          value,
-          label: formatDuration(value * 60),
-        }))}
-        value={minuteCount}
-        onChange={setMinuteCount}
-      />
+      <HStack role="radiogroup" aria-label={t('lengths.title')} gap="sm" wrap>
+        {PRESET_MINUTE_COUNTS.map((presetCount) => (
+          <Chip
+            key={presetCount}
+            role="radio"
+            label={formatDuration(presetCount * 60)}
+            isSelected={presetCount === minuteCount}
+            style={PRESET_STYLE}
+            onPress={() => setMinuteCount(presetCount)}
+          />
+        ))}
+      </HStack>
       <Text variant="caption" tone="secondary" align="center">
         {t('timer.hint')}
       </Text>
