@@ -80,5 +80,6 @@ export default withLargerAsyncStorage({
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2460A' }],
     '@react-native-community/datetimepicker',
     '@sentry/react-native/expo',
+    './src/services/backend/withoutUrlCache.ts',
   ],
 });
