@@ -36,7 +36,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { offers, ...offersRequest } = usePlanOffers();
   const purchaseRequest = usePurchaseRequest();
   const restoreRequest = useRestoreRequest();
-  const [selectedPlan, setSelectedPlan] = useState<Plan>('month');
+  const [selectedPlan, setSelectedPlan] = useState<Plan>(purchaseRequest.resumedPlan ?? 'month');
   useCloseWhenSubscribed();
 
   const headline = route.params?.feature ?? 'general';

@@ -81,6 +81,34 @@ describe('the paywall', () => {
     expect(screen.getByRole('button', { name: 'Confirming your purchase' })).toBeDisabled();
   });
 
+  describe('reopened during a purchase', () => {
+    async function reopenDuringPurchase() {
+      const { services } = await openPaywall();
+      const storeResult = createDeferred();
+      services.billing.purchase = () => storeResult.promise;
+      await pressControl(/^Subscribe for/);
+      await pressControl('Close');
+      await navigateTo('Paywall');
+      return storeResult;
+    }
+
+    it('blocks a second purchase', async () => {
+      await reopenDuringPurchase();
+
+      expect(
+        await screen.findByRole('button', { name: 'Confirming your purchase' }),
+      ).toBeDisabled();
+    });
+
+    it('shows that purchase’s failure', async () => {
+      const storeResult = await reopenDuringPurchase();
+
+      await act(async () => storeResult.resolve(NO_ENTITLEMENT));
+
+      expect(await screen.findByText('That didn’t go through')).toBeOnTheScreen();
+    });
+  });
+
   it.each([
     ['purchaseFailed', 'That didn’t go through'],
     ['timeout', 'The store took too long'],
