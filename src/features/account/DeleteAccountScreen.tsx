@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, ConfirmDialog, ListRow, Notice, RowGroup, SectionHeader } from '@/components/ui';
-import { useRequest, useToast } from '@/hooks';
+import { useAppNavigation, useRequest, useToast } from '@/hooks';
 import { getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount, useSessionManager } from '@/store';
@@ -11,40 +11,38 @@ import { ExportDataRow } from './ExportDataRow';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
   const services = useServices();
   const sessionManager = useSessionManager();
   const { uid } = useAccount();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const deletion = useRequest(async () => {
-    await deleteAccount(services, sessionManager, uid);
-    showToast({ message: t('deletion.done') });
-  });
+  const deletion = useRequest(() => deleteAccount(services, sessionManager, uid));
+
+  async function runDeletion(): Promise<void> {
+    if (await deletion.run()) return showToast({ message: t('deletion.done') });
+    if (navigation.isFocused()) return;
+    showToast({
+      message: t('deletion.failedToast'),
+      action: { label: t('deletion.reopen'), onPress: () => navigation.navigate('DeleteAccount') },
+    });
+  }
 
   return (
     <StackScreen
       title={t('deletion.title')}
       subtitle={t('deletion.subtitle')}
       footer={
-        <>
-          {deletion.error && (
-            <Notice
-              tone="danger"
-              title={t('deletion.failedTitle')}
-              message={t('deletion.failedMessage', {
-                reason: getRequestErrorMessage(deletion.error),
-              })}
-            />
-          )}
-          <Button
-            variant="tinted"
+        deletion.error && (
+          <Notice
             tone="danger"
-            label={t('deletion.action')}
-            isLoading={deletion.isPending}
-            onPress={() => setIsConfirming(true)}
+            title={t('deletion.failedTitle')}
+            message={t('deletion.failedMessage', {
+              reason: getRequestErrorMessage(deletion.error),
+            })}
           />
-        </>
+        )
       }
     >
       <RowGroup>
@@ -70,12 +68,19 @@ export function DeleteAccountScreen(): ReactElement {
       <RowGroup>
         <ExportDataRow />
       </RowGroup>
+      <Button
+        variant="tinted"
+        tone="danger"
+        label={t('deletion.action')}
+        isLoading={deletion.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={t('deletion.confirmTitle')}
           message={t('deletion.confirmMessage')}
           confirmLabel={t('deletion.confirm')}
-          onConfirm={() => void deletion.run()}
+          onConfirm={() => void runDeletion()}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { AppLockRow, LockDelayRow } from '@/features/appLock';
 import { CrisisCountryRow } from '@/features/crisis';
 import { SubscriptionRow } from '@/features/subscription';
-import { TherapyDayRow } from '@/features/week';
+import { GroupDayRow, TherapyDayRow } from '@/features/week';
 import { useAppNavigation } from '@/hooks';
 import { useServices } from '@/services';
 import { selectLockDelayMs, useAppSelector } from '@/store';
@@ -25,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         <DisplayNameRow />
         <AppearanceRow />
         <TherapyDayRow />
+        <GroupDayRow />
         <CrisisCountryRow />
       </RowGroup>
       <SectionHeader title={t('settings.privacyAndAccount')} />

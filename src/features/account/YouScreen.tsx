@@ -7,16 +7,19 @@ import { SharingRow } from '@/features/sharing';
 import { BackupStatusCard } from '@/features/status';
 import { SubscriptionRow } from '@/features/subscription';
 import { VoiceAssistantRow } from '@/features/voice';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useRefresh } from '@/hooks';
 import { useAccount, useUser } from '@/store';
 import { ExportDataRow } from './ExportDataRow';
 import { SignOutButton } from './SignOutButton';
+
+const COLLECTIONS = ['shareGrants', 'entitlements', 'reminders', 'voiceLinks'] as const;
 
 export function YouScreen(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
   const account = useAccount();
   const { displayName } = useUser();
+  useRefresh(COLLECTIONS);
   return (
     <TabScreen
       overline={displayName ? t('you.greeting', { name: displayName }) : t('you.overline')}

@@ -1,27 +1,36 @@
 import { useEffect } from 'react';
+import { useToast } from '@/hooks';
+import { i18n } from '@/i18n';
 import { useServices } from '@/services';
 import { useAppSelector, useAppStore, useSessionManager } from '@/store';
 import { endSession } from './endSession';
+import { isDeletionConfirmed } from './isDeletionConfirmed';
 
-/** While signed out, erases the last account from this phone if it was deleted on another. */
+/** Once the server refuses an account or its sign-in ends, erases it from this phone if it was deleted. */
 export function DeletedAccountCleanup(): null {
   const services = useServices();
   const store = useAppStore();
   const sessionManager = useSessionManager();
-  const uid = useAppSelector(({ session }) =>
-    session.status === 'signedOut' ? session.lastUid : null,
+  const showToast = useToast();
+  const uid = useAppSelector(({ session, account }) =>
+    session.status === 'signedOut' || account.isAccessRefused ? session.lastUid : null,
   );
 
   useEffect(() => {
     if (uid === null) return;
-    return services.network.observeOnline(async (isOnline) => {
-      // After a failed request, the next launch or reconnection asks again.
-      const isDeleted =
-        isOnline &&
-        (await services.backend.callFunction('isAccountDeleted', { uid }).catch(() => false));
-      if (isDeleted && store.getState().session.lastUid === uid)
-        await endSession(services, sessionManager, { reason: 'accountDeleted', uid });
-    });
-  }, [services, sessionManager, store, uid]);
+    const eraseIfDeleted = async (): Promise<void> => {
+      if (!(await isDeletionConfirmed(services, uid))) return;
+      if (store.getState().session.lastUid !== uid) return;
+      await endSession(services, sessionManager, { reason: 'accountDeleted', uid });
+      showToast({ message: i18n.t('account:deletion.done') });
+    };
+
+    // After a failed request, the next reconnection or return to the app asks again.
+    const subscriptions = [
+      services.network.observeOnline((isOnline) => isOnline && void eraseIfDeleted()),
+      services.lifecycle.observeState((state) => state === 'active' && void eraseIfDeleted()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [services, sessionManager, showToast, store, uid]);
   return null;
 }

@@ -1,3 +1,4 @@
 export { DeletedAccountCleanup } from './DeletedAccountCleanup';
 export { endSession } from './endSession';
+export { isDeletionConfirmed } from './isDeletionConfirmed';
 export { SignOutDialog } from './SignOutDialog';

@@ -30,7 +30,7 @@ export const account = {
     unsyncedMessage:
       'Some changes haven’t synced yet. They’ll wait on this phone, and sync when you sign in here again.',
     crisisCopy: {
-      question: 'Keep your safety plan and your own crisis items on this phone?',
+      question: 'Keep your safety plan, crisis items and pinned worksheets on this phone?',
       keep: 'Keep them here',
       keepHint: 'Anyone using this phone could see them.',
       keepLockedHint: 'They stay behind the app lock.',
@@ -62,6 +62,8 @@ export const account = {
     confirm: 'Delete my account',
     failedTitle: 'We couldn’t confirm the deletion',
     failedMessage: '{{reason}} Nothing has been removed from this phone.',
+    failedToast: 'We couldn’t confirm that your account was deleted.',
+    reopen: 'Try again',
     done: 'Your account is deleted. Take good care of yourself.',
   },
 };

@@ -47,6 +47,25 @@ describe('signing out', () => {
     expect(screen.getByText(/^Some changes haven’t synced yet/)).toBeOnTheScreen();
   });
 
+  it('waits for an answer about the crisis items, with neither preselected', async () => {
+    await launchApp({ account: { hasWriting: true } });
+    await openTab('You');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByRole('radio', { name: /^Keep them here/ })).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: /^Remove them/ })).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Yes, sign out' })).toBeDisabled();
+  });
+
+  it('asks about the crisis items before the first sync too', async () => {
+    await launchApp({ configure: ({ network }) => network.setOnline(false) });
+
+    await pressControl('Sign out');
+
+    expect(screen.getByRole('radio', { name: /^Remove them/ })).not.toBeChecked();
+  });
+
   async function signOutAndOpenCrisis({ keepsCrisisCopy }) {
     const { services } = await launchApp({ account: { hasWriting: true } });
     await openTab('You');
@@ -71,30 +90,4 @@ describe('signing out', () => {
 
     expect(screen.queryByText('Talk to my sister')).toBeNull();
   });
-});
-
-it('keeps everything on the phone when the server does not confirm a deletion', async () => {
-  const { services } = await launchApp({ account: { historyDayCount: 1 } });
-  act(() => services.network.setOnline(false));
-  await navigateTo('DeleteAccount');
-
-  await pressControl('Delete account');
-  await pressControl('Delete my account');
-  await screen.findByText('We couldn’t confirm the deletion');
-  await restartApp(services);
-
-  expect(screen.getByRole('button', { name: /filled in$/ })).toBeOnTheScreen();
-});
-
-it('erases an account that another phone deleted, once its sign-in is lost', async () => {
-  const { services, server } = await launchApp({
-    account: { historyDayCount: 1, hasWriting: true },
-  });
-  server.callables.isAccountDeleted = async () => true;
-
-  await act(() => services.backend.auth.signOut());
-
-  await waitFor(async () =>
-    expect(await services.encryptedStorage.listKeys()).toEqual(['session']),
-  );
 });

@@ -85,6 +85,19 @@ it('leaves no file on iOS once the share sheet has closed', async () => {
   expect(listCachedFiles()).toEqual([]);
 });
 
+it('removes the file of an open share sheet on iOS when the share is canceled', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  let isFileSendable;
+  shareAsync.mockImplementation(async (uri) => {
+    await phoneDocuments.cancelPendingShare();
+    isFileSendable = new File(uri).exists;
+  });
+
+  await phoneDocuments.sharePdf(PDF);
+
+  expect(isFileSendable).toBe(false);
+});
+
 describe('on Android', () => {
   /** Shares a file, then sets the clock to `ageMs` after it was written. */
   async function shareFileWithAge(ageMs) {
@@ -99,6 +112,14 @@ describe('on Android', () => {
     const file = await shareFileWithAge(HOUR_MS - 1);
 
     await phoneDocuments.removeExpiredFiles();
+
+    expect(file.exists).toBe(true);
+  });
+
+  it('keeps a file for the receiving app when the share is canceled', async () => {
+    const file = await shareFileWithAge(0);
+
+    await phoneDocuments.cancelPendingShare();
 
     expect(file.exists).toBe(true);
   });

@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import { launchApp, navigateTo, pressControl } from '@tests/support/launchApp';
+
+/** Launches the app with the lock on, and a user who cannot unlock it. Returns its services. */
+export async function enableAppLock(delayLabel) {
+  const { services } = await launchApp({ account: { hasWriting: true } });
+  await navigateTo('Settings');
+  await pressControl(/^App lock/, 'switch');
+  await screen.findByRole('switch', { name: /^App lock/, checked: true });
+  if (delayLabel) {
+    await pressControl('Lock after, Immediately');
+    await pressControl(delayLabel, 'radio');
+    await screen.findByRole('button', { name: `Lock after, ${delayLabel}` });
+  }
+  await pressControl('Back');
+  services.deviceLock.result = 'refused';
+  return services;
+}
+
+/** In the background, the wall clock moves by `wallMs` and the monotonic clock by `monotonicMs`. */
+export async function backgroundAndResumeApp(
+  { lifecycle, clock },
+  wallMs = 0,
+  monotonicMs = wallMs,
+) {
+  await act(async () => lifecycle.setState('background'));
+  clock.offsetMs += wallMs;
+  clock.monotonicOffsetMs += monotonicMs;
+  await act(async () => lifecycle.setState('active'));
+}
+
+export function isAppLocked() {
+  return screen.queryByRole('heading', { name: 'Midpath is locked' }) !== null;
+}
