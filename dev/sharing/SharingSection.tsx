@@ -33,7 +33,7 @@ export function SharingSection({ services, uid }: DevSectionProps): ReactElement
   async function assignAssessment(): Promise<string> {
     const portal = await openPortal();
     await portal.callFunction('assignAssessment', { clientId: uid, assessmentId: 'phq-9' });
-    return 'Assigned. It appears under Assessments after the next sync.';
+    return 'Assigned. Open Assessments to see it.';
   }
 
   return (

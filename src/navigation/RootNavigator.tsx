@@ -12,6 +12,7 @@ import { PlayerEffects } from '@/features/meditations';
 import { OnboardingScreen } from '@/features/onboarding';
 import { ReminderCleanup, ReminderSync } from '@/features/reminders';
 import { DeletedAccountCleanup } from '@/features/session';
+import { GrantConfirmation } from '@/features/sharing';
 import { FirstSyncScreen, LoadingScreen, ReadFailedScreen } from '@/features/status';
 import type { AppRoutes } from '@/hooks';
 import { useAppSelector } from '@/store';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement {
       <ExportCleanup />
       <PlayerEffects />
       <ReminderCleanup />
+      {hasAccount && <GrantConfirmation />}
       {hasAccount && <TimeZoneSync />}
       {phase === 'ready' && <ReminderSync />}
     </NavigationContainer>

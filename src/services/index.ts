@@ -1,3 +1,3 @@
-export { BackendError, getErrorReason } from './backend/Backend';
+export { BackendError, getErrorReason, isOutcomeUnknown } from './backend/Backend';
 export type { Services } from './Services';
 export { ServicesContext, useServices } from './ServicesContext';

@@ -44,6 +44,7 @@ const DOCUMENT_PATHS = Object.fromEntries([
     `sentCopies/${scope}`,
     `users/${OWNER_UID}/sentCopies/${PROVIDER_ID}/${scope}/row-1`,
   ]),
+  ['sentCopies/progress', `users/${OWNER_UID}/sentCopies/${PROVIDER_ID}/progress/card`],
   ['sentCopies/otherProvider', `users/${OWNER_UID}/sentCopies/provider-2/card/row-1`],
 ]);
 

@@ -5,6 +5,7 @@ import { getLocalAddress } from '@dev/ports';
 import { signInAsProvider } from '@dev/sharing/PortalClient';
 import { SAMPLE_THERAPIST } from '@dev/sharing/sampleProviders';
 import { buildSampleGrantRow } from '@dev/sharing/sampleRows';
+import { postDictation } from '@dev/voice/postDictation';
 import { EmulatorServer } from './EmulatorServer';
 import { seedAccount } from './seedAccount';
 
@@ -29,7 +30,7 @@ export async function signInAsClient(accountOptions = {}) {
       .commitOperations([{ sequence: 1, deviceTime: now, updatedAt: now, writes }]);
   }
 
-  return { ...context, server, saveEdits, callFunction: backend.callFunction };
+  return { ...context, server, backend, saveEdits, callFunction: backend.callFunction };
 }
 
 /** Returns a new client and provider with an active grant. `grant` holds overrides for it. */
@@ -41,6 +42,14 @@ export async function connectClientAndProvider({ grant, ...accountOptions } = {}
   });
   const providerId = portal.provider.id;
   return { portal, client, providerId, grant: await portal.getGrant(client.uid) };
+}
+
+/** Links a Siri Shortcut to the account that `backend` is signed in to, and dictates `text`. */
+export async function checkInByVoice(backend, text) {
+  const { token } = await backend.callFunction('createVoiceShortcutToken', null);
+  expect(await postDictation(backend.functionsUrl, token, { text })).toMatchObject({
+    status: 'saved',
+  });
 }
 
 export function expectPermissionDenied(request) {

@@ -1,4 +1,6 @@
 import type { RowFields } from '../rows/collections';
+import { isCoveredByGrant } from '../sharing/grants';
+import type { ShareGrant } from '../sharing/schemas';
 import type { Assessment } from './catalog';
 import type { AssessmentAssignment, AssessmentResponse } from './schemas';
 import { listAssessmentQuestions, scoreAssessment } from './scoring';
@@ -31,13 +33,44 @@ export function buildAssessmentResponse(
   };
 }
 
-/** Returns the assignments that none of `responses` completes, oldest first. */
+/** True if `response` is a later result of the same assessment, which the provider's `grant` covers. */
+export function satisfiesAssignment(
+  response: AssessmentResponse,
+  assignment: AssessmentAssignment,
+  grant: ShareGrant,
+): boolean {
+  return (
+    response.assessmentId === assignment.assessmentId &&
+    response.completedAt >= assignment.createdAt &&
+    isCoveredByGrant(grant, 'assessments', response.date)
+  );
+}
+
+function isAssignmentOpen(
+  assignment: AssessmentAssignment,
+  responses: readonly AssessmentResponse[],
+  grant: ShareGrant | undefined,
+): boolean {
+  if (responses.some(({ assignmentId }) => assignmentId === assignment.id)) return false;
+  // A phone can pull an assignment before its grant.
+  if (!grant) return true;
+  const isFromCurrentGrant = grant.status !== 'revoked' && assignment.createdAt >= grant.createdAt;
+  return (
+    isFromCurrentGrant &&
+    !responses.some((response) => satisfiesAssignment(response, assignment, grant))
+  );
+}
+
+/** Returns the assignments of current `grants` that none of `responses` completes, oldest first. */
 export function listOpenAssignments(
   assignments: readonly AssessmentAssignment[],
   responses: readonly AssessmentResponse[],
+  grants: readonly ShareGrant[],
 ): AssessmentAssignment[] {
-  const completedIds = new Set(responses.map(({ assignmentId }) => assignmentId));
   return assignments
-    .filter(({ id }) => !completedIds.has(id))
+    .filter((assignment) => {
+      const grant = grants.find(({ providerId }) => providerId === assignment.providerId);
+      return isAssignmentOpen(assignment, responses, grant);
+    })
     .sort((left, right) => left.createdAt - right.createdAt);
 }

@@ -22,7 +22,7 @@ export const assessmentResponseSchema = object({
 
 export type AssessmentResponse = RowOf<typeof assessmentResponseSchema>;
 
-/** Written by the server. It is open until a response carries its id as `assignmentId`. */
+/** Written by the server. `listOpenAssignments` decides whether it is open. */
 export interface AssessmentAssignment extends BaseRow {
   assessmentId: AssessmentId;
   providerId: string;

@@ -18,6 +18,7 @@ export const OPTIONAL_FIELD_DEFAULTS = {
     hasMergedText: false,
   },
   safetyPlanItems: { isTherapist: null, coachingHours: null },
+  shareGrants: { endReason: null },
   meditationSessions: { listenedSec: null },
 };
 

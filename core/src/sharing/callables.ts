@@ -7,8 +7,11 @@ import type { providerSearchSchema, ProviderSearchResult } from './directory';
 import { SHARE_SETTING_NAMES } from './grants';
 import { inviteCodeField } from './inviteCodes';
 import { npiField } from './npi';
-import { SHARE_SCOPES, type ProviderProfile } from './schemas';
+import { SHARE_SCOPES, type ProviderProfile, type ShareScope } from './schemas';
 import type { AnalyticsPeriod, SharedDataPage } from './sharedData';
+
+/** A first "Send now" can copy years of entries. */
+export const SEND_TIMEOUT_SECONDS = 300;
 
 const switchField = boolean().strict().required();
 
@@ -63,6 +66,7 @@ export interface ClientSharingCallables {
   changeShareSetting: Callable<typeof settingChangeSchema>;
   revokeGrant: Callable<typeof grantRequestSchema>;
   sendCopies: Callable<typeof grantRequestSchema>;
+  listUnsentScopes: Callable<typeof grantRequestSchema, ShareScope[]>;
   previewSharedData: Callable<typeof sharedDataRequestSchema, SharedDataPage>;
 }
 

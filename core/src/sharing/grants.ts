@@ -7,7 +7,7 @@ export const SHARE_SETTING_NAMES = ['live', ...SHARE_SCOPES] as const;
 
 export type ShareSettingName = (typeof SHARE_SETTING_NAMES)[number];
 
-export type GrantState = ShareGrant['status'] | 'paused';
+export type GrantState = ShareGrant['status'] | 'paused' | 'expired';
 
 export const DEFAULT_SHARE_SETTINGS: ShareSettings = {
   scopes: { card: true, journal: false, assessments: false, analytics: false },
@@ -15,7 +15,8 @@ export const DEFAULT_SHARE_SETTINGS: ShareSettings = {
 };
 
 /** Uses the entitlement and not `isPaused`, which follows the entitlement with a delay. */
-export function getGrantState(grant: ShareGrant, hasEntitlement: boolean): GrantState {
+export function getGrantState(grant: ShareGrant, hasEntitlement: boolean, now: number): GrantState {
+  if (grant.invite && grant.invite.expiresAt <= now) return 'expired';
   return grant.status === 'active' && !hasEntitlement ? 'paused' : grant.status;
 }
 

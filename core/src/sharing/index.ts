@@ -1,5 +1,6 @@
 export * from './callables';
 export * from './directory';
+export * from './entryAccess';
 export * from './grants';
 export * from './inviteCodes';
 export * from './npi';

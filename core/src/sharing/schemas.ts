@@ -33,6 +33,8 @@ export interface ClientInvite {
   message: string;
 }
 
+export type GrantEndReason = 'stopped' | 'inviteCancelled' | 'providerDeleted';
+
 /** Written by the server. The row id is `providerId`. */
 export interface ShareGrant extends BaseRow, ShareSettings {
   providerId: string;
@@ -41,6 +43,8 @@ export interface ShareGrant extends BaseRow, ShareSettings {
   /** The name under which the portal lists this client. */
   clientName: string;
   status: 'pending' | 'active' | 'revoked';
+  /** Why the grant was revoked, where that is recorded. */
+  endReason: GrantEndReason | null;
   /** Tells the portal that the client's subscription has ended. */
   isPaused: boolean;
   /** The client's local date when the grant was made. Nothing dated earlier is shared. */

@@ -8,6 +8,9 @@ import type { ShareScope } from './schemas';
 
 export const SHARED_ANALYTICS_DAY_COUNTS = [7, 30, 90] as const;
 
+/** The aggregates of fewer cards than this reveal each answer, so such a period is withheld. */
+export const MIN_SHARED_PERIOD_CARD_COUNT = 3;
+
 /** The collection of each scope's `entry` rows. */
 export const ENTRY_COLLECTIONS = {
   card: 'diaryEntries',

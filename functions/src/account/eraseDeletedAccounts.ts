@@ -3,12 +3,15 @@ import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { runConcurrently, throwJobErrors } from '../shared/jobs';
 import { getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
+import { deleteProviderRecords } from '../sharing/deleteProviderRecords';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
 
 /** A custom token is valid for an hour and recreates its Auth user, so erasure repeats until all have expired. */
 const FINAL_PASS_DELAY_MS = 2 * HOUR_MS;
 
-async function eraseAccount({ database, auth }: ServerContext, uid: string): Promise<void> {
+async function eraseAccount(context: ServerContext, uid: string): Promise<void> {
+  const { database, auth } = context;
+  await deleteProviderRecords(context, uid);
   await database.recursiveDelete(getRowReference(database, uid, 'users', uid));
   await deleteOwnedDocuments(database, uid);
   await auth.deleteUser(uid).catch((error: { code?: string }) => {

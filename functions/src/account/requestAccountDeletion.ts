@@ -2,6 +2,7 @@ import { SINGLETON_ROW_ID } from '@midpath/core';
 import { getDeletionMarkers } from '../shared/deletionMarkers';
 import { getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
+import { deleteProviderRecords } from '../sharing/deleteProviderRecords';
 import { revokeAllGrants } from '../sharing/revokeAllGrants';
 import { deleteOwnedDocuments } from './deleteOwnedDocuments';
 
@@ -13,4 +14,5 @@ export async function requestAccountDeletion(context: ServerContext, uid: string
   await getDeletionMarkers(database).doc(uid).set({ requestedAt: getNow(), completedAt: null });
   await deleteOwnedDocuments(database, uid);
   await getRowReference(database, uid, 'voiceLinks', SINGLETON_ROW_ID).delete();
+  await deleteProviderRecords(context, uid);
 }

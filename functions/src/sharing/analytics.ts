@@ -2,6 +2,8 @@ import {
   assembleCards,
   computeAnalytics,
   getRangeEndingOn,
+  MIN_SHARED_PERIOD_CARD_COUNT,
+  MIN_TREND_CARD_COUNT,
   SHARED_ANALYTICS_DAY_COUNTS,
   type AnalyticsPeriod,
   type CallableRequest,
@@ -27,7 +29,10 @@ export function getAnalyticsStartDate(
   return startDate > grant.startDate ? startDate : grant.startDate;
 }
 
-/** The periods end today for a live grant, and otherwise on the date of the last "Send now". */
+/**
+ * The periods end today for a live grant, and otherwise on the date of the last "Send now". There
+ * are none until the grant covers `MIN_TREND_CARD_COUNT` cards.
+ */
 export async function computeSharedAnalytics(
   context: TransactionContext,
   grant: ShareGrant,
@@ -43,10 +48,16 @@ export async function computeSharedAnalytics(
     entrySkills: items.flatMap((item) => item.skills),
     entryActivities: items.flatMap((item) => item.activities),
   });
-  return SHARED_ANALYTICS_DAY_COUNTS.map((maxDayCount) => {
+  if (cards.length < MIN_TREND_CARD_COUNT) return [];
+
+  const periods = SHARED_ANALYTICS_DAY_COUNTS.map((maxDayCount) => {
     const range = { startDate: getAnalyticsStartDate(grant, endDate, maxDayCount), endDate };
     return { maxDayCount, range, analytics: computeAnalytics(cards, range) };
   });
+  return periods.filter(
+    ({ analytics: { filledDayCount } }) =>
+      filledDayCount === 0 || filledDayCount >= MIN_SHARED_PERIOD_CARD_COUNT,
+  );
 }
 
 export function getClientAnalytics(

@@ -1,34 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import {
   listOpenAssignments,
+  satisfiesAssignment,
   type AssessmentAssignment,
   type AssessmentResponse,
   type CallableRequest,
   type Provider,
+  type Row,
+  type ShareGrant,
 } from '@midpath/core';
-import { buildRowDocument, getRowCollection, getRowReference } from '../shared/rows';
+import { addSyncedAt, buildRowDocument, getRowCollection, getRowReference } from '../shared/rows';
 import type { ServerContext } from '../shared/ServerContext';
-import { requireActiveGrant, type GrantKey } from './grants';
+import { listCurrentGrants, requireActiveGrant, type GrantKey } from './grants';
 import { runWriteTransaction, type TransactionContext } from './SharingContext';
 
-/** Returns the provider's assignments that no response has completed. */
-export async function readOpenAssignments(
+async function listLiveRows<Name extends 'assessmentAssignments' | 'assessmentResponses'>(
   { database, transaction }: TransactionContext,
+  uid: string,
+  collection: Name,
+): Promise<Row<Name>[]> {
+  const query = getRowCollection(database, uid, collection).where('deletedAt', '==', null);
+  return (await transaction.get(query)).docs.map((document) => document.data() as Row<Name>);
+}
+
+export async function listProviderAssignments(
+  context: TransactionContext,
   { userId, providerId }: GrantKey,
 ): Promise<AssessmentAssignment[]> {
-  const assignments = await transaction.get(
-    getRowCollection(database, userId, 'assessmentAssignments')
-      .where('providerId', '==', providerId)
-      .where('deletedAt', '==', null),
-  );
-  const responses = await transaction.get(
-    getRowCollection(database, userId, 'assessmentResponses')
-      .where('assignedBy', '==', providerId)
-      .where('deletedAt', '==', null),
-  );
-  return listOpenAssignments(
-    assignments.docs.map((document) => document.data() as AssessmentAssignment),
-    responses.docs.map((document) => document.data() as AssessmentResponse),
+  const assignments = await listLiveRows(context, userId, 'assessmentAssignments');
+  return assignments.filter((assignment) => assignment.providerId === providerId);
+}
+
+export function deleteAssignment(
+  { database, transaction, getNow }: TransactionContext,
+  { userId, id }: AssessmentAssignment,
+): void {
+  transaction.update(
+    getRowReference(database, userId, 'assessmentAssignments', id),
+    addSyncedAt({ updatedAt: getNow(), deletedAt: getNow() }),
   );
 }
 
@@ -40,7 +49,11 @@ export async function assignAssessment(
 ): Promise<null> {
   await runWriteTransaction(server, async (context) => {
     const grant = await requireActiveGrant(context, { userId: clientId, providerId: provider.id });
-    const openAssignments = await readOpenAssignments(context, grant);
+    const openAssignments = listOpenAssignments(
+      await listProviderAssignments(context, grant),
+      await listLiveRows(context, clientId, 'assessmentResponses'),
+      [grant],
+    );
     if (openAssignments.some((assignment) => assignment.assessmentId === assessmentId)) return;
 
     const id = randomUUID();
@@ -53,4 +66,32 @@ export async function assignAssessment(
     );
   });
   return null;
+}
+
+function hasReachedProvider(response: AssessmentResponse, grant: ShareGrant): boolean {
+  return grant.live || response.createdAt <= (grant.sentAt.assessments ?? 0);
+}
+
+/**
+ * A response names at most one assignment, and a portal lists any other as open. This deletes
+ * those others once their provider can read the response. Idempotent.
+ */
+export function deleteSatisfiedAssignments(server: ServerContext, uid: string): Promise<void> {
+  return runWriteTransaction(server, async (context) => {
+    const assignments = await listLiveRows(context, uid, 'assessmentAssignments');
+    if (assignments.length === 0) return;
+    const responses = await listLiveRows(context, uid, 'assessmentResponses');
+    const grants = await listCurrentGrants(context, uid);
+    const namedIds = new Set(responses.map(({ assignmentId }) => assignmentId));
+
+    for (const assignment of assignments) {
+      const grant = grants.find(({ providerId }) => providerId === assignment.providerId);
+      if (!grant || namedIds.has(assignment.id)) continue;
+      const isSatisfied = responses.some(
+        (response) =>
+          satisfiesAssignment(response, assignment, grant) && hasReachedProvider(response, grant),
+      );
+      if (isSatisfied) deleteAssignment(context, assignment);
+    }
+  });
 }

@@ -5,8 +5,10 @@ import {
   type CallableRequest,
 } from '@midpath/core';
 import type { ServerContext } from '../shared/ServerContext';
+import { deleteSatisfiedAssignments } from './assignments';
 import { createSharingError } from './errors';
 import { readGrant, requireEntitlement, updateGrant } from './grants';
+import { deleteSendProgress } from './sendProgress';
 import { deleteCopies } from './sentCopies';
 import { runWriteTransaction } from './SharingContext';
 
@@ -28,9 +30,11 @@ export async function changeShareSetting(
     );
     const sentAt = { ...grant.sentAt };
     for (const scope of scopes) delete sentAt[scope];
+    deleteSendProgress(context, key, scopes);
     updateGrant(context, key, { ...settings, sentAt });
     return scopes;
   });
   await deleteCopies(server.database, key, withdrawnScopes);
+  if (isOn) await deleteSatisfiedAssignments(server, userId);
   return null;
 }

@@ -5,6 +5,7 @@ import {
   inviteMailSchema,
   providerInviteSchema,
   providerSearchSchema,
+  SEND_TIMEOUT_SECONDS,
   settingChangeSchema,
   sharedDataRequestSchema,
   type ClientSharingCallables,
@@ -13,6 +14,7 @@ import { requireActiveUser, type CallableFunctions } from '../shared/callables';
 import { defineCallable } from '../shared/defineCallable';
 import { changeShareSetting } from './changeShareSetting';
 import { createClientInvite, mailClientInvite, renewClientInvite } from './clientInvites';
+import { listUnsentScopes } from './listUnsentScopes';
 import { previewSharedData } from './previewSharedData';
 import { lookUpProviderCode, redeemProviderCode } from './providerCodes';
 import { revokeGrant } from './revokeGrant';
@@ -67,9 +69,15 @@ export function createClientCallables(
       handleRequest: revokeGrant,
     }),
     sendCopies: defineCallable(server, {
+      timeoutSeconds: SEND_TIMEOUT_SECONDS,
       authorize: requireActiveUser,
       schema: grantRequestSchema,
       handleRequest: sendCopies,
+    }),
+    listUnsentScopes: defineCallable(server, {
+      authorize: requireActiveUser,
+      schema: grantRequestSchema,
+      handleRequest: listUnsentScopes,
     }),
     previewSharedData: defineCallable(server, {
       authorize: requireActiveUser,

@@ -11,6 +11,7 @@ const ERRORS = {
   unknownProvider: ['not-found', 'npi is not in the registry'],
   alreadyAdded: ['already-exists', 'the provider already has a grant'],
   tooManyGrants: ['resource-exhausted', `the account already has ${MAX_GRANT_COUNT} grants`],
+  tooManyRows: ['resource-exhausted', 'one read of client rows exceeds MAX_ROWS_PER_READ'],
   grantChanged: ['failed-precondition', 'the grant is not in the state that the request needs'],
   searchRefused: ['invalid-argument', 'the registry refused the search terms'],
   directoryUnavailable: ['unavailable', 'the registry returned no usable response'],

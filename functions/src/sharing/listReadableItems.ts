@@ -8,8 +8,8 @@ import {
 import { FieldPath } from 'firebase-admin/firestore';
 import { getRowCollection } from '../shared/rows';
 import { createSharingError } from './errors';
-import { getCopyCollection } from './sentCopies';
-import { loadSharedItems, omitSyncFields } from './sharedItems';
+import { convertCopyToItem, getCopyCollection } from './sentCopies';
+import { convertToSharedRow, loadSharedItems } from './sharedItems';
 import type { TransactionContext } from './SharingContext';
 
 /**
@@ -36,8 +36,10 @@ export async function listReadableItems<Scope extends ShareScope>(
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(limit);
   const { docs } = await transaction.get(cursor ? query.startAfter(cursor.date, cursor.id) : query);
-  if (!grant.live) return docs.map((copy) => copy.data() as SharedItem<Scope>);
+  if (!grant.live) return docs.map((copy) => convertCopyToItem(scope, copy.data()));
 
-  const liveEntries = docs.map((entry) => omitSyncFields(entry.data()));
+  const liveEntries = docs.map((entry) =>
+    convertToSharedRow(ENTRY_COLLECTIONS[scope], entry.data()),
+  );
   return loadSharedItems(context, grant.userId, scope, liveEntries);
 }

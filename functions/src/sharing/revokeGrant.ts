@@ -1,8 +1,13 @@
-import { SHARE_SCOPES, type CallableRequest, type RowFields } from '@midpath/core';
-import { addSyncedAt, getRowReference } from '../shared/rows';
+import {
+  SHARE_SCOPES,
+  type CallableRequest,
+  type GrantEndReason,
+  type RowFields,
+} from '@midpath/core';
 import type { ServerContext } from '../shared/ServerContext';
-import { readOpenAssignments } from './assignments';
-import { readGrant, updateGrant } from './grants';
+import { deleteAssignment, listProviderAssignments } from './assignments';
+import { readGrant, updateGrant, type GrantKey } from './grants';
+import { deleteSendProgress } from './sendProgress';
 import { deleteCopies } from './sentCopies';
 import { runWriteTransaction } from './SharingContext';
 
@@ -12,22 +17,32 @@ export const REVOKED_GRANT_FIELDS: Partial<RowFields<'shareGrants'>> = {
   sentAt: {},
 };
 
-/** Ends access, withdraws the provider's open assignments and deletes the sent copies. Idempotent. */
+/** Ends access, and deletes the provider's assignments and sent copies. Idempotent. */
+export async function endGrant(
+  server: ServerContext,
+  key: GrantKey,
+  endReason?: GrantEndReason,
+): Promise<void> {
+  await runWriteTransaction(server, async (context) => {
+    const grant = await readGrant(context, key);
+    if (!grant || grant.status === 'revoked') return;
+    // Completed assignments go too, or deleting a response would open one again.
+    for (const assignment of await listProviderAssignments(context, key))
+      deleteAssignment(context, assignment);
+    deleteSendProgress(context, key, SHARE_SCOPES);
+    updateGrant(context, key, {
+      ...REVOKED_GRANT_FIELDS,
+      endReason: endReason ?? (grant.status === 'pending' ? 'inviteCancelled' : 'stopped'),
+    });
+  });
+  await deleteCopies(server.database, key, SHARE_SCOPES);
+}
+
 export async function revokeGrant(
   server: ServerContext,
   userId: string,
   { providerId }: CallableRequest<'revokeGrant'>,
 ): Promise<null> {
-  const key = { userId, providerId };
-  await runWriteTransaction(server, async (context) => {
-    if (!(await readGrant(context, key))) return;
-    const now = context.getNow();
-    for (const { id } of await readOpenAssignments(context, key)) {
-      const reference = getRowReference(context.database, userId, 'assessmentAssignments', id);
-      context.transaction.update(reference, addSyncedAt({ updatedAt: now, deletedAt: now }));
-    }
-    updateGrant(context, key, REVOKED_GRANT_FIELDS);
-  });
-  await deleteCopies(server.database, key, SHARE_SCOPES);
+  await endGrant(server, { userId, providerId });
   return null;
 }

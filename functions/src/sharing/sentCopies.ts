@@ -1,9 +1,11 @@
 import {
+  applyFieldDefaults,
   canHoldCopies,
   ENTRY_COLLECTIONS,
   isCardReplaced,
   SHARE_SCOPES,
   type EntryCollection,
+  type SharedItem,
   type ShareGrant,
   type ShareScope,
 } from '@midpath/core';
@@ -20,6 +22,21 @@ export function getCopyCollection(
   scope: ShareScope,
 ): CollectionReference {
   return database.collection(`users/${userId}/sentCopies/${providerId}/${scope}`);
+}
+
+/** A copy that an earlier release sent lacks the optional fields. */
+export function convertCopyToItem<Scope extends ShareScope>(
+  scope: Scope,
+  copy: DocumentData,
+): SharedItem<Scope> {
+  const entry = applyFieldDefaults(ENTRY_COLLECTIONS[scope], copy.entry);
+  if (ENTRY_COLLECTIONS[scope] !== 'diaryEntries') return { ...copy, entry } as SharedItem<Scope>;
+  return {
+    ...copy,
+    entry,
+    targets: copy.targets.map((row: object) => applyFieldDefaults('entryTargets', row)),
+    activities: copy.activities.map((row: object) => applyFieldDefaults('entryActivities', row)),
+  } as SharedItem<Scope>;
 }
 
 export async function deleteCopies(

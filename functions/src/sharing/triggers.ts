@@ -1,6 +1,11 @@
 import { SINGLETON_ROW_ID, type EntryCollection } from '@midpath/core';
-import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import type { ServerContext } from '../shared/ServerContext';
+import { deleteSatisfiedAssignments } from './assignments';
 import { deleteWithdrawnCopies } from './sentCopies';
 import { updatePausedGrants } from './updatePausedGrants';
 
@@ -25,6 +30,10 @@ export function createSharingTriggers(server: ServerContext): Record<string, unk
   return {
     withdrawJournalCopies: defineWithdrawalTrigger(server, 'journalEntries'),
     withdrawAssessmentCopies: defineWithdrawalTrigger(server, 'assessmentResponses'),
+    deleteSatisfiedAssignments: onDocumentCreated(
+      { document: 'users/{uid}/assessmentResponses/{id}', retry: true },
+      ({ params }) => deleteSatisfiedAssignments(server, params.uid),
+    ),
     updatePausedGrants: onDocumentWritten(
       { document: `users/{uid}/entitlements/${SINGLETON_ROW_ID}`, retry: true },
       ({ params }) => updatePausedGrants(server, params.uid),

@@ -9,7 +9,7 @@ import { QuestionnaireRow } from './questionnaire/QuestionnaireRow';
 import { ResultList } from './result/ResultList';
 import { useAssessmentHistory } from './useAssessmentHistory';
 
-const COLLECTIONS = ['assessmentAssignments', 'assessmentResponses'] as const;
+const COLLECTIONS = ['assessmentAssignments', 'assessmentResponses', 'shareGrants'] as const;
 
 export function AssessmentsScreen(): ReactElement {
   const { t } = useTranslation('assessments');

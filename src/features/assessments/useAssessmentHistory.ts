@@ -20,6 +20,7 @@ interface AssessmentHistory extends Load {
 export function useAssessmentHistory(): AssessmentHistory {
   const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
   const assignments = useRows('assessmentAssignments');
+  const grants = useRows('shareGrants');
   const responses = useMemo(
     () =>
       rows.assessmentResponses
@@ -28,6 +29,6 @@ export function useAssessmentHistory(): AssessmentHistory {
     [rows],
   );
   const isLoaded = status === 'ready' || status === 'restoring';
-  const openAssignments = isLoaded ? listOpenAssignments(assignments, responses) : [];
+  const openAssignments = isLoaded ? listOpenAssignments(assignments, responses, grants) : [];
   return { responses, openAssignments, status, retry };
 }

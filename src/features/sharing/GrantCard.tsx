@@ -4,26 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, HStack, Icon, Separator, Text, type IconName } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import type { Tone } from '@/theme';
-import { getAccessMode, joinDetails, type AccessMode } from './grantText';
+import { getAccessLabel, getAccessMode, joinDetails, type AccessMode } from './grantText';
 import { ProviderHeading } from './ProviderHeading';
 import type { GrantWithState } from './useGrants';
 
-const BADGE_STYLES: Record<AccessMode, { tone: Tone; icon: IconName }> = {
+const BADGE_STYLES: Record<AccessMode | 'unconfirmed', { tone: Tone; icon: IconName }> = {
   live: { tone: 'success', icon: 'sync-outline' },
   notLive: { tone: 'info', icon: 'paper-plane-outline' },
   pending: { tone: 'info', icon: 'hourglass-outline' },
+  expired: { tone: 'neutral', icon: 'time-outline' },
+  unconfirmed: { tone: 'accent', icon: 'help-circle-outline' },
   paused: { tone: 'accent', icon: 'pause-circle-outline' },
   revoked: { tone: 'neutral', icon: 'lock-closed-outline' },
 };
 
-export function GrantCard({ grant }: { grant: GrantWithState }): ReactElement {
+interface GrantCardProps {
+  grant: GrantWithState;
+  isUnconfirmed?: boolean;
+}
+
+export function GrantCard({ grant, isUnconfirmed = false }: GrantCardProps): ReactElement {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
-  const mode = getAccessMode(grant);
-  const badgeLabel = t(`badges.${mode}`);
+  const mode = isUnconfirmed ? 'unconfirmed' : getAccessMode(grant);
+  const badgeLabel = isUnconfirmed ? t('unconfirmed.title') : getAccessLabel(grant);
   const scopes = mode === 'revoked' ? [] : listEnabledScopes(grant);
-  const scopeSummary =
-    joinDetails(scopes.map((scope) => t(`scopes.${scope}`))) || t('list.nothingShared');
+  const scopeSummary = isUnconfirmed
+    ? t('list.unconfirmed')
+    : joinDetails(scopes.map((scope) => t(`scopes.${scope}`))) || t('list.nothingShared');
 
   return (
     <Card

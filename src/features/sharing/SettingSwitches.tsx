@@ -6,8 +6,9 @@ import { RowGroup, SectionHeader, SwitchRow } from '@/components/ui';
 interface SettingSwitchesProps {
   settings: ShareSettings;
   scopesHeading: string;
-  /** The setting whose change the server has not confirmed yet. */
+  /** The setting whose change is being sent. */
   pendingName?: ShareSettingName;
+  unconfirmedNames?: ShareSettingName[];
   onChange: (name: ShareSettingName, isOn: boolean) => void;
   /** Shown between the live link and the scopes. */
   children?: ReactNode;
@@ -17,11 +18,19 @@ export function SettingSwitches({
   settings,
   scopesHeading,
   pendingName,
+  unconfirmedNames = [],
   onChange,
   children,
 }: SettingSwitchesProps): ReactElement {
   const { t } = useTranslation('sharing');
-  const liveDescription = settings.live ? t('settings.liveOn') : t('settings.liveOff');
+
+  function describeSetting(name: ShareSettingName): string {
+    if (name === pendingName) return t('settings.saving');
+    if (unconfirmedNames.includes(name)) return t('unconfirmed.title');
+    if (name !== 'live') return t(`scopeDescriptions.${name}`);
+    return settings.live ? t('settings.liveOn') : t('settings.liveOff');
+  }
+
   return (
     <>
       <RowGroup>
@@ -29,7 +38,7 @@ export function SettingSwitches({
           icon="sync-outline"
           tone={settings.live ? 'success' : 'neutral'}
           title={t('settings.live')}
-          subtitle={pendingName === 'live' ? t('settings.saving') : liveDescription}
+          subtitle={describeSetting('live')}
           isOn={settings.live}
           disabled={pendingName !== undefined}
           onChange={(isOn) => onChange('live', isOn)}
@@ -42,9 +51,7 @@ export function SettingSwitches({
           <SwitchRow
             key={scope}
             title={t(`scopes.${scope}`)}
-            subtitle={
-              pendingName === scope ? t('settings.saving') : t(`scopeDescriptions.${scope}`)
-            }
+            subtitle={describeSetting(scope)}
             isOn={settings.scopes[scope]}
             disabled={pendingName !== undefined}
             onChange={(isOn) => onChange(scope, isOn)}

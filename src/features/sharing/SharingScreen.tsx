@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, EmptyState, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { useAppNavigation, usePaidFeature, useRefresh } from '@/hooks';
+import { useUnconfirmedChanges } from './changes/unconfirmedChanges';
+import { UnconfirmedNotice } from './changes/UnconfirmedNotice';
 import { Footnote } from './Footnote';
 import { GrantCard } from './GrantCard';
 import { PauseNotice } from './PauseNotice';
@@ -14,8 +16,12 @@ export function SharingScreen(): ReactElement {
   const { isUnlocked, runIfUnlocked } = usePaidFeature('sharing');
   const pullGrants = useRefresh(GRANT_COLLECTIONS);
   const grants = useGrants();
-  const currentGrants = grants.filter(({ state }) => state !== 'revoked');
-  const revokedGrants = grants.filter(({ state }) => state === 'revoked');
+  const changes = useUnconfirmedChanges();
+  const unconfirmedIds = changes.map(({ providerId }) => providerId);
+  const revokedGrants = grants.filter(
+    ({ state, providerId }) => state === 'revoked' && !unconfirmedIds.includes(providerId),
+  );
+  const currentGrants = grants.filter((grant) => !revokedGrants.includes(grant));
 
   return (
     <StackScreen
@@ -34,8 +40,9 @@ export function SharingScreen(): ReactElement {
         </>
       }
     >
+      <UnconfirmedNotice changes={changes} />
       <PauseNotice grants={grants} />
-      {currentGrants.length === 0 && (
+      {currentGrants.length + changes.length === 0 && (
         <EmptyState
           icon="people-outline"
           palette="meadow"
@@ -44,7 +51,11 @@ export function SharingScreen(): ReactElement {
         />
       )}
       {currentGrants.map((grant) => (
-        <GrantCard key={grant.id} grant={grant} />
+        <GrantCard
+          key={grant.id}
+          grant={grant}
+          isUnconfirmed={unconfirmedIds.includes(grant.providerId)}
+        />
       ))}
       <RowGroup>
         <ListRow

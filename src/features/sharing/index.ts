@@ -7,6 +7,8 @@ import { SharedDataScreen } from './preview/SharedDataScreen';
 import { ProviderScreen } from './provider/ProviderScreen';
 import { SharingScreen } from './SharingScreen';
 
+export { AssessmentSharingNotice } from './AssessmentSharingNotice';
+export { GrantConfirmation } from './changes/GrantConfirmation';
 export { SharedWithNotice } from './SharedWithNotice';
 export { SharingRow } from './SharingRow';
 

@@ -21,6 +21,7 @@ export { reminders } from './reminders';
 export { rightNow } from './rightNow';
 export { sharing } from './sharing';
 export { skillGuides } from './skillGuides';
+export { sharingPreview } from './sharingPreview';
 export { skillRating } from './skillRating';
 export { skills } from './skills';
 export { status } from './status';

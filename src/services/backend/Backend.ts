@@ -32,6 +32,11 @@ export function getErrorReason(error: unknown): string {
   return error instanceof BackendError ? error.reason : 'unexpected';
 }
 
+/** True if the server may have carried out the request, because no response arrived. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return ['timeout', 'unreachable'].includes(getErrorReason(error));
+}
+
 export interface AuthService {
   /** Calls `listener` with the current uid once it is known, and after each change. */
   observeUid(listener: (uid: string | null) => void): () => void;

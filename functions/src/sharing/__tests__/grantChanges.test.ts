@@ -106,7 +106,7 @@ describe('assignAssessment', () => {
 });
 
 describe('revokeGrant', () => {
-  it('withdraws open assignments and keeps completed ones', async () => {
+  it('deletes open and completed assignments', async () => {
     const { server, listDocuments } = await createSharingFixture({
       grant: {},
       buildExtraRows: buildCompletedAssignmentRows,
@@ -116,8 +116,23 @@ describe('revokeGrant', () => {
     await revokeGrant(server, UID, GRANT_REQUEST);
 
     const assignments = await listDocuments('assessmentAssignments');
-    expect(assignments.filter(({ deletedAt }) => !deletedAt)).toMatchObject([{ id: 'completed' }]);
+    expect(assignments).toMatchObject(Array(2).fill({ deletedAt: expect.any(Number) }));
   });
+
+  it.each([
+    ['active', 'stopped'],
+    ['pending', 'inviteCancelled'],
+  ])(
+    'gives a grant with status=%s the endReason %s, also on a retry',
+    async (status, endReason) => {
+      const { server, readGrant } = await createSharingFixture({ grant: { status } });
+
+      await revokeGrant(server, UID, GRANT_REQUEST);
+      await revokeGrant(server, UID, GRANT_REQUEST);
+
+      expect(await readGrant()).toMatchObject({ status: 'revoked', endReason });
+    },
+  );
 });
 
 describe('revokeAllGrants', () => {

@@ -12,7 +12,7 @@ import {
   Text,
   VStack,
 } from '@/components/ui';
-import { SharedWithNotice } from '@/features/sharing';
+import { AssessmentSharingNotice } from '@/features/sharing';
 import { useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { ASSESSMENT_APPEARANCE } from '../assessmentAppearance';
@@ -82,7 +82,7 @@ export function Introduction({
           message={t('assignedBy', { name: assignment.providerName })}
         />
       )}
-      <SharedWithNotice scope="assessments" date={today} />
+      <AssessmentSharingNotice assessmentId={assessment.id} />
       <Card>
         <VStack gap="xs">
           <Text variant="overline" tone="secondary">

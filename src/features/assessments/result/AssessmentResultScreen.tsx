@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { LoadState } from '@/components/states';
 import { Button, EmptyState } from '@/components/ui';
-import { SharedWithNotice } from '@/features/sharing';
+import { AssessmentSharingNotice } from '@/features/sharing';
 import { useAppNavigation, useDeleteRow, useToday, type ScreenProps } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { getAssessment } from '@content/assessmentCatalogue';
@@ -58,7 +58,7 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
     >
       {hasRiskFlag && <RiskAdvice isFromToday={response.date === today} />}
       <ScoreCard assessment={assessment} total={response.total} hasRiskFlag={hasRiskFlag} />
-      <SharedWithNotice scope="assessments" date={response.date} />
+      <AssessmentSharingNotice assessmentId={assessment.id} response={response} />
       <LoadState load={load}>
         <ScoreHistoryCard
           assessment={assessment}

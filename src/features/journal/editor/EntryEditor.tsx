@@ -98,7 +98,9 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
             journalEntryId={savedEntry.id}
           />
         )}
-        {areDetailsVisible && <SharedWithNotice scope="journal" date={date} />}
+        {areDetailsVisible && (
+          <SharedWithNotice scope="journal" date={date} entryId={savedEntry?.id} />
+        )}
         <HStack justify="space-between" gap="sm">
           <FormatToolbar
             activeFormats={activeFormats}

@@ -1,12 +1,33 @@
+import { applyFieldDefaults, computeAnalytics } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
 import { navigateTo, pressControl } from '@tests/support/launchApp';
 import { buildValidRow, ROW_DATE } from '@tests/support/validRows';
 import { launchSharingApp, PROVIDER_ROUTE } from './launchSharingApp';
 
 const JOURNAL_ONLY = { card: false, journal: true, assessments: false, analytics: false };
+const ANALYTICS_ONLY = { ...JOURNAL_ONLY, journal: false, analytics: true };
+
+const CARD = {
+  date: ROW_DATE,
+  entry: buildReadRow('diaryEntries'),
+  targets: [buildReadRow('entryTargets', { kind: 'behaviour', acted: true, count: 3 })],
+  skills: [],
+  activities: [
+    buildReadRow('entryActivities', { activityId: 'pills', unit: 'toggle', value: 0 }),
+    buildReadRow('entryActivities', { displayUnit: 'hours', value: 390 }),
+  ],
+};
+
+function buildReadRow(collection, overrides) {
+  return applyFieldDefaults(collection, buildValidRow(collection, overrides));
+}
+
+function buildPage(scope, ...items) {
+  return { scope, items, nextCursor: null };
+}
 
 function buildJournalPage(title, nextCursor = null) {
-  const entry = buildValidRow('journalEntries', { title, body: '<div>It <b>eased</b>.</div>' });
+  const entry = buildReadRow('journalEntries', { title, body: '<div>It <b>eased</b>.</div>' });
   return { scope: 'journal', items: [{ date: ROW_DATE, entry }], nextCursor };
 }
 
@@ -21,6 +42,51 @@ it('shows a journal entry from the server as text', async () => {
   await openPreview(async () => buildJournalPage('Newest'));
 
   expect(await screen.findByText('It eased.')).toBeOnTheScreen();
+});
+
+it('shows a worksheet answer that was removed from the entry’s body', async () => {
+  const entry = buildReadRow('journalEntries', {
+    worksheetId: 'chain-analysis',
+    worksheetAnswers: JSON.stringify({ behavior: { type: 'text', text: 'Removed words' } }),
+  });
+
+  await openPreview(async () => buildPage('journal', { date: ROW_DATE, entry }));
+
+  expect(await screen.findByText(/Removed words/)).toBeOnTheScreen();
+});
+
+it.each(['2 of 5 · Acted × 3', 'No', '6.5 h'])('shows "%s" on a card', async (expectedText) => {
+  await openPreview(async () => buildPage('card', CARD), { grant: {} });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists a card that a later release made', async () => {
+  const targets = [buildReadRow('entryTargets', { kind: 'sensation' })];
+
+  await openPreview(async () => buildPage('card', { ...CARD, targets }), { grant: {} });
+
+  expect(await screen.findByText(/^They can read this entry/)).toBeOnTheScreen();
+});
+
+it.each([/acted on 1 of 1 day · 3 in all/, 'Yes 0 · No 1', 'Average 6.5 h', 'Mar 9'])(
+  'shows "%s" in a summary',
+  async (expectedText) => {
+    const range = { startDate: ROW_DATE, endDate: ROW_DATE };
+    const period = { maxDayCount: 7, range, analytics: computeAnalytics([CARD], range) };
+
+    await openPreview(async () => buildPage('analytics', period), {
+      grant: { scopes: ANALYTICS_ONLY },
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('says how many cards a summary needs', async () => {
+  await openPreview(async () => buildPage('analytics'), { grant: { scopes: ANALYTICS_ONLY } });
+
+  expect(await screen.findByText(/^They see no summary until you have 7 cards/)).toBeOnTheScreen();
 });
 
 it('adds the next page below the first', async () => {

@@ -1,8 +1,8 @@
 import { addDays } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
 import { navigateTo } from '@tests/support/launchApp';
-import { buildValidRow, ROW_DATE } from '@tests/support/validRows';
-import { launchSharingApp } from './launchSharingApp';
+import { buildValidRow, ROW_DATE, ROW_TIME } from '@tests/support/validRows';
+import { EXPIRED_INVITE, launchSharingApp } from './launchSharingApp';
 
 const GRANT = {
   startDate: ROW_DATE,
@@ -13,6 +13,12 @@ const PRIVATE_TEXT = 'Only you can see this.';
 it.each([
   ['a live grant', {}, 'Sample Therapist, LCSW can see this.'],
   ['a grant that is not live', { live: false }, /can see this once you’ve sent it/],
+  [
+    'a later send',
+    { live: false, sentAt: { assessments: ROW_TIME + 1 } },
+    /can see this as you last sent it/,
+  ],
+  ['an expired invite', EXPIRED_INVITE, /^Your invite to Sample Therapist, LCSW has expired/],
   ['a pending grant', { status: 'pending' }, /will see this after accepting/],
   ['a revoked grant', { status: 'revoked' }, PRIVATE_TEXT],
   ['a grant that started later', { startDate: addDays(ROW_DATE, 1) }, PRIVATE_TEXT],

@@ -2,7 +2,7 @@ import { DAY_MS } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { getCurrentRoute, navigateTo, pressControl } from '@tests/support/launchApp';
-import { launchSharingApp } from './launchSharingApp';
+import { EXPIRED_INVITE, launchSharingApp } from './launchSharingApp';
 
 async function openSharing(options) {
   await launchSharingApp(options);
@@ -27,6 +27,8 @@ it.each([
   ['Live, Diary card', { grant: {} }],
   ['When you send, Diary card', { grant: { live: false } }],
   ['Invited, Diary card', { grant: { status: 'pending' } }],
+  ['Invite expired, Diary card', { grant: EXPIRED_INVITE }],
+  ['Cancelled, Nothing is shared', { grant: { status: 'revoked', endReason: 'inviteCancelled' } }],
   ['Paused, Diary card', { grant: {}, subscription: 'expired' }],
   ['Stopped, Nothing is shared', { grant: { status: 'revoked' } }],
 ])('lists a provider as "%s"', async (state, options) => {

@@ -56,6 +56,26 @@ it('keeps a refused code in the field and says why it can fail', async () => {
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('abcde 12345');
 });
 
+it('removes the server’s error when the code is edited', async () => {
+  await openAddProvider({ lookUpProviderCode: createRejection('invalidCode') });
+  await enterCode('abcde 12345');
+  await screen.findByText(/mistyped, used or expired/);
+
+  await typeText('Invite code', 'abcde');
+
+  await screen.findByText('A code has 10 letters and numbers.');
+  expect(screen.queryByText(/mistyped, used or expired/)).toBeNull();
+});
+
+it('says that sharing includes the card that was already started today', async () => {
+  await launchSharingApp();
+  await pressControl('Mood 3, Okay', 'radio');
+
+  await navigateTo('ConfirmProvider', { provider: SAMPLE_THERAPIST, code: 'ABCDE12345' });
+
+  expect(await screen.findByText('Also shares from today: 1 existing card.')).toBeOnTheScreen();
+});
+
 it('leads to the settings of a provider who is already added', async () => {
   await openAddProvider({ lookUpProviderCode: async () => SAMPLE_THERAPIST }, { grant: {} });
   await enterCode('ABCDE-12345');

@@ -13,35 +13,39 @@ import {
   RowGroup,
   SectionHeader,
 } from '@/components/ui';
-import { useAppNavigation, useRequest } from '@/hooks';
+import { useAppNavigation } from '@/hooks';
 import { useServices } from '@/services';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
+import { useFormRequest } from '../useFormRequest';
 
 export function AddProviderScreen(): ReactElement {
   const { t } = useTranslation(['sharing', 'common']);
   const navigation = useAppNavigation();
   const { backend } = useServices();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(inviteCodeRequestSchema),
     defaultValues: { code: '' },
   });
-  const lookup = useRequest(async (code: string) => {
+  const lookup = useFormRequest(form, async ({ code }) => {
     const provider = await backend.callFunction('lookUpProviderCode', { code });
     navigation.navigate('ConfirmProvider', { provider, code });
   });
-  const submitCode = handleSubmit(({ code }) => lookup.run(code), lookup.clearError);
 
   return (
     <StackScreen
       title={t('add.title')}
       subtitle={t('add.subtitle')}
       footer={
-        <Button label={t('common:continue')} isLoading={lookup.isPending} onPress={submitCode} />
+        <Button
+          label={t('common:continue')}
+          isLoading={lookup.isPending}
+          onPress={lookup.submitForm}
+        />
       }
     >
       <Card>
         <FormTextField
-          control={control}
+          control={form.control}
           name="code"
           label={t('add.codeLabel')}
           hint={t('add.codeHint')}
@@ -50,7 +54,7 @@ export function AddProviderScreen(): ReactElement {
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={submitCode}
+          onSubmitEditing={lookup.submitForm}
         />
         {lookup.error && <Notice tone="danger" message={getSharingErrorMessage(lookup.error)} />}
       </Card>

@@ -3,6 +3,7 @@ import {
   applyShareSetting,
   DEFAULT_SHARE_SETTINGS,
   grantDetailsSchema,
+  listEnabledScopes,
   MAX_DISPLAY_NAME_LENGTH,
   type GrantDetails,
 } from '@midpath/core';
@@ -12,33 +13,31 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, FormTextField, Notice, Separator } from '@/components/ui';
-import {
-  useAppNavigation,
-  useCloseScreen,
-  useRequest,
-  useServerChange,
-  type ScreenProps,
-} from '@/hooks';
+import { useAppNavigation, useCloseScreen, type ScreenProps } from '@/hooks';
 import { useServices } from '@/services';
 import { useUser } from '@/store';
+import { describeChangeFailure } from '../changes/ChangeFailureDialog';
+import { useGrantChange } from '../changes/useGrantChange';
 import { Footnote } from '../Footnote';
-import { getSharingErrorMessage } from '../getSharingErrorMessage';
 import { ProviderHeading } from '../ProviderHeading';
 import { SettingSwitches } from '../SettingSwitches';
-import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
+import { useFormRequest } from '../useFormRequest';
+import { useGrant } from '../useGrants';
+import { TodayEntriesNotice } from './TodayEntriesNotice';
 
 export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>): ReactElement {
   const { provider, code } = route.params;
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
-  const sendChange = useServerChange(GRANT_COLLECTIONS);
+  const sendChange = useGrantChange();
   const { backend } = useServices();
   const grant = useGrant(provider.id);
   const { isClosing, closeScreen } = useCloseScreen();
-  const { control, handleSubmit, formState } = useForm<GrantDetails>({
+  const form = useForm<GrantDetails>({
     resolver: yupResolver(grantDetailsSchema),
     defaultValues: { clientName: useUser().displayName ?? '', settings: DEFAULT_SHARE_SETTINGS },
   });
+  const { control, formState } = form;
   const settings = useController({ control, name: 'settings' }).field;
 
   function openProvider(): void {
@@ -48,8 +47,9 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
     });
   }
 
-  const request = useRequest(async (details: GrantDetails) => {
-    await sendChange(() =>
+  const request = useFormRequest(form, async (details) => {
+    const settingNames = listEnabledScopes(details.settings);
+    await sendChange({ providerId: provider.id, providerName: provider.name, settingNames }, () =>
       code
         ? backend.callFunction('redeemProviderCode', { ...details, code })
         : backend.callFunction('createClientInvite', { ...details, npi: provider.id }),
@@ -85,13 +85,15 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
       title={t('confirm.title')}
       footer={
         <>
-          {request.error && (
-            <Notice tone="danger" message={getSharingErrorMessage(request.error)} />
+          {request.error ? (
+            <Notice tone="danger" {...describeChangeFailure(request.error)} />
+          ) : (
+            <TodayEntriesNotice settings={settings.value} />
           )}
           <Button
             label={code ? t('confirm.start') : t('confirm.invite')}
             isLoading={request.isPending}
-            onPress={handleSubmit((values) => request.run(values))}
+            onPress={request.submitForm}
           />
         </>
       }

@@ -9,9 +9,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Button, Notice } from '@/components/ui';
-import { useHardwareBack, useRequest } from '@/hooks';
+import { useHardwareBack } from '@/hooks';
 import { useServices } from '@/services';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
+import { useFormRequest } from '../useFormRequest';
 import { SearchFields } from './SearchFields';
 import { SearchResults } from './SearchResults';
 
@@ -20,14 +21,13 @@ export function FindProviderScreen(): ReactElement {
   const { t } = useTranslation('sharing');
   const { backend } = useServices();
   const [result, setResult] = useState<ProviderSearchResult | null>(null);
-  const { control, handleSubmit } = useForm<ProviderSearch>({
+  const form = useForm<ProviderSearch>({
     resolver: yupResolver(providerSearchSchema),
     defaultValues: providerSearchSchema.cast({ kind: 'person' }),
   });
-  const request = useRequest(async (search: ProviderSearch) =>
+  const request = useFormRequest(form, async (search) =>
     setResult(await backend.callFunction('searchProviders', search)),
   );
-  const submitSearch = handleSubmit((search) => request.run(search));
   const showForm = (): void => setResult(null);
   useHardwareBack(result !== null, showForm);
 
@@ -51,12 +51,12 @@ export function FindProviderScreen(): ReactElement {
             icon="search-outline"
             label={t('search.submit')}
             isLoading={request.isPending}
-            onPress={submitSearch}
+            onPress={request.submitForm}
           />
         </>
       }
     >
-      <SearchFields control={control} onSubmit={submitSearch} />
+      <SearchFields control={form.control} onSubmit={request.submitForm} />
     </StackScreen>
   );
 }

@@ -1,5 +1,5 @@
-import type { SharedDataPage, ShareGrant, ShareScope } from '@midpath/core';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { MIN_TREND_CARD_COUNT, type ShareGrant, type ShareScope } from '@midpath/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/states';
 import { Button, EmptyState, Notice } from '@/components/ui';
@@ -7,23 +7,8 @@ import { useToday } from '@/hooks';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
 import { formatStartDate } from '../grantText';
 import { SharedAnalytics } from './SharedAnalytics';
-import { SharedAssessment } from './SharedAssessment';
-import { SharedCard } from './SharedCard';
-import { SharedJournalEntry } from './SharedJournalEntry';
+import { SharedEntries } from './SharedEntries';
 import { useSharedDataPages } from './useSharedDataPages';
-
-const PageItems = memo(function PageItems({ page }: { page: SharedDataPage }): ReactNode {
-  switch (page.scope) {
-    case 'card':
-      return page.items.map((card) => <SharedCard key={card.date} card={card} />);
-    case 'journal':
-      return page.items.map(({ entry }) => <SharedJournalEntry key={entry.id} entry={entry} />);
-    case 'assessments':
-      return page.items.map(({ entry }) => <SharedAssessment key={entry.id} response={entry} />);
-    case 'analytics':
-      return <SharedAnalytics periods={page.items} />;
-  }
-});
 
 export function ScopePreview({
   grant,
@@ -32,7 +17,7 @@ export function ScopePreview({
   grant: ShareGrant;
   scope: ShareScope;
 }): ReactElement {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation('sharingPreview');
   const date = formatStartDate(grant, useToday());
   const { pages, hasNextPage, nextPageRequest } = useSharedDataPages(grant.providerId, scope);
   const errorMessage = nextPageRequest.error && getSharingErrorMessage(nextPageRequest.error);
@@ -48,25 +33,33 @@ export function ScopePreview({
     );
   }
   if (firstPage.items.length === 0) {
+    const emptyKey = scope === 'analytics' ? 'emptyAnalytics' : 'empty';
     return (
       <EmptyState
         icon="eye-outline"
         palette="sky"
-        title={t('preview.emptyTitle')}
-        message={grant.live ? t('preview.emptyLive', { date }) : t('preview.emptyNotLive')}
+        title={t('emptyTitle')}
+        message={t(`${emptyKey}.${grant.live ? 'live' : 'notLive'}`, {
+          date,
+          cardCount: MIN_TREND_CARD_COUNT,
+        })}
       />
     );
   }
   return (
     <>
-      {pages.map((page, index) => (
-        <PageItems key={index} page={page} />
-      ))}
+      {pages.map((page, index) =>
+        page.scope === 'analytics' ? (
+          <SharedAnalytics key={index} periods={page.items} />
+        ) : (
+          <SharedEntries key={index} page={page} />
+        ),
+      )}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {hasNextPage && (
         <Button
           variant="card"
-          label={t('preview.showEarlier')}
+          label={t('showEarlier')}
           isLoading={nextPageRequest.isPending}
           onPress={nextPageRequest.run}
         />

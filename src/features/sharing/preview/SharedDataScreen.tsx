@@ -2,29 +2,21 @@ import { listEnabledScopes, SHARE_SCOPES, type ShareGrant, type ShareScope } fro
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { ChipGroup, EmptyState } from '@/components/ui';
+import { ChipGroup } from '@/components/ui';
 import { useRefresh, type ScreenProps } from '@/hooks';
+import { useUnconfirmedChange } from '../changes/unconfirmedChanges';
 import { Footnote } from '../Footnote';
+import { NoAccessState } from '../NoAccessState';
 import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
 import { ScopePreview } from './ScopePreview';
 
-function NoAccess({
-  cause,
-}: {
-  cause: 'pending' | 'paused' | 'revoked' | 'scopeOff';
-}): ReactElement {
-  const { t } = useTranslation('sharing');
-  const text = t(`preview.closed.${cause}`, { returnObjects: true });
-  return <EmptyState icon="lock-closed-outline" palette="dusk" {...text} />;
-}
-
 function ScopeTabs({ grant }: { grant: ShareGrant }): ReactElement {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'sharingPreview']);
   const [scope, setScope] = useState<ShareScope>(listEnabledScopes(grant)[0] ?? 'card');
   return (
     <>
       <ChipGroup
-        label={t('preview.scope')}
+        label={t('sharingPreview:scope')}
         options={SHARE_SCOPES.map((value) => ({
           value,
           label: t(`scopes.${value}`),
@@ -34,31 +26,39 @@ function ScopeTabs({ grant }: { grant: ShareGrant }): ReactElement {
         onChange={setScope}
       />
       {grant.scopes[scope] ? (
-        <ScopePreview key={scope} grant={grant} scope={scope} />
+        <ScopePreview key={`${scope}/${grant.updatedAt}`} grant={grant} scope={scope} />
       ) : (
-        <NoAccess cause="scopeOff" />
+        <NoAccessState cause="scopeOff" />
       )}
     </>
   );
 }
 
 export function SharedDataScreen({ route }: ScreenProps<'SharedData'>): ReactElement {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation('sharingPreview');
   const grant = useGrant(route.params.providerId);
+  const change = useUnconfirmedChange(route.params.providerId);
   useRefresh(GRANT_COLLECTIONS);
 
-  const heading = { overline: grant?.providerName, title: t('preview.title') };
-  if (grant?.state !== 'active') {
+  const heading = { overline: grant?.providerName, title: t('title') };
+  if (!grant || change) {
     return (
       <StackScreen {...heading}>
-        <NoAccess cause={grant?.state ?? 'revoked'} />
+        <NoAccessState cause="unconfirmed" />
+      </StackScreen>
+    );
+  }
+  if (grant.state !== 'active') {
+    return (
+      <StackScreen {...heading}>
+        <NoAccessState cause={grant.endReason ?? grant.state} />
       </StackScreen>
     );
   }
   return (
-    <StackScreen {...heading} subtitle={grant.live ? t('preview.live') : t('preview.notLive')}>
+    <StackScreen {...heading} subtitle={grant.live ? t('live') : t('notLive')}>
       <ScopeTabs grant={grant} />
-      <Footnote>{t('preview.identity', { name: grant.clientName })}</Footnote>
+      <Footnote>{t('identity', { name: grant.clientName })}</Footnote>
     </StackScreen>
   );
 }

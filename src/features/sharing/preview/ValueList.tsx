@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { HStack, Separator, Text, VStack } from '@/components/ui';
 import { useIsLargeText, type Tone } from '@/theme';
-
-export interface LabeledValue {
-  label: string;
-  value: string;
-  /** A caption below both. */
-  details?: string;
-}
+import type { LabeledValue, PreviewSection } from './EntryPreview';
 
 function ValueRow({
   label,
@@ -40,15 +34,7 @@ function ValueRow({
 }
 
 /** A section of a card, below a separator. It renders nothing without `values`. */
-export function ValueList({
-  title,
-  tone,
-  values,
-}: {
-  title?: string;
-  tone: Tone;
-  values: LabeledValue[];
-}): ReactElement | null {
+export function ValueList({ title, tone, values }: PreviewSection): ReactElement | null {
   if (values.length === 0) return null;
   return (
     <>

@@ -1,42 +1,54 @@
 import type {
   ActivityAnalytics,
+  Analytics,
   MoodCorrelation,
   RatingStatistics,
   SkillAnalytics,
   TargetAnalytics,
 } from '@midpath/core';
-import { i18n } from '@/i18n';
+import { formatActivityValue, formatNumber, i18n } from '@/i18n';
 import { joinDetails } from '../grantText';
-import type { LabeledValue } from './ValueList';
+import { describeActivityItem, describeTargetItem, groupTargets } from './describeItems';
+import type { LabeledValue, PreviewSection } from './EntryPreview';
 
-const t = i18n.getFixedT(null, 'sharing', 'preview');
+const t = i18n.getFixedT(null, 'sharingPreview');
 
 function describeChange(change: number): string {
-  const size = Math.abs(change).toFixed(1);
-  return Number(size) === 0 ? '' : t(change > 0 ? 'up' : 'down', { change: size });
+  if (Math.abs(change) < 0.05) return '';
+  return t(change > 0 ? 'up' : 'down', { change: formatNumber(Math.abs(change), 1) });
 }
 
 function describeCorrelation(correlation: MoodCorrelation | null): string {
-  return correlation ? t('correlation', { coefficient: correlation.coefficient.toFixed(2) }) : '';
+  if (!correlation) return '';
+  return t('correlation', { coefficient: formatNumber(correlation.coefficient, 2) });
 }
 
-export function describeRatings(label: string, ratings: RatingStatistics | null): LabeledValue {
-  if (!ratings) return { label, value: t('unanswered') };
-  const { average, minimum, maximum, change } = ratings;
+function describeRatings(label: string, ratings: RatingStatistics | null): LabeledValue {
+  if (!ratings) return { label, value: t('notRated') };
+  const { answeredDayCount, average, minimum, maximum, change } = ratings;
   return {
     label,
-    value: t('average', { average: average.toFixed(1) }),
-    details: joinDetails([t('ratingRange', { minimum, maximum }), describeChange(change ?? 0)]),
+    value: t('average', { average: formatNumber(average, 1) }),
+    details: joinDetails([
+      t('ratingRange', { minimum, maximum, count: answeredDayCount }),
+      describeChange(change ?? 0),
+    ]),
   };
 }
 
-export function describeTargetAnalytics(target: TargetAnalytics): LabeledValue {
+function describeTarget(target: TargetAnalytics): LabeledValue {
+  const { actedAnswerCount, actedDayCount, actedTotal } = target;
   const description = describeRatings(target.label, target.rating);
-  const actedDays = target.kind === 'behaviour' && t('actedDays', { count: target.actedDayCount });
-  return { ...description, details: joinDetails([description.details, actedDays]) };
+  const details = joinDetails([
+    description.details,
+    actedAnswerCount > 0 && t('actedDays', { actedDayCount, count: actedAnswerCount }),
+    actedTotal !== null && actedTotal > 0 && t('actedTotal', { count: actedTotal }),
+    describeTargetItem(target),
+  ]);
+  return { ...description, details };
 }
 
-export function describeSkillAnalytics(skill: SkillAnalytics): LabeledValue {
+function describeSkill(skill: SkillAnalytics): LabeledValue {
   return {
     label: skill.label,
     value: t('dayCount', { count: skill.usedDayCount }),
@@ -47,13 +59,35 @@ export function describeSkillAnalytics(skill: SkillAnalytics): LabeledValue {
   };
 }
 
-export function describeActivityAnalytics(activity: ActivityAnalytics): LabeledValue {
+function describeActivity(activity: ActivityAnalytics): LabeledValue {
+  const { label, answeredDayCount, doneDayCount, totalMinutes } = activity;
+  const details = [describeCorrelation(activity.correlation), describeActivityItem(activity)];
+  if (totalMinutes === null) {
+    const value = t('yesAndNo', {
+      yesCount: doneDayCount,
+      noCount: answeredDayCount - doneDayCount,
+    });
+    return { label, value, details: joinDetails(details) };
+  }
+  const average = formatActivityValue({ ...activity, value: totalMinutes / answeredDayCount });
+  const total = formatActivityValue({ ...activity, value: totalMinutes });
   return {
-    label: activity.label,
-    value: t('dayCount', { count: activity.doneDayCount }),
-    details: joinDetails([
-      activity.totalMinutes !== null && t('minutes', { count: activity.totalMinutes }),
-      describeCorrelation(activity.correlation),
-    ]),
+    label,
+    value: t('average', { average }),
+    details: joinDetails([t('activityTotal', { total, count: answeredDayCount }), ...details]),
   };
+}
+
+export function describeAnalytics({
+  mood,
+  targets,
+  activities,
+  skills,
+}: Analytics): PreviewSection[] {
+  return [
+    { tone: 'info', values: mood ? [describeRatings(i18n.t('mood'), mood)] : [] },
+    ...groupTargets(targets, describeTarget),
+    { title: t('activities'), tone: 'info', values: activities.map(describeActivity) },
+    { title: t('skills'), tone: 'success', values: skills.map(describeSkill) },
+  ];
 }

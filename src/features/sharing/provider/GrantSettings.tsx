@@ -1,33 +1,31 @@
 import type { ShareSettingName } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
-import { usePaidFeature, useRequest, useServerChange } from '@/hooks';
-import { useServices } from '@/services';
+import { usePaidFeature, useRequest } from '@/hooks';
+import { ChangeFailureDialog } from '../changes/ChangeFailureDialog';
+import type { UnconfirmedChange } from '../changes/unconfirmedChanges';
+import { useSettingChange } from '../changes/useGrantChange';
+import { WidenAccessDialog } from '../changes/WidenAccessDialog';
 import { SettingSwitches } from '../SettingSwitches';
-import { GRANT_COLLECTIONS, type GrantWithState } from '../useGrants';
-import { ChangeFailureDialog } from './ChangeFailureDialog';
+import type { GrantWithState } from '../useGrants';
 import { SendNowCard } from './SendNowCard';
 
-export function GrantSettings({
-  grant,
-  scopesHeading,
-}: {
+interface GrantSettingsProps {
   grant: GrantWithState;
+  change: UnconfirmedChange | undefined;
   scopesHeading: string;
-}): ReactElement {
-  const { backend } = useServices();
-  const { isUnlocked, openPaywall } = usePaidFeature('sharing');
-  const [changedName, setChangedName] = useState<ShareSettingName>();
-  const sendChange = useServerChange(GRANT_COLLECTIONS);
-  const change = useRequest((name: ShareSettingName, isOn: boolean) =>
-    sendChange(() =>
-      backend.callFunction('changeShareSetting', { providerId: grant.providerId, name, isOn }),
-    ),
-  );
+}
+
+export function GrantSettings({ grant, change, scopesHeading }: GrantSettingsProps): ReactElement {
+  const { requireUnlocked } = usePaidFeature('sharing');
+  const [nameToEnable, setNameToEnable] = useState<ShareSettingName>();
+  const [nameToDisable, setNameToDisable] = useState<ShareSettingName>();
+  const narrowing = useRequest(useSettingChange(grant));
 
   function changeSetting(name: ShareSettingName, isOn: boolean): void {
-    if (isOn && !isUnlocked) return openPaywall();
-    setChangedName(name);
-    void change.run(name, isOn);
+    if (!isOn) {
+      setNameToDisable(name);
+      void narrowing.run(name, false);
+    } else if (requireUnlocked()) setNameToEnable(name);
   }
 
   return (
@@ -35,12 +33,20 @@ export function GrantSettings({
       <SettingSwitches
         settings={grant}
         scopesHeading={scopesHeading}
-        pendingName={change.isPending ? changedName : undefined}
+        pendingName={narrowing.isPending ? nameToDisable : undefined}
+        unconfirmedNames={change?.isSending ? undefined : change?.settingNames}
         onChange={changeSetting}
       >
         {grant.state === 'active' && !grant.live && <SendNowCard grant={grant} />}
       </SettingSwitches>
-      <ChangeFailureDialog request={change} />
+      <ChangeFailureDialog request={narrowing} />
+      {nameToEnable && (
+        <WidenAccessDialog
+          grant={grant}
+          name={nameToEnable}
+          onClose={() => setNameToEnable(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, Text, VStack } from '@/components/ui';
-import { useClockValue, usePaidFeature, usePolling, useRequest, useServerChange } from '@/hooks';
+import { usePaidFeature, usePolling, useRequest, useServerChange, useSystemPrompt } from '@/hooks';
 import { formatDate, getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
-import { useAccount } from '@/store';
 import { createStyleHook, radii, spacing } from '@/theme';
+import { ChangeFailureDialog } from '../changes/ChangeFailureDialog';
 import { GRANT_COLLECTIONS } from '../useGrants';
-import { ChangeFailureDialog } from './ChangeFailureDialog';
 import { MailInviteSheet } from './MailInviteSheet';
 
 const POLLED_COLLECTIONS = ['shareGrants'] as const;
@@ -20,7 +19,7 @@ interface InviteCardProps {
   invite: ClientInvite;
 }
 
-function ExpiredInviteCard({ providerId }: { providerId: string }): ReactElement {
+export function ExpiredInviteCard({ providerId }: { providerId: string }): ReactElement {
   const { t } = useTranslation('sharing');
   const { backend } = useServices();
   const { runIfUnlocked } = usePaidFeature('sharing');
@@ -43,13 +42,14 @@ function ExpiredInviteCard({ providerId }: { providerId: string }): ReactElement
   );
 }
 
-function ValidInviteCard({ providerId, invite }: InviteCardProps): ReactElement {
+export function InviteCard({ providerId, invite }: InviteCardProps): ReactElement {
   const { t } = useTranslation('sharing');
   const styles = useStyles();
   const { clock, links } = useServices();
   const { runIfUnlocked } = usePaidFeature('sharing');
   const [isMailSheetOpen, setIsMailSheetOpen] = useState(false);
-  const share = useRequest(() => links.shareText(invite.message));
+  const runSystemPrompt = useSystemPrompt();
+  const share = useRequest(() => runSystemPrompt(() => links.shareText(invite.message)));
   const expiryDate = getLocalDate(new Date(invite.expiresAt), clock.getTimeZone());
   usePolling(POLLED_COLLECTIONS, POLL_INTERVAL_MS);
 
@@ -97,16 +97,6 @@ function ValidInviteCard({ providerId, invite }: InviteCardProps): ReactElement 
         />
       )}
     </Card>
-  );
-}
-
-export function InviteCard({ providerId, invite }: InviteCardProps): ReactElement {
-  const account = useAccount();
-  const isExpired = useClockValue(() => invite.expiresAt <= account.getServerNow());
-  return isExpired ? (
-    <ExpiredInviteCard providerId={providerId} />
-  ) : (
-    <ValidInviteCard providerId={providerId} invite={invite} />
   );
 }
 

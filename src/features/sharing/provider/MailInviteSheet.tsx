@@ -1,13 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { inviteMailSchema, type CallableRequest } from '@midpath/core';
+import { inviteMailSchema } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/forms';
 import { Button, FieldLabel, FormTextField, Notice, Text, VStack } from '@/components/ui';
-import { useRequest, useToast } from '@/hooks';
+import { useToast } from '@/hooks';
 import { useServices } from '@/services';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
+import { useFormRequest } from '../useFormRequest';
 
 interface MailInviteSheetProps {
   providerId: string;
@@ -23,28 +24,31 @@ export function MailInviteSheet({
   const { t } = useTranslation(['sharing', 'auth']);
   const { backend } = useServices();
   const showToast = useToast();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: yupResolver(inviteMailSchema),
     defaultValues: { providerId, email: '' },
   });
-  const request = useRequest(async (values: CallableRequest<'mailClientInvite'>) => {
+  const request = useFormRequest(form, async (values) => {
     await backend.callFunction('mailClientInvite', values);
     showToast({ message: t('invite.sent') });
     onClose();
   });
-  const sendInvite = handleSubmit((values) => request.run(values));
 
   return (
     <FormSheet
       title={t('invite.mail')}
-      hasChanges={formState.isDirty}
+      hasChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label={t('invite.send')} isLoading={request.isPending} onPress={sendInvite} />
+        <Button
+          label={t('invite.send')}
+          isLoading={request.isPending}
+          onPress={request.submitForm}
+        />
       }
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label={t('invite.emailLabel')}
         hint={t('invite.emailHint')}
@@ -54,7 +58,7 @@ export function MailInviteSheet({
         autoCorrect={false}
         inputMode="email"
         returnKeyType="send"
-        onSubmitEditing={sendInvite}
+        onSubmitEditing={request.submitForm}
       />
       {request.error && <Notice tone="danger" message={getSharingErrorMessage(request.error)} />}
       <VStack gap="sm">

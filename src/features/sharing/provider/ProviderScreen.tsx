@@ -2,15 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { LoadState } from '@/components/states';
-import { Button, EmptyState, ListRow, Notice, RowGroup } from '@/components/ui';
+import { Button, ListRow, Notice, RowGroup } from '@/components/ui';
 import { useAppNavigation, usePaidFeature, useRefresh, useToday, type ScreenProps } from '@/hooks';
 import { useIsOnline } from '@/store';
+import { useUnconfirmedChange } from '../changes/unconfirmedChanges';
+import { UnconfirmedNotice } from '../changes/UnconfirmedNotice';
 import { Footnote } from '../Footnote';
-import { formatStartDate } from '../grantText';
+import { formatStartDate, getAccessLabel, getAccessMode } from '../grantText';
+import { NoAccessState } from '../NoAccessState';
 import { PauseNotice } from '../PauseNotice';
 import { GRANT_COLLECTIONS, useGrant } from '../useGrants';
 import { GrantSettings } from './GrantSettings';
-import { InviteCard } from './InviteCard';
+import { ExpiredInviteCard, InviteCard } from './InviteCard';
 import { RevokeDialog } from './RevokeDialog';
 
 export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement {
@@ -22,6 +25,7 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement
   const { runIfUnlocked } = usePaidFeature('sharing');
   const pullGrants = useRefresh(GRANT_COLLECTIONS);
   const grant = useGrant(providerId);
+  const change = useUnconfirmedChange(providerId);
   const [isRevokeDialogOpen, setIsRevokeDialogOpen] = useState(false);
 
   if (!grant) {
@@ -34,14 +38,19 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement
       </StackScreen>
     );
   }
-  if (grant.state === 'revoked') {
+  if (grant.state === 'revoked' && change) {
     return (
-      <StackScreen overline={t('badges.revoked')} title={grant.providerName}>
-        <EmptyState
-          icon="lock-closed-outline"
-          palette="dusk"
-          title={t('provider.revokedTitle')}
-          message={t('provider.revokedMessage')}
+      <StackScreen title={grant.providerName} onRefresh={pullGrants}>
+        <NoAccessState cause="unconfirmed" />
+      </StackScreen>
+    );
+  }
+  const mode = getAccessMode(grant);
+  if (mode === 'revoked') {
+    return (
+      <StackScreen overline={getAccessLabel(grant)} title={grant.providerName}>
+        <NoAccessState
+          cause={grant.endReason ?? 'revoked'}
           action={{
             label: t('provider.addAgain'),
             variant: 'card',
@@ -55,24 +64,24 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement
   const date = formatStartDate(grant, today);
   return (
     <StackScreen
-      overline={
-        grant.state === 'active' ? t('provider.since', { date }) : t(`badges.${grant.state}`)
-      }
+      overline={grant.state === 'active' ? t('provider.since', { date }) : getAccessLabel(grant)}
       title={grant.providerName}
       onRefresh={pullGrants}
-      footer={
-        <Button
-          variant="tinted"
-          tone="danger"
-          label={grant.state === 'pending' ? t('provider.cancelInvite') : t('provider.stop')}
-          onPress={() => setIsRevokeDialogOpen(true)}
-        />
-      }
     >
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('provider.offline')} />}
+      {change && <UnconfirmedNotice changes={[change]} />}
+      {!isOnline && !change && (
+        <Notice icon="cloud-offline-outline" message={t('provider.offline')} />
+      )}
       <PauseNotice grants={[grant]} />
-      {grant.invite && <InviteCard providerId={providerId} invite={grant.invite} />}
-      <GrantSettings grant={grant} scopesHeading={t(`provider.scopesHeading.${grant.state}`)} />
+      {mode === 'expired' && <ExpiredInviteCard providerId={providerId} />}
+      {mode === 'pending' && grant.invite && (
+        <InviteCard providerId={providerId} invite={grant.invite} />
+      )}
+      <GrantSettings
+        grant={grant}
+        change={change}
+        scopesHeading={t(`provider.scopesHeading.${mode}`)}
+      />
       <RowGroup>
         <ListRow
           icon="eye-outline"
@@ -81,6 +90,12 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactElement
           onPress={() => navigation.navigate('SharedData', { providerId })}
         />
       </RowGroup>
+      <Button
+        variant="tinted"
+        tone="danger"
+        label={grant.status === 'pending' ? t('provider.cancelInvite') : t('provider.stop')}
+        onPress={() => setIsRevokeDialogOpen(true)}
+      />
       <Footnote>{t('notMonitored')}</Footnote>
       {isRevokeDialogOpen && (
         <RevokeDialog grant={grant} onClose={() => setIsRevokeDialogOpen(false)} />

@@ -1,11 +1,10 @@
-import type { ShareGrant } from '@midpath/core';
+import { listEnabledScopes, type ShareGrant } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui';
-import { useServerChange } from '@/hooks';
 import { useServices } from '@/services';
-import { GRANT_COLLECTIONS } from '../useGrants';
-import { describeChangeFailure } from './ChangeFailureDialog';
+import { describeChangeFailure } from '../changes/ChangeFailureDialog';
+import { useGrantChange } from '../changes/useGrantChange';
 
 export function RevokeDialog({
   grant,
@@ -18,7 +17,7 @@ export function RevokeDialog({
     keyPrefix: grant.status === 'pending' ? 'revoke.invite' : 'revoke.grant',
   });
   const { backend } = useServices();
-  const sendChange = useServerChange(GRANT_COLLECTIONS);
+  const sendChange = useGrantChange();
 
   return (
     <ConfirmDialog
@@ -27,7 +26,9 @@ export function RevokeDialog({
       confirmLabel={t('confirm')}
       describeError={describeChangeFailure}
       onConfirm={() =>
-        sendChange(() => backend.callFunction('revokeGrant', { providerId: grant.providerId }))
+        sendChange({ ...grant, settingNames: listEnabledScopes(grant) }, () =>
+          backend.callFunction('revokeGrant', { providerId: grant.providerId }),
+        )
       }
       closeLabel={t('keep')}
       onClose={onClose}

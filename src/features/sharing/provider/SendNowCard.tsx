@@ -1,62 +1,75 @@
 import {
   getLastSentAt,
-  getLocalDate,
-  getLocalTime,
   listEnabledScopes,
-  MINUTE_MS,
+  SEND_TIMEOUT_SECONDS,
   type ShareGrant,
 } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Text } from '@/components/ui';
-import { useRequest, useServerChange, useToast, useToday } from '@/hooks';
-import { formatDateWithContext, formatTime } from '@/i18n';
-import { BackendError, useServices } from '@/services';
-import { useAccount } from '@/store';
-import { formatStartDate } from '../grantText';
-import { GRANT_COLLECTIONS } from '../useGrants';
-import { ChangeFailureDialog } from './ChangeFailureDialog';
+import { Badge, Button, Card, Text, VStack } from '@/components/ui';
+import { useRequest, useToast, useToday } from '@/hooks';
+import { useServices } from '@/services';
+import { useAccount, useIsOnline } from '@/store';
+import { ChangeFailureDialog } from '../changes/ChangeFailureDialog';
+import { useGrantChange } from '../changes/useGrantChange';
+import { formatInstant, formatStartDate } from '../grantText';
+import { pushQueuedEdits, useSendStatus, type SendStatus } from './useSendStatus';
 
-/** A first send can copy years of entries. */
-const SEND_TIMEOUT_MS = MINUTE_MS;
+const SEND_TIMEOUT_MS = SEND_TIMEOUT_SECONDS * 1000;
+
+function SendStatusBadge({ status }: { status: SendStatus }): ReactElement {
+  const { t } = useTranslation('sharing', { keyPrefix: 'send.status' });
+  if (status.state !== 'known') return <Badge tone="neutral" label={t(status.state)} />;
+  return status.unsentScopes.length > 0 ? (
+    <Badge tone="accent" icon="arrow-up-circle-outline" label={t('unsent')} />
+  ) : (
+    <Badge tone="success" icon="checkmark" label={t('current')} />
+  );
+}
 
 export function SendNowCard({ grant }: { grant: ShareGrant }): ReactElement {
+  const { providerId } = grant;
   const { t } = useTranslation('sharing');
   const account = useAccount();
-  const { backend, clock, locale } = useServices();
+  const services = useServices();
   const today = useToday();
+  const isOnline = useIsOnline();
   const showToast = useToast();
-  const sendChange = useServerChange(GRANT_COLLECTIONS);
-  const send = useRequest(() =>
-    sendChange(async () => {
-      // The server copies its own rows, so queued edits must reach it first.
-      if (!(await account.syncNow([]))) throw new BackendError('unreachable');
-      const { providerId } = grant;
-      await backend.callFunction('sendCopies', { providerId }, { timeoutMs: SEND_TIMEOUT_MS });
-      showToast({ message: t('send.done') });
-    }),
-  );
+  const sendChange = useGrantChange();
+  const status = useSendStatus(grant);
+  const scopes = listEnabledScopes(grant);
+  const sentAt = getLastSentAt(grant);
+  const unsentScopes = status.state === 'known' ? status.unsentScopes : [];
 
-  function describeLastSend(): string {
-    const sentAt = getLastSentAt(grant);
-    if (sentAt === null) return t('send.never');
-    const timeZone = clock.getTimeZone();
-    return t('send.last', {
-      date: formatDateWithContext(getLocalDate(new Date(sentAt), timeZone), today),
-      time: formatTime(getLocalTime(new Date(sentAt), timeZone), locale.uses24HourClock()),
-    });
-  }
+  const send = useRequest(async () => {
+    if (isOnline) await pushQueuedEdits(account);
+    await sendChange({ ...grant, settingNames: scopes, functionTimeoutMs: SEND_TIMEOUT_MS }, () =>
+      services.backend.callFunction('sendCopies', { providerId }, { timeoutMs: SEND_TIMEOUT_MS }),
+    );
+    showToast({ message: t('send.done') });
+  });
 
   return (
-    <Card title={t('send.title')} accessory={describeLastSend()}>
-      <Text variant="label" font="regular" tone="secondary">
-        {t('send.explanation', { date: formatStartDate(grant, today) })}
-      </Text>
+    <Card title={t('send.title')} accessory={<SendStatusBadge status={status} />}>
+      <VStack gap="xs">
+        <Text variant="label" font="regular">
+          {sentAt === null
+            ? t('send.never')
+            : t('send.last', { instant: formatInstant(sentAt, services) })}
+        </Text>
+        <Text variant="label" font="regular" tone="secondary">
+          {unsentScopes.length > 0 && sentAt !== null
+            ? t('send.unsentScopes', {
+                scopes: unsentScopes.map((scope) => t(`scopes.${scope}`)).join(', '),
+              })
+            : t('send.explanation', { date: formatStartDate(grant, today) })}
+        </Text>
+      </VStack>
       <Button
         icon="paper-plane-outline"
         label={t('send.action')}
         isLoading={send.isPending}
-        disabled={listEnabledScopes(grant).length === 0}
+        disabled={scopes.length === 0}
         onPress={() => send.run()}
       />
       <ChangeFailureDialog request={send} />

@@ -83,7 +83,7 @@ export function WorksheetForm({
       <StepHint step={step} />
       {form.error && <Notice tone="danger" message={t(`form.errors.${form.error}`)} />}
       {form.hasUnstoredChanges && <Notice tone="danger" message={t('form.draftNotStored')} />}
-      {canSave && <SharedWithNotice scope="journal" date={draft.date} />}
+      {canSave && <SharedWithNotice scope="journal" date={draft.date} entryId={draft.entryId} />}
       <FormFootnote title={worksheet.title} form={form} isFirstStep={stepIndex === 0} />
       <DiscardChangesGuard hasChanges={form.hasUnstoredChanges} />
     </StackScreen>

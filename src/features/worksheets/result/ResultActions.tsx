@@ -65,7 +65,7 @@ export function ResultActions({
           <SessionTopicButton entry={entry} variant="card" style={{ flexGrow: 1 }} />
         </HStack>
       )}
-      <SharedWithNotice scope="journal" date={entry.date} />
+      <SharedWithNotice scope="journal" date={entry.date} entryId={entry.id} />
       <Button
         isCompact
         variant="plain"

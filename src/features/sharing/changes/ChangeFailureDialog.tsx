@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui';
 import type { Request } from '@/hooks';
 import { i18n } from '@/i18n';
-import { getErrorReason } from '@/services';
+import { getErrorReason, isOutcomeUnknown } from '@/services';
 import { getSharingErrorMessage } from '../getSharingErrorMessage';
 
 export function describeChangeFailure(error: Error): { title: string; message: string } {
-  switch (getErrorReason(error)) {
-    case 'offline':
-      return i18n.t('sharing:changeFailures.offline', { returnObjects: true });
-    case 'timeout':
-    case 'unreachable':
-      return i18n.t('sharing:changeFailures.unconfirmed', { returnObjects: true });
-    default:
-      return {
-        title: i18n.t('sharing:changeFailures.refusedTitle'),
-        message: getSharingErrorMessage(error),
-      };
-  }
+  if (getErrorReason(error) === 'offline')
+    return i18n.t('sharing:changeFailures.offline', { returnObjects: true });
+  if (isOutcomeUnknown(error))
+    return i18n.t('sharing:changeFailures.unconfirmed', { returnObjects: true });
+  return {
+    title: i18n.t('sharing:changeFailures.refusedTitle'),
+    message: getSharingErrorMessage(error),
+  };
 }
 
 /** A failure must be acknowledged, so that nobody believes that access has changed when it has not. */
