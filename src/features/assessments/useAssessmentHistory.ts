@@ -17,8 +17,9 @@ interface AssessmentHistory extends Load {
   openAssignments: AssessmentAssignment[];
 }
 
-export function useAssessmentHistory(): AssessmentHistory {
-  const { rows, status, retry } = useRowsInRange(COLLECTIONS, ALL_DATES);
+/** An assignment from before `range` counts as open, even if an earlier response completed it. */
+export function useAssessmentHistory(range = ALL_DATES): AssessmentHistory {
+  const { rows, status, retry } = useRowsInRange(COLLECTIONS, range);
   const assignments = useRows('assessmentAssignments');
   const grants = useRows('shareGrants');
   const responses = useMemo(
