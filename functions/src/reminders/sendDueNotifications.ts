@@ -7,7 +7,7 @@ import {
   type NotificationSettings,
 } from '@midpath/core';
 import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { isAccountDeleted } from '../shared/callables';
 import type { ServerContext } from '../shared/ServerContext';
 import { getPushDevices, type PushDevice } from './pushDevices';
@@ -115,7 +115,7 @@ export async function sendDueNotifications(
     await Promise.all(
       docs.map(({ ref }) =>
         notifyDevice(pushSender, ref, now).catch((error: unknown) =>
-          logError('notifyDevice failed', { cause: String(error) }),
+          logger.error('notifyDevice failed', { cause: String(error) }),
         ),
       ),
     );

@@ -1,4 +1,5 @@
 import { buildNotificationPlan, DAY_MS, getRowPath, HOUR_MS, MINUTE_MS } from '@midpath/core';
+import { logger } from 'firebase-functions/logger';
 import { AFFIRMATIONS } from '@content/affirmations';
 import { FakePushSender } from '@dev/reminders/FakePushSender';
 import { buildAffirmationScheduleRow, buildReminderRow } from '@dev/reminders/sampleRows';
@@ -122,6 +123,7 @@ it('drops a token that the push service reports as expired', async () => {
 });
 
 it('retries only the device whose send failed', async () => {
+  jest.spyOn(logger, 'error').mockImplementation();
   await registerDevice({ token: 'other-token' });
   pushSender.failingTokens.add(TOKEN);
   await runJob(DUE_AT);

@@ -1,6 +1,7 @@
 import { addDays, DAY_MS, getMonth } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
+import { SAMPLE_THERAPIST } from '@dev/sharing/sampleProviders';
 import { buildSampleGrantRow } from '@dev/sharing/sampleRows';
 import { launchApp, openTab, restartApp } from '@tests/support/launchApp';
 
@@ -8,7 +9,7 @@ const OLD_REQUEST_AGE_DAYS = 400;
 
 /** One open request from today, and an old one with its response. */
 function buildExtraRows(context) {
-  const grant = buildSampleGrantRow(context, { id: 'provider', name: 'Sample Therapist' });
+  const grant = buildSampleGrantRow(context, SAMPLE_THERAPIST);
   const { providerId } = grant.row;
   const request = { assessmentId: 'gad-7', providerId, providerName: 'Sample Therapist' };
   const createdAt = context.now - OLD_REQUEST_AGE_DAYS * DAY_MS;

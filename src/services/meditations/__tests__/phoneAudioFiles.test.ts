@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { phoneAudioFiles } from '../phoneAudioFiles';
 
 const MEDITATION = { id: 'abc', audioPath: 'https://audio.invalid/a.mp3', durationSec: 2 };
