@@ -1,5 +1,6 @@
 import type { SampleAccountOptions } from './sampleData/sampleAccount';
 import { STANDARD_CARD_ITEMS } from './sampleData/sampleCards';
+import { buildSampleHomeworkRows } from './sampleData/sampleWriting';
 
 export const TEST_LOGINS = {
   new: { isOnboarded: false },
@@ -9,6 +10,7 @@ export const TEST_LOGINS = {
     historyDayCount: 365,
     subscription: 'active',
     hasWriting: true,
+    buildExtraRows: buildSampleHomeworkRows,
   },
   expired: { historyDayCount: 90, subscription: 'expired', hasWriting: true },
 } satisfies Record<string, SampleAccountOptions>;

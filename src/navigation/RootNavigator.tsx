@@ -9,7 +9,7 @@ import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
 import { PlayerEffects } from '@/features/meditations';
-import { OnboardingScreen } from '@/features/onboarding';
+import { CardSetupScreen } from '@/features/onboarding';
 import { ReminderCleanup, ReminderSync } from '@/features/reminders';
 import { DeletedAccountCleanup } from '@/features/session';
 import { GrantConfirmation } from '@/features/sharing';
@@ -35,7 +35,7 @@ const HOME_SCREENS: Record<AppPhase, ComponentType> = {
   readFailed: ReadFailedScreen,
   signedOut: WelcomeScreen,
   firstSync: FirstSyncScreen,
-  onboarding: OnboardingScreen,
+  onboarding: CardSetupScreen,
   ready: TabNavigator,
 };
 

@@ -11,9 +11,8 @@ test('a new user goes from the emailed code to a card on the server', async ({ a
   await app.getControl('Email', 'textbox').fill(email);
   await app.pressControl('Send code');
   await app.getControl('Code', 'textbox').fill(await readSignInCode(email));
+  await app.pressControl('Use the standard card');
   await app.pressControl(/^Wise Mind/, 'checkbox');
-  await app.pressControl('Continue');
-  await app.pressControl(/^Shame/, 'checkbox');
   await app.pressControl('Continue');
   await app.pressControl('Skip');
   await app.pressControl('Open my card');

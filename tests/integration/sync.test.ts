@@ -6,7 +6,7 @@ import {
   buildCardReplaceEdits,
   buildCardRestoreEdits,
   buildCreateEdit,
-  buildStarterTargetEdits,
+  buildItemAddEdits,
   DAY_MS,
   MINUTE_MS,
 } from '@midpath/core';
@@ -72,10 +72,16 @@ describe('one phone', () => {
 
   it('syncs a free account’s starter targets', async () => {
     const phone = await startPhone(server, uid);
+    const user = selectUser(phone.store.getState());
+    const state = {
+      section: 'targets',
+      builtInItems: [],
+      rows: [],
+      user,
+      subscriptionStatus: 'free',
+    };
 
-    await phone.account.saveEdits(
-      buildStarterTargetEdits(selectUser(phone.store.getState()), [NEW_TARGET], () => 'starter'),
-    );
+    await phone.account.saveEdits(buildItemAddEdits(state, [{ ...NEW_TARGET, id: 'starter' }]));
     await syncPhones(phone);
 
     expect(await server.listRows(uid, 'targets')).toContainEqual(

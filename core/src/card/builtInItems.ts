@@ -10,14 +10,16 @@ interface BuiltInFields {
 
 export type BuiltInTarget = TargetItem & BuiltInFields;
 export type BuiltInActivity = ActivityItem & BuiltInFields;
+export type BuiltInItem = BuiltInTarget | BuiltInActivity;
+
+export function hasBuiltInLabel({ label }: { label: string }, builtInItem: BuiltInItem): boolean {
+  return isDuplicateLabel(label, [builtInItem.label, ...builtInItem.aliases]);
+}
 
 /** True if `item` has the id of `builtInItem`, or one of its labels. */
 export function matchesBuiltInItem(
   item: { id: string; label: string },
-  builtInItem: BuiltInTarget | BuiltInActivity,
+  builtInItem: BuiltInItem,
 ): boolean {
-  return (
-    item.id === builtInItem.id ||
-    isDuplicateLabel(item.label, [builtInItem.label, ...builtInItem.aliases])
-  );
+  return item.id === builtInItem.id || hasBuiltInLabel(item, builtInItem);
 }

@@ -1,4 +1,12 @@
-import { addDays, DAY_MS, getLocalDate, getLocalTime, getWeekday } from '../dates';
+import {
+  addDays,
+  DAY_MS,
+  getLocalDate,
+  getLocalTime,
+  getWeekday,
+  listDates,
+  type DateRange,
+} from '../dates';
 import type { Reminder } from '../reminders/schemas';
 import { isLiveRow } from '../rows/row';
 import type { DiaryEntry } from './schemas';
@@ -56,4 +64,14 @@ export function getOpenCardDate(context: CardDateContext): string {
     now - eveningEditTime < DAY_MS ||
     reminders.some((reminder) => wasDiaryReminderDue(reminder, eveningDate, timeZone));
   return isEveningCardOpen ? eveningDate : today;
+}
+
+/** Returns the latest date of `range` that has no card. */
+export function findLatestMissedDate(
+  range: DateRange,
+  filledDates: readonly string[],
+): string | undefined {
+  return listDates(range)
+    .filter((date) => !filledDates.includes(date))
+    .pop();
 }

@@ -25,6 +25,8 @@ export type CardAnswer =
       type: 'target';
       target: TargetItem;
       changes: Partial<Pick<EntryTarget, 'rating' | 'acted' | 'count'>>;
+      /** See `RowEdit`. */
+      isConditional?: boolean;
     }
   | { type: 'skill'; skill: SkillItem; rating: number | null }
   | { type: 'activity'; activity: ActivityItem; value: number | null };
@@ -46,7 +48,8 @@ function buildItemEdits(date: string, answer: CardAnswer): RowEdit[] {
       const details = pickTargetDetails(answer.target);
       const defaults = { ...details, entryId: date, date, targetId: id, rating: null, acted: null };
       const changes = { ...details, ...answer.changes };
-      return [buildUpsertEdit('entryTargets', getEntryItemId(date, id), defaults, changes)];
+      const edit = buildUpsertEdit('entryTargets', getEntryItemId(date, id), defaults, changes);
+      return [{ ...edit, isConditional: answer.isConditional }];
     }
     case 'skill': {
       const { skill, rating } = answer;

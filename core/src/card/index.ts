@@ -1,10 +1,12 @@
 export * from './assemble';
 export * from './builtInItems';
 export * from './cardDate';
+export * from './dayItems';
 export * from './edits';
+export * from './itemEdits';
 export { isCardReplaced, needsCardReconciliation, reconcileCardRow } from './merge';
 export * from './noteDraft';
+export * from './quantities';
 export * from './ratings';
 export * from './schemas';
-export * from './starterEdits';
 export * from './targetGroups';

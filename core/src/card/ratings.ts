@@ -14,8 +14,13 @@ export function mergeSkillRating(storedRating: number | null, voiceRating: numbe
   return Math.max(storedRating ?? voiceRating, voiceRating);
 }
 
+/** True for a target rating of 4 or 5. */
+export function isStrongRating(rating: number | null): boolean {
+  return rating !== null && rating >= 4;
+}
+
 export function shouldOfferCrisisHelp(
   answer: Pick<EntryTarget, 'isSafetyRelated' | 'rating' | 'acted'>,
 ): boolean {
-  return answer.isSafetyRelated && (answer.acted === true || (answer.rating ?? 0) >= 4);
+  return answer.isSafetyRelated && (answer.acted === true || isStrongRating(answer.rating));
 }

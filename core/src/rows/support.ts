@@ -6,7 +6,7 @@ import { JOURNAL_ENTRY_KINDS } from '../journal/schemas';
 import { REMINDER_TYPES } from '../reminders/schemas';
 import { SKILL_MODULES } from '../skills/schemas';
 import type { CollectionName } from './collections';
-import type { UntypedRow } from './row';
+import type { BaseRow, UntypedRow } from './row';
 
 type KnownValues = Record<string, readonly unknown[]>;
 
@@ -33,10 +33,10 @@ const KNOWN_VALUES: Partial<Record<CollectionName, KnownValues>> = {
 };
 
 /** False for a row from a later release that this one can neither show nor edit. It is kept as it is. */
-export function isSupportedRow(collection: CollectionName, row: UntypedRow): boolean {
+export function isSupportedRow(collection: CollectionName, row: BaseRow): boolean {
   const knownValues = KNOWN_VALUES[collection];
   for (const field in knownValues) {
-    if (!knownValues[field]?.includes(row[field])) return false;
+    if (!knownValues[field]?.includes((row as UntypedRow)[field])) return false;
   }
   return true;
 }

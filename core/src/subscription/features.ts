@@ -14,7 +14,7 @@ export const PAID_FEATURES = [
 export type PaidFeature = (typeof PAID_FEATURES)[number];
 
 /** The free features that share a control with a paid one. No other free feature is gated. */
-type FreeFeature = 'starterItems' | 'diaryReminders' | 'meditationReminders';
+type FreeFeature = 'diaryReminders' | 'meditationReminders';
 
 export type Feature = FreeFeature | PaidFeature;
 

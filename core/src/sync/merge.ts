@@ -1,3 +1,4 @@
+import { listExcessStarterKeys } from '../account/starterItems';
 import { reconcileCardRow } from '../card/merge';
 import { getRowKey, isCardCollection, type EditableCollection } from '../rows/collections';
 import { isEqualValue, isTombstone, type ServerRow } from '../rows/row';
@@ -40,15 +41,19 @@ export function mergeOperations(
   serverRows: ReadonlyMap<string, ServerRow>,
 ): MergedRow[] {
   const results = new Map<string, { collection: EditableCollection; row: ServerRow }>();
+  // Another phone has used the allowance that these items counted on, so the rules would refuse them.
+  const excessKeys: string[] = [];
   for (const { writes, updatedAt } of operations) {
     for (const write of writes) {
       const key = getRowKey(write.collection, write.row.id);
+      if (excessKeys.includes(key) && !serverRows.has(key)) continue;
       const { row, displacedTexts = {} } = mergeWrite(
         results.get(key)?.row ?? serverRows.get(key),
         write,
         updatedAt,
       );
       results.set(key, { collection: write.collection, row });
+      if (write.collection === 'users') excessKeys.push(...listExcessStarterKeys(write.row, row));
       for (const [field, text] of Object.entries(displacedTexts)) {
         const textRow = buildUnmergedTextRow(write, field, text, updatedAt);
         results.set(getRowKey('unmergedTexts', textRow.id), {

@@ -15,6 +15,10 @@ export interface ScreenBodyProps {
   footer?: ReactNode;
   /** Keeps a short footer pinned with large text too. */
   isFooterAlwaysPinned?: boolean;
+  /** Follows the scrolling content in the same container, and stays in view with large text too. */
+  banner?: ReactNode;
+  /** A change remounts the scrolling content, which then starts at the top. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -55,6 +59,8 @@ export function ScreenBody({
   onRefresh,
   footer,
   isFooterAlwaysPinned = false,
+  banner,
+  contentKey,
   children,
 }: ScreenBodyProps & { heading: ReactNode }): ReactElement {
   const listPadding = useListPadding();
@@ -66,24 +72,27 @@ export function ScreenBody({
   return (
     <>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={(hasPinnedFooter ? footerHeight : 0) + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          refreshControl={refreshControl}
-          style={{ flex: 1 }}
-          contentContainerStyle={[
-            { flexGrow: 1 },
-            listPadding,
-            hasPinnedFooter && { paddingBottom: spacing.lg },
-          ]}
-        >
-          <VStack gap="md" style={{ flexGrow: 1 }}>
-            {heading}
-            {children}
-            {isFooterInline && footer}
-          </VStack>
-        </KeyboardAwareScrollView>
+        <VStack key={contentKey} fill>
+          <KeyboardAwareScrollView
+            bottomOffset={(hasPinnedFooter ? footerHeight : 0) + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            refreshControl={refreshControl}
+            style={{ flex: 1 }}
+            contentContainerStyle={[
+              { flexGrow: 1 },
+              listPadding,
+              hasPinnedFooter && { paddingBottom: spacing.lg },
+            ]}
+          >
+            <VStack gap="md" style={{ flexGrow: 1 }}>
+              {heading}
+              {children}
+              {isFooterInline && footer}
+            </VStack>
+          </KeyboardAwareScrollView>
+          {banner}
+        </VStack>
       ) : (
         <VStack fill gap="md">
           {heading && <VStack style={[listPadding, { paddingBottom: 0 }]}>{heading}</VStack>}

@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   title?: string;
+  /** A caption that continues the title. */
+  titleSuffix?: string;
   subtitle?: string;
   /** Shown opposite the title. A string is set as a caption. */
   accessory?: ReactNode;
@@ -15,6 +17,7 @@ interface CardProps extends ViewProps {
 
 export function Card({
   title,
+  titleSuffix,
   subtitle,
   accessory,
   onPress,
@@ -29,6 +32,9 @@ export function Card({
         <HStack justify="space-between" gap="sm" wrap>
           <Text variant="heading" role="heading">
             {title}
+            {titleSuffix !== undefined && (
+              <Text variant="caption" tone="secondary">{` ${titleSuffix}`}</Text>
+            )}
           </Text>
           {typeof accessory === 'string' ? (
             <Text variant="caption" tone="secondary">

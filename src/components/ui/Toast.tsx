@@ -28,8 +28,8 @@ const BarHeightContext = createContext<(id: string, height: number | null) => vo
   () => undefined,
 );
 
-/** Returns the `onLayout` of a bar at the bottom of the screen. Toasts appear above it while its screen has focus. */
-export function useToastClearance(): (event: LayoutChangeEvent) => void {
+/** Returns a function that keeps toasts `height` above the window's bottom while the screen has focus. */
+export function useToastOffset(): (height: number) => void {
   const id = useId();
   const navigation = useAppNavigation();
   const setBarHeight = useContext(BarHeightContext);
@@ -40,10 +40,16 @@ export function useToastClearance(): (event: LayoutChangeEvent) => void {
       return () => setBarHeight(id, null);
     }, [id, setBarHeight]),
   );
-  return ({ nativeEvent }) => {
-    height.current = nativeEvent.layout.height;
-    if (navigation.isFocused()) setBarHeight(id, height.current);
+  return (newHeight) => {
+    height.current = newHeight;
+    if (navigation.isFocused()) setBarHeight(id, newHeight);
   };
+}
+
+/** Returns the `onLayout` of a bar at the bottom of the screen. Toasts appear above it while its screen has focus. */
+export function useToastClearance(): (event: LayoutChangeEvent) => void {
+  const setToastOffset = useToastOffset();
+  return ({ nativeEvent }) => setToastOffset(nativeEvent.layout.height);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

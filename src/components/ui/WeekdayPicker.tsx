@@ -8,12 +8,15 @@ interface WeekdayPickerProps {
   selectedDays: readonly number[];
   onPressDay: (weekday: number) => void;
   role?: 'checkbox' | 'radio';
+  /** Starts each day's accessible name, on a screen with several pickers. */
+  label?: string;
 }
 
 export function WeekdayPicker({
   selectedDays,
   onPressDay,
   role = 'checkbox',
+  label,
 }: WeekdayPickerProps): ReactElement {
   return (
     <HStack gap="xs">
@@ -21,7 +24,7 @@ export function WeekdayPicker({
         <VStack key={weekday} fill align="center">
           <DayCircle
             role={role}
-            aria-label={formatWeekday(weekday, 'long')}
+            aria-label={[label, formatWeekday(weekday, 'long')].filter(Boolean).join(', ')}
             aria-checked={selectedDays.includes(weekday)}
             text={formatWeekday(weekday, 'initial')}
             appearance={selectedDays.includes(weekday) ? 'selected' : 'outlined'}

@@ -37,4 +37,5 @@ export * from './TextField';
 export * from './Title';
 export * from './Toast';
 export * from './Touchable';
+export * from './useEnterAnimation';
 export * from './WeekdayPicker';

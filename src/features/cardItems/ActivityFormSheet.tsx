@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { ACTIVITY_UNITS, activitySchema, type ActivityDetails } from '@midpath/core';
+import { activitySchema, type ActivityDetails } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,8 @@ import { Button, ChipGroup, FieldLabel, VStack } from '@/components/ui';
 import { defineUniqueLabel } from './defineUniqueLabel';
 import type { ItemFormProps } from './ItemFormProps';
 import { LabelField } from './LabelField';
+
+const INPUT_UNITS = ['toggle', 'minutes', 'hours'] as const;
 
 export function ActivityFormSheet({
   item,
@@ -27,6 +29,12 @@ export function ActivityFormSheet({
     },
   });
   const unit = useController({ control, name: 'unit' }).field;
+  const displayUnit = useController({ control, name: 'displayUnit' }).field;
+
+  function selectInputUnit(inputUnit: (typeof INPUT_UNITS)[number]): void {
+    unit.onChange(inputUnit === 'toggle' ? 'toggle' : 'minutes');
+    displayUnit.onChange(inputUnit === 'hours' ? 'hours' : null);
+  }
 
   return (
     <FormSheet
@@ -41,17 +49,17 @@ export function ActivityFormSheet({
         />
       }
     >
-      <LabelField control={control} name="label" />
+      <LabelField control={control} name="label" hint={item && t('editHint')} />
       <VStack gap="sm">
         <FieldLabel>{t('activity.unit')}</FieldLabel>
         <ChipGroup
           label={t('activity.unit')}
-          options={ACTIVITY_UNITS.map((value) => ({
+          options={INPUT_UNITS.map((value) => ({
             value,
             label: t(`common:activityUnits.${value}`),
           }))}
-          value={unit.value}
-          onChange={unit.onChange}
+          value={displayUnit.value ?? unit.value}
+          onChange={selectInputUnit}
         />
       </VStack>
     </FormSheet>

@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/ui';
 export function LabelField<Values extends FieldValues>(props: {
   control: Control<Values>;
   name: FieldPath<Values>;
+  hint?: string;
 }): ReactElement {
   const { t } = useTranslation(['cardItems', 'common']);
   return (

@@ -31,6 +31,7 @@ export function TargetFormSheet({
   });
   const kind = useController({ control, name: 'kind' }).field;
   const isSafetyRelated = useController({ control, name: 'isSafetyRelated' }).field;
+  const isTherapyInterfering = useController({ control, name: 'isTherapyInterfering' }).field;
 
   return (
     <FormSheet
@@ -45,7 +46,7 @@ export function TargetFormSheet({
         />
       }
     >
-      <LabelField control={control} name="label" />
+      <LabelField control={control} name="label" hint={item && t('editHint')} />
       <VStack gap="sm">
         <FieldLabel>{t('target.kind')}</FieldLabel>
         <ChipGroup
@@ -61,12 +62,20 @@ export function TargetFormSheet({
           {t('target.kindHint')}
         </Text>
       </VStack>
-      <SwitchRow
-        title={t('target.safetyRelated')}
-        subtitle={t('target.safetyRelatedHint')}
-        isOn={isSafetyRelated.value}
-        onChange={isSafetyRelated.onChange}
-      />
+      <VStack>
+        <SwitchRow
+          title={t('target.safetyRelated')}
+          subtitle={t('target.safetyRelatedHint')}
+          isOn={isSafetyRelated.value}
+          onChange={isSafetyRelated.onChange}
+        />
+        <SwitchRow
+          title={t('target.therapyInterfering')}
+          subtitle={t('target.therapyInterferingHint')}
+          isOn={isTherapyInterfering.value}
+          onChange={isTherapyInterfering.onChange}
+        />
+      </VStack>
     </FormSheet>
   );
 }

@@ -1,12 +1,16 @@
-export { ActivityFormSheet } from './ActivityFormSheet';
+export { AddItemsSheet } from './AddItemsSheet';
 export { defineUniqueLabel } from './defineUniqueLabel';
-export type { ItemFormProps } from './ItemFormProps';
-export { LabelField } from './LabelField';
-export { StarterItemSheet } from './StarterItemSheet';
+export { describeItem } from './describeItem';
+export { ItemFormSheet } from './ItemFormSheet';
+export { ItemPicker } from './ItemPicker';
 export {
-  describeActivity,
-  describeTarget,
-  StarterActivityPicker,
-  StarterTargetPicker,
-} from './starterPickers';
-export { TargetFormSheet } from './TargetFormSheet';
+  addOwnItem,
+  EMPTY_SELECTION,
+  listSelectedItems,
+  toggleId,
+  type ItemSelection,
+} from './itemSelection';
+export { LabelField } from './LabelField';
+export { StandardCardChecklist } from './StandardCardChecklist';
+export { StandardCardRow, StandardCardSheet } from './StandardCardSheet';
+export { useItemSection } from './useItemSection';

@@ -1,46 +1,26 @@
-import { buildCreateEdit, buildFormEdit, getNextOrder, sortByOrder, type Row } from '@midpath/core';
-import { useState, type ComponentType, type ReactElement } from 'react';
-import { StarterItemSheet, type ItemFormProps } from '@/features/cardItems';
-import { usePaidFeature, useSaveEdits } from '@/hooks';
-import { useServices } from '@/services';
+import {
+  buildFormEdit,
+  sortByOrder,
+  type ItemDetails,
+  type ItemSection,
+  type Row,
+} from '@midpath/core';
+import { useState, type ReactElement } from 'react';
+import { AddItemsSheet, describeItem, ItemFormSheet } from '@/features/cardItems';
+import { useSaveEdits } from '@/hooks';
+import { useRows } from '@/store';
 import { SectionEditor } from './SectionEditor';
 
-type LabeledCollection = 'targets' | 'activities';
-type LabeledRow<Details> = Row<LabeledCollection> & Details;
-
-interface LabeledItemSectionProps<Details> {
-  section: LabeledCollection;
-  rows: LabeledRow<Details>[];
-  describeItem: (item: Details) => string;
-  FormComponent: ComponentType<ItemFormProps<Details>>;
-}
-
-/** Edits targets or activities. A section that has never had an item offers the free starter items. */
-export function LabeledItemSection<Details extends { label: string }>({
-  section,
-  rows,
-  describeItem,
-  FormComponent,
-}: LabeledItemSectionProps<Details>): ReactElement {
-  const { createId } = useServices();
+/** Edits targets or activities. */
+export function LabeledItemSection({ section }: { section: ItemSection }): ReactElement {
+  const rows = useRows(section);
   const saveEdits = useSaveEdits();
-  const hasHadItems = rows.length > 0;
-  const access = usePaidFeature(hasHadItems ? 'customization' : 'starterItems');
-  // A new item gets its id when the form opens, so that retrying a failed save cannot add it twice.
-  const [form, setForm] = useState<{ id: string; row?: LabeledRow<Details> } | null>(null);
-  const [isChoosingStarters, setIsChoosingStarters] = useState(false);
+  const [editedRow, setEditedRow] = useState<Row<ItemSection> | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
 
-  function startAdding(): void {
-    if (hasHadItems) setForm({ id: createId() });
-    else setIsChoosingStarters(true);
-  }
-
-  async function saveItem(details: Details): Promise<void> {
-    if (!form) return;
-    const edit = form.row
-      ? buildFormEdit(section, form.row, { fields: details, shownFields: form.row })
-      : buildCreateEdit(section, form.id, { ...details, active: true, order: getNextOrder(rows) });
-    if (await saveEdits([edit])) setForm(null);
+  async function saveItem(row: Row<ItemSection>, fields: ItemDetails): Promise<void> {
+    if (await saveEdits([buildFormEdit(section, row, { fields, shownFields: row })]))
+      setEditedRow(null);
   }
 
   return (
@@ -52,22 +32,20 @@ export function LabeledItemSection<Details extends { label: string }>({
           row,
           label: row.label,
           description: describeItem(row),
-          onEdit: () => setForm({ id: row.id, row }),
+          onEdit: () => setEditedRow(row),
         }))}
-        isAddLocked={!access.isUnlocked}
-        onAdd={() => access.runIfUnlocked(startAdding)}
+        onAdd={() => setIsAdding(true)}
       />
-      {form && (
-        <FormComponent
-          item={form.row}
-          otherLabels={rows.filter(({ id }) => id !== form.id).map(({ label }) => label)}
-          onSubmit={saveItem}
-          onClose={() => setForm(null)}
+      {editedRow && (
+        <ItemFormSheet
+          section={section}
+          item={editedRow}
+          otherLabels={rows.filter(({ id }) => id !== editedRow.id).map(({ label }) => label)}
+          onSubmit={(details) => saveItem(editedRow, details)}
+          onClose={() => setEditedRow(null)}
         />
       )}
-      {isChoosingStarters && (
-        <StarterItemSheet section={section} onClose={() => setIsChoosingStarters(false)} />
-      )}
+      {isAdding && <AddItemsSheet section={section} onClose={() => setIsAdding(false)} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenTitle, StackScreen, useListPadding } from '@/components/layout';
+import { UpdateNotice } from '@/components/states';
 import {
   Button,
   ChipGroup,
@@ -17,6 +18,7 @@ import {
   SectionHeader,
   VStack,
 } from '@/components/ui';
+import { StandardCardRow } from '@/features/cardItems';
 import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
 import { spacing } from '@/theme';
 import { CARD_SECTIONS, SECTION_DEFINITIONS, type CardSection } from './cardSections';
@@ -41,6 +43,7 @@ function ListHeader({
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
+      <UpdateNotice collections={[section]} />
       {isEmpty ? (
         <EmptyState
           icon={icon}
@@ -59,17 +62,11 @@ interface SectionEditorProps {
   section: CardSection;
   /** Active and inactive items, in card order. */
   items: SectionItem[];
-  isAddLocked?: boolean;
   onAdd: () => void;
 }
 
 /** Reorders, deactivates and reactivates the items of one section. None of these needs a subscription. */
-export function SectionEditor({
-  section,
-  items,
-  isAddLocked = false,
-  onAdd,
-}: SectionEditorProps): ReactElement {
+export function SectionEditor({ section, items, onAdd }: SectionEditorProps): ReactElement {
   const { t } = useTranslation('customize');
   const saveEdits = useSaveEdits();
   const showToast = useToast();
@@ -105,11 +102,7 @@ export function SectionEditor({
     <StackScreen
       isScrollable={false}
       footer={
-        <Button
-          icon={isAddLocked ? 'lock-closed-outline' : 'add'}
-          label={t(`${section}.add`)}
-          onPress={() => runUnlessFull(onAdd)}
-        />
+        <Button icon="add" label={t(`${section}.add`)} onPress={() => runUnlessFull(onAdd)} />
       }
     >
       <ReorderableRows
@@ -120,16 +113,19 @@ export function SectionEditor({
         contentContainerStyle={listPadding}
         header={<ListHeader section={section} isEmpty={activeItems.length === 0} />}
         footer={
-          inactiveItems.length > 0 ? (
-            <VStack gap="md">
-              <SectionHeader title={t('offCard')} />
-              <RowGroup>
-                {inactiveItems.map((item) => (
-                  <SectionItemRow key={item.id} item={item} onToggle={activateItem} />
-                ))}
-              </RowGroup>
-            </VStack>
-          ) : undefined
+          <VStack gap="md" style={{ marginTop: spacing.sm }}>
+            {section !== 'skills' && <StandardCardRow />}
+            {inactiveItems.length > 0 && (
+              <>
+                <SectionHeader title={t('offCard')} />
+                <RowGroup>
+                  {inactiveItems.map((item) => (
+                    <SectionItemRow key={item.id} item={item} onToggle={activateItem} />
+                  ))}
+                </RowGroup>
+              </>
+            )}
+          </VStack>
         }
       />
     </StackScreen>

@@ -1,7 +1,11 @@
 import type { Activity, CardSkill, Target } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HStack, Icon, IconButton, ListRow, VStack } from '@/components/ui';
+import { HStack, Icon, IconButton, ListRow, Text, VStack } from '@/components/ui';
+import { spacing, useIsLargeText } from '@/theme';
+
+/** At this scale the longest built-in word still fits beside the drag handle at 320 points. */
+const MAX_LABEL_SCALE = 1.7;
 
 export interface SectionItem {
   id: string;
@@ -20,6 +24,39 @@ interface SectionItemRowProps {
 export function SectionItemRow({ item, onToggle }: SectionItemRowProps): ReactElement {
   const { t } = useTranslation('customize');
   const { row, label, description, onEdit } = item;
+  const isLargeText = useIsLargeText();
+  const toggleButton = (
+    <IconButton
+      icon={row.active ? 'remove' : 'add'}
+      tone={row.active ? 'neutral' : 'success'}
+      label={row.active ? t('deactivate', { label }) : t('activate', { label })}
+      onPress={() => onToggle(item)}
+    />
+  );
+
+  if (isLargeText) {
+    return (
+      <VStack gap="xs" style={{ paddingVertical: spacing.md }}>
+        <Text variant="heading" maxScale={MAX_LABEL_SCALE}>
+          {label}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {description}
+        </Text>
+        <HStack gap="md">
+          {onEdit && (
+            <IconButton
+              icon="create-outline"
+              tone="neutral"
+              label={t('edit', { label })}
+              onPress={onEdit}
+            />
+          )}
+          {toggleButton}
+        </HStack>
+      </VStack>
+    );
+  }
   return (
     <HStack gap="md">
       <VStack fill>
@@ -31,12 +68,7 @@ export function SectionItemRow({ item, onToggle }: SectionItemRowProps): ReactEl
           onPress={onEdit}
         />
       </VStack>
-      <IconButton
-        icon={row.active ? 'remove' : 'add'}
-        tone={row.active ? 'neutral' : 'success'}
-        label={row.active ? t('deactivate', { label }) : t('activate', { label })}
-        onPress={() => onToggle(item)}
-      />
+      {toggleButton}
     </HStack>
   );
 }

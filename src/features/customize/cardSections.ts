@@ -1,5 +1,5 @@
 /** In the order of the card. */
-export const CARD_SECTIONS = ['targets', 'skills', 'activities'] as const;
+export const CARD_SECTIONS = ['targets', 'activities', 'skills'] as const;
 
 export type CardSection = (typeof CARD_SECTIONS)[number];
 

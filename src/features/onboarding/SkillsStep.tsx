@@ -2,6 +2,7 @@ import { SKILL_MODULES, type BuiltInSkill } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, OptionRow, SectionHeader, VStack } from '@/components/ui';
+import { toggleId } from '@/features/cardItems';
 import { BUILT_IN_SKILLS } from '@content/skills';
 
 const SUGGESTED_SKILL_IDS = [
@@ -40,13 +41,7 @@ export function SkillsStep({
             label={name}
             description={summary}
             isSelected={skillIds.includes(id)}
-            onPress={() =>
-              onChange(
-                skillIds.includes(id)
-                  ? skillIds.filter((other) => other !== id)
-                  : [...skillIds, id],
-              )
-            }
+            onPress={() => onChange(toggleId(skillIds, id))}
           />
         ))}
       </VStack>

@@ -2,6 +2,7 @@ import { createSkillSearch, isBuiltInSkill, SKILL_MODULES, type LibrarySkill } f
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { CrisisFirstRow } from '@/components/states';
 import {
   ListRow,
   RowGroup,
@@ -46,6 +47,7 @@ function SkillSearch({ onSelect }: SkillListProps): ReactElement {
     // A constant height keeps the field still while the results change.
     <VStack gap="md" style={{ minHeight: height }}>
       <SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />
+      <CrisisFirstRow query={query} />
       {query.trim() === '' ? (
         SKILL_MODULES.map((module) => (
           <VStack key={module} gap="sm">

@@ -1,32 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StackScreen } from '@/components/layout';
-import { HStack, Text } from '@/components/ui';
-import { useToday, type ScreenProps } from '@/hooks';
-import { formatDate, formatDateWithContext } from '@/i18n';
+import { useAppNavigation, useEveningDate, useToday, type ScreenProps } from '@/hooks';
+import { formatDate } from '@/i18n';
 import { CardEditor } from './CardEditor';
-import { SaveStatus } from './SaveStatus';
+import { CardOverline } from './CardOverline';
+import { InvalidFieldsProvider } from './fields/InvalidFields';
+import { HelpBar } from './help/HelpBar';
 
 /** One day's card, opened from a chart or the week grid so that Back returns there. */
 export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
   const { t } = useTranslation('today');
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
   const today = useToday();
+  const eveningDate = useEveningDate();
   const date = route.params.date > today ? today : route.params.date;
   return (
-    <StackScreen
-      title={
-        date === today ? t('title.today') : t('title.weekday', { day: formatDate(date, 'weekday') })
-      }
-      overline={
-        <HStack gap="xs" wrap>
-          <Text variant="overline" tone="secondary">
-            {formatDateWithContext(date, today)}
-          </Text>
-          <SaveStatus date={date} />
-        </HStack>
-      }
-    >
-      <CardEditor key={date} date={date} />
-    </StackScreen>
+    <InvalidFieldsProvider>
+      <StackScreen
+        contentKey={date}
+        title={
+          date === today && eveningDate === today
+            ? t('title.today')
+            : t('title.weekday', { day: formatDate(date, 'weekday') })
+        }
+        overline={<CardOverline date={date} />}
+        banner={<HelpBar date={date} bottomInset={insets.bottom} />}
+      >
+        <CardEditor date={date} onOpenDate={(newDate) => navigation.setParams({ date: newDate })} />
+      </StackScreen>
+    </InvalidFieldsProvider>
   );
 }

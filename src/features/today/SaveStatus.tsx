@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, Text } from '@/components/ui';
 import { getNoteDraftKey, selectRow, useAppSelector, useDraft, type Draft } from '@/store';
+import { useInvalidFields } from './fields/InvalidFields';
 
 /** Returns the status of a note that is not on its card yet, or null if there is none. */
 function getDraftStatus({ value, isUnsaved }: Draft<NoteDraft>): 'draft' | 'failed' | null {
@@ -17,7 +18,9 @@ export function SaveStatus({ date }: { date: string }): ReactElement | null {
   const entryStatus = useAppSelector((state) =>
     selectRow(state, 'diaryEntries', date)?.deletedAt === null ? state.account.saveStatus : null,
   );
-  const status = entryStatus === 'failed' ? entryStatus : (draftStatus ?? entryStatus);
+  const hasInvalidField = useInvalidFields().length > 0;
+  const status =
+    entryStatus === 'failed' || hasInvalidField ? 'failed' : (draftStatus ?? entryStatus);
   if (status === null) return null;
   return (
     <HStack gap="xs">

@@ -1,75 +1,86 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout';
-import { HStack, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Button, HStack, IconButton } from '@/components/ui';
+import { NextHomeworkRow } from '@/features/homework';
 import { useVoiceCheckInPolling } from '@/features/voice';
-import { useAppNavigation } from '@/hooks';
-import { formatDate, formatDateWithContext } from '@/i18n';
+import { AgendaLink } from '@/features/week';
+import { useAppNavigation, useEveningDate, useRefresh, useToday } from '@/hooks';
+import { formatDate, i18n } from '@/i18n';
 import { useAccount } from '@/store';
-import { spacing } from '@/theme';
 import { CalendarSheet } from './CalendarSheet';
 import { CardEditor } from './CardEditor';
-import { SaveStatus } from './SaveStatus';
+import { CardOverline } from './CardOverline';
+import { InvalidFieldsProvider } from './fields/InvalidFields';
+import { HelpBar } from './help/HelpBar';
+import { OtherDayOffer } from './OtherDayOffer';
 import { useNoteDraftRecovery } from './useNoteDraftRecovery';
 import { useSelectedDate } from './useSelectedDate';
 import { WeekStrip } from './WeekStrip';
-import { YesterdayOffer } from './YesterdayOffer';
 
-/** Extends the date's target over the title below it, without moving the title. */
-const DATE_BUTTON_STYLE = { paddingBottom: spacing.xxl, marginBottom: -spacing.xxl };
+/** `CardEditor` refreshes the card itself. */
+const COLLECTIONS = ['homeworkItems'] as const;
 
-export function TodayScreen(): ReactElement {
-  const { t } = useTranslation('today');
+/** A diary reminder's tap passes the current time, which replaces any date that was being browsed. */
+export type TodayTabParams = { reminderTappedAt: number } | undefined;
+
+/** "Today" is ambiguous between midnight and the end of the evening, so both days get their weekday. */
+function getCardTitle(date: string, today: string, eveningDate: string): string {
+  if (date < eveningDate) return i18n.t('today:title.date', { date: formatDate(date, 'monthDay') });
+  if (eveningDate === today) return i18n.t('today:title.today');
+  return i18n.t('today:title.weekday', { day: formatDate(date, 'weekday') });
+}
+
+export function TodayScreen({ route }: { route: { params?: TodayTabParams } }): ReactElement {
+  const { t } = useTranslation(['today', 'rightNow']);
   const navigation = useAppNavigation();
   const account = useAccount();
-  const { today, selectedDate, selectDate } = useSelectedDate();
+  const today = useToday();
+  const eveningDate = useEveningDate();
+  const { selectedDate, selectDate } = useSelectedDate(route.params?.reminderTappedAt);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const isToday = selectedDate === today;
   useNoteDraftRecovery();
+  useRefresh(COLLECTIONS);
   useVoiceCheckInPolling();
 
   return (
-    <TabScreen
-      title={
-        isToday ? t('title.today') : t('title.date', { date: formatDate(selectedDate, 'monthDay') })
-      }
-      overline={
-        <HStack gap="xs" wrap style={{ zIndex: 1, rowGap: 0 }}>
-          <Touchable
-            aria-label={t('chooseDate', { date: formatDate(selectedDate, 'long') })}
-            style={DATE_BUTTON_STYLE}
-            onPress={() => setIsCalendarOpen(true)}
-          >
-            <HStack gap="xs">
-              <Text variant="overline" tone="secondary">
-                {formatDateWithContext(selectedDate, today)}
-              </Text>
-              <Icon name="caret-down" tone="secondary" size={11} />
-            </HStack>
-          </Touchable>
-          <SaveStatus date={selectedDate} />
+    <InvalidFieldsProvider>
+      <TabScreen
+        contentKey={selectedDate}
+        title={getCardTitle(selectedDate, today, eveningDate)}
+        overline={<CardOverline date={selectedDate} onPressDate={() => setIsCalendarOpen(true)} />}
+        action={
+          <IconButton
+            icon="grid-outline"
+            label={t('weekGrid')}
+            onPress={() => navigation.navigate('WeekGrid', { date: selectedDate })}
+          />
+        }
+        banner={<HelpBar date={selectedDate} />}
+        onRefresh={() => account.syncNow()}
+      >
+        <WeekStrip selectedDate={selectedDate} today={today} onSelect={selectDate} />
+        <HStack gap="sm" wrap>
+          <Button
+            isCompact
+            icon="compass-outline"
+            label={t('rightNow:name')}
+            onPress={() => navigation.navigate('RightNow')}
+          />
+          <NextHomeworkRow />
         </HStack>
-      }
-      action={
-        <IconButton
-          icon="grid-outline"
-          label={t('weekGrid')}
-          onPress={() => navigation.navigate('WeekGrid', { date: selectedDate })}
-        />
-      }
-      onRefresh={() => account.syncNow()}
-    >
-      <WeekStrip selectedDate={selectedDate} today={today} onSelect={selectDate} />
-      {isToday && <YesterdayOffer today={today} onSelect={selectDate} />}
-      <CardEditor key={selectedDate} date={selectedDate} />
-      {isCalendarOpen && (
-        <CalendarSheet
-          selectedDate={selectedDate}
-          today={today}
-          onSelect={selectDate}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
-    </TabScreen>
+        <OtherDayOffer selectedDate={selectedDate} onSelect={selectDate} />
+        <AgendaLink />
+        <CardEditor date={selectedDate} onOpenDate={selectDate} />
+        {isCalendarOpen && (
+          <CalendarSheet
+            selectedDate={selectedDate}
+            today={today}
+            onSelect={selectDate}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        )}
+      </TabScreen>
+    </InvalidFieldsProvider>
   );
 }

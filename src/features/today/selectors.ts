@@ -1,94 +1,108 @@
 import {
+  getEntryItemId,
   isActivityAnswered,
   isSkillAnswered,
+  isSupportedRow,
   isTargetAnswered,
+  listDayItems,
   pickActivityDetails,
   pickTargetDetails,
   sortByOrder,
   type ActivityItem,
+  type CardCollection,
+  type DayItem,
+  type EntryTarget,
+  type Row,
   type Skill,
   type SkillItem,
   type TargetItem,
 } from '@midpath/core';
-import type { RootState } from '@/store';
+import { selectRow, type RootState } from '@/store';
 import { listRowsInRange, listUndatedRows } from '@/sync';
-
-export interface CardDay {
-  date: string;
-  isPast: boolean;
-}
 
 export type CardSkillItem = SkillItem & { archived: boolean };
 
-/** Lists the active items, then answered items that have left the card. A past card keeps its recorded labels. */
-function combineItems<Item extends { id: string }>(
-  activeItems: Item[],
-  answeredItems: Item[],
-  isPast: boolean,
-): Item[] {
-  const items = new Map(activeItems.map((item) => [item.id, item]));
-  for (const item of answeredItems) {
-    if (isPast || !items.has(item.id)) items.set(item.id, item);
-  }
-  return [...items.values()];
+const ANSWER_COLLECTIONS = {
+  targets: 'entryTargets',
+  activities: 'entryActivities',
+  cardSkills: 'entrySkills',
+} as const;
+
+export function selectDayRows<Name extends CardCollection>(
+  state: RootState,
+  collection: Name,
+  date: string,
+): Row<Name>[] {
+  return listRowsInRange(state.account, collection, { startDate: date, endDate: date });
 }
 
-function listActiveRows<Item extends { id: string; order: number; active: boolean }>(
-  rows: Item[],
-): Item[] {
-  return sortByOrder(rows.filter((row) => row.active));
+export function selectTargetAnswer(
+  state: RootState,
+  date: string,
+  targetId: string,
+): EntryTarget | undefined {
+  return selectRow(state, 'entryTargets', getEntryItemId(date, targetId));
 }
 
-export function selectTargetItems({ account }: RootState, { date, isPast }: CardDay): TargetItem[] {
-  const answers = listRowsInRange(account, 'entryTargets', { startDate: date, endDate: date });
-  return combineItems(
-    listActiveRows(listUndatedRows(account, 'targets')).map((row) => ({
+/** Leaves out an item whose answer on `date` is from a later release, which `UpdateNotice` names. */
+function selectActiveRows<Name extends keyof typeof ANSWER_COLLECTIONS>(
+  state: RootState,
+  collection: Name,
+  date: string,
+): Row<Name>[] {
+  const answerCollection: CardCollection = ANSWER_COLLECTIONS[collection];
+  const rows = listUndatedRows(state.account, collection).filter(({ id, active }) => {
+    const answer = selectRow(state, answerCollection, getEntryItemId(date, id));
+    return active && (!answer || isSupportedRow(answerCollection, answer));
+  });
+  return sortByOrder(rows);
+}
+
+export function selectTargetItems(state: RootState, date: string): DayItem<TargetItem>[] {
+  return listDayItems(
+    selectActiveRows(state, 'targets', date).map((row) => ({
       ...pickTargetDetails(row),
       id: row.id,
     })),
-    answers
-      .filter(isTargetAnswered)
-      .map((row) => ({ ...pickTargetDetails(row), id: row.targetId })),
-    isPast,
+    selectDayRows(state, 'entryTargets', date).map((row) => ({
+      item: { ...pickTargetDetails(row), id: row.targetId },
+      isAnswered: isTargetAnswered(row),
+    })),
   );
 }
 
-export function selectActivityItems(
-  { account }: RootState,
-  { date, isPast }: CardDay,
-): ActivityItem[] {
-  const answers = listRowsInRange(account, 'entryActivities', { startDate: date, endDate: date });
-  return combineItems(
-    listActiveRows(listUndatedRows(account, 'activities')).map((row) => ({
+export function selectActivityItems(state: RootState, date: string): DayItem<ActivityItem>[] {
+  return listDayItems(
+    selectActiveRows(state, 'activities', date).map((row) => ({
       ...pickActivityDetails(row),
       id: row.id,
     })),
-    answers
-      .filter(isActivityAnswered)
-      .map((row) => ({ ...pickActivityDetails(row), id: row.activityId })),
-    isPast,
+    selectDayRows(state, 'entryActivities', date).map((row) => ({
+      item: { ...pickActivityDetails(row), id: row.activityId },
+      isAnswered: isActivityAnswered(row),
+    })),
   );
 }
 
+/** Lists the card's skills, then any other skill that is rated on `date`, under their current names. */
 export function selectSkillItems(
-  { account }: RootState,
-  { date, isPast }: CardDay,
+  state: RootState,
+  date: string,
   skillsById: ReadonlyMap<string, Skill>,
 ): CardSkillItem[] {
-  const answers = listRowsInRange(account, 'entrySkills', { startDate: date, endDate: date });
-  const activeSkills = listActiveRows(listUndatedRows(account, 'cardSkills')).flatMap(
-    ({ skillId }) => skillsById.get(skillId) ?? [],
-  );
-  return combineItems(
-    activeSkills
-      .filter(({ archived }) => !archived)
-      .map(({ id, name, module, archived }) => ({ id, name, module, archived })),
-    answers.filter(isSkillAnswered).map(({ skillId, label, module }) => ({
-      id: skillId,
-      name: label,
-      module,
-      archived: skillsById.get(skillId)?.archived ?? false,
-    })),
-    isPast,
-  );
+  const activeSkills = selectActiveRows(state, 'cardSkills', date)
+    .flatMap(({ skillId }) => skillsById.get(skillId) ?? [])
+    .filter(({ archived }) => !archived);
+  const ratedSkills = selectDayRows(state, 'entrySkills', date)
+    .filter(isSkillAnswered)
+    .map(
+      ({ skillId: id, label: name, module }) =>
+        skillsById.get(id) ?? { id, name, module, archived: false },
+    );
+  return [...new Set([...activeSkills, ...ratedSkills])].map(({ id, name, module, archived }) => ({
+    id,
+    name,
+    module,
+    archived,
+  }));
 }

@@ -1,25 +1,26 @@
-import { getLocalDate, MINUTE_MS } from '@midpath/core';
-import { useRef, useState } from 'react';
+import { MINUTE_MS } from '@midpath/core';
+import { useEffect, useRef, useState } from 'react';
 import { useLifecycle, useToday } from '@/hooks';
 import { useServices } from '@/services';
+import { selectOpenCardDate, useAppStore } from '@/store';
 
-/** A shorter absence is an interruption, after which the user carries on with the same card. */
-const MIN_ABSENCE_MS = 10 * MINUTE_MS;
+/** A shorter time in the background is an interruption, after which the user continues the same card. */
+const MIN_BACKGROUND_DURATION_MS = 10 * MINUTE_MS;
 
 interface SelectedDate {
-  today: string;
   selectedDate: string;
   selectDate: (date: string) => void;
 }
 
 /**
- * The date that Today shows. It advances when the app returns to the foreground on a later day,
- * but not at midnight while someone is filling in the card.
+ * The date that Today shows. It becomes the open card's date at launch, after time in the background
+ * and when `reminderTappedAt` changes, but not at midnight while the card is in use.
  */
-export function useSelectedDate(): SelectedDate {
+export function useSelectedDate(reminderTappedAt: number | undefined): SelectedDate {
   const { clock } = useServices();
+  const store = useAppStore();
   const today = useToday();
-  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const [date, setDate] = useState(() => selectOpenCardDate(store.getState(), clock));
   const leftForegroundAt = useRef<number>(null);
 
   useLifecycle((state) => {
@@ -28,17 +29,17 @@ export function useSelectedDate(): SelectedDate {
       leftForegroundAt.current ??= now;
       return;
     }
-    const absenceMs = Math.abs(now - (leftForegroundAt.current ?? 0));
+    const backgroundDurationMs = Math.abs(now - (leftForegroundAt.current ?? 0));
     leftForegroundAt.current = null;
-    const currentDate = getLocalDate(new Date(now), clock.getTimeZone());
-    if (currentDate !== selection.selectedOn && absenceMs >= MIN_ABSENCE_MS)
-      setSelection({ date: currentDate, selectedOn: currentDate });
+    if (backgroundDurationMs >= MIN_BACKGROUND_DURATION_MS)
+      setDate(selectOpenCardDate(store.getState(), clock));
   });
 
-  return {
-    today,
-    // Travelling west can move today to before the selection.
-    selectedDate: selection.date > today ? today : selection.date,
-    selectDate: (date) => setSelection({ date, selectedOn: today }),
-  };
+  useEffect(() => {
+    if (reminderTappedAt !== undefined)
+      setDate(selectOpenCardDate(store.getState(), clock, { isReminderTap: true }));
+  }, [clock, reminderTappedAt, store]);
+
+  // Traveling west can move today to before the selection.
+  return { selectedDate: date > today ? today : date, selectDate: setDate };
 }

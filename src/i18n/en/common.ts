@@ -104,5 +104,5 @@ export const common = {
     notActed: 'Didn’t act',
   },
   targetKinds: { urge: 'Urge', thought: 'Thought', feeling: 'Feeling', behaviour: 'Behaviour' },
-  activityUnits: { toggle: 'Yes or no', minutes: 'Minutes' },
+  activityUnits: { toggle: 'Yes or no', minutes: 'Minutes', hours: 'Hours' },
 };

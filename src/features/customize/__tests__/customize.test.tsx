@@ -1,6 +1,7 @@
 import { addDays, MAX_CARD_SECTION_ITEM_COUNT } from '@midpath/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
+import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
   getCurrentRoute,
   launchApp,
@@ -26,33 +27,95 @@ it('adds a subscriber’s activity at the end of the section', async () => {
   await openSection('activities', { subscription: 'active' });
 
   await pressControl('Add an activity');
+  await pressControl('Write my own');
   await typeText('Name', ' Yoga ');
   await pressControl('Add');
+  await pressControl('Add to my card');
 
   await screen.findByLabelText('Reorder Yoga');
   expect(screen.getAllByLabelText(/^Reorder/).at(-1)).toHaveAccessibleName('Reorder Yoga');
 });
 
-it.each([undefined, 'expired'])(
-  'leads to the paywall for a new item when the subscription is %s',
-  async (subscription) => {
-    await openSection('targets', { subscription });
+it.each([
+  [/^Anxiety/, 'checkbox'],
+  ['Write my own', 'button'],
+])('leads from %s to the paywall after expiry', async (name, role) => {
+  await openSection('targets', { subscription: 'expired' });
+  await pressControl('Add a target');
 
-    await pressControl('Add a target');
+  await pressControl(name, role);
 
-    expect(getCurrentRoute().name).toBe('Paywall');
-  },
-);
+  expect(getCurrentRoute().name).toBe('Paywall');
+});
 
-it('gives a free user starter items in a section that has never had one', async () => {
-  const app = await openSection('targets', { cardItems: NO_CARD_ITEMS });
+it('adds a built-in target as one of a free user’s starter items', async () => {
+  const app = await openSection('targets');
 
   await pressControl('Add a target');
   await pressControl(/^Anxiety/, 'checkbox');
   await pressControl('Add to my card');
 
-  await waitForServerRows(app, 'targets', [{ label: 'Anxiety' }]);
-  await waitForServerRows(app, 'users', [{ starterTargetIds: [expect.any(String)] }]);
+  await waitForServerRows(app, 'targets', [{ id: 'anxiety', order: 2 }, {}, {}]);
+  await waitForServerRows(app, 'users', [{ starterTargetIds: ['anxiety'] }]);
+});
+
+it('adds the standard card without duplicating an own item', async () => {
+  const targets = [
+    { id: 'own', label: 'Suicidal thoughts', kind: 'thought', isSafetyRelated: true },
+  ];
+  await openSection('targets', {
+    cardItems: { ...NO_CARD_ITEMS, targets },
+    subscription: 'expired',
+  });
+
+  await pressControl(/^Add the standard card/);
+  await pressControl('Add to my card');
+
+  expect(screen.getAllByLabelText(/^Reorder/)).toHaveLength(10);
+  expect(screen.queryByText('Suicide')).toBeNull();
+});
+
+it('changes an activity to hours', async () => {
+  const app = await openSection('activities');
+
+  await pressControl('Edit Walk');
+  await pressControl('Hours', 'radio');
+  await pressControl('Save');
+
+  await waitForServerRows(app, 'activities', [{}, { unit: 'minutes', displayUnit: 'hours' }]);
+});
+
+describe.each([
+  {
+    section: 'targets',
+    id: 'joy',
+    fields: { label: 'Joy', kind: 'sensation', isSafetyRelated: false },
+  },
+  { section: 'activities', id: 'sleep', fields: { label: 'Sleep', unit: 'cycles' } },
+])('a row of $section from a later release', ({ section, id, fields }) => {
+  const buildExtraRows = (context) => [
+    buildSeedRow(context, section, id, { ...fields, active: true, order: 0 }),
+  ];
+
+  it('is named in an update notice, without controls', async () => {
+    await openSection(section, { buildExtraRows });
+
+    expect(
+      screen.getByText(new RegExp(`^A newer Midpath made “${fields.label}”`)),
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText(`Edit ${fields.label}`)).toBeNull();
+  });
+
+  it('is unchanged by adding the standard card', async () => {
+    const app = await openSection(section, { buildExtraRows });
+    const initialRow = app.server.readRow(app.uid, section, id);
+
+    await pressControl(/^Add the standard card/);
+    await pressControl('Add to my card');
+
+    await waitForServerRows(app, 'targets', Array(10).fill({}));
+    expect(app.server.readRow(app.uid, section, id)).toEqual(initialRow);
+  });
 });
 
 it('renames an item after expiry', async () => {

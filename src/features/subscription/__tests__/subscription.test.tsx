@@ -49,8 +49,8 @@ function launchSubscriber(overrides) {
 }
 
 async function pressPaidControl() {
-  await navigateTo('CustomizeCard');
-  await pressControl('Add a target');
+  await navigateTo('SkillLibrary', { module: 'mindfulness' });
+  await pressControl(/^Write your own skill/);
 }
 
 async function openPaywall(options) {
@@ -60,7 +60,7 @@ async function openPaywall(options) {
 }
 
 function findUnlockedForm() {
-  return screen.findByRole('heading', { name: 'New target' });
+  return screen.findByRole('heading', { name: 'New skill' });
 }
 
 describe('the paywall', () => {

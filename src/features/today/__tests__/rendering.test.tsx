@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { launchApp, pressControl, waitForServerRows } from '@tests/support/launchApp';
 
 /** React gives an element a new props object whenever the component that creates it renders. */
@@ -10,26 +11,31 @@ function listLabelledProps() {
     .map(({ props }) => props);
 }
 
-it('renders no other control when a rating is tapped, saved and synced', async () => {
-  const app = await launchApp({ account: { historyDayCount: 30 } });
-  await pressControl('Mood 3, Okay', 'radio');
-  await waitForServerRows(
-    app,
-    'diaryEntries',
-    expect.arrayContaining([expect.objectContaining({ date: app.today })]),
-  );
-  const propsBefore = new Set(listLabelledProps());
+it.each(['Shame', 'Self-harm'])(
+  'renders no other control when %s is rated, saved and synced',
+  async (label) => {
+    const app = await launchApp({
+      account: { cardItems: STANDARD_CARD_ITEMS, historyDayCount: 30 },
+    });
+    await pressControl('Mood 3, Okay', 'radio');
+    await waitForServerRows(
+      app,
+      'diaryEntries',
+      expect.arrayContaining([expect.objectContaining({ date: app.today })]),
+    );
+    const propsBefore = new Set(listLabelledProps());
 
-  await pressControl('Shame, 2 of 5', 'radio');
-  await waitForServerRows(
-    app,
-    'entryTargets',
-    expect.arrayContaining([expect.objectContaining({ date: app.today })]),
-  );
-  await act(() => new Promise(setImmediate));
+    await pressControl(`${label}, 2 of 5`, 'radio');
+    await waitForServerRows(
+      app,
+      'entryTargets',
+      expect.arrayContaining([expect.objectContaining({ date: app.today })]),
+    );
+    await act(() => new Promise(setImmediate));
 
-  const renderedLabels = listLabelledProps()
-    .filter((props) => !propsBefore.has(props))
-    .map(({ accessibilityLabel }) => accessibilityLabel);
-  expect(renderedLabels).toEqual([0, 1, 2, 3, 4, 5].map((rating) => `Shame, ${rating} of 5`));
-});
+    const renderedLabels = listLabelledProps()
+      .filter((props) => !propsBefore.has(props))
+      .map(({ accessibilityLabel }) => accessibilityLabel);
+    expect(renderedLabels).toEqual([0, 1, 2, 3, 4, 5].map((rating) => `${label}, ${rating} of 5`));
+  },
+);

@@ -1,22 +1,28 @@
-import { getRangeEndingOn, isSkillUsed, type DiaryCard } from '@midpath/core';
+import { isSkillUsed, type DiaryCard } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, RowGroup, SegmentedBar, Sheet, Text } from '@/components/ui';
-import { useToday } from '@/hooks';
+import { Button, ListRow, RowGroup, Sheet, Text } from '@/components/ui';
 import { formatDate, getMoodLabel } from '@/i18n';
-import { useCardsInRange } from '@/store';
 import { spacing } from '@/theme';
+import { ChainAnalysisRow } from '../help/ChainAnalysisRow';
+import { HelpCard } from '../help/HelpCard';
+import { useHelpOffer } from '../help/useHelpOffer';
+import { WeekProgressCard } from './WeekProgressCard';
+
+interface CardSummarySheetProps {
+  card: DiaryCard;
+  onOpenDate: (date: string) => void;
+  onClose: () => void;
+}
 
 export function CardSummarySheet({
   card,
+  onOpenDate,
   onClose,
-}: {
-  card: DiaryCard;
-  onClose: () => void;
-}): ReactElement {
+}: CardSummarySheetProps): ReactElement {
   const { t } = useTranslation(['today', 'common']);
-  const week = useCardsInRange(getRangeEndingOn(useToday(), 7));
-  const weekSummary = t('summary.week', { count: week.cards.length });
+  const helpLevel = useHelpOffer(card.date).level;
+  const actedTargets = card.targets.filter(({ acted }) => acted);
   const { mood } = card.entry;
 
   return (
@@ -26,9 +32,26 @@ export function CardSummarySheet({
       onClose={onClose}
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
-      <Text variant="quote" style={{ paddingHorizontal: spacing.xs }}>
-        {t('summary.message')}
-      </Text>
+      {helpLevel ? (
+        <HelpCard level={helpLevel} />
+      ) : (
+        <Text variant="quote" style={{ paddingHorizontal: spacing.xs }}>
+          {t('summary.message')}
+        </Text>
+      )}
+      {actedTargets.length > 0 && (
+        <RowGroup>
+          {actedTargets.map(({ targetId, label }) => (
+            <ChainAnalysisRow
+              key={targetId}
+              icon="git-commit-outline"
+              date={card.date}
+              target={{ id: targetId, label }}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <WeekProgressCard onOpenDate={onOpenDate} />
       <RowGroup>
         <ListRow
           icon="partly-sunny-outline"
@@ -43,7 +66,7 @@ export function CardSummarySheet({
           icon="locate-outline"
           tone="accent"
           title={t('summary.targets')}
-          value={String(card.targets.length)}
+          value={String(card.targets.filter(({ rating }) => rating !== null).length)}
         />
         <ListRow
           icon="leaf-outline"
@@ -54,14 +77,9 @@ export function CardSummarySheet({
         <ListRow
           icon="walk-outline"
           title={t('summary.activities')}
-          value={String(card.activities.filter(({ value }) => value).length)}
+          value={String(card.activities.length)}
         />
       </RowGroup>
-      {week.status === 'ready' && (
-        <Card title={weekSummary}>
-          <SegmentedBar label={weekSummary} segmentCount={7} filledCount={week.cards.length} />
-        </Card>
-      )}
     </Sheet>
   );
 }

@@ -1,28 +1,23 @@
-import {
-  buildCardDeleteEdits,
-  buildCardRestoreEdits,
-  MAX_NOTE_LENGTH,
-  type DiaryCard,
-} from '@midpath/core';
-import { useState, type ReactElement } from 'react';
+import { buildCardDeleteEdits, buildCardRestoreEdits, MAX_NOTE_LENGTH } from '@midpath/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { MergedTextNotice } from '@/components/states';
 import { Button, Card, ListRow, RowGroup, TextField } from '@/components/ui';
 import { BringToSessionButton } from '@/features/topics';
 import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
-import { useServices } from '@/services';
-import { selectCard, useAccount, useAppSelector, useAppStore } from '@/store';
-import { CardSummarySheet } from './CardSummarySheet';
+import { selectCard, useAppSelector, useAppStore } from '@/store';
+import { SaveCardButton } from './SaveCardButton';
 import { useNoteDraft } from './useNoteDraft';
 
 /** The note, with the actions that have to commit it first. */
 export function NoteAndActions({
   date,
   isRestoring,
+  onOpenDate,
 }: {
   date: string;
   isRestoring: boolean;
+  onOpenDate: (date: string) => void;
 }): ReactElement {
   const { t } = useTranslation('today');
   const navigation = useAppNavigation();
@@ -50,7 +45,7 @@ export function NoteAndActions({
         <MergedTextNotice collection="diaryEntries" id={date} />
         <BringToSessionButton text={note.text} sourceDate={date} />
       </Card>
-      <SaveCardButton date={date} commitNote={note.commitText} />
+      <SaveCardButton date={date} commitNote={note.commitText} onOpenDate={onOpenDate} />
       <RowGroup>
         <ListRow
           icon="options-outline"
@@ -72,32 +67,6 @@ export function NoteAndActions({
 interface CardActionProps {
   date: string;
   commitNote: () => Promise<boolean>;
-}
-
-function SaveCardButton({ date, commitNote }: CardActionProps): ReactElement {
-  const { t } = useTranslation(['today', 'common']);
-  const store = useAppStore();
-  const account = useAccount();
-  const { haptics } = useServices();
-  const showToast = useToast();
-  const [savedCard, setSavedCard] = useState<DiaryCard>();
-
-  async function saveCard(): Promise<void> {
-    if (!(await commitNote())) return;
-    if (!(await account.retrySave())) return showToast({ message: t('common:saveFailed') });
-    const card = selectCard(store.getState(), date);
-    if (!card) return showToast({ message: t('nothingToSave') });
-    Keyboard.dismiss();
-    haptics.playFeedback('success');
-    setSavedCard(card);
-  }
-
-  return (
-    <>
-      <Button label={t('saveCard')} onPress={saveCard} />
-      {savedCard && <CardSummarySheet card={savedCard} onClose={() => setSavedCard(undefined)} />}
-    </>
-  );
 }
 
 function DeleteCardButton({ date, commitNote }: CardActionProps): ReactElement | null {

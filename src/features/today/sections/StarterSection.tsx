@@ -1,29 +1,41 @@
+import type { ItemSection } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StarterItemSheet } from '@/features/cardItems';
-import { useAppNavigation } from '@/hooks';
-import { useRows } from '@/store';
-import { EmptySection } from './EmptySection';
+import { Card, Chip, HStack, Text } from '@/components/ui';
+import { AddItemsSheet, StandardCardSheet } from '@/features/cardItems';
 
-/** An empty section. It offers the free starter items until the section has had an item. */
-export function StarterSection({ section }: { section: 'targets' | 'activities' }): ReactElement {
+/** A section without items, which offers the ways to add some. */
+export function StarterSection({ section }: { section: ItemSection }): ReactElement {
   const { t } = useTranslation(['today', 'cardItems']);
-  const navigation = useAppNavigation();
-  const hasHadItems = useRows(section).length > 0;
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'standardCard' | 'items' | null>(null);
 
   return (
-    <>
-      <EmptySection
-        title={t(`${section}.title`)}
-        message={t(`${section}.empty`)}
-        actionLabel={t(`cardItems:choose.${section}`)}
-        tone={section === 'targets' ? 'accent' : 'info'}
-        onPress={() =>
-          hasHadItems ? navigation.navigate('CustomizeCard', { section }) : setIsChoosing(true)
-        }
-      />
-      {isChoosing && <StarterItemSheet section={section} onClose={() => setIsChoosing(false)} />}
-    </>
+    <Card title={t(`${section}.title`)}>
+      <Text variant="label" font="regular" tone="secondary">
+        {t(`${section}.empty`)}
+      </Text>
+      <HStack gap="sm" wrap>
+        {section === 'targets' && (
+          <Chip
+            isSelected
+            tone="accent"
+            icon="add"
+            label={t('cardItems:standardCard.add')}
+            onPress={() => setOpenSheet('standardCard')}
+          />
+        )}
+        <Chip
+          isSelected
+          tone="info"
+          icon="add"
+          label={t(`cardItems:choose.${section}`)}
+          onPress={() => setOpenSheet('items')}
+        />
+      </HStack>
+      {openSheet === 'standardCard' && <StandardCardSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'items' && (
+        <AddItemsSheet section={section} onClose={() => setOpenSheet(null)} />
+      )}
+    </Card>
   );
 }
