@@ -39,18 +39,22 @@ function listDueTimes(push) {
   return [...push.scheduledReminders.values()].map(({ trigger }) => trigger.dueAt);
 }
 
+async function finishOnboarding(promptAnswer) {
+  const { services } = await launchApp({
+    account: { isOnboarded: false },
+    configure: ({ push }) => Object.assign(push, { permission: 'undetermined', promptAnswer }),
+  });
+  for (const step of [1, 2, 3]) {
+    await screen.findByText(`Step ${step} of 4`);
+    await pressControl('Skip');
+  }
+  await pressControl('Open my card');
+  return services;
+}
+
 describe('scheduling', () => {
   it('schedules the reminder chosen in onboarding', async () => {
-    const { services } = await launchApp({
-      account: { isOnboarded: false },
-      configure: ({ push }) => push.setPermission('undetermined'),
-    });
-    for (const step of [1, 2, 3]) {
-      await screen.findByText(`Step ${step} of 4`);
-      await pressControl('Skip');
-    }
-
-    await pressControl('Open my card');
+    const services = await finishOnboarding('granted');
 
     await waitFor(() =>
       expect([...services.push.scheduledReminders.values()][0]).toMatchObject({
@@ -58,6 +62,12 @@ describe('scheduling', () => {
         trigger: { time: '20:00' },
       }),
     );
+  });
+
+  it('explains a permission that is refused in onboarding', async () => {
+    await finishOnboarding('denied');
+
+    expect(await screen.findByText(/^Notifications are off, so reminders/)).toBeOnTheScreen();
   });
 
   it('registers the last scheduled instant as the horizon', async () => {
