@@ -70,6 +70,7 @@ it.each([
   'wise mind, I used it effectively, 5',
   'i used wise mind at work it was a five',
   'i couldn’t sleep i used wise mind it helped five',
+  'I used wise mind and it’s worth a five',
   'wise mind five, better than yesterday',
   'On a scale of zero to seven wise mind was a five',
 ])('rates Wise Mind 5 in "%s"', (utterance) => {
@@ -167,6 +168,11 @@ it.each([
   ['I wouldn’t give wise mind a two', 'missingSkill'],
   ['I usually give TIPP a five', 'missingSkill'],
   ['Out of ten I’d give TIPP a five', 'ratingOutOfRange'],
+  ['Can I use TIPP, five', 'missingSkill'],
+  ['This past week I used TIPP, 5', 'otherDate'],
+  ['At Christmas I used DEAR MAN, five', 'otherDate'],
+  ['Cope ahead six, wrong skill, build mastery six', 'correction'],
+  ['Cope ahead six, rather build mastery six', 'correction'],
 ])('rates nothing in "%s", and reports %s', (utterance, errorType) => {
   expect(parseUtterance(utterance)).toEqual({
     ratings: {},

@@ -27,7 +27,7 @@ const UNRELATED_PATTERN = new RegExp(
   [
     // A question or a request that is no check-in.
     `^${matchAny('was(?! able| using| doing| trying| practi), is, does, what, whats, how, why')}\\b`,
-    `\\b${matchAny(`(?:did|do|should|have) i, (?:dont|didnt|wouldnt|wont|cant|couldnt|not) (?:${RATING_VERB}|think),
+    `\\b${matchAny(`(?:did|do|should|have) i, (?:can|could) i (?:use|try|do), (?:dont|didnt|wouldnt|wont|cant|couldnt|not) (?:${RATING_VERB}|think),
       delete, remove, undo, cancel, lower`)}\\b`,
     // A habit or a lesson.
     `\\b${matchAny('usually, normally, always, used to, (?:learned|learnt|read|talked) about')}\\b`,

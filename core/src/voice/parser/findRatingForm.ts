@@ -1,13 +1,19 @@
 import { getPhrase, type Phrase } from './listPhrases';
+import {
+  ALONE_PATTERN,
+  ARTICLE_PATTERN,
+  ASSIGNED_PATTERN,
+  CIRCUMSTANCE_PATTERN,
+  DESCRIBED_PATTERN,
+  DOUBT_PATTERN,
+  ENDING_PATTERN,
+  LINK_PATTERN,
+  RATING_NOUN_PATTERN,
+  REMARK_PATTERN,
+} from './ratingPatterns';
 import { PUNCTUATION } from './splitWords';
 import type { NumberToken } from './tokenize';
-import {
-  definePattern,
-  matchAny,
-  MEASURED_THING_PATTERN,
-  PAST_USE_VERB,
-  RATING_VERB,
-} from './vocabulary';
+import { MEASURED_THING_PATTERN, PAST_USE_VERB } from './vocabulary';
 
 /** The only ways in which a sentence makes a number a rating. */
 export type RatingForm =
@@ -18,47 +24,6 @@ export type RatingForm =
   | 'described' // "I used STOP and it was a 5"
   | 'assigned'; // "I used STOP and I'd give it a 5"
 
-// These match the words before the number, each followed by a space.
-const ARTICLE = '(?:(?:only|just|about|around|roughly) )?an? (?:(?:solid|strong|good|definite) )?';
-const QUANTIFIER = '(?:(?:both|all|each) )';
-const COPULA = matchAny(
-  'was, is, were, are, gets?, got, deserves?, scores, scored, equals, felt, has been',
-);
-const REFERENT = matchAny(
-  'it, that, this, which, they, them, (?:that|this) one, (?:the|that|this) skill',
-);
-const AUXILIARY =
-  matchAny(`would, will, am, can, could, should, do, have, going, gonna, want, wanna, to,
-  just, only, think, guess, suppose, now`);
-
-const LINK_PATTERN = new RegExp(
-  `^(?:skills? )?(?:(?:today|tonight|this \\w+) )?${QUANTIFIER}?(?:(${COPULA}) |helped |worked |down |at (?=a))?` +
-    `${QUANTIFIER}?(?:as )?(?:${ARTICLE})?$`,
-);
-const ALONE_PATTERN = new RegExp(`^${QUANTIFIER}?(?:${ARTICLE})?$`);
-/** Dictation may put no comma after these remarks. */
-const REMARK_PATTERN =
-  /\b(?:(?:it|that) (?:helped|worked|didnt help|didnt work)(?: me)?(?: a lot| a bit| much| at all)?|at (?:work|home|school)|twice) (?:an? )?$/;
-const DESCRIBED_PATTERN = new RegExp(
-  `(?:(?:^|\\b${REFERENT} )${QUANTIFIER}?${COPULA}|\\b(?:its|thats|that would be|thatd be)) ${QUANTIFIER}?${ARTICLE}$`,
-);
-const ASSIGNED_PATTERN = new RegExp(
-  `(?:^|\\b(?:i|id|ill|im|ive|lets|you) )(?:${AUXILIARY} ){0,4}(?:(?:say|rate|give|go with) |` +
-    `(?:${RATING_VERB}|think) (?:(?:${REFERENT}|myself) ${QUANTIFIER}?(?:down )?(?:as |at )?(?:${ARTICLE})?|(?:down )?${ARTICLE}))$`,
-);
-const RATING_NOUN_PATTERN =
-  /(?:^|\b(?:my|the|a|at|skill) )(?:rating|rated|score|level) (?:is |was |of )?(?:an? )?$/;
-const DOUBT_PATTERN =
-  definePattern(`dont, wouldnt, cant, not, never, doubt, wish, hope, hoped, hoping, if,
-  whether, thought, said, says, thinks`);
-
-// These match the words after the number.
-const ENDING_PATTERN = new RegExp(
-  `^${matchAny(`today, each, thank you, for (?:me|today|that|it|sure), (?:to|on) (?:my|the|todays) (?:diary|card),
-    i, id, im, it, its, that, thats, which, since, though, this time`)}\\b`,
-);
-const CIRCUMSTANCE_PATTERN =
-  /^(?:at|with|on|during|after|before|this|as|considering|earlier|tonight|in(?! the (?:morning|afternoon|evening)))\b/;
 const REPORTED_USE_PATTERN = new RegExp(`\\b${PAST_USE_VERB}$`);
 
 /** False for a count or a time: "5 minutes", "2 in the morning". `isMarked` means "a 5" or "5 out of 7". */
@@ -128,7 +93,7 @@ export function findRatingForm(
   const previous = getPhrase(phrases, index - 1);
   const next = getPhrase(phrases, index + 1);
   const { words } = getPhrase(phrases, index);
-  const hasArticle = /\ban?(?: solid| strong| good| definite)?$/.test(words);
+  const hasArticle = ARTICLE_PATTERN.test(`${words} `);
   // "A good one" is a pronoun.
   if (number.text === 'one' && hasArticle && !/\ba$/.test(words)) return null;
 

@@ -12,7 +12,7 @@ const TODAY_PATTERN = definePattern(
   'todays?, tonight, this (?:morning|afternoon|evening), just now',
 );
 const PAST_PATTERN = definePattern(`${PAST_DAY}s?, (?:days?|nights?|weeks?|months?|years?) ago,
-  the other (?:day|night), the (?:day|night) before, earlier (?:this|in the) week`);
+  the other (?:day|night), the (?:day|night) before, (?:this|past|in the) (?:week|month), (?:at|on|over) (?:christmas|easter|thanksgiving|new years)`);
 /** These can be past or future. */
 const NAMED_DATE_PATTERN = definePattern(
   `${WEEKDAY}s?, (?:on|in|of) ${MONTH}, on the \\d+(?:st|nd|rd|th)`,

@@ -10,7 +10,7 @@ const NAMING_WORD = matchAny(`${USE_VERB}, ${RATING_VERB}, NUMBER (?:for|to|on)`
 
 // These match the tokens before or after a name, in which every separator is a comma.
 const NAMED_PATTERN = new RegExp(`\\b${NAMING_WORD}${DETERMINER}$`);
-const LISTED_PATTERN = /(?:,|\b(?:NUMBER|SKILL|for|with|today|tonight|first|just))$/;
+const LISTED_PATTERN = /(?:,|\b(?:NUMBER|SKILL|for|with|today|tonight|first|just|are|were))$/;
 const NOUN_POSITION_PATTERN = new RegExp(
   `(?:,|\\b${matchAny(`${NAMING_WORD}, NUMBER, SKILL, for, with, on, of, from, about, to, in, down, or,
     not, wasnt, was, is, i, think, today, tonight, morning, afternoon, evening, first, just`)})${DETERMINER}$`,

@@ -71,4 +71,4 @@ export const NON_NAME_PATTERN =
   at, in, on, to, for, of, by, with, from, about, around, before, after, until, than, or, only, just,
   both, all, each, today, tonight, day, morning, afternoon, evening, night, earlier, now, first, twice,
   once, times?, minutes?, hours?, skills?, rating, score, good, great, fine, bad, hard, tough, rough,
-  easy, difficult, helpful, useful, nice, amazing, better, much, lot, bit, anyway, sorry`);
+  easy, difficult, help, helpful, useful, nice, amazing, better, much, lot, bit, anyway, sorry`);
