@@ -38,6 +38,8 @@ const skillStepSchema = object({
   /** The step's number, or its letters in the skill's acronym. */
   marker: defineRequiredText(2),
   title: labelField,
+  /** The short form of `text`, which a lesson shows first. */
+  cue: defineRequiredText(90),
   text: defineRequiredText(400),
 });
 

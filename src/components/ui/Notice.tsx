@@ -13,6 +13,8 @@ interface NoticeProps {
   icon?: IconName;
   /** For a fixed part of a screen, such as a caution, which a screen reader should not announce. */
   isStatic?: boolean;
+  /** Sets the message in smaller text. */
+  isCompact?: boolean;
   actions?: { label: string; onPress: () => void }[];
 }
 
@@ -23,6 +25,7 @@ export function Notice({
   tone = 'info',
   icon,
   isStatic = false,
+  isCompact = false,
   actions = [],
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors[tone].tint;
@@ -41,7 +44,11 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text role={tone === 'danger' ? 'alert' : undefined} variant="label" font="regular">
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          variant={isCompact ? 'caption' : 'label'}
+          font="regular"
+        >
           {message}
         </Text>
         {actions.length > 0 && (

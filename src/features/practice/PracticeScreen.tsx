@@ -24,7 +24,7 @@ import { useAppNavigation } from '@/hooks';
 import { useAccount, useUser } from '@/store';
 import { useIsLargeText, useIsNarrowScreen } from '@/theme';
 
-/** For this long after sign-up, "New to DBT" comes before the library. */
+/** For this long after sign-up, "New to DBT" comes before the modules. */
 const NEW_USER_DURATION_MS = 14 * DAY_MS;
 
 export function PracticeScreen(): ReactElement {
@@ -36,12 +36,12 @@ export function PracticeScreen(): ReactElement {
     <TabScreen overline={t('overline')} title={t('title')} onRefresh={() => account.syncNow()}>
       <RightNowCard />
       <HomeworkSection />
+      <SectionHeader title={t('library')} />
       {isNewUser && (
         <RowGroup>
           <OrientationRow />
         </RowGroup>
       )}
-      <SectionHeader title={t('library')} />
       <HStack align="stretch" gap="md" wrap>
         {SKILL_MODULES.map((module) => (
           <ModuleTile key={module} module={module} />

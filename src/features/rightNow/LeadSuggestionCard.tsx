@@ -27,10 +27,8 @@ export function LeadSuggestionCard({
 }: LeadSuggestionCardProps): ReactElement {
   const { t } = useTranslation('rightNow');
   const { title, skillName, hint, minuteCount } = suggestion;
-  const details = [
-    title.includes(skillName) ? hint : skillName,
-    minuteCount !== undefined && t('suggestion.minutes', { count: minuteCount }),
-  ];
+  const duration = minuteCount !== undefined && t('suggestion.minutes', { count: minuteCount });
+  const details = title.includes(skillName) ? [duration, hint] : [skillName, duration];
   return (
     <Card>
       <CornerArtwork />

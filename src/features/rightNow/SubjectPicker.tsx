@@ -5,9 +5,7 @@ import { Chip, HStack, Separator } from '@/components/ui';
 import { SUBJECT_TONES } from './StrengthRow';
 import { useSubjects } from './useSubjects';
 
-const LIST_NAMES = ['urges', 'emotions'] as const;
-
-type ListName = (typeof LIST_NAMES)[number];
+type ListName = 'urges' | 'emotions';
 
 interface SubjectPickerProps {
   subject: RightNowSubject | null;
@@ -17,9 +15,7 @@ interface SubjectPickerProps {
 export function SubjectPicker({ subject, onChange }: SubjectPickerProps): ReactElement {
   const { t } = useTranslation('rightNow');
   const subjects = useSubjects();
-  const findListName = (subjectId: string | undefined): ListName | undefined =>
-    LIST_NAMES.find((name) => subjects[name].some(({ id }) => id === subjectId));
-  const [openListName, setOpenListName] = useState(findListName(subject?.id));
+  const [openListName, setOpenListName] = useState<ListName>();
 
   function renderSubjectChip(option: RightNowSubject): ReactElement {
     const isSelected = option.id === subject?.id;
@@ -31,7 +27,8 @@ export function SubjectPicker({ subject, onChange }: SubjectPickerProps): ReactE
         tone={SUBJECT_TONES[option.group]}
         isSelected={isSelected}
         onPress={() => {
-          setOpenListName(findListName(option.id));
+          // The list closes, so that crisis help and the lead skill are in view.
+          setOpenListName(undefined);
           if (!isSelected) onChange(option);
         }}
       />
@@ -40,11 +37,14 @@ export function SubjectPicker({ subject, onChange }: SubjectPickerProps): ReactE
 
   function renderListChip(name: ListName): ReactElement {
     const isOpen = name === openListName;
+    const chosenSubject = subjects[name].find(({ id }) => id === subject?.id);
     return (
       <Chip
-        label={t(`picker.${name}`)}
+        label={chosenSubject?.label ?? t(`picker.${name}`)}
+        icon={chosenSubject && 'chevron-down'}
+        tone={chosenSubject && SUBJECT_TONES[chosenSubject.group]}
         aria-expanded={isOpen}
-        isSelected={isOpen}
+        isSelected={isOpen || chosenSubject !== undefined}
         onPress={() => {
           setOpenListName(isOpen ? undefined : name);
           onChange(null);

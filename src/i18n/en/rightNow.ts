@@ -4,7 +4,7 @@ export const rightNow = {
   title: 'What’s here?',
   invitation: {
     title: 'Need a skill now?',
-    message: 'Name the feeling, urge or conflict, and get a skill that fits.',
+    message: 'Say what you’re facing, and get a skill that fits.',
   },
   picker: {
     label: 'What’s here',
@@ -51,7 +51,7 @@ export const rightNow = {
     title: 'How is it now?',
     comparison: 'Before and after',
     prompt: 'Take a breath, and check. Any answer is all right.',
-    lower: 'It has eased. Take a moment before you move on.',
+    lower: 'It has eased. Take a moment to notice that.',
     notLower: 'Getting through these minutes counts. You can try another skill, too.',
     joy: 'Good feelings come and go too. You were there for this one.',
     rateSkill: 'Rate {{name}} on my card',

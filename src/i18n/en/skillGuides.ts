@@ -1,7 +1,7 @@
 export const skillGuides = {
   orientation: {
     title: 'New to DBT',
-    summary: 'The modules, your card and coaching calls',
+    summary: 'Modules, cards and coaching calls',
     introduction:
       'Dialectical behaviour therapy holds two things at once: you make sense as you are, and you can build a life that hurts less.',
     modules: 'Four modules of skills',
@@ -51,7 +51,7 @@ export const skillGuides = {
   },
   emotions: {
     title: 'Ten emotions',
-    summary: 'When each fits, its urge and its opposite',
+    summary: 'When each fits, and its opposite',
     subtitle: 'Each one has a job. Check whether it fits, and whether acting on it would help.',
     picker: 'Emotion',
     fitsWhen: 'It fits the facts when',

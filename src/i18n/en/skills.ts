@@ -32,6 +32,8 @@ export const skills = {
     whenToUse: 'When to use it',
     caution: 'Before you try it',
     steps: 'How to do it',
+    moreDetail: 'More detail',
+    lessDetail: 'Less detail',
     explanation: 'Why it works',
     ownExplanation: 'How it works',
     example: 'An example',

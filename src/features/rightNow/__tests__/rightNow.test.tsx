@@ -59,6 +59,17 @@ describe('suggestions', () => {
     expect(getCurrentRoute().name).toBe('RightNow');
   });
 
+  it('reaches a running skill from Today in four taps', async () => {
+    await launchApp();
+
+    await pressControl('Right now');
+    await pressControl('Anger', 'radio');
+    await pressControl('Strength 4 of 5', 'radio');
+    await pressControl('Start Paced breathing');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   it('starts the lead skill offline', async () => {
     const { services } = await openRightNow();
     act(() => services.network.setOnline(false));
@@ -251,6 +262,19 @@ describe('the note line', () => {
     await waitForServerRows(app, 'diaryEntries', [
       { note: 'Slept badly.\n2:14 PM · Anger 4: Call with Dad' },
     ]);
+  });
+
+  it('appends the line once when a failed save is retried', async () => {
+    const app = await openRightNow();
+    await rateSubject('Anger', 4);
+    await typeNoteLine('Call with Dad');
+    app.services.plainStorage.beforeWrite = () => Promise.reject(new Error('disk full'));
+    await pressControl('Add to my note');
+    app.services.plainStorage.beforeWrite = undefined;
+
+    await pressControl('Add to my note');
+
+    await waitForServerRows(app, 'diaryEntries', [{ note: '2:14 PM · Anger 4: Call with Dad' }]);
   });
 
   it('keeps the text if the note would be too long', async () => {

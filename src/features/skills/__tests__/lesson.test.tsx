@@ -24,6 +24,14 @@ it('hides the explanation until it is expanded', async () => {
   expect(screen.getByText(/^DBT describes three states/)).toBeOnTheScreen();
 });
 
+it('shows the full text of the steps on request', async () => {
+  await openLesson('stop');
+
+  await pressControl('More detail');
+
+  expect(screen.getByText(/^Hold still\. Keep your hands where they are/)).toBeOnTheScreen();
+});
+
 it.each([
   ['wise-mind', { name: 'Worksheet', params: { worksheetId: 'wise-mind' } }],
   ['tipp', { name: 'CrisisGuide', params: { guideId: 'paced-breathing' } }],

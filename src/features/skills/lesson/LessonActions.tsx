@@ -12,7 +12,11 @@ const EXERCISE_ICONS = {
   meditation: 'headset-outline',
 } as const;
 
-const FOOTER_BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: spacing.md };
+const FOOTER_BUTTON_STYLE = {
+  flexGrow: 1,
+  minWidth: '45%',
+  paddingHorizontal: spacing.md,
+} as const;
 
 interface CardToggleButtonProps {
   skillId: string;

@@ -53,7 +53,7 @@ function SkillDetail({ skill }: { skill: LibrarySkill }): ReactElement {
       }
       title={archived ? t('common:archivedLabel', { label: name }) : name}
       serifWordCount={getSerifWordCount(name)}
-      subtitle={isBuiltInSkill(skill) ? skill.summary : t('ownSkill')}
+      subtitle={isBuiltInSkill(skill) ? undefined : t('ownSkill')}
       actions={
         <>
           {isEditable && (

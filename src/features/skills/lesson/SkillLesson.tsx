@@ -1,7 +1,7 @@
-import type { BuiltInSkill, CustomSkill } from '@midpath/core';
-import type { ReactElement } from 'react';
+import type { BuiltInSkill, CustomSkill, SkillStep } from '@midpath/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Disclosure, Notice, RowGroup, Text } from '@/components/ui';
+import { Card, Disclosure, Notice, RowGroup, Text, TextButton } from '@/components/ui';
 import { LESSON_PICTURES } from '@content/lessons';
 import { EmotionGuideRow } from '../guides/GuideRows';
 import { PictureCard } from '../picture/PictureCard';
@@ -14,6 +14,25 @@ function Paragraphs({ text }: { text: string }): ReactElement[] {
   return text.split(/\n{2,}/).map((paragraph, index) => <Text key={index}>{paragraph}</Text>);
 }
 
+function StepsCard({ steps }: { steps: SkillStep[] }): ReactElement {
+  const { t } = useTranslation('skills');
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card
+      title={t('detail.steps')}
+      accessory={
+        <TextButton
+          label={t(isExpanded ? 'detail.lessDetail' : 'detail.moreDetail')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      }
+    >
+      <StepList steps={isExpanded ? steps : steps.map((step) => ({ ...step, text: step.cue }))} />
+    </Card>
+  );
+}
+
 export function BuiltInSkillLesson({ skill }: { skill: BuiltInSkill }): ReactElement {
   const { t } = useTranslation('skills');
   const picture = LESSON_PICTURES[skill.id];
@@ -23,18 +42,18 @@ export function BuiltInSkillLesson({ skill }: { skill: BuiltInSkill }): ReactEle
       {skill.caution !== null && (
         <Notice
           isStatic
+          isCompact
           tone="accent"
           icon="alert-circle-outline"
           title={t('detail.caution')}
           message={skill.caution}
         />
       )}
-      <Card title={t('detail.steps')}>
-        <StepList steps={skill.steps} />
-      </Card>
+      <StepsCard steps={skill.steps} />
       <RowGroup>
         {EMOTION_GUIDE_SKILL_IDS.includes(skill.id) && <EmotionGuideRow />}
         <Disclosure title={t('detail.whenToUse')}>
+          <Text font="medium">{skill.summary}</Text>
           <BulletList items={skill.whenToUse} />
         </Disclosure>
         <Disclosure title={t('detail.explanation')}>

@@ -16,7 +16,7 @@ export function StepMarker({ text, tone = 'info' }: { text: string; tone?: Tone 
   );
 }
 
-export function StepList({ steps }: { steps: readonly SkillStep[] }): ReactElement[] {
+export function StepList({ steps }: { steps: readonly Omit<SkillStep, 'cue'>[] }): ReactElement[] {
   return steps.map(({ marker, title, text }) => (
     <HStack key={title} accessible align="flex-start" gap="md">
       <StepMarker text={marker} />
