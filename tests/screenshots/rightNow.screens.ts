@@ -10,7 +10,7 @@ test('Right now', async ({ app }) => {
   await app.captureScreen('right-now');
 
   await app.pressControl(/^Start /);
-  await app.pressControl(/^(Back|Close)$/);
+  await app.pressControl('Close');
   await app.pressControl('Strength 2 of 5', 'radio');
   await app.captureScreen('right-now-follow-up');
   await app.pressControl('Try another');

@@ -16,7 +16,13 @@ import { SuggestionList } from './SuggestionList';
 import type { Suggestion } from './useBuildSuggestion';
 import { useCardRatings } from './useCardRatings';
 
-const COLLECTIONS = ['users', 'diaryEntries', 'entryTargets', 'entrySkills'] as const;
+const COLLECTIONS = [
+  'users',
+  'diaryEntries',
+  'entryTargets',
+  'entrySkills',
+  'journalEntries',
+] as const;
 
 export function RightNowScreen(): ReactElement {
   const { t } = useTranslation('rightNow');

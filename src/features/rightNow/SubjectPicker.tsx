@@ -1,7 +1,7 @@
 import type { RightNowSubject } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, HStack, Separator } from '@/components/ui';
+import { Chip, HStack, Separator, useIsRowStacked } from '@/components/ui';
 import { SUBJECT_TONES } from './StrengthRow';
 import { useSubjects } from './useSubjects';
 
@@ -16,6 +16,12 @@ export function SubjectPicker({ subject, onChange }: SubjectPickerProps): ReactE
   const { t } = useTranslation('rightNow');
   const subjects = useSubjects();
   const [openListName, setOpenListName] = useState<ListName>();
+  const isSpaceLimited = useIsRowStacked();
+
+  function openList(name: ListName | undefined): void {
+    setOpenListName(name);
+    onChange(null);
+  }
 
   function renderSubjectChip(option: RightNowSubject): ReactElement {
     const isSelected = option.id === subject?.id;
@@ -35,24 +41,35 @@ export function SubjectPicker({ subject, onChange }: SubjectPickerProps): ReactE
     );
   }
 
-  function renderListChip(name: ListName): ReactElement {
-    const isOpen = name === openListName;
-    const chosenSubject = subjects[name].find(({ id }) => id === subject?.id);
+  /** Shows the choice in place of the chips that it came from. A tap brings them back. */
+  function renderChosenChip({ label, group }: RightNowSubject, listName?: ListName): ReactElement {
     return (
       <Chip
-        label={chosenSubject?.label ?? t(`picker.${name}`)}
-        icon={chosenSubject && 'chevron-down'}
-        tone={chosenSubject && SUBJECT_TONES[chosenSubject.group]}
-        aria-expanded={isOpen}
-        isSelected={isOpen || chosenSubject !== undefined}
-        onPress={() => {
-          setOpenListName(isOpen ? undefined : name);
-          onChange(null);
-        }}
+        isSelected
+        aria-expanded={false}
+        icon="chevron-down"
+        label={label}
+        tone={SUBJECT_TONES[group]}
+        onPress={() => openList(listName)}
       />
     );
   }
 
+  function renderListChip(name: ListName): ReactElement {
+    if (subject && subjects[name].some(({ id }) => id === subject.id))
+      return renderChosenChip(subject, name);
+    const isOpen = name === openListName;
+    return (
+      <Chip
+        label={t(`picker.${name}`)}
+        aria-expanded={isOpen}
+        isSelected={isOpen}
+        onPress={() => openList(isOpen ? undefined : name)}
+      />
+    );
+  }
+
+  if (subject && isSpaceLimited) return <HStack>{renderChosenChip(subject)}</HStack>;
   return (
     <>
       <HStack role="radiogroup" aria-label={t('picker.label')} gap="sm" wrap>

@@ -40,8 +40,8 @@ export const rightNow = {
     later: 'Once it’s down to a 3, try {{title}}.',
   },
   card: {
-    highestToday: 'Your card keeps today’s highest: {{label}} {{rating}}.',
-    highestOnWeekday: 'Your card keeps {{day}}’s highest: {{label}} {{rating}}.',
+    highestToday: 'Your card keeps today’s highest: {{label}}\u00A0{{rating}}.',
+    highestOnWeekday: 'Your card keeps {{day}}’s highest: {{label}}\u00A0{{rating}}.',
     undo: 'Undo {{label}} {{rating}}',
     undone: 'Your card is back as it was.',
     deleted: 'You deleted this day’s card, so nothing is added to it.',

@@ -14,7 +14,7 @@ const EXERCISE_ICONS = {
 
 const FOOTER_BUTTON_STYLE = {
   flexGrow: 1,
-  minWidth: '45%',
+  minWidth: '42%',
   paddingHorizontal: spacing.md,
 } as const;
 

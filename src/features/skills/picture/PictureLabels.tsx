@@ -5,7 +5,7 @@ import { createStyleHook, radii, spacing } from '@/theme';
 
 const LEGEND_KEY_SIZE = 24;
 
-function LegendKey({ children }: { children: string | number }): ReactElement {
+function LegendKey({ children }: { children: string }): ReactElement {
   return (
     <VStack align="center" justify="center" style={useStyles().legendKey}>
       <Text variant="caption" font="bold" maxScale={1.2}>
@@ -63,14 +63,16 @@ export function Legend({ labels }: { labels: PictureLabel[] }): ReactElement {
       {labels.map((label, index) => (
         <HStack key={index} gap="sm">
           <LegendKey>{getLegendKey(labels, label)}</LegendKey>
-          <Text variant="label" font="semibold">
-            {label.title}
+          <VStack fill>
+            <Text variant="label" font="semibold">
+              {label.title}
+            </Text>
             {label.detail !== undefined && (
-              <Text variant="label" font="regular" tone="secondary">
-                {` ${label.detail}`}
+              <Text variant="caption" tone="secondary">
+                {label.detail}
               </Text>
             )}
-          </Text>
+          </VStack>
         </HStack>
       ))}
     </VStack>
