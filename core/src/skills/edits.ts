@@ -21,7 +21,7 @@ export function buildCardSkillAddEdit(skillId: string, cardSkills: readonly Card
   });
 }
 
-export function buildCardSkillRemoveEdits(
+function buildCardSkillRemoveEdits(
   skillId: string,
   cardSkills: readonly CardSkill[],
 ): RowEdit[] {

@@ -167,6 +167,7 @@ describe('the card', () => {
   it('keeps Undo available after another subject is chosen', async () => {
     const app = await openRightNow();
     await rateSubject('Anger', 4);
+    await pressControl('Anger');
     await pressControl('Fear', 'radio');
 
     await pressControl('Undo Anger 4');
