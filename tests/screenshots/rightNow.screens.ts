@@ -3,7 +3,7 @@ import { test } from '@tests/support/browserApp';
 
 test('Right now', async ({ app }) => {
   await app.signIn({ cardItems: STANDARD_CARD_ITEMS, historyDayCount: 45, hasWriting: true });
-  await app.navigateTo('RightNow');
+  await app.pressControl('Right now');
   await app.captureScreen('right-now-empty');
   await app.pressControl('Anger', 'radio');
   await app.pressControl('Strength 4 of 5', 'radio');

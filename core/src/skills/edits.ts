@@ -21,10 +21,7 @@ export function buildCardSkillAddEdit(skillId: string, cardSkills: readonly Card
   });
 }
 
-function buildCardSkillRemoveEdits(
-  skillId: string,
-  cardSkills: readonly CardSkill[],
-): RowEdit[] {
+function buildCardSkillRemoveEdits(skillId: string, cardSkills: readonly CardSkill[]): RowEdit[] {
   const row = cardSkills.find((cardSkill) => cardSkill.skillId === skillId);
   return row ? [buildUpdateEdit('cardSkills', row, { active: false })] : [];
 }

@@ -85,8 +85,9 @@ it('shows a caution before the steps', async () => {
 
   await navigateTo('SkillDetail', { skillId: 'tipp' });
 
-  const titles = screen.getAllByText(/^(Before you try it|How to do it)$/);
-  expect(titles.map(({ props }) => props.children)).toEqual(['Before you try it', 'How to do it']);
+  const [firstTitle, secondTitle] = screen.getAllByText(/^(Before you try it|How to do it)$/);
+  expect(firstTitle).toHaveTextContent('Before you try it');
+  expect(secondTitle).toHaveTextContent('How to do it');
 });
 
 it('offers no way to edit or delete a built-in skill', async () => {
