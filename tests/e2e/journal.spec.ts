@@ -123,3 +123,15 @@ test('a draft survives a reload', async ({ app, page }) => {
 
   await expect(getBodyField(page)).toHaveText('Half a thought');
 });
+
+test('the only entry is listed again after deleting it and Undo', async ({ app, page }) => {
+  await openNewEntry(app);
+  await saveAndReopenEntry(app);
+  await app.pressControl('Delete entry');
+  await app.pressControl('Delete');
+  await expect(page.getByText('A page of your own')).toBeVisible();
+
+  await app.pressControl('Undo');
+
+  await expect(app.getControl(/^Sample/)).toBeInViewport();
+});

@@ -82,5 +82,5 @@ export function summarizeText(text: string): string {
 }
 
 export function getEntrySummary(entry: JournalEntry): string {
-  return summarizeText(getEntryPreview(entry));
+  return summarizeText(getEntryPreview(entry).replace(/^• /, ''));
 }

@@ -41,6 +41,8 @@ export interface TextStep extends StepBase {
   type: 'text';
   /** The answer is words to say or think, and is set as a quotation. */
   isQuote?: boolean;
+  /** Words of suicide or self-harm in the answer show a way to Crisis. */
+  detectsCrisisWords?: boolean;
   /** A links step whose links can each take a skill on this step. */
   linksStepId?: string;
 }
@@ -73,7 +75,7 @@ export interface LinksStep extends StepBase {
 
 export type WorksheetStep = TextStep | ListStep | ChoiceStep | RatingStep | LinksStep;
 
-export type AnswerLayout = 'answers' | 'boxes' | 'rows' | 'statement' | 'timeline';
+export type AnswerLayout = 'answers' | 'boxes' | 'checklist' | 'rows' | 'statement' | 'timeline';
 
 export interface AnswersSection extends Conditions {
   layout: AnswerLayout;

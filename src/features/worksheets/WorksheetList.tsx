@@ -1,7 +1,7 @@
 import { SKILL_MODULES, type Worksheet } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, SectionHeader, VStack } from '@/components/ui';
+import { ListRow, RowGroup, SectionHeader, Text, VStack } from '@/components/ui';
 import { useSkillsById } from '@/hooks';
 import { WORKSHEETS } from '@content/worksheets';
 
@@ -39,10 +39,12 @@ export function WorksheetGroup({
           <ListRow
             key={worksheet.id}
             title={worksheet.title}
-            subtitle={t('library.summary', {
-              summary: worksheet.summary,
-              minutes: worksheet.durationMinutes,
-            })}
+            subtitle={worksheet.summary}
+            trailing={
+              <Text variant="caption" tone="secondary" maxScale={1.3} style={{ flexShrink: 0 }}>
+                {t('library.duration', { minutes: worksheet.durationMinutes })}
+              </Text>
+            }
             onPress={() => onSelect(worksheet)}
           />
         ))}

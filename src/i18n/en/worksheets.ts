@@ -5,11 +5,14 @@ export const worksheets = {
     row: 'Worksheets',
     rowSubtitle: 'Work through a skill, step by step',
     analyses: 'Looking back',
-    summary: '{{summary}} · {{minutes}}\u00a0min',
+    duration: '{{minutes}} min',
   },
   form: {
     progress: '{{title}} · {{number}} of {{total}}',
     finish: 'Finish',
+    placeholder: 'In your own words',
+    crisisOffer:
+      'If this urge is here now, don’t weigh it up. Your safety plan and the crisis line come first.',
     showExample: 'See an example',
     hideExample: 'Hide the example',
     example: 'For example',

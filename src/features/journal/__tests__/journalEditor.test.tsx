@@ -1,3 +1,4 @@
+import { convertHtmlToText } from '@midpath/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { buildSampleEntitlementRows } from '@dev/subscription/sampleRows';
@@ -28,6 +29,14 @@ async function openNewEntry(options) {
   await screen.findByText('A page of your own');
   await pressControl('New entry');
   return app;
+}
+
+async function reopenKeptDraft() {
+  await openNewEntry();
+  await typeText('Entry', 'Half a thought');
+  await pressControl('Back');
+  await pressControl('Keep as a draft');
+  await pressControl(/, Draft/);
 }
 
 async function openSavedEntry(fields) {
@@ -167,6 +176,27 @@ describe('drafts', () => {
     expect((await services.encryptedStorage.listKeys()).join()).not.toContain('journalDrafts');
   });
 
+  it('stay as they were kept when later changes are discarded', async () => {
+    await reopenKeptDraft();
+    await typeText('Entry', 'Half a thought more');
+
+    await pressControl('Back');
+    await pressControl('Discard changes');
+    await pressControl(/, Draft/);
+
+    expect(await screen.findByLabelText('Entry')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('can be deleted when reopened without a change', async () => {
+    await reopenKeptDraft();
+
+    await pressControl('Back');
+    await pressControl('Delete this draft');
+
+    await screen.findByText('A page of your own');
+    expect(screen.queryByText('Half a thought')).toBeNull();
+  });
+
   it('are not offered for text that is too long to store', async () => {
     await openNewEntry();
     await typeText('Entry', 'a'.repeat(400_001));
@@ -210,6 +240,61 @@ describe('a pull during typing', () => {
 
     await waitForServerRows(app, 'journalEntries', [{ title: 'Remote title', body: 'Typed text' }]);
   });
+});
+
+describe('an old draft saved over a newer body', () => {
+  const DRAFT_BODY = '<div>Saved body</div><div>From the draft</div>';
+
+  async function saveDraftOver(app, remoteBody) {
+    await pullRemoteEdit(app, { body: remoteBody });
+    await restartApp(app.services);
+    await openTab('Journal');
+    await pressControl(/, Draft/);
+    await pressControl('Save');
+  }
+
+  function waitForServerLines(app, expectedLines) {
+    return waitFor(async () => {
+      const [{ body }] = await app.server.listRows(app.uid, 'journalEntries');
+      expect(convertHtmlToText(body).split('\n').filter(Boolean).sort()).toEqual(expectedLines);
+    });
+  }
+
+  it('merges with the body that the draft was based on', async () => {
+    const app = await openSavedEntry({ body: '<div>Old opening</div><div>Saved body</div>' });
+    await typeText('Entry', `<div>Old opening</div>${DRAFT_BODY}`);
+
+    await saveDraftOver(app, '<div>New opening</div><div>Saved body</div>');
+
+    await waitForServerLines(app, ['From the draft', 'New opening', 'Saved body']);
+  });
+
+  it('keeps both texts when the draft is from release 1.0, without a base', async () => {
+    const app = await openSavedEntry();
+    const draft = {
+      kind: 'freeText',
+      entryId: 'entry',
+      date: app.today,
+      name: 'Saved title',
+      changes: { body: DRAFT_BODY },
+    };
+    await app.services.encryptedStorage.writeValue(
+      `accounts/${app.uid}/local/journalDrafts/entries/entry`,
+      draft,
+    );
+
+    await saveDraftOver(app, '<div>Saved body</div><div>From another phone</div>');
+
+    await waitForServerLines(app, ['From another phone', 'From the draft', 'Saved body']);
+  });
+});
+
+it('adds a saved entry to the next session’s topics', async () => {
+  const app = await openSavedEntry();
+
+  await pressControl('Bring to my session');
+
+  await waitForServerRows(app, 'sessionTopics', [{ text: 'Saved title', journalEntryId: 'entry' }]);
 });
 
 it('marks the active format in the toolbar', async () => {

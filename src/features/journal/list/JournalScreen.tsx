@@ -5,14 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import {
-  ChipGroup,
-  EmptyState,
-  IconButton,
-  ListCell,
-  SectionHeader,
-  VStack,
-} from '@/components/ui';
+import { EmptyState, IconButton, ListCell, SectionHeader, VStack } from '@/components/ui';
 import { useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { spacing } from '@/theme';
@@ -20,10 +13,9 @@ import { CATEGORY_APPEARANCES } from '../categoryAppearances';
 import { DeletedEntriesSheet } from './DeletedEntriesSheet';
 import { DraftList } from './DraftList';
 import { EntryCard } from './EntryCard';
+import { FilterTabs } from './FilterTabs';
 import { FirstEntryPrompt, NewEntryButtons } from './NewEntryActions';
 import { JOURNAL_COLLECTIONS, useJournalEntries, type JournalFilter } from './useJournalEntries';
-
-const FILTERS: JournalFilter[] = ['all', 'entry', 'worksheet', 'chain'];
 
 interface ListItem {
   entry: JournalEntry;
@@ -63,16 +55,7 @@ export function JournalScreen(): ReactElement {
       {!isFirstUse && <NewEntryButtons />}
       <DraftList />
       <UpdateNotice collections={JOURNAL_COLLECTIONS} />
-      {isFirstUse ? (
-        <FirstEntryPrompt />
-      ) : (
-        <ChipGroup
-          label={t('filters.label')}
-          options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      )}
+      {isFirstUse ? <FirstEntryPrompt /> : <FilterTabs filter={filter} onChange={setFilter} />}
     </VStack>
   );
 

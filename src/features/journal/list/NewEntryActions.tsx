@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, HStack, ListRow, RowGroup } from '@/components/ui';
 import { NewChainSheet, WorksheetsRow } from '@/features/worksheets';
@@ -24,7 +24,7 @@ function useNewEntryActions(): NewEntryActions {
   };
 }
 
-export function NewEntryButtons(): ReactElement {
+export const NewEntryButtons = memo(function NewEntryButtons(): ReactElement {
   const { t } = useTranslation('journal');
   const navigation = useAppNavigation();
   const { startEntry, startChain, chainSheet } = useNewEntryActions();
@@ -32,24 +32,27 @@ export function NewEntryButtons(): ReactElement {
   return (
     <HStack wrap gap="sm">
       <Button {...buttonProps} icon="create-outline" label={t('newEntry')} onPress={startEntry} />
-      <Button
-        {...buttonProps}
-        variant="card"
-        label={t('start.worksheet')}
-        aria-label={t('start.worksheetLabel')}
-        onPress={() => navigation.navigate('Worksheets')}
-      />
-      <Button
-        {...buttonProps}
-        variant="card"
-        label={t('start.chain')}
-        aria-label={t('start.chainLabel')}
-        onPress={startChain}
-      />
+      <HStack gap="sm" style={{ flexGrow: 1 }}>
+        {' '}
+        <Button
+          {...buttonProps}
+          variant="card"
+          label={t('start.worksheet')}
+          aria-label={t('start.worksheetLabel')}
+          onPress={() => navigation.navigate('Worksheets')}
+        />
+        <Button
+          {...buttonProps}
+          variant="card"
+          label={t('start.chain')}
+          aria-label={t('start.chainLabel')}
+          onPress={startChain}
+        />
+      </HStack>
       {chainSheet}
     </HStack>
   );
-}
+});
 
 export function FirstEntryPrompt(): ReactElement {
   const { t } = useTranslation(['journal', 'worksheets']);

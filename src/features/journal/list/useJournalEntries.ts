@@ -16,7 +16,7 @@ import { useRowsInRange, type Load } from '@/store';
 export const JOURNAL_COLLECTIONS = ['journalEntries'] as const;
 
 /** How far back each load reaches, to the start of that month. The load after these reads the rest. */
-const STAGE_DAY_COUNTS = [0, 31, 120, 730];
+const STAGE_DAY_COUNTS = [0, 45, 400];
 /** About a screen of entries. */
 const PAGE_SIZE = 6;
 

@@ -1,7 +1,7 @@
 import type { AnswerItem, AnswersBlock } from '@midpath/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Separated, Text, VStack } from '@/components/ui';
-import { spacing } from '@/theme';
+import { Card, HStack, RowGroup, Separated, Text, VStack } from '@/components/ui';
+import { sizes, spacing } from '@/theme';
 import { AnswerText } from './AnswerText';
 import { EditableAnswer, type EditProps } from './EditableAnswer';
 import { TimelineRow } from './TimelineRow';
@@ -13,6 +13,7 @@ export function AnswersCard({
 }: EditProps & { block: AnswersBlock }): ReactElement {
   function renderItem(item: AnswerItem, index: number): ReactNode {
     if (layout === 'answers') return <AnswerText item={item} hasQuotationMarks />;
+    if (layout === 'checklist') return <ChecklistRow item={item} />;
     if (layout === 'statement') return <Statement item={item} />;
     return (
       <TimelineRow item={item} isLast={layout === 'rows' || index === items.length - 1}>
@@ -26,6 +27,7 @@ export function AnswersCard({
       {renderItem(item, index)}
     </EditableAnswer>
   ));
+  if (layout === 'checklist') return <RowGroup>{rows}</RowGroup>;
   if (layout === 'rows') {
     return (
       <Card title={title}>
@@ -46,5 +48,20 @@ function Statement({ item }: { item: AnswerItem }): ReactElement {
         {item.texts.join('\n')}
       </Text>
     </VStack>
+  );
+}
+
+function ChecklistRow({ item }: { item: AnswerItem }): ReactElement {
+  return (
+    <HStack
+      justify="space-between"
+      gap="md"
+      style={{ minHeight: sizes.touchTarget, paddingVertical: spacing.sm }}
+    >
+      <Text>{item.label}</Text>
+      <Text font="semibold" style={{ flexShrink: 0 }}>
+        {item.texts.join(', ')}
+      </Text>
+    </HStack>
   );
 }

@@ -1,7 +1,6 @@
 import {
   getAnswerLength,
   getChainLinks,
-  listTypedTexts,
   MAX_WORKSHEET_ANSWER_LENGTH,
   type LinksStep,
   type Worksheet,
@@ -11,7 +10,7 @@ import {
 } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, TextField } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { formatCount } from '@/i18n';
 import type { UpdateAnswer } from '../form/useWorksheetForm';
 import { ChoiceField } from './ChoiceField';
@@ -20,6 +19,7 @@ import { LinksField } from './LinksField';
 import { LinkSkillsField } from './LinkSkillsField';
 import { ListField } from './ListField';
 import { RatingField } from './RatingField';
+import { TextAnswerField } from './TextAnswerField';
 
 interface StepFieldProps {
   worksheet: Worksheet;
@@ -75,17 +75,7 @@ export function StepField({
         return (
           <>
             {linksStep?.type === 'links' && <LinkSkillsField {...getLinksProps(linksStep)} />}
-            <Card title={step.label}>
-              <TextField
-                multiline
-                isLabelHidden
-                // The screen scrolls instead of the field, which keeps the caret above the keyboard.
-                scrollEnabled={false}
-                label={step.label}
-                value={listTypedTexts(answer).join()}
-                onChangeText={(text) => setAnswer({ type: 'text', text })}
-              />
-            </Card>
+            <TextAnswerField step={step} answer={answer} onChange={setAnswer} />
           </>
         );
       }

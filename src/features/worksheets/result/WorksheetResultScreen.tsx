@@ -90,14 +90,14 @@ function LoadedResult({
     tone: 'neutral',
     icon: undefined,
     isCompact: false,
-    style: { flex: 3 },
+    style: { flexGrow: 1, flexShrink: 1 },
   } as const;
   const footer = worksheet && (
     <HStack align="stretch" gap="sm">
       <Button
         variant="card"
         label={t('common:edit')}
-        style={{ flex: 2 }}
+        style={{ flexGrow: 4 }}
         onPress={() => openForm()}
       />
       {skillId ? (
