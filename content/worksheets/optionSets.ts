@@ -1,4 +1,5 @@
 import type { WorksheetOption } from '@midpath/core';
+import { EMOTIONS } from '../lessons';
 
 /** Options that several worksheets share. A choice step's `options` can be one of these names. */
 export const OPTION_SETS: Record<string, WorksheetOption[]> = {
@@ -6,16 +7,15 @@ export const OPTION_SETS: Record<string, WorksheetOption[]> = {
     { id: 'yes', label: 'Yes' },
     { id: 'no', label: 'No' },
   ],
-  emotions: [
-    { id: 'fear', label: 'Fear' },
-    { id: 'anger', label: 'Anger' },
-    { id: 'sadness', label: 'Sadness' },
-    { id: 'shame', label: 'Shame' },
-    { id: 'guilt', label: 'Guilt' },
-    { id: 'envy', label: 'Envy' },
-    { id: 'jealousy', label: 'Jealousy' },
-    { id: 'disgust', label: 'Disgust' },
-    { id: 'love', label: 'Love' },
-    { id: 'happiness', label: 'Happiness' },
-  ],
+  emotions: EMOTIONS.map(({ id, name, fitsWhen, urge, opposite, effectiveAction }) => ({
+    id,
+    label: name,
+    notes: {
+      fitsWhen: `When it fits: ${fitsWhen}`,
+      urge: `Its usual urge: ${urge}`,
+      opposite: opposite
+        ? `Its usual opposite: ${opposite.action}`
+        : `It needs no opposite. ${effectiveAction}`,
+    },
+  })),
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StackScreen } from '@/components/layout';
+import { MergedTextNotice } from '@/components/states';
 import { Button, Card, HStack, IconButton, Notice } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { BringToSessionButton } from '@/features/topics';
@@ -66,6 +67,9 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
     >
       <KeyboardPaddedView>
         {areDetailsVisible && <EntryDetails control={control} onOpenSheet={dismissKeyboard} />}
+        {!isKeyboardVisible && (
+          <MergedTextNotice collection="journalEntries" id={options.entryId} />
+        )}
         <Card style={{ flex: 1, gap: 0, padding: 0 }}>
           <TitleField control={control} />
           <RichTextEditor

@@ -2,7 +2,7 @@ import { countDaysBetween, type JournalEntry } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
-import { LoadState } from '@/components/states';
+import { LoadState, MergedTextNotice } from '@/components/states';
 import { Button, EmptyState, HStack, Notice } from '@/components/ui';
 import { UsedSkillButton } from '@/features/skillRating';
 import {
@@ -130,6 +130,7 @@ function LoadedResult({
           actions={[{ label: t('result.resumeEditing'), onPress: () => openForm() }]}
         />
       )}
+      <MergedTextNotice collection="journalEntries" id={entry.id} />
       <ResultBlocks entry={entry} onEditStep={openForm} />
       <ResultActions entry={entry} worksheet={worksheet} />
     </StackScreen>
