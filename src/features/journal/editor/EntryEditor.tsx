@@ -9,7 +9,7 @@ import { MergedTextNotice } from '@/components/states';
 import { Button, Card, HStack, IconButton, Notice } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { BringToSessionButton } from '@/features/topics';
-import { useLifecycle } from '@/hooks';
+import { useLifecycle, useRefresh } from '@/hooks';
 import { useServices } from '@/services';
 import type { RichTextEditorHandle } from '@/services/editor/RichTextEditor';
 import { spacing, useIsLargeText } from '@/theme';
@@ -22,6 +22,7 @@ import { TitleField } from './TitleField';
 import { UnsavedEntryGuard } from './UnsavedEntryGuard';
 import { useEntryForm, type EntryFormOptions } from './useEntryForm';
 
+const COLLECTIONS = ['journalEntries', 'sessionTopics'] as const;
 const MIN_HEIGHT_FOR_DETAILS_AND_KEYBOARD = 700;
 
 export function EntryEditor(options: EntryFormOptions): ReactElement {
@@ -46,6 +47,7 @@ export function EntryEditor(options: EntryFormOptions): ReactElement {
     editorRef.current?.dismissKeyboard();
   }
 
+  useRefresh(COLLECTIONS);
   // The keyboard would otherwise stay above the lock screen.
   useLifecycle((state) => state === 'background' && dismissKeyboard());
 

@@ -46,7 +46,8 @@ export function JournalScreen(): ReactElement {
   };
   const [filter, setFilter] = useState<JournalFilter>('all');
   const [isShowingDeleted, setIsShowingDeleted] = useState(false);
-  const { entries, totalCount, hasDeletedEntries, loadMore, ...load } = useJournalEntries(filter);
+  const { entries, totalCount, mayHaveDeletedEntries, loadMore, ...load } =
+    useJournalEntries(filter);
   const items = useMemo(() => buildListItems(entries), [entries]);
   const isFirstUse = totalCount === 0;
 
@@ -79,7 +80,7 @@ export function JournalScreen(): ReactElement {
       title={t('title')}
       overline={totalCount ? t('entryCount', { count: totalCount }) : t('overline')}
       action={
-        (hasDeletedEntries || totalCount === null) && (
+        mayHaveDeletedEntries && (
           <IconButton
             icon="archive-outline"
             label={t('deleted.title')}

@@ -15,8 +15,8 @@ import { useRowsInRange, type Load } from '@/store';
 
 export const JOURNAL_COLLECTIONS = ['journalEntries'] as const;
 
-/** How far back each load reaches, to the start of that month. The load after these reads the rest. */
-const STAGE_DAY_COUNTS = [0, 45, 400];
+/** How far back each load reaches. Launch has read the first, and the load after these reads the rest. */
+const STAGE_DAY_COUNTS = [6, 180];
 /** About a screen of entries. */
 const PAGE_SIZE = 6;
 
@@ -27,7 +27,8 @@ interface JournalEntries extends Load {
   entries: JournalEntry[];
   /** The number of entries of every category, or null while earlier months are not loaded. */
   totalCount: number | null;
-  hasDeletedEntries: boolean;
+  /** Also true for a journal of more than a page, whose earlier months are not loaded to find out. */
+  mayHaveDeletedEntries: boolean;
   loadMore: () => void;
 }
 
@@ -70,7 +71,8 @@ export function useJournalEntries(filter: JournalFilter): JournalEntries {
     status: needsNextStage ? 'loading' : load.status,
     entries,
     totalCount: isLastStage && load.status === 'ready' ? liveEntries.length : null,
-    hasDeletedEntries: liveEntries.length < rows.journalEntries.length,
+    mayHaveDeletedEntries:
+      liveEntries.length < rows.journalEntries.length || liveEntries.length >= PAGE_SIZE,
     loadMore: () => setMinEntryCount(entries.length + PAGE_SIZE),
   };
 }

@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import {
   getCurrentRoute,
   launchApp,
@@ -16,6 +16,9 @@ import {
   buildTextAnswer,
 } from '@tests/support/worksheetAnswers';
 import { openQuestion, waitForServerAnswers } from '@tests/support/worksheetForm';
+
+// The preset's font scale of 2 counts as large text, with which the footer is not pinned.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 async function openWorksheet(worksheetId = 'check-the-facts') {
   const app = await launchApp();
