@@ -49,6 +49,9 @@ test('the app lock', async ({ app, page }) => {
   await app.navigateTo('Settings');
   await app.pressControl(/^App lock/, 'switch');
   await expect(app.getControl(/^App lock/, 'switch')).toBeChecked();
+  await app.pressControl(/^Lock after/);
+  await app.captureScreen('settings-lock-delay');
+  await app.pressControl('Close');
   await page.evaluate(() => {
     midpathDev.services.deviceLock.result = 'refused';
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });

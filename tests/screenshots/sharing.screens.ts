@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@midpath/core';
 import { getLocalAddress } from '@dev/ports';
+import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { signInAsProvider } from '@dev/sharing/PortalClient';
 import {
@@ -24,7 +25,7 @@ function buildCareTeamRows(context) {
       status: 'pending',
       invite: { code: 'ABCDE12345', expiresAt: context.now - DAY_MS, message: '' },
     }),
-    buildSampleGrantRow(context, SAMPLE_COUNSELOR, { status: 'revoked' }),
+    buildSampleGrantRow(context, SAMPLE_COUNSELOR, { status: 'revoked', endReason: 'inviteCancelled' }),
   ];
 }
 
@@ -80,11 +81,12 @@ test('inviting a provider from the registry', async ({ app, page }) => {
 });
 
 test('managing a care team', async ({ app, page }) => {
-  await app.signIn({ subscription: 'active', buildExtraRows: buildCareTeamRows });
+  await app.signIn({ subscription: 'active', historyDayCount: 12, hasWriting: true, buildExtraRows: buildCareTeamRows });
   await app.navigateTo('Sharing');
   await app.captureScreen('sharing');
 
   await app.pressControl(/^Sample Psychiatrist/);
+  await waitForText(page, 'Needs sending');
   await app.captureScreen('sharing-send-now');
   await app.pressControl('Back');
   await app.pressControl(/^Sample DBT Clinic/);
@@ -92,6 +94,10 @@ test('managing a care team', async ({ app, page }) => {
   await app.pressControl('Back');
   await app.pressControl(/^Sample Therapist/);
   await app.captureScreen('sharing-provider');
+  await app.pressControl(/^Journal/, 'switch');
+  await waitForText(page, '3 existing journal entries');
+  await app.captureScreen('sharing-widen');
+  await app.pressControl('Not now');
 
   await app.setOnline(false);
   await app.pressControl(/^Diary card/, 'switch');
@@ -105,6 +111,31 @@ test('managing a care team', async ({ app, page }) => {
   await app.pressControl('Yes, stop sharing');
   await waitForText(page, 'Sharing has stopped');
   await app.captureScreen('sharing-revoked');
+});
+
+test('a request for an assessment that is not shared', async ({ app, page }) => {
+  await app.signIn({
+    subscription: 'active',
+    buildExtraRows: (context) => [
+      buildSampleGrantRow(context, SAMPLE_THERAPIST),
+      buildSeedRow(context, 'assessmentAssignments', 'assignment', {
+        assessmentId: 'phq-9',
+        providerId: SAMPLE_THERAPIST.id,
+        providerName: SAMPLE_THERAPIST.name,
+      }),
+    ],
+  });
+  await app.navigateTo('Assessments');
+  await app.pressControl(/Asked for by/);
+  await app.captureScreen('sharing-assessment-offer');
+
+  await page.route('**/changeShareSetting', (route) => route.abort());
+  await app.pressControl('Share assessments');
+  await app.pressControl('Yes, share');
+  await waitForText(page, 'We couldn’t confirm that');
+  await app.captureScreen('sharing-widen-failed');
+  await app.navigateTo('Provider', { providerId: SAMPLE_THERAPIST.id });
+  await app.captureScreen('sharing-unconfirmed');
 });
 
 test('the end of a subscription', async ({ app, page }) => {
@@ -137,13 +168,14 @@ test('seeing what a provider sees', async ({ app, page }) => {
   const scopes = { card: true, journal: true, assessments: true, analytics: true };
   await app.signIn({
     subscription: 'active',
+    cardItems: STANDARD_CARD_ITEMS,
     historyDayCount: 30,
     hasWriting: true,
     buildExtraRows: (context) => [buildSampleGrantRow(context, SAMPLE_THERAPIST, { scopes })],
   });
   await app.navigateTo('SharedData', { providerId: SAMPLE_THERAPIST.id });
   await expect(app.getControl('Show earlier')).toBeVisible();
-  await app.captureScreen('sharing-preview-card');
+  await app.captureScreen('sharing-preview-card', { height: 1400 });
 
   await app.pressControl('Journal', 'radio');
   await waitForText(page, 'I went anyway');
@@ -155,5 +187,5 @@ test('seeing what a provider sees', async ({ app, page }) => {
 
   await app.pressControl('Analytics', 'radio');
   await app.pressControl('30 days', 'radio');
-  await app.captureScreen('sharing-preview-analytics');
+  await app.captureScreen('sharing-preview-analytics', { height: 1600 });
 });
