@@ -25,7 +25,10 @@ function buildCareTeamRows(context) {
       status: 'pending',
       invite: { code: 'ABCDE12345', expiresAt: context.now - DAY_MS, message: '' },
     }),
-    buildSampleGrantRow(context, SAMPLE_COUNSELOR, { status: 'revoked', endReason: 'inviteCancelled' }),
+    buildSampleGrantRow(context, SAMPLE_COUNSELOR, {
+      status: 'revoked',
+      endReason: 'inviteCancelled',
+    }),
   ];
 }
 
@@ -81,7 +84,12 @@ test('inviting a provider from the registry', async ({ app, page }) => {
 });
 
 test('managing a care team', async ({ app, page }) => {
-  await app.signIn({ subscription: 'active', historyDayCount: 12, hasWriting: true, buildExtraRows: buildCareTeamRows });
+  await app.signIn({
+    subscription: 'active',
+    historyDayCount: 12,
+    hasWriting: true,
+    buildExtraRows: buildCareTeamRows,
+  });
   await app.navigateTo('Sharing');
   await app.captureScreen('sharing');
 

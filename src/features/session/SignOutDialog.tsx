@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, OptionRow, Text, VStack } from '@/components/ui';
+import { ConfirmDialog, Icon, OptionRow, Text, VStack } from '@/components/ui';
 import { useHasPersonalCrisisContent } from '@/features/crisis';
 import { useServices } from '@/services';
 import { selectLockDelayMs, useAppSelector, useSessionManager } from '@/store';
@@ -16,6 +16,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   // Before the first sync, the phone can still hold the copy from an earlier session.
   const mayHaveCrisisCopy = useHasPersonalCrisisContent() || !hasConfiguration;
   const [keepsCrisisCopy, setKeepsCrisisCopy] = useState<boolean>();
+  const keepHint = isLockEnabled ? t('crisisCopy.keepLockedHint') : t('crisisCopy.keepHint');
+  const options = [
+    { value: true, label: t('crisisCopy.keep'), description: keepHint },
+    { value: false, label: t('crisisCopy.remove'), description: t('crisisCopy.removeHint') },
+  ];
 
   return (
     <ConfirmDialog
@@ -37,18 +42,19 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
           <Text variant="label" font="semibold" align="center">
             {t('crisisCopy.question')}
           </Text>
-          <OptionRow
-            label={t('crisisCopy.keep')}
-            description={isLockEnabled ? t('crisisCopy.keepLockedHint') : t('crisisCopy.keepHint')}
-            isSelected={keepsCrisisCopy === true}
-            onPress={() => setKeepsCrisisCopy(true)}
-          />
-          <OptionRow
-            label={t('crisisCopy.remove')}
-            description={t('crisisCopy.removeHint')}
-            isSelected={keepsCrisisCopy === false}
-            onPress={() => setKeepsCrisisCopy(false)}
-          />
+          {options.map(({ value, ...option }) => (
+            <OptionRow
+              key={option.label}
+              {...option}
+              isSelected={keepsCrisisCopy === value}
+              trailing={
+                keepsCrisisCopy === value ? undefined : (
+                  <Icon name="ellipse-outline" size={22} tone="secondary" />
+                )
+              }
+              onPress={() => setKeepsCrisisCopy(value)}
+            />
+          ))}
         </VStack>
       )}
     </ConfirmDialog>

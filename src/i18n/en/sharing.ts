@@ -92,7 +92,7 @@ export const sharing = {
   },
   settings: {
     live: 'Live link',
-    liveOn: 'New entries arrive as you save',
+    liveOn: 'Ratings arrive as you tap, and writing when you finish it',
     liveOff: 'They see only what you send',
     saving: 'Saving…',
   },
@@ -107,7 +107,7 @@ export const sharing = {
     journal: 'Entries, worksheets and chain analyses',
     assessments: 'Answers and scores',
     analytics:
-      'Each target, skill and activity by name, with averages, highs and how often you acted. Never notes.',
+      'Each item by name, with averages, highs and how often you acted. It can reveal a day’s answers, but never notes.',
   },
   provider: {
     since: 'Sharing since {{date}}',
@@ -253,7 +253,7 @@ export const sharing = {
       onAccept: '{{name}} will be able to see this after accepting your invite.',
       onSend: '{{name}} will get this the next time you send.',
     },
-    range: 'Everything dated {{date}} or later, and whatever you add.',
+    range: 'This covers everything dated {{date}} or later, and whatever you add.',
     summaryRange:
       'Only as summaries, from {{date}} on. A change in a summary can reveal one day’s answers.',
     confirm: 'Yes, share',

@@ -69,7 +69,7 @@ it('lists a card that a later release made', async () => {
   expect(await screen.findByText(/^They can read this entry/)).toBeOnTheScreen();
 });
 
-it.each([/acted on 1 of 1 day · 3 in all/, 'Yes 0 · No 1', 'Average 6.5 h', 'Mar 9'])(
+it.each([/Acted on 1 of 1 day · 3 in all/, 'Yes 0 · No 1', 'Average 6.5 h', 'Mar 9'])(
   'shows "%s" in a summary',
   async (expectedText) => {
     const range = { startDate: ROW_DATE, endDate: ROW_DATE };

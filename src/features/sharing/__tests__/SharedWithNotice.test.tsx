@@ -36,3 +36,17 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it.each([
+  ['no grant', undefined, 'Only you can see this card.'],
+  ['a live grant', {}, 'Sample Therapist, LCSW can see this card.'],
+  [
+    'only the analytics scope',
+    { scopes: { analytics: true } },
+    /summaries that you share with Sample/,
+  ],
+])('says on Today who can see the card with %s', async (_state, grant, expectedText) => {
+  await launchSharingApp({ grant });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

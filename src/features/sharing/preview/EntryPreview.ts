@@ -7,6 +7,8 @@ export interface LabeledValue {
   value: string;
   /** A caption below both. */
   details?: string;
+  /** Shows the value in gray, as for a rating of 0. */
+  isMuted?: boolean;
 }
 
 export interface PreviewSection {

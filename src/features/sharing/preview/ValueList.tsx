@@ -7,6 +7,7 @@ function ValueRow({
   label,
   value,
   details = '',
+  isMuted = false,
   tone,
 }: LabeledValue & { tone: Tone }): ReactElement {
   return (
@@ -18,7 +19,7 @@ function ValueRow({
         <Text
           variant="label"
           font="semibold"
-          tone={tone}
+          tone={isMuted ? 'secondary' : tone}
           style={{ flexShrink: 0, maxWidth: '100%' }}
         >
           {value}

@@ -39,13 +39,15 @@ function describeRatings(label: string, ratings: RatingStatistics | null): Label
 function describeTarget(target: TargetAnalytics): LabeledValue {
   const { actedAnswerCount, actedDayCount, actedTotal } = target;
   const description = describeRatings(target.label, target.rating);
-  const details = joinDetails([
-    description.details,
+  const actedSummary = joinDetails([
     actedAnswerCount > 0 && t('actedDays', { actedDayCount, count: actedAnswerCount }),
     actedTotal !== null && actedTotal > 0 && t('actedTotal', { count: actedTotal }),
     describeTargetItem(target),
   ]);
-  return { ...description, details };
+  return {
+    ...description,
+    details: [description.details, actedSummary].filter(Boolean).join('\n'),
+  };
 }
 
 function describeSkill(skill: SkillAnalytics): LabeledValue {

@@ -30,6 +30,7 @@ function describeTarget(target: EntryTarget): LabeledValue {
     label,
     value: value || i18n.t('answers.unanswered'),
     details: joinDetails([describeTargetItem(target), leftoverCount]),
+    isMuted: !rating && !acted,
   };
 }
 

@@ -27,8 +27,14 @@ export function describeActivityItem(activity: { activityId: string; label: stri
   return describeOriginalLabel(BUILT_IN_ACTIVITIES, activity.activityId, activity.label);
 }
 
+/** The user's own targets come after the built-in ones. */
+function getCatalogIndex({ targetId }: { targetId: string }): number {
+  const index = BUILT_IN_TARGETS.findIndex(({ id }) => id === targetId);
+  return index === -1 ? BUILT_IN_TARGETS.length : index;
+}
+
 /** Returns one section per group, each with its safety-related targets first. */
-export function groupTargets<Target extends TargetDetails>(
+export function groupTargets<Target extends TargetDetails & { targetId: string }>(
   targets: readonly Target[],
   describeTarget: (target: Target) => LabeledValue,
 ): PreviewSection[] {
@@ -37,7 +43,11 @@ export function groupTargets<Target extends TargetDetails>(
     tone: TARGET_GROUP_TONES[group],
     values: targets
       .filter((target) => getTargetGroup(target) === group)
-      .sort((left, right) => Number(right.isSafetyRelated) - Number(left.isSafetyRelated))
+      .sort(
+        (left, right) =>
+          Number(right.isSafetyRelated) - Number(left.isSafetyRelated) ||
+          getCatalogIndex(left) - getCatalogIndex(right),
+      )
       .map(describeTarget),
   }));
 }
