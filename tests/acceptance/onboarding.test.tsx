@@ -40,5 +40,5 @@ it('gives one card and no refused write when two phones finish onboarding', asyn
   ]);
   await waitForServerRows(account, 'targets', Array(15).fill({ active: true }));
   await waitForServerRows(account, 'reminders', [{ type: 'diary' }]);
-  await waitFor(() => expect(screen.getAllByLabelText(/, 0 of 5$/)).toHaveLength(15));
+  await waitFor(() => expect(screen.getAllByLabelText(/, 0 of 5$/).length).toBe(15));
 });

@@ -103,6 +103,7 @@ for (const [width, height, textScale] of [
         })
         .toBe(true);
       expect(await rating.boundingBox()).toEqual(ratingBox);
+      await app.pressControl('Dismiss the offer of help');
     }
   });
 }

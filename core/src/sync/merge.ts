@@ -1,7 +1,7 @@
 import { listExcessStarterKeys } from '../account/starterItems';
 import { reconcileCardRow } from '../card/merge';
 import { getRowKey, isCardCollection, type EditableCollection } from '../rows/collections';
-import { isEqualValue, isTombstone, type ServerRow } from '../rows/row';
+import { buildTombstone, isEqualValue, isTombstone, type ServerRow } from '../rows/row';
 import { mergeWrite } from './mergeWrite';
 import type { RowWrite, StampedOperation } from './operation';
 
@@ -41,12 +41,16 @@ export function mergeOperations(
   serverRows: ReadonlyMap<string, ServerRow>,
 ): MergedRow[] {
   const results = new Map<string, { collection: EditableCollection; row: ServerRow }>();
-  // Another phone has used the allowance that these items counted on, so the rules would refuse them.
+  // Starter items whose allowance another phone has used. The rules would refuse them, so each becomes a
+  // tombstone, which is not written and removes the item from this phone.
   const excessKeys: string[] = [];
   for (const { writes, updatedAt } of operations) {
     for (const write of writes) {
       const key = getRowKey(write.collection, write.row.id);
-      if (excessKeys.includes(key) && !serverRows.has(key)) continue;
+      if (excessKeys.includes(key) && !serverRows.has(key)) {
+        results.set(key, { collection: write.collection, row: buildTombstone(write.row) });
+        continue;
+      }
       const { row, displacedTexts = {} } = mergeWrite(
         results.get(key)?.row ?? serverRows.get(key),
         write,

@@ -67,7 +67,7 @@ describe('the paywall', () => {
   it('names the feature that led to it, and offers both plans', async () => {
     await openPaywall();
 
-    expect(screen.getByText(/^More targets and activities/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Skills that you write yourself/)).toBeOnTheScreen();
     expect(await screen.findByRole('radio', { name: /^One month/ })).toBeChecked();
     expect(screen.getByRole('radio', { name: /^Six months.*Save 24%/ })).toBeOnTheScreen();
   });
@@ -198,8 +198,8 @@ describe('the paywall', () => {
     await navigateTo('Paywall');
     await pressControl(/^Subscribe for/);
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('CustomizeCard'));
-    expect(screen.queryByRole('heading', { name: 'New target' })).toBeNull();
+    await waitFor(() => expect(getCurrentRoute().name).toBe('SkillLibrary'));
+    expect(screen.queryByRole('heading', { name: 'New skill' })).toBeNull();
   });
 });
 
