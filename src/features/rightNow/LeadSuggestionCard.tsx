@@ -11,6 +11,7 @@ import {
   VStack,
 } from '@/components/ui';
 import { getSerifWordCount } from '@/features/skills';
+import { spacing } from '@/theme';
 import type { Suggestion } from './useBuildSuggestion';
 
 interface LeadSuggestionCardProps {
@@ -36,7 +37,7 @@ export function LeadSuggestionCard({
         <Title variant="subtitle" serifWordCount={getSerifWordCount(title)}>
           {title}
         </Title>
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" style={{ marginRight: spacing.xxl }}>
           {details.filter(Boolean).join(' · ')}
         </Text>
       </VStack>
