@@ -6,8 +6,9 @@ import { getPrintableHeight } from './paper';
 import { buildTextCss } from './textBlocks';
 
 const HEADER_HEIGHT = 32;
+const HEADER_GAP = 6;
 /** Left free on each page, since a fallback font can make a line slightly taller. */
-const HEIGHT_TOLERANCE = 14;
+const HEIGHT_TOLERANCE = 12;
 
 /** A part of a PDF that starts on a new page. */
 export interface PdfSection {
@@ -46,6 +47,7 @@ function buildPageCss({ width, height, margin }: PageLayout): string {
       font-size: 9pt;
       line-height: 13pt;
     }
+    header + p.body { margin-top: ${HEADER_GAP}pt; }
     header > * { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
     header > :nth-child(even) { text-align: right; }`;
 }
@@ -58,7 +60,7 @@ export function renderPdfHtml(
   { title, sections, css = '' }: PdfContent,
   { page, displayName }: { page: PageLayout; displayName: string | null },
 ): string {
-  const pageHeight = getPrintableHeight(page) - HEADER_HEIGHT - HEIGHT_TOLERANCE;
+  const pageHeight = getPrintableHeight(page) - HEADER_HEIGHT - HEADER_GAP - HEIGHT_TOLERANCE;
   const pages = sections.flatMap(({ subtitle, blocks }) =>
     paginateBlocks(blocks, pageHeight).map((html) => ({ subtitle, html })),
   );

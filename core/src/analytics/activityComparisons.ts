@@ -47,15 +47,19 @@ interface RatingGroups {
 }
 
 /** Returns the value that splits the days most evenly. It reads no rating, so it cannot favor a result. */
-function findSplitThreshold(values: DailyValues): number | null {
-  const sortedValues = listAnswers(values).sort((left, right) => left - right);
-  const middleIndex = sortedValues.length / 2;
-  const median = sortedValues[Math.floor(middleIndex)];
-  if (median === undefined) return null;
-  const medianStartIndex = sortedValues.indexOf(median);
-  const medianEndIndex = sortedValues.lastIndexOf(median) + 1;
-  const isStartCloser = middleIndex - medianStartIndex <= medianEndIndex - middleIndex;
-  return isStartCloser ? median : (sortedValues[medianEndIndex] ?? null);
+function findSplitThreshold(values: DailyValues): number {
+  const answers = listAnswers(values);
+  const dayCounts = new Map<number, number>();
+  for (const value of answers) dayCounts.set(value, (dayCounts.get(value) ?? 0) + 1);
+
+  let best = { threshold: 0, imbalance: Infinity };
+  let lowerDayCount = 0;
+  for (const [threshold, dayCount] of [...dayCounts].sort(([left], [right]) => left - right)) {
+    const imbalance = Math.abs(lowerDayCount - answers.length / 2);
+    if (imbalance < best.imbalance) best = { threshold, imbalance };
+    lowerDayCount += dayCount;
+  }
+  return best.threshold;
 }
 
 function splitRatings(ratings: number[], indicators: number[]): RatingGroups {
@@ -133,7 +137,6 @@ export function compareActivities(table: CardTable): ActivityComparison[] {
   const candidates = table.activities
     .flatMap((activity) => {
       const threshold = findSplitThreshold(activity.values);
-      if (threshold === null) return [];
       return outcomes.map((outcome) => buildCandidate(activity, threshold, outcome));
     })
     .filter(hasEnoughDays);

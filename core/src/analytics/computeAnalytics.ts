@@ -62,7 +62,6 @@ export interface ActivityAnalytics extends RecordedActivity {
 export interface Analytics {
   dayCount: number;
   filledDayCount: number;
-  /** Its `answeredDayCount` is the number of paired days in every correlation. */
   mood: RatingStatistics | null;
   targets: TargetAnalytics[];
   /** Most used first. */
@@ -106,12 +105,17 @@ function summarizeActivity(
   moods: DailyValues,
 ): ActivityAnalytics {
   const answers = listAnswers(values);
+  // A blank walk can be read as no walk, but a blank night is not a night without sleep.
+  const pairedMoods =
+    activity.displayUnit === 'hours'
+      ? moods.map((mood, dayIndex) => (values[dayIndex] === null ? null : mood))
+      : moods;
   return {
     ...activity,
     answeredDayCount: answers.length,
     doneDayCount: answers.filter((value) => value > 0).length,
     totalMinutes: activity.unit === 'minutes' ? computeSum(answers) : null,
-    correlation: computeMoodCorrelation(moods, values),
+    correlation: computeMoodCorrelation(pairedMoods, values),
   };
 }
 

@@ -10,6 +10,7 @@ const ROUNDING_TOLERANCE = 1e-12;
 export interface MoodCorrelation {
   /** Pearson's r. */
   coefficient: number;
+  pairedDayCount: number;
   isLinked: boolean;
   /** Linked, but the 95% confidence interval still includes 0. */
   isEarlySign: boolean;
@@ -36,5 +37,5 @@ export function computeMoodCorrelation(
   if (coefficient === null) return null;
   const isLinked = Math.abs(coefficient) >= MIN_LINKED_COEFFICIENT - ROUNDING_TOLERANCE;
   const isEarlySign = isLinked && isZeroInConfidenceInterval(coefficient, pairedMoods.length);
-  return { coefficient, isLinked, isEarlySign };
+  return { coefficient, pairedDayCount: pairedMoods.length, isLinked, isEarlySign };
 }

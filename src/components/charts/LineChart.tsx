@@ -23,7 +23,7 @@ function XAxis({ points }: Pick<LineChartProps, 'points'>): ReactElement {
       ? listTickIndexes(points.length, REDUCED_X_LABEL_COUNT)
       : labeledIndexes;
   return (
-    <HStack aria-hidden justify={lastIndex === 0 ? 'center' : 'space-between'}>
+    <HStack aria-hidden justify={lastIndex === 0 ? 'center' : 'space-between'} style={styles.xAxis}>
       {tickIndexes.map((index) => (
         <Text
           key={index}
@@ -68,5 +68,6 @@ export function LineChart({ summary, ...plotProps }: LineChartProps): ReactEleme
 
 const styles = StyleSheet.create({
   yAxis: { height: PLOT_HEIGHT, justifyContent: 'space-between', minWidth: spacing.sm },
+  xAxis: { minHeight: spacing.lg },
   innerLabel: { position: 'absolute', width: X_LABEL_WIDTH, marginLeft: -X_LABEL_WIDTH / 2 },
 });

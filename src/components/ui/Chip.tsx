@@ -51,11 +51,15 @@ export function Chip({
   );
 }
 
+const JUSTIFIED_CHIP_STYLE = { flexGrow: 1, paddingHorizontal: spacing.sm - 1 };
+
 interface ChipGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName; accessibleName?: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Fits the chips to the row's width. */
+  isJustified?: boolean;
 }
 
 /** A single choice among a few short options. */
@@ -64,6 +68,7 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
+  isJustified = false,
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <HStack role="radiogroup" aria-label={label} gap="sm" wrap>
@@ -74,6 +79,7 @@ export function ChipGroup<Value>({
           label={option.label}
           aria-label={option.accessibleName ?? option.label}
           icon={option.icon}
+          style={isJustified && JUSTIFIED_CHIP_STYLE}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

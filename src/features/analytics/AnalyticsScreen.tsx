@@ -54,6 +54,7 @@ export function AnalyticsScreen(): ReactElement {
     <VStack gap="md">
       {isUnlocked && (
         <ChipGroup
+          isJustified
           label={t('range')}
           options={ANALYTICS_RANGES.map((value) => ({
             value,

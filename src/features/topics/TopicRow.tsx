@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HStack, IconButton, Text, Touchable } from '@/components/ui';
 import { useDeleteRow } from '@/hooks';
 import { formatDate, i18n } from '@/i18n';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { TopicSheet } from './TopicSheet';
 
 function describeSource({ sourceDate, journalEntryId }: SessionTopic): string {
@@ -33,8 +33,9 @@ export function TopicRow({ topic }: { topic: SessionTopic }): ReactElement {
         </Text>
       </Touchable>
       <IconButton
-        icon="checkmark"
+        icon="ellipse-outline"
         tone="neutral"
+        style={{ backgroundColor: 'transparent', marginRight: -spacing.md }}
         label={t('markDiscussed', { text: topic.text })}
         onPress={() => deleteRow('sessionTopics', topic, t('removed'))}
       />

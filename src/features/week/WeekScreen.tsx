@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
 import { ChipGroup, HStack, IconButton, RowGroup, VStack } from '@/components/ui';
+import { TopicSheet } from '@/features/topics';
 import { useRefresh, useToday, useWeekRange, type ScreenProps } from '@/hooks';
 import { formatDate, formatDateRange, i18n } from '@/i18n';
 import { useUser } from '@/store';
@@ -44,6 +45,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const today = useToday();
   const { therapyDay } = useUser();
   const [view, setView] = useState<(typeof VIEWS)[number]>('agenda');
+  const [isAddingTopic, setIsAddingTopic] = useState(false);
   const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
   const week = useWeekRange(selectedDate < today ? selectedDate : today);
   const isCurrentWeek = week.endDate >= today;
@@ -62,8 +64,7 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
       footer={
         <WeekActions
           range={elapsedRange}
-          canAddTopic={view === 'agenda'}
-          onTopicAdded={() => setSelectedDate(today)}
+          onAddTopic={view === 'agenda' ? () => setIsAddingTopic(true) : undefined}
         />
       }
     >
@@ -109,6 +110,12 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
       <RowGroup>
         <TherapyDayRow />
       </RowGroup>
+      {isAddingTopic && (
+        <TopicSheet
+          onSaved={() => setSelectedDate(today)}
+          onClose={() => setIsAddingTopic(false)}
+        />
+      )}
     </StackScreen>
   );
 }

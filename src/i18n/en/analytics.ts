@@ -61,6 +61,7 @@ export const analytics = {
   },
   safety: {
     title: 'Staying safe',
+    subtitle: 'From 0 to 5, on the days you answered',
     actedMark: 'acted on',
     chartLabel: '{{label}}, ratings from 0 to 5',
     ratings: 'Average {{average}} · highest {{maximum}}',
@@ -106,7 +107,7 @@ export const analytics = {
     showAll: 'Show all {{totalCount}} patterns',
     emptyTitle: 'Activities, urges and mood',
     empty:
-      'No clear pattern in these days. One needs {{requiredCount}} days on each side, such as shorter and longer sleep, and a difference that is unlikely to be chance.',
+      'No clear pattern in these days. A pattern needs {{requiredCount}} days on each side, such as shorter and longer sleep, and a difference that is unlikely to be chance.',
   },
   skills: {
     title: 'Skills you used',
@@ -127,8 +128,8 @@ export const analytics = {
     average: 'on average',
     rating: '{{rating}} of {{maximum}}',
     unstated: 'Didn’t say whether you acted',
-    actedDays_one: 'Acted on {{actedDayCount}} of 1 day answered',
-    actedDays_other: 'Acted on {{actedDayCount}} of {{count}} days answered',
+    actedDays_one: 'Acted on {{actedDayCount}} of 1 day',
+    actedDays_other: 'Acted on {{actedDayCount}} of {{count}} days',
     actedTotal: '{{days}}, {{total}} in all',
     weekActedDays_one: 'acted on 1 day',
     weekActedDays_other: 'acted on {{count}} days',
@@ -167,7 +168,7 @@ export const analytics = {
     coefficient: 'r = {{coefficient}} over {{pairedDayCount}} days',
     earlySign: 'An early sign · {{detail}}',
     notLinked: 'No clear link · {{detail}}',
-    noVariance: 'Not enough variation to compare',
+    noVariance: 'Not enough days or variation to compare',
     causeNote: 'Correlation does not imply cause: a link doesn’t mean that one leads to the other.',
     negativeSkillNote: 'People reach for skills most when a day is already hard.',
     earlySignNote: 'An early sign could still be chance. More days will tell.',

@@ -70,6 +70,6 @@ export const dataExport = {
     pageNumber: 'Page {{number}} of {{total}}',
     gridTitle: 'Day by day',
     legend:
-      'MOOD: {{moodScale}}. TARGETS: 0\u00A0none to 5\u00A0strongest · a ring means acted on · ×2\u00A0how many · ?\u00A0didn’t say whether acted on. SKILLS: {{skillScale}}. A dash means not answered.',
+      'Mood: {{moodScale}}\nTargets: 0\u00A0none to 5\u00A0strongest · a ring means acted on · ×2\u00A0how many · ?\u00A0didn’t say whether acted on · –\u00A0not answered\nSkills: {{skillScale}}',
   },
 };

@@ -83,6 +83,23 @@ it('correlates an activity’s minutes with mood', () => {
   expect(activities[0].correlation.coefficient).toBeCloseTo(1);
 });
 
+it('does not correlate an unanswered night as one without sleep', () => {
+  const days = Array.from({ length: 14 }, (_, index) => ({
+    mood: index % 5,
+    activities: { sleep: { value: 300 + 60 * (index % 5) } },
+  }));
+
+  const { activities } = computeAnalytics(
+    buildCards(END_DATE, [...days, { mood: 5 }]),
+    getRangeEndingOn(END_DATE, 30),
+  );
+
+  expect(activities[0].correlation).toMatchObject({
+    coefficient: expect.closeTo(1),
+    pairedDayCount: 14,
+  });
+});
+
 describe('for a provider', () => {
   const analytics = computeWeekAnalytics([
     {

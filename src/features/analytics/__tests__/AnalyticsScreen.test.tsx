@@ -219,7 +219,7 @@ describe('correlations', () => {
   it('show no r without variance', async () => {
     await openWithRatings(Array(14).fill(5));
 
-    expect(screen.getByText('Not enough variation to compare')).toBeOnTheScreen();
+    expect(screen.getByText('Not enough days or variation to compare')).toBeOnTheScreen();
     expect(screen.queryByText(/^r = /)).toBeNull();
   });
 });

@@ -13,6 +13,7 @@ import { ExpandableRows } from './ExpandableRows';
 import { FrequencyRow } from './FrequencyRow';
 
 const COLLAPSED_COMPARISON_COUNT = 2;
+const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]/;
 const SIDES = ['lower', 'upper'] as const;
 
 function ComparisonCard({ comparison }: { comparison: ActivityComparison }): ReactElement {
@@ -23,7 +24,11 @@ function ComparisonCard({ comparison }: { comparison: ActivityComparison }): Rea
     <Card
       title={t('title', {
         activity: activity.label,
-        outcome: target ? formatUrgeLabel(target) : t('mood'),
+        outcome: target
+          ? formatUrgeLabel(target).replace(CAPITALIZED_WORD_PATTERN, (start) =>
+              start.toLowerCase(),
+            )
+          : t('mood'),
       })}
     >
       {SIDES.map((side) => {

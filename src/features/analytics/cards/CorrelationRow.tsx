@@ -7,9 +7,8 @@ import { useIsLargeText } from '@/theme';
 
 interface CorrelationRowProps {
   label: string;
-  /** Null if the mood or the item has no variance. */
+  /** Null if the mood or the item has no variance, or too few days have both. */
   correlation: MoodCorrelation | null;
-  pairedDayCount: number;
 }
 
 /** An r just under the threshold is rounded down, so that "0.30" always comes with "Linked". */
@@ -19,15 +18,14 @@ function formatCoefficient({ coefficient, isLinked }: MoodCorrelation): string {
   return coefficient < 0 && magnitude !== formatNumber(0, 2) ? `−${magnitude}` : magnitude;
 }
 
-export function CorrelationRow({
-  label,
-  correlation,
-  pairedDayCount,
-}: CorrelationRowProps): ReactElement {
+export function CorrelationRow({ label, correlation }: CorrelationRowProps): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'correlations' });
   const Stack = useIsLargeText() ? VStack : HStack;
   const detail = correlation
-    ? t('coefficient', { coefficient: formatCoefficient(correlation), pairedDayCount })
+    ? t('coefficient', {
+        coefficient: formatCoefficient(correlation),
+        pairedDayCount: correlation.pairedDayCount,
+      })
     : t('noVariance');
 
   if (!correlation?.isLinked) {

@@ -58,7 +58,7 @@ export function CorrelationsCard({ table }: { table: CardTable }): ReactElement 
         expandLabel={t('showAll', { totalCount: items.length })}
       >
         {items.map(({ key, label, correlation }) => (
-          <CorrelationRow key={key} {...{ label, correlation, pairedDayCount }} />
+          <CorrelationRow key={key} label={label} correlation={correlation} />
         ))}
       </ExpandableRows>
       <Separator />

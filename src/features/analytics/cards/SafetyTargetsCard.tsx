@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinePlot } from '@/components/charts';
 import { Card, HStack, Text, VStack } from '@/components/ui';
-import { formatNumber } from '@/i18n';
+import { formatNumber, formatUrgeLabel } from '@/i18n';
 import { useIsLargeText } from '@/theme';
 import { ActedMarkLegend } from '../charts/ActedMarkLegend';
 import { RATING_RANGE, useRatingPoints } from '../charts/useRatingPoints';
@@ -16,7 +16,8 @@ function SafetyTarget({ series, dates }: { series: TargetSeries; dates: string[]
   const { points } = useRatingPoints({ ...series, dates });
   const target = summarizeTarget(series);
   const actedDays = describeActedDays(target);
-  const { label, rating } = target;
+  const { rating } = target;
+  const label = formatUrgeLabel(target);
   return (
     <VStack style={{ flexGrow: 1, flexBasis: useIsLargeText() ? '100%' : '40%' }}>
       <Text font="medium">{label}</Text>
@@ -50,9 +51,8 @@ export function SafetyTargetsCard({ table }: { table: CardTable }): ReactElement
   return (
     <Card
       title={t('safety.title')}
-      accessory={
-        hasActedDay ? <ActedMarkLegend text={t('safety.actedMark')} /> : t('targets.scale')
-      }
+      subtitle={t('safety.subtitle')}
+      accessory={hasActedDay && <ActedMarkLegend text={t('safety.actedMark')} />}
     >
       <HStack gap="lg" align="flex-start" wrap>
         {targets.map((series) => (

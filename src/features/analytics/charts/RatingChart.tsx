@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LineChart, listTickIndexes } from '@/components/charts';
+import { LineChart } from '@/components/charts';
 import { HStack, Icon, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { formatDate, formatDateRange, formatNumber, i18n } from '@/i18n';
 import { createStyleHook, radii, sizes, spacing } from '@/theme';
+import { addAxisLabels } from './addAxisLabels';
 import {
   RATING_RANGE,
   useRatingPoints,
@@ -18,25 +19,6 @@ interface RatingChartProps extends RatingSeries {
   dailySummary: string;
   /** Returns the day's answer in words, or null if it has none. */
   describeDay: (dayIndex: number) => string | null;
-}
-
-function getAxisFormat(dayCount: number): {
-  tickCount: number;
-  format: 'monthDay' | 'month' | 'monthDayYear';
-} {
-  if (dayCount > 366) return { tickCount: 3, format: 'monthDayYear' };
-  // From this length on, five ticks are always in different months.
-  return dayCount > 147 ? { tickCount: 5, format: 'month' } : { tickCount: 3, format: 'monthDay' };
-}
-
-function addAxisLabels(points: RatingPoint[], dayCount: number): RatingPoint[] {
-  const { tickCount, format } = getAxisFormat(dayCount);
-  const tickIndexes = listTickIndexes(points.length, tickCount);
-  return points.map((point, index) =>
-    tickIndexes.includes(index)
-      ? { ...point, label: formatDate(point.period.endDate, format) }
-      : point,
-  );
 }
 
 function describeWeek({ statistics, actedDayCount }: RatingPoint): string | null {

@@ -7,7 +7,7 @@ import { describeAgendaLine, describeSuccesses, type AgendaText } from '../agend
 function buildLineBlocks({ title, actedText, details }: AgendaText): PdfBlock[] {
   return [
     ...buildTextBlocks('label', actedText ? `${title} · ${actedText}` : title),
-    ...buildTextBlocks('body', details),
+    ...buildTextBlocks('body', details.charAt(0).toUpperCase() + details.slice(1)),
   ];
 }
 

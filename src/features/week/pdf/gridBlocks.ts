@@ -17,9 +17,9 @@ const TABLE_MARGIN = 6;
 const LABEL_WIDTH =
   CONTENT_WIDTH - WEEK_DAY_COUNT * DAY_COLUMN_WIDTH - 2 * (LABEL_PADDING + BORDER_WIDTH);
 
-/** Grays only. Weight or a border repeats each fill, so that the card survives a photocopier. */
+/** Grays only, with the darkest kept for urges. Weight or a ring repeats each fill, for a photocopier. */
 export const GRID_CSS = `
-  table {
+  .grid {
     width: 100%;
     margin-top: ${TABLE_MARGIN}pt;
     border-collapse: collapse;
@@ -27,17 +27,19 @@ export const GRID_CSS = `
     font-size: ${FONT_SIZE}pt;
     line-height: ${LINE_HEIGHT}pt;
   }
-  th, td { padding: ${CELL_PADDING}pt 0; border: ${BORDER_WIDTH}pt solid #aaa; text-align: center; }
-  th:first-child { padding: ${CELL_PADDING}pt ${LABEL_PADDING}pt; font-weight: 400; text-align: left; }
-  th + th, td { width: ${DAY_COLUMN_WIDTH}pt; white-space: nowrap; }
-  .section th { font-size: 7pt; font-weight: 700; letter-spacing: 0.5pt; text-transform: uppercase; }
+  .grid th, .grid td { padding: ${CELL_PADDING}pt 0; border: ${BORDER_WIDTH}pt solid #aaa; text-align: center; }
+  .grid th:first-child { padding: ${CELL_PADDING}pt ${LABEL_PADDING}pt; font-weight: 400; text-align: left; }
+  .grid th + th, .grid td { width: ${DAY_COLUMN_WIDTH}pt; white-space: nowrap; }
+  .grid .section th { font-size: 7pt; font-weight: 700; letter-spacing: 0.5pt; text-transform: uppercase; }
   .unanswered { color: #666; }
-  .shade-1 { background: #f2f2f2; }
-  .shade-2 { background: #e0e0e0; }
-  .shade-3 { background: #c4c4c4; font-weight: 700; }
-  .shade-4 { background: #666; color: #fff; font-weight: 700; }
-  .shade-5 { background: #3a3a3a; color: #fff; font-weight: 700; }
-  td b { padding: 0 4pt; border: 1.25pt solid #111; border-radius: 6pt; background: #fff; color: #111; }`;
+  .shade-1 { background: #f4f4f4; }
+  .shade-2 { background: #e6e6e6; }
+  .shade-3 { background: #d2d2d2; }
+  .shade-4 { background: #bcbcbc; font-weight: 700; }
+  .shade-5 { background: #a4a4a4; font-weight: 700; }
+  .urges .shade-4 { background: #606060; color: #fff; }
+  .urges .shade-5 { background: #333; color: #fff; }
+  .grid b { padding: 0 4pt; border: 1.25pt solid #111; border-radius: 6pt; background: #fff; color: #111; }`;
 
 function getRowHeight(lineCount: number): number {
   return lineCount * LINE_HEIGHT + 2 * CELL_PADDING + BORDER_WIDTH;
@@ -48,9 +50,9 @@ function renderCell(cell: GridCell | null): string {
   return `<td class="shade-${cell.shade}">${cell.isActed ? `<b>${cell.text}</b>` : cell.text}</td>`;
 }
 
-function buildAnswerLine({ label, cells }: GridRow): PdfLine {
+function buildAnswerLine({ label, cells }: GridRow, sectionName: string): PdfLine {
   return {
-    html: `<tr><th dir="auto">${escapeHtml(label)}</th>${cells.map(renderCell).join('')}</tr>`,
+    html: `<tr class="${sectionName}"><th dir="auto">${escapeHtml(label)}</th>${cells.map(renderCell).join('')}</tr>`,
     height: getRowHeight(wrapText(label, LABEL_WIDTH / FONT_SIZE).length),
   };
 }
@@ -67,14 +69,14 @@ export function buildGridBlock(table: CardTable): PdfBlock {
     (date) => `<th>${formatWeekday(getWeekday(date), 'short')} ${formatDate(date, 'day')}</th>`,
   );
   return {
-    openingHtml: `<table><thead><tr><th></th>${dayHeadings.join('')}</tr></thead><tbody>`,
+    openingHtml: `<table class="grid"><thead><tr><th></th>${dayHeadings.join('')}</tr></thead><tbody>`,
     closingHtml: '</tbody></table>',
     frameHeight: TABLE_MARGIN + getRowHeight(1) + BORDER_WIDTH,
     lines: buildGridSections(table).flatMap(({ name, rows }) => [
       ...(name === 'mood'
         ? []
         : [buildSectionLine(i18n.t(`week:sections.${name}`), table.dates.length)]),
-      ...rows.map(buildAnswerLine),
+      ...rows.map((row) => buildAnswerLine(row, name)),
     ]),
     keepsWithNext: true,
   };
