@@ -15,6 +15,6 @@ export function listRatingShades(colors: Colors, tone: Tone): RatingShade[] {
     { backgroundColor: mixColors(tint, fill, 0.17), color: colors.text },
     { backgroundColor: mixColors(tint, fill, 0.36), color: colors.text },
     { backgroundColor: fill, color: onFill },
-    { backgroundColor: mixColors(fill, colors.text, 0.3), color: onFill },
+    { backgroundColor: mixColors(fill, colors.text, 0.2), color: onFill },
   ];
 }

@@ -4,12 +4,12 @@ import {
   WEEK_DAY_COUNT,
   type CardTable,
 } from '@midpath/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import { ChipGroup, ListCell, VStack } from '@/components/ui';
+import { ChipGroup, VStack } from '@/components/ui';
 import { usePaidFeature, useRefresh } from '@/hooks';
 import { i18n } from '@/i18n';
 import { combineLoads } from '@/store';
@@ -20,6 +20,9 @@ import { useAnalyticsTable } from './useAnalyticsTable';
 import { useCappedCardCount } from './useCappedCardCount';
 
 const LONG_RANGE_COLLECTIONS = [...CARD_COLLECTIONS, 'assessmentResponses'] as const;
+const INITIAL_CARD_COUNT = 3;
+/** In screen heights. It holds every card, so that none loses its selection by scrolling out of view. */
+const SCROLLED_WINDOW_SIZE = 21;
 
 function describeCardCount({ filledDayCount: count, dates }: CardTable): string {
   return dates.length > RANGE_DAY_COUNTS.quarter
@@ -37,6 +40,7 @@ export function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation('analytics');
   const { isUnlocked } = usePaidFeature('advancedAnalytics');
   const [selectedRange, setSelectedRange] = useState<AnalyticsRange>('month');
+  const [hasScrolled, setHasScrolled] = useState(false);
   const range = isUnlocked ? selectedRange : 'week';
   const isShortRange = range === 'week' || range === 'month';
   const refreshControl = useRefreshControl(
@@ -79,16 +83,19 @@ export function AnalyticsScreen(): ReactElement {
       title={t('title')}
       overline={table ? describeCardCount(table) : t(`ranges.${range}.name`)}
     >
-      <FlashList
-        CellRendererComponent={ListCell}
+      {/* FlashList assumes short rows, and so would draw most of these tall cards at once. */}
+      <FlatList
+        aria-label={t('title')}
         data={table && load.status === 'ready' ? listCardNames(table, cardCount, isUnlocked) : []}
         keyExtractor={(name) => name}
-        getItemType={(name) => name}
         renderItem={({ item }) =>
           table && <AnalyticsCard name={item} table={table} cardCount={cardCount} />
         }
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        maxToRenderPerBatch={1}
+        windowSize={hasScrolled ? SCROLLED_WINDOW_SIZE : 1}
+        onScroll={() => setHasScrolled(true)}
         contentContainerStyle={listPadding}
         refreshControl={refreshControl}
       />

@@ -28,6 +28,7 @@ it('links a strong negative correlation, and not as an early sign', () => {
 
   expect(computeMoodCorrelation(MOODS, ratings)).toEqual({
     coefficient: expect.closeTo(-0.8366, 4),
+    pairedDayCount: 14,
     isLinked: true,
     isEarlySign: false,
   });
@@ -38,6 +39,7 @@ it('marks a link as an early sign while its 95% interval includes 0', () => {
 
   expect(computeMoodCorrelation(MOODS, ratings)).toEqual({
     coefficient: expect.closeTo(0.4205, 4),
+    pairedDayCount: 14,
     isLinked: true,
     isEarlySign: true,
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { getCurrentRoute, openTab, pressControl } from '@tests/support/launchApp';
 import { launchOnSaturday } from '@tests/support/launchOnSaturday';
+import { scrollAnalytics } from '@tests/support/scrollAnalytics';
 
 function buildDays(dayCount, mood, urge) {
   return Array(dayCount).fill({ mood, targets: { 'self-harm': urge } });
@@ -20,6 +21,7 @@ async function openRange(rangeName, options) {
   await launchOnSaturday({ days: TREATMENT_DAYS, subscription: 'active', ...options });
   await openTab('Analytics');
   await pressControl(rangeName, 'radio');
+  await scrollAnalytics();
 }
 
 describe('"Since I started"', () => {
