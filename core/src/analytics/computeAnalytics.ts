@@ -14,7 +14,11 @@ import {
   type TargetSeries,
 } from '../week/cardTable';
 import { computeActedTotal } from '../week/targetSeries';
-import { computeMoodCorrelation, type MoodCorrelation } from './moodCorrelation';
+import {
+  computeMoodCorrelation,
+  MIN_LINKED_SKILL_USE_COUNT,
+  type MoodCorrelation,
+} from './moodCorrelation';
 import {
   computeRatingStatistics,
   computeSum,
@@ -83,11 +87,13 @@ export function summarizeTarget(series: TargetSeries): TargetAnalytics {
 }
 
 function summarizeSkill({ ratings, ...skill }: SkillSeries, moods: DailyValues): SkillAnalytics {
+  const usedDayCount = ratings.filter(isSkillUsed).length;
   return {
     ...skill,
-    usedDayCount: ratings.filter(isSkillUsed).length,
+    usedDayCount,
     helpedDayCount: ratings.filter(isSkillHelpful).length,
-    correlation: computeMoodCorrelation(moods, ratings),
+    correlation:
+      usedDayCount < MIN_LINKED_SKILL_USE_COUNT ? null : computeMoodCorrelation(moods, ratings),
   };
 }
 

@@ -3,6 +3,8 @@ import { computePearsonCorrelation, isZeroInConfidenceInterval } from './statist
 
 export const MIN_PAIRED_DAY_COUNT = 14;
 export const MIN_LINKED_COEFFICIENT = 0.3;
+/** Ratings 0 to 3 mean "not used", yet they vary, and so can correlate with mood. */
+export const MIN_LINKED_SKILL_USE_COUNT = 3;
 
 /** An r of exactly 0.3 can be computed as 0.29999999999999993. */
 const ROUNDING_TOLERANCE = 1e-12;

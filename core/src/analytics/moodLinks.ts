@@ -1,9 +1,6 @@
 import { getActivityKey, getSkillKey } from '../week/cardTable';
 import type { Analytics } from './computeAnalytics';
-import type { MoodCorrelation } from './moodCorrelation';
-
-/** Ratings 0 to 3 mean "not used", yet they vary, and so can correlate with mood. */
-export const MIN_LINKED_SKILL_USE_COUNT = 3;
+import { MIN_LINKED_SKILL_USE_COUNT, type MoodCorrelation } from './moodCorrelation';
 
 export interface MoodLink {
   key: string;

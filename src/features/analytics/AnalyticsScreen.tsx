@@ -20,7 +20,8 @@ import { useAnalyticsTable } from './useAnalyticsTable';
 import { useCappedCardCount } from './useCappedCardCount';
 
 const LONG_RANGE_COLLECTIONS = [...CARD_COLLECTIONS, 'assessmentResponses'] as const;
-const INITIAL_CARD_COUNT = 3;
+/** Enough to fill the screen. Without a subscription there are too few cards to defer any. */
+const INITIAL_CARD_COUNT = 2;
 /** In screen heights. It holds every card, so that none loses its selection by scrolling out of view. */
 const SCROLLED_WINDOW_SIZE = 21;
 
@@ -92,7 +93,7 @@ export function AnalyticsScreen(): ReactElement {
           table && <AnalyticsCard name={item} table={table} cardCount={cardCount} />
         }
         ListHeaderComponent={header}
-        initialNumToRender={INITIAL_CARD_COUNT}
+        initialNumToRender={isUnlocked ? INITIAL_CARD_COUNT : undefined}
         maxToRenderPerBatch={1}
         windowSize={hasScrolled ? SCROLLED_WINDOW_SIZE : 1}
         onScroll={() => setHasScrolled(true)}

@@ -22,12 +22,7 @@ import { WeekActions } from './WeekActions';
 import { TherapyDayRow } from './WeekdayRows';
 
 const VIEWS = ['agenda', 'grid'] as const;
-const COLLECTIONS = [
-  ...CARD_COLLECTIONS,
-  'journalEntries',
-  'homeworkItems',
-  'sessionTopics',
-] as const;
+const COLLECTIONS = [...CARD_COLLECTIONS, 'homeworkItems', 'sessionTopics'] as const;
 
 function describeWeek(week: DateRange, today: string, table: CardTable | undefined): string {
   const year = week.endDate.slice(0, 4);

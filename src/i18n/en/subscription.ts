@@ -41,7 +41,7 @@ export const subscription = {
   benefits: {
     locked: 'A subscription adds',
     unlocked: 'Included in your plan',
-    analytics: '90-day trends and mood links',
+    analytics: 'Progress since you started',
     sharing: 'Live sharing, set per provider',
     pdfExport: 'Your card as a PDF',
     customization: 'Your own skills, targets and activities',

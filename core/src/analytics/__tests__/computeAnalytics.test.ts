@@ -83,6 +83,20 @@ it('correlates an activity’s minutes with mood', () => {
   expect(activities[0].correlation.coefficient).toBeCloseTo(1);
 });
 
+it.each([
+  [2, false],
+  [3, true],
+])('correlates a skill that was used on %d days: %s', (usedDayCount, expected) => {
+  const days = Array.from({ length: 14 }, (_, index) => ({
+    mood: index % 5,
+    skills: { stop: { rating: index < usedDayCount ? 5 : index % 3 } },
+  }));
+
+  const { skills } = computeAnalytics(buildCards(END_DATE, days), getRangeEndingOn(END_DATE, 30));
+
+  expect(skills[0].correlation !== null).toBe(expected);
+});
+
 it('does not correlate an unanswered night as one without sleep', () => {
   const days = Array.from({ length: 14 }, (_, index) => ({
     mood: index % 5,

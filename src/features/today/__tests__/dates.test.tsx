@@ -207,6 +207,17 @@ describe('the calendar', () => {
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
   });
 
+  it('shows each day’s mood', async () => {
+    await launchAt('2026-03-10T12:00:00Z', 'UTC');
+    await pressControl('Mood 3, Okay', 'radio');
+
+    await pressControl(/^Choose a date/);
+
+    expect(
+      screen.getByRole('button', { name: /^Tuesday, March 10/, value: { text: 'Mood 3, Okay' } }),
+    ).toBeOnTheScreen();
+  });
+
   it('marks and opens a card in a month that was not loaded at launch', async () => {
     const { server, uid } = await launchAt('2026-03-10T12:00:00Z', 'UTC', { historyDayCount: 40 });
     await pressControl(/^Choose a date/);

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenChainAnalysis } from '@/features/worksheets';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useRefresh } from '@/hooks';
 import { useRowsInRange } from '@/store';
 import { AgendaRow } from './AgendaRow';
 import { describeAgendaLine, type AgendaText } from './agendaText';
@@ -24,6 +24,7 @@ function ActedTargetRow({
 }): ReactElement {
   const { t } = useTranslation('agenda');
   const openChainAnalysis = useOpenChainAnalysis();
+  useRefresh(JOURNAL_COLLECTIONS);
   const { target, actedDates } = line;
   const range = getRangeOfDates(actedDates);
   const { rows, status } = useRowsInRange(JOURNAL_COLLECTIONS, range);
