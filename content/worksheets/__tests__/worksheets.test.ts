@@ -162,6 +162,7 @@ describe('Check the Facts', () => {
     [{ fits: 'yes', helps: 'no' }, 'opposite-action'],
     [{ fits: 'yes', helps: 'yes', changeable: 'yes' }, 'problem-solving'],
     [{ fits: 'yes', helps: 'yes', changeable: 'no' }, 'radical-acceptance'],
+    [{ emotion: 'happiness', fits: 'no' }, 'participate'],
     [{ fits: 'unsure' }, 'mindfulness-of-current-emotions'],
     [{ fits: 'no', helps: 'yes', changeable: 'yes' }, 'opposite-action'],
   ])('leads from %j to %s', (choices, expectedSkillId) => {

@@ -105,6 +105,7 @@ export function HomeworkSheet({
           <ListRow
             icon="arrow-undo-outline"
             title={t('actions.reopen')}
+            trailing={false}
             onPress={() => setCompletedDate(null)}
           />
         ) : (
@@ -112,6 +113,7 @@ export function HomeworkSheet({
             icon="checkmark"
             tone="success"
             title={t('actions.complete')}
+            trailing={false}
             onPress={completeItem}
           />
         )}
@@ -132,7 +134,13 @@ export function HomeworkSheet({
           />
         )}
         {!isCompleted && (
-          <ListRow icon="remove" tone="neutral" title={t('actions.drop')} onPress={dropItem} />
+          <ListRow
+            icon="remove"
+            tone="neutral"
+            title={t('actions.drop')}
+            trailing={false}
+            onPress={dropItem}
+          />
         )}
       </RowGroup>
       {isMoving && (

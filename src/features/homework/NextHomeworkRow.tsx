@@ -39,8 +39,8 @@ function HomeworkPill({ item, today }: { item: HomeworkItem; today: string }): R
         <Text variant="label" numberOfLines={1} maxScale={1.6}>
           {title}
         </Text>
-        <Text variant="label" font="regular" tone="secondary" maxScale={1.6} style={styles.dueDate}>
-          · {formatDueDate(item, today, 'short')}
+        <Text variant="caption" tone="secondary" maxScale={1.6} style={styles.dueDate}>
+          {formatDueDate(item, today, 'short')}
         </Text>
       </Touchable>
       {isSheetOpen && <HomeworkSheet item={item} onClose={() => setIsSheetOpen(false)} />}

@@ -22,7 +22,7 @@ export const homework = {
     customPlaceholder: 'Paced breathing every evening',
     dueDate: 'Due by',
     groupDay: 'Your group day',
-    groupDayHint: 'Homework is due by your next group, unless you change it.',
+    groupDayHint: 'New homework is due by your next group.',
     save: 'Set homework',
     saved: 'Homework set',
   },

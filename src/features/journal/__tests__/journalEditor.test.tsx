@@ -126,13 +126,13 @@ describe('markup', () => {
   const MARKUP = '<img src=x onerror=run()>';
   const ESCAPED_MARKUP = '&lt;img src=x onerror=run()&gt;';
 
-  it('is sanitised on load', async () => {
+  it('is sanitized on load', async () => {
     await openSavedEntry({ body: MARKUP });
 
     expect(screen.getByLabelText('Entry')).toHaveDisplayValue(ESCAPED_MARKUP);
   });
 
-  it('is sanitised on save', async () => {
+  it('is sanitized on save', async () => {
     const app = await openNewEntry();
     await typeText('Entry', MARKUP);
 
