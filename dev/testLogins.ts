@@ -1,6 +1,6 @@
 import type { SampleAccountOptions } from './sampleData/sampleAccount';
 import { STANDARD_CARD_ITEMS } from './sampleData/sampleCards';
-import { buildSampleHomeworkRows } from './sampleData/sampleWriting';
+import { buildSamplePracticeRows } from './sampleData/sampleWorksheets';
 
 export const TEST_LOGINS = {
   new: { isOnboarded: false },
@@ -10,7 +10,7 @@ export const TEST_LOGINS = {
     historyDayCount: 365,
     subscription: 'active',
     hasWriting: true,
-    buildExtraRows: buildSampleHomeworkRows,
+    buildExtraRows: buildSamplePracticeRows,
   },
   expired: { historyDayCount: 90, subscription: 'expired', hasWriting: true },
 } satisfies Record<string, SampleAccountOptions>;

@@ -103,3 +103,13 @@ export function buildHomeworkRow(
     ...fields,
   });
 }
+
+/** Returns open homework, two finished worksheets and a chain. */
+export function buildSamplePracticeRows(context: SeedContext): SeedRow[] {
+  return [
+    buildHomeworkRow(context, 'homework'),
+    buildWorksheetRow(context, 'dear-man', { date: addDays(context.today, -2) }),
+    buildWorksheetRow(context, CHAIN_WORKSHEET_ID, { date: addDays(context.today, -6) }),
+    buildWorksheetRow(context, 'pros-and-cons', { date: addDays(context.today, -12) }),
+  ];
+}

@@ -86,17 +86,3 @@ export function buildSampleWritingRows(context: SeedContext): SeedRow[] {
     }),
   ];
 }
-
-export function buildSampleHomeworkRows(context: SeedContext): SeedRow[] {
-  return [
-    buildSeedRow(context, 'homeworkItems', 'homework', {
-      date: addDays(context.today, -2),
-      kind: 'worksheet',
-      contentId: 'check-the-facts',
-      title: 'Check the Facts',
-      dueDate: addDays(context.today, 5),
-      completedDate: null,
-      journalEntryId: null,
-    }),
-  ];
-}

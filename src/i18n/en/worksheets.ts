@@ -8,7 +8,7 @@ export const worksheets = {
     duration: '{{minutes}} min',
   },
   form: {
-    progress: '{{title}} · {{number}} of {{total}}',
+    progress: '{{title}} · {{number}}\u00a0of\u00a0{{total}}',
     finish: 'Finish',
     placeholder: 'In your own words',
     crisisOffer:

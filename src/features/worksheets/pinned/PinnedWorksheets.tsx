@@ -1,16 +1,15 @@
-import { getEntrySummary } from '@midpath/core';
+import { getEntrySummary, type JournalEntry } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, RowGroup, SectionHeader, Sheet } from '@/components/ui';
 import { findWorksheet } from '@content/worksheets';
 import { ResultBlocks } from '../blocks/ResultBlocks';
-import type { PinnedEntry } from './usePinnedWorksheets';
 
 /** Lists pinned results on Crisis, and opens each read-only in a sheet. It needs no account. */
 export function PinnedWorksheets({
   entries,
 }: {
-  entries: readonly PinnedEntry[];
+  entries: readonly JournalEntry[];
 }): ReactElement | null {
   const { t } = useTranslation('worksheets');
   const [openEntryId, setOpenEntryId] = useState<string>();
@@ -41,7 +40,7 @@ function ResultSheet({
   entry,
   onClose,
 }: {
-  entry: PinnedEntry;
+  entry: JournalEntry;
   onClose: () => void;
 }): ReactElement {
   const caution = findWorksheet(entry.worksheetId)?.caution;

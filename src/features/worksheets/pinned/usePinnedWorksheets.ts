@@ -13,14 +13,12 @@ import { areRowsLoaded } from '@/sync';
 
 const COLLECTIONS = ['journalEntries'] as const;
 
-export type PinnedEntry = JournalEntry;
-
 function getEntryRange({ entryDate }: Row<'pinnedWorksheets'>): DateRange {
   return { startDate: entryDate, endDate: entryDate };
 }
 
 /** Returns the entries pinned to Crisis, or undefined until they are read. It loads only their months. */
-export function usePinnedWorksheets(): PinnedEntry[] | undefined {
+export function usePinnedWorksheets(): JournalEntry[] | undefined {
   const account = useOptionalAccount();
   const { crashReporter } = useServices();
   const pins = useRows('pinnedWorksheets');
