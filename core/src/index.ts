@@ -9,6 +9,7 @@ export * from './crisis';
 export * from './dates';
 export * from './exports';
 export * from './homework';
+export * from './imports';
 export * from './journal';
 export * from './meditations';
 export * from './quiz';

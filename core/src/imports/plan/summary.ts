@@ -1,0 +1,69 @@
+import type { DateRange } from '../../dates';
+import type { ShareGrant } from '../../sharing/schemas';
+import { getImportItemDate, type ImportItem } from '../content';
+
+export const IMPORT_COUNT_KINDS = [
+  'mood',
+  'target',
+  'skill',
+  'activity',
+  'note',
+  'journalEntry',
+  'assessment',
+  'other',
+] as const;
+
+export type ImportCountKind = (typeof IMPORT_COUNT_KINDS)[number];
+
+export interface ImportSummary {
+  /** The dates of the cards that gain an answer. */
+  cardDates: string[];
+  /** Null if nothing has a date. */
+  dateRange: DateRange | null;
+  counts: Record<ImportCountKind, number>;
+}
+
+function getCountKind(item: ImportItem): ImportCountKind {
+  if (item.type !== 'row') return 'other';
+  if (item.collection === 'journalEntries') return 'journalEntry';
+  return item.collection === 'assessmentResponses' ? 'assessment' : 'other';
+}
+
+export function summarizeImport(items: readonly ImportItem[]): ImportSummary {
+  const entries = IMPORT_COUNT_KINDS.map((kind) => [kind, 0]);
+  const counts = Object.fromEntries(entries) as ImportSummary['counts'];
+  for (const item of items) {
+    if (item.type === 'card') item.answers.forEach(({ type }) => (counts[type] += 1));
+    else counts[getCountKind(item)] += 1;
+  }
+  const dates = items.flatMap((item) => getImportItemDate(item) ?? []);
+  return {
+    cardDates: items.flatMap((item) => (item.type === 'card' ? item.date : [])),
+    dateRange:
+      dates.length === 0
+        ? null
+        : {
+            startDate: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+            endDate: dates.reduce((latest, date) => (date > latest ? date : latest)),
+          },
+    counts,
+  };
+}
+
+function isInScope(item: ImportItem, { scopes }: ShareGrant): boolean {
+  if (item.type === 'card') return scopes.card || scopes.analytics;
+  const kind = getCountKind(item);
+  return (kind === 'journalEntry' && scopes.journal) || (kind === 'assessment' && scopes.assessments);
+}
+
+/**
+ * Counts the days of `items` that `grant` covers. A grant that is pending, paused or not live counts
+ * too, because it can start to show them with no further choice of days.
+ */
+export function countSharedDays(items: readonly ImportItem[], grant: ShareGrant): number {
+  if (grant.status === 'revoked') return 0;
+  const dates = items
+    .filter((item) => isInScope(item, grant))
+    .flatMap((item) => getImportItemDate(item) ?? []);
+  return new Set(dates.filter((date) => date >= grant.startDate)).size;
+}
