@@ -8,6 +8,7 @@ import { createPhoneDeviceServices } from '@/services/device/createPhoneDeviceSe
 import { phoneDeviceLock } from '@/services/deviceLock/phoneDeviceLock';
 import { phoneDocuments } from '@/services/documents/phoneDocuments';
 import { PhoneRichTextEditor } from '@/services/editor/PhoneRichTextEditor';
+import { phoneFilePicker } from '@/services/filePicker/phoneFilePicker';
 import { PhonePush } from '@/services/push/PhonePush';
 import { createAesCipher } from '@/services/storage/createAesCipher';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
@@ -18,6 +19,7 @@ import { PreviewRichTextEditor } from './editor/PreviewRichTextEditor';
 import { getBackendAddress, IS_BROWSER } from './environment';
 import { FakeDeviceLock, FakeNetwork } from './fakes/fakeDevice';
 import { failRequestsWhileOffline } from './fakes/interceptRequests';
+import { browserFilePicker } from './imports/browserFilePicker';
 import { createDevMeditationServices } from './meditations/devServices';
 import { PreviewTimePicker } from './preview/PreviewTimePicker';
 import { FakePush } from './reminders/FakePush';
@@ -61,6 +63,7 @@ export function createDevServices(): DevServices {
     TimePicker: IS_BROWSER ? PreviewTimePicker : deviceServices.TimePicker,
     RichTextEditor: IS_BROWSER ? PreviewRichTextEditor : PhoneRichTextEditor,
     documents: IS_BROWSER ? browserDocuments : phoneDocuments,
+    filePicker: IS_BROWSER ? browserFilePicker : phoneFilePicker,
     billing: new FakeBilling(backend),
     push,
     notificationCenter: push,

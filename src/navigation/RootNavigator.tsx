@@ -8,6 +8,7 @@ import { TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
 import { ExportCleanup } from '@/features/exports';
+import { ImportResumer } from '@/features/import';
 import { PlayerEffects } from '@/features/meditations';
 import { CardSetupScreen } from '@/features/onboarding';
 import { ReminderCleanup, ReminderSync } from '@/features/reminders';
@@ -61,6 +62,7 @@ export function RootNavigator(): ReactElement {
       {hasAccount && <GrantConfirmation />}
       {hasAccount && <TimeZoneSync />}
       {phase === 'ready' && <ReminderSync />}
+      {phase === 'ready' && <ImportResumer />}
     </NavigationContainer>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '@/features/crisis';
 import { customizeScreens, type CustomizeRoutes } from '@/features/customize';
 import { exportScreens, type ExportRoutes } from '@/features/exports';
+import { importScreens, type ImportRoutes } from '@/features/import';
 import { journalScreens, type JournalRoutes } from '@/features/journal';
 import { legalScreens, type LegalRoutes } from '@/features/legal';
 import { meditationScreens, type MeditationRoutes } from '@/features/meditations';
@@ -46,6 +47,7 @@ declare global {
         CrisisRoutes,
         CustomizeRoutes,
         ExportRoutes,
+        ImportRoutes,
         JournalRoutes,
         LegalRoutes,
         MeditationRoutes,
@@ -75,6 +77,7 @@ export const signedInScreens = {
   ...crisisEditorScreens,
   ...customizeScreens,
   ...exportScreens,
+  ...importScreens,
   ...journalScreens,
   ...meditationScreens,
   ...quizScreens,

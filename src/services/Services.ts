@@ -6,6 +6,7 @@ import type { DeviceServices } from './device/DeviceServices';
 import type { DeviceLock } from './deviceLock/DeviceLock';
 import type { Documents } from './documents/Documents';
 import type { RichTextEditorProps } from './editor/RichTextEditor';
+import type { FilePicker } from './filePicker/FilePicker';
 import type { MeditationServices } from './meditations';
 import type { NotificationCenter, Push } from './push/Push';
 import type { EncryptedStorage } from './storage/EncryptedStorage';
@@ -19,6 +20,7 @@ export interface Services extends DeviceServices, MeditationServices {
   deviceLock: DeviceLock;
   documents: Documents;
   encryptedStorage: EncryptedStorage;
+  filePicker: FilePicker;
   notificationCenter: NotificationCenter;
   /** Unencrypted. Only for preferences and public catalogues. */
   plainStorage: KeyValueStorage;

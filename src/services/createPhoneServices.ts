@@ -11,6 +11,7 @@ import { createPhoneDeviceServices } from './device/createPhoneDeviceServices';
 import { phoneDeviceLock } from './deviceLock/phoneDeviceLock';
 import { phoneDocuments } from './documents/phoneDocuments';
 import { PhoneRichTextEditor } from './editor/PhoneRichTextEditor';
+import { phoneFilePicker } from './filePicker/phoneFilePicker';
 import { createPhoneMeditationServices } from './meditations';
 import { PhonePush } from './push/PhonePush';
 import type { AppConfig } from './readAppConfig';
@@ -41,6 +42,7 @@ export function createPhoneServices(config: AppConfig): Services {
     plainStorage: AsyncStorage,
     billing: new ServerBilling(backend.callFunction),
     documents: phoneDocuments,
+    filePicker: phoneFilePicker,
     push,
     notificationCenter: push,
     RichTextEditor: PhoneRichTextEditor,

@@ -4,6 +4,7 @@ import { FakeDocuments } from '@dev/documents/FakeDocuments';
 import { FakeRichTextEditor } from '@dev/editor/FakeRichTextEditor';
 import { createHeadlessServices } from '@dev/fakes/createHeadlessServices';
 import { FakeDeviceLock } from '@dev/fakes/fakeDevice';
+import { FakeFilePicker } from '@dev/imports/FakeFilePicker';
 import { createFakeMeditationServices } from '@dev/meditations/fakeServices';
 import { FakePush } from '@dev/reminders/FakePush';
 import { FakeBilling } from '@dev/subscription/FakeBilling';
@@ -38,6 +39,7 @@ export function createTestServices(server) {
     TimePicker: FakeTimePicker,
     RichTextEditor: FakeRichTextEditor,
     documents: new FakeDocuments(),
+    filePicker: new FakeFilePicker(),
     billing: new FakeBilling(backend),
     push,
     notificationCenter: push,

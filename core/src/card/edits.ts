@@ -121,20 +121,23 @@ export function buildCardReplaceEdits(card: DiaryCard, now: number): RowEdit[] {
 
 export function listItemAnswers(card: DiaryCard): CardAnswer[] {
   return [
-    ...card.targets.map(({ rating, acted, count, ...row }): CardAnswer => ({
-      type: 'target',
-      target: { ...row, id: row.targetId },
-      changes: { ...(rating !== null && { rating }), ...(acted !== null && { acted, count }) },
-    })),
+    ...card.targets.map((row): CardAnswer => {
+      const { targetId, rating, acted, count } = row;
+      return {
+        type: 'target',
+        target: { id: targetId, ...pickTargetDetails(row) },
+        changes: { ...(rating !== null && { rating }), ...(acted !== null && { acted, count }) },
+      };
+    }),
     ...card.skills.map(({ skillId, label, module, rating }): CardAnswer => ({
       type: 'skill',
       skill: { id: skillId, name: label, module },
       rating,
     })),
-    ...card.activities.map(({ value, ...row }): CardAnswer => ({
+    ...card.activities.map((row): CardAnswer => ({
       type: 'activity',
-      activity: { ...row, id: row.activityId },
-      value,
+      activity: { id: row.activityId, ...pickActivityDetails(row) },
+      value: row.value,
     })),
   ];
 }

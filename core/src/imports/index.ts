@@ -33,7 +33,7 @@ export type {
   SpreadsheetColumn,
 } from './spreadsheet/columns';
 export * from './spreadsheet/convertSpreadsheet';
-export { getColumnName } from './spreadsheet/headingNames';
+export * from './spreadsheet/editMatches';
 export {
   listScaleQuestions,
   scaleRating,

@@ -10,6 +10,7 @@ export { common } from './common';
 export { crisis } from './crisis';
 export { customize } from './customize';
 export { dataExport } from './dataExport';
+export { dataImport } from './dataImport';
 export { homework } from './homework';
 export { journal } from './journal';
 export { legal } from './legal';

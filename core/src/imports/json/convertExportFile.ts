@@ -13,12 +13,11 @@ import { pickFields } from '../fields';
 import type { KnownItems } from '../knownItems';
 import { mapItemIds, type ExportRows } from './mapItemIds';
 import type { ExportFile } from './parseExportFile';
+import { readExportDrafts } from './readExportDrafts';
 import { readExportRows, type ExportContext } from './readExportRows';
 
 interface ConversionContext extends ExportContext {
   knownItems: KnownItems;
-  /** False for a draft that no screen could open. */
-  isValidDraft: (key: string, value: unknown) => boolean;
 }
 
 /** The fields of the user row that describe the account or the phone, and that the user did not write. */
@@ -66,21 +65,14 @@ export function convertExportFile(file: ExportFile, context: ConversionContext):
   const laterCollections = Object.entries(file.collections)
     .filter(([name]) => !COLLECTIONS.some((collection) => collection === name))
     .filter(([, value]) => Array.isArray(value) && value.length > 0);
-  const drafts = Object.entries(file.drafts).map(([key, value]) => ({
-    type: 'draft' as const,
-    key,
-    value,
-  }));
-  const validDrafts = drafts.filter(({ key, value }) => context.isValidDraft(key, value));
+  const drafts = readExportDrafts(file.drafts);
 
   return {
-    items: [...convertRows(mapItemIds(rows as ExportRows, context.knownItems)), ...validDrafts],
+    items: [...convertRows(mapItemIds(rows as ExportRows, context.knownItems)), ...drafts.items],
     skippedItems: [
       ...results.flatMap(({ skippedItems }) => skippedItems),
       ...laterCollections.map(([name]): SkippedItem => ({ reason: 'needsUpdate', excerpt: name })),
-      ...drafts
-        .filter((draft) => !validDrafts.includes(draft))
-        .map(({ key }): SkippedItem => ({ reason: 'invalidRow', excerpt: key })),
+      ...drafts.skippedItems,
     ],
   };
 }

@@ -52,7 +52,7 @@ function buildResetEdit(
   defaults: Fields = {},
 ): RowEdit {
   const names = Object.keys(importedValues).filter((name) =>
-    isEqualValue(row[name], importedValues[name]),
+    row[name] !== null && isEqualValue(row[name], importedValues[name]),
   );
   const changes = Object.fromEntries(names.map((name) => [name, defaults[name] ?? null]));
   // A count that the user has given since depends on "acted".

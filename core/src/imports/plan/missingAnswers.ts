@@ -17,7 +17,7 @@ function findMissingAnswer(
   if (!row) return answer;
   const changes = filterFields(
     values,
-    (field) => row[field] === null && !(field === 'count' && row.acted === false),
+    (field, value) => value !== null && row[field] === null && !(field === 'count' && row.acted === false),
   );
   if (!hasAnyField(changes) || !isSupportedRow(collection, row)) return undefined;
   if (answer.type !== 'target') return answer;

@@ -16,8 +16,9 @@ export const IMPORT_COUNT_KINDS = [
 export type ImportCountKind = (typeof IMPORT_COUNT_KINDS)[number];
 
 export interface ImportSummary {
-  /** The dates of the cards that gain an answer. */
-  cardDates: string[];
+  /** The cards that gain an answer. */
+  cardCount: number;
+  moods: { date: string; mood: number }[];
   /** Null if nothing has a date. */
   dateRange: DateRange | null;
   counts: Record<ImportCountKind, number>;
@@ -36,9 +37,14 @@ export function summarizeImport(items: readonly ImportItem[]): ImportSummary {
     if (item.type === 'card') item.answers.forEach(({ type }) => (counts[type] += 1));
     else counts[getCountKind(item)] += 1;
   }
+  const cards = items.filter((item) => item.type === 'card');
   const dates = items.flatMap((item) => getImportItemDate(item) ?? []);
   return {
-    cardDates: items.flatMap((item) => (item.type === 'card' ? item.date : [])),
+    cardCount: cards.length,
+    moods: cards.flatMap(({ date, answers }) => {
+      const mood = answers.find((answer) => answer.type === 'mood')?.mood ?? null;
+      return mood === null ? [] : { date, mood };
+    }),
     dateRange:
       dates.length === 0
         ? null

@@ -6,6 +6,7 @@ import type { DateOrder } from '../csv/dates';
 import { readDatedRows, type CsvTable, type DatedCsvRow } from '../csv/table';
 import { groupByKey } from '../groupByKey';
 import type { MatchedColumn } from './columns';
+import { getDateIndex } from './editMatches';
 import { hasExportHeadings } from './exportHeadings';
 import { parseAnswer } from './parseAnswer';
 import { listScaleQuestions, type RatingConversion } from './scales';
@@ -20,11 +21,6 @@ export interface SpreadsheetChoices {
 const NON_ANSWER_ROLES = ['ignored', 'date', 'note'];
 /** The apostrophe that the CSV export puts before text that a spreadsheet would run as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*(\t|\s*[=+\-@]))/;
-
-/** Returns the `index` of the column that is matched to the date, or -1. */
-export function getDateIndex(matchedColumns: readonly MatchedColumn[]): number {
-  return matchedColumns.find(({ match }) => match.role === 'date')?.column.index ?? -1;
-}
 
 function mapConversionsByIndex(choices: SpreadsheetChoices): Map<number, RatingConversion> {
   const entries = listScaleQuestions(choices.matchedColumns).flatMap(({ key, columns }) => {
