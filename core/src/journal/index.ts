@@ -3,3 +3,4 @@ export * from './entries';
 export * from './html';
 export * from './schemas';
 export * from './search';
+export * from './searchDocuments';
