@@ -18,6 +18,7 @@ import { meditationScreens, type MeditationRoutes } from '@/features/meditations
 import { quizScreens, type QuizRoutes } from '@/features/quiz';
 import { reminderScreens, type ReminderRoutes } from '@/features/reminders';
 import { rightNowScreens, type RightNowRoutes } from '@/features/rightNow';
+import { searchScreens, type SearchRoutes } from '@/features/search';
 import { sharingScreens, type SharingRoutes } from '@/features/sharing';
 import { skillScreens, type SkillRoutes } from '@/features/skills';
 import { subscriptionScreens, type SubscriptionRoutes } from '@/features/subscription';
@@ -54,6 +55,7 @@ declare global {
         QuizRoutes,
         ReminderRoutes,
         RightNowRoutes,
+        SearchRoutes,
         SharingRoutes,
         SkillRoutes,
         SubscriptionRoutes,
@@ -83,6 +85,7 @@ export const signedInScreens = {
   ...quizScreens,
   ...reminderScreens,
   ...rightNowScreens,
+  ...searchScreens,
   ...sharingScreens,
   ...skillScreens,
   ...subscriptionScreens,

@@ -18,7 +18,7 @@ export interface KnownItem<Item> {
   isInAccount: boolean;
 }
 
-/** In each list the account's own items come first, so that a name finds them before a built-in one. */
+/** In each list the account's own items come first. */
 export interface KnownItems {
   targets: KnownItem<TargetItem>[];
   skills: KnownItem<SkillItem>[];
@@ -102,7 +102,7 @@ export function listKnownItems(account: AccountReader, builtInItems: BuiltInItem
   };
 }
 
-/** Returns the item whose label is `name` or, failing that, one with it as an alias. */
+/** Returns the item called `name`. The account's own wins over a built-in one, then a label over an alias. */
 export function findKnownItem<Item>(
   knownItems: readonly KnownItem<Item>[],
   name: string,
@@ -112,5 +112,7 @@ export function findKnownItem<Item>(
   if (key === '') return undefined;
   const isMatch = (otherName = ''): boolean => normalizeName(otherName) === key;
   const matches = knownItems.filter(({ names }) => names.some(isMatch));
-  return (matches.find(({ names }) => isMatch(names[0])) ?? matches[0])?.item;
+  const ownMatches = matches.filter(({ isInAccount }) => isInAccount);
+  const candidates = ownMatches.length > 0 ? ownMatches : matches;
+  return (candidates.find(({ names }) => isMatch(names[0])) ?? candidates[0])?.item;
 }

@@ -20,6 +20,7 @@ export { practice } from './practice';
 export { quiz } from './quiz';
 export { reminders } from './reminders';
 export { rightNow } from './rightNow';
+export { search } from './search';
 export { sharing } from './sharing';
 export { skillGuides } from './skillGuides';
 export { sharingPreview } from './sharingPreview';

@@ -7,7 +7,6 @@ import { idField } from '../../rows/fields';
 import { getRowName, SINGLETON_ROW_ID, type UntypedRow } from '../../rows/row';
 import { isSupportedRow } from '../../rows/support';
 import { createRowValidator } from '../../rows/validation';
-import { isWorksheetAnswers } from '../../worksheets/answers';
 import type { SkippedItem } from '../content';
 import { isRecord } from './parseExportFile';
 
@@ -45,14 +44,6 @@ function hasValidScore(row: UntypedRow, assessments: readonly Assessment[]): boo
   );
 }
 
-function hasValidWorksheetAnswers({ worksheetAnswers }: UntypedRow): boolean {
-  try {
-    return worksheetAnswers === null || isWorksheetAnswers(JSON.parse(String(worksheetAnswers)));
-  } catch {
-    return false;
-  }
-}
-
 /** Checks what `firestore.rules` requires beyond the schema, so that no imported write is refused. */
 function satisfiesRules(
   collection: EditableCollection,
@@ -70,8 +61,6 @@ function satisfiesRules(
       return row.id === row.meditationId;
     case 'affirmationSchedules':
       return row.id === SINGLETON_ROW_ID;
-    case 'journalEntries':
-      return hasValidWorksheetAnswers(row);
     case 'assessmentResponses':
       return hasValidScore(row, assessments);
     default:
