@@ -4,11 +4,17 @@ import {
   buildAccountExport,
   COLLECTIONS,
   DATED_COLLECTIONS,
+  EDITABLE_COLLECTIONS,
   readImportText,
 } from '@midpath/core';
-import { listLoadedRows } from '@/sync';
+import { areRowsRestored, listLoadedRows } from '@/sync';
+import { FakeServer } from '@dev/fakes/FakeServer';
 import { convertWithSuggestions } from '@dev/imports/convertWithSuggestions';
 import { createImportJob, planTextImport } from '@dev/imports/headlessImport';
+import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
+import { seedAccount } from './seedAccount';
+import { startPhone } from './startPhone';
+import { buildValidRow } from './validRows';
 
 export const EMPTY_ACCOUNT = {
   uid: 'client',
@@ -55,4 +61,23 @@ export async function exportAccount(phone) {
   const rows = COLLECTIONS.map((collection) => [collection, listLoadedRows(phone.state, collection)]);
   const drafts = Array.from(phone.account.drafts.getState(), ([key, { value }]) => [key, value]);
   return buildAccountExport(Object.fromEntries(rows), Date.now(), Object.fromEntries(drafts));
+}
+
+/** Starts a `HeadlessPhone` that has every row of a new account. Its card is empty by default. */
+export async function startAccountPhone(accountOptions, server = new FakeServer()) {
+  const context = await seedAccount(server, { cardItems: NO_CARD_ITEMS, ...accountOptions });
+  const phone = await startPhone(server, context.uid);
+  await phone.waitForState(({ account }) => areRowsRestored(account, DATED_COLLECTIONS, ALL_DATES));
+  return { phone, server, ...context };
+}
+
+/** Returns a JSON export. By default it has one row of every editable collection. */
+export function buildExportText(collections, fileFields) {
+  const validRows = EDITABLE_COLLECTIONS.map((name) => [name, [buildValidRow(name)]]);
+  return JSON.stringify({
+    format: 'midpath-export',
+    version: 1,
+    collections: collections ?? Object.fromEntries(validRows),
+    ...fileFields,
+  });
 }

@@ -37,6 +37,8 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
 // pell itself runs. Only the native modules under it are replaced.
 jest.mock('react-native-webview', () => ({
   WebView: class extends jest.requireActual('react').Component {

@@ -1,5 +1,6 @@
 export const search = {
-  field: 'Search all you’ve written',
+  open: 'Search all you’ve written',
+  field: 'Search',
   searching: 'Searching…',
   resultCount_zero: 'No matches',
   resultCount_one: '1 match',

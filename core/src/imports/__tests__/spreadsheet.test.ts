@@ -119,6 +119,10 @@ describe('scales', () => {
     expect(readCard('Shame (0-10)', value)).toEqual({ Shame: { rating } });
   });
 
+  it('does not take a row of totals for another scale', () => {
+    expect(listScaleQuestions(suggestMatches(`${buildCsv('Shame', '4', '5')}\nTotal,9`))).toEqual([]);
+  });
+
   it('leaves a skill that is not ticked unanswered', () => {
     expect(readCard('Wise Mind,STOP', 'x,no')).toEqual({ 'Wise Mind': 4 });
   });

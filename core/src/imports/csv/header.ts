@@ -39,7 +39,12 @@ function scoreHeader({ cells }: CsvRow): number {
 /** Returns the row of column headings among the first rows of a file. */
 export function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
   const candidates = rows.filter((row) => !hasDateCell(row) && scoreHeader(row) > 0);
-  return findHighestScoring(candidates, scoreHeader);
+  const row = findHighestScoring(candidates, scoreHeader);
+  const nextRow = row && rows[rows.indexOf(row) + 1];
+  if (!row || !nextRow || !candidates.includes(nextRow)) return row;
+  // A merged cell is saved as its text and then empty cells, with its columns' own headings below.
+  const hasMergedCells = nextRow.cells.some((cell, index) => cell.trim() && row.cells[index] === '');
+  return hasMergedCells && nextRow.cells.every((cell) => parseNumber(cell) === null) ? nextRow : row;
 }
 
 /**
@@ -56,7 +61,8 @@ export function listHeadings(headerRow: CsvRow, groupRow: CsvRow | undefined): s
     groupName = groupNames[index] || groupName;
     if (heading === '') return groupNames[index] ?? '';
     const isRepeated = headings.indexOf(heading) !== headings.lastIndexOf(heading);
-    return isRepeated ? `${groupName} ${heading}`.trim() : heading;
+    const needsGroupName = isRepeated || /^(urge|act|acted|action)$/i.test(heading);
+    return needsGroupName ? `${groupName} ${heading}`.trim() : heading;
   });
 }
 

@@ -1,34 +1,17 @@
-import { array, lazy, mixed, number, object, string, type AnySchema, type Lazy } from 'yup';
-import { idField, localDateField } from '../../rows/fields';
-import { isWorksheetAnswers } from '../../worksheets/answers';
+import { array, number, object, string, type AnySchema } from 'yup';
+import { localDateField } from '../../rows/fields';
 import type { ImportContent } from '../content';
 
 /** Returns the shape of each kind of draft that holds the user's writing, by the first part of its key. */
-function buildDraftSchemas(): Map<string, AnySchema | Lazy<unknown>> {
+function buildDraftSchemas(): Map<string, AnySchema> {
   const text = string().defined();
-  const answers = mixed().test('worksheetAnswers', isWorksheetAnswers);
-  const textsByName = object()
-    .required()
-    .test('texts', (value) => Object.values(value).every((item) => typeof item === 'string'));
-  const entry = object({ entryId: idField, date: localDateField });
-  const schemasByKind = new Map<unknown, AnySchema>([
-    [
-      'freeText',
-      entry.shape({
-        name: text,
-        changes: object({ title: string(), body: string(), date: localDateField.optional() }).required(),
-      }),
-    ],
-    ['chainAnalysis', entry.shape({ step: text, answers: textsByName })],
-    ['worksheet', entry.shape({ worksheetId: idField, title: text, answers, initialAnswers: answers })],
-  ]);
-  const journalDraft = lazy((value) => schemasByKind.get(value?.kind) ?? mixed().test(() => false));
-
-  return new Map<string, AnySchema | Lazy<unknown>>([
-    ['journalDrafts', journalDraft],
+  const answers = array(number().required()).required();
+  const callNotes = { situation: string(), skillsTried: string(), request: string() };
+  return new Map<string, AnySchema>([
+    ['journalDrafts', object({ date: localDateField })],
     ['noteDrafts', object({ text, baseNote: text })],
-    ['coachingCallNotes', textsByName],
-    ['assessmentDrafts', object({ startDate: localDateField, answers: array(number().required()).required() })],
+    ['coachingCallNotes', object({ editDate: localDateField, ...callNotes })],
+    ['assessmentDrafts', object({ startDate: localDateField, answers })],
   ]);
 }
 

@@ -1,5 +1,6 @@
 import type { ActivityItem, SkillItem, TargetItem } from '../../card/edits';
 import { isBlankCell, normalizeCell, parseNumber, parseYesOrNo } from '../csv/cells';
+import { isDateCell } from '../csv/dates';
 import { findDateColumn } from '../csv/header';
 import { listColumnCells, SAMPLE_ROW_COUNT, type CsvTable } from '../csv/table';
 import { ImportFileError } from '../ImportFileError';
@@ -95,8 +96,10 @@ export function isBinaryColumn({ isYesOrNo, valueRange, hasFractions }: Spreadsh
 export function readSpreadsheet(table: CsvTable): Spreadsheet {
   const dateIndex = findDateColumn(table.headings, table.rows.slice(0, SAMPLE_ROW_COUNT));
   if (dateIndex < 0) throw new ImportFileError('noDates');
+  // A row of totals must not make a column look like another scale.
+  const rows = table.rows.filter(({ cells }) => isDateCell(cells[dateIndex] ?? ''));
   const columns = table.headings
-    .map((heading, index) => describeColumn(table, heading, index))
+    .map((heading, index) => describeColumn({ ...table, rows }, heading, index))
     .filter(({ sampleValues }) => sampleValues.length > 0);
   return { table, columns, dateIndex };
 }
