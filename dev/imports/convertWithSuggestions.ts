@@ -24,14 +24,25 @@ function getFirstDateOrder(table: CsvTable, dateIndex: number): DateOrder | null
 }
 
 /** Converts `source` as for a user who accepts every suggestion, and answers each question with its first option. */
-export function convertWithSuggestions(source: ImportSource, account: AccountReader): ImportContent {
+export function convertWithSuggestions(
+  source: ImportSource,
+  account: AccountReader,
+): ImportContent {
   const knownItems = listKnownItems(account, BUILT_IN_ITEMS);
   if (source.format === 'json')
-    return convertExportFile(source.file, { uid: account.uid, assessments: ASSESSMENTS, knownItems });
+    return convertExportFile(source.file, {
+      uid: account.uid,
+      assessments: ASSESSMENTS,
+      knownItems,
+    });
   if (source.format === 'daylio') {
     const { table } = source;
     const dateOrder = getFirstDateOrder(table, findDaylioColumn(table, 'full date'));
-    return convertDaylioEntries(readDaylioEntries(table, dateOrder), suggestDaylioChoices(), knownItems);
+    return convertDaylioEntries(
+      readDaylioEntries(table, dateOrder),
+      suggestDaylioChoices(),
+      knownItems,
+    );
   }
   const { table, dateIndex } = source.sheet;
   const matchedColumns = suggestColumnMatches(source.sheet, knownItems);

@@ -5,7 +5,7 @@ import type { AppStore } from './createAppStore';
 import { selectNote } from './cardSelectors';
 import { selectRow } from './rowSelectors';
 
-const NOTE_DRAFT_SCOPE = 'noteDrafts';
+export const NOTE_DRAFT_SCOPE = 'noteDrafts';
 
 const commitMutex = new Mutex();
 

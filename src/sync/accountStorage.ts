@@ -3,11 +3,13 @@ import { INITIAL_PULL_STATE, PULL_STATE_KEY, rewindPullState, type PullState } f
 import { parseShardKey } from './RowStorage';
 
 export interface AccountStorage {
-  /** Contains the three scopes below, and the clock and pull state. */
+  /** Contains the scopes below, and the clock and pull state. */
   root: EncryptedStorage;
   rows: EncryptedStorage;
   queue: EncryptedStorage;
   local: EncryptedStorage;
+  /** The plans of recent imports, which repeat the content of rows. */
+  imports: EncryptedStorage;
 }
 
 export function getAccountStorage(storage: EncryptedStorage, uid: string): AccountStorage {
@@ -17,14 +19,16 @@ export function getAccountStorage(storage: EncryptedStorage, uid: string): Accou
     rows: root.createScope('rows'),
     queue: root.createScope('queue'),
     local: root.createScope('local'),
+    imports: root.createScope('import'),
   };
 }
 
 /** Removes what the server can send again. Queued edits and drafts stay. */
-export async function removeDownloadedRows({ root, rows }: AccountStorage): Promise<void> {
+export async function removeDownloadedRows({ root, rows, imports }: AccountStorage): Promise<void> {
   // The cursors go first, so that an interrupted removal leads to a full download.
   await root.removeValues([PULL_STATE_KEY]);
   await rows.removeAllValues();
+  await imports.removeAllValues();
 }
 
 /** `damagedKeys` are relative to `root`. Lost cursors mean a download of everything, with the intact rows usable meanwhile. */

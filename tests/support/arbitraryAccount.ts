@@ -1,11 +1,48 @@
-import { addDays, convertTextToHtml, EDITABLE_COLLECTIONS, isCardCollection, TARGET_KINDS } from '@midpath/core';
+import {
+  addDays,
+  convertTextToHtml,
+  EDITABLE_COLLECTIONS,
+  isCardCollection,
+  TARGET_KINDS,
+} from '@midpath/core';
 import fc from 'fast-check';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { buildCardRows } from './cardRows';
 import { buildValidRow } from './validRows';
 
-const TEXT_PARTS = ['-', '=', '+', '@', "'", '"', ',', ';', '\t', '\n', ' ', '<b>', '&', 'é', '🌧️', 'שלום', 'tired', '3', 'n/a'];
-const LABELS = ['Shame', 'Sad', 'Sadness', 'Sleep', 'Walk', 'Note', 'Work (9-5)', 'Tea, "strong"', '=Rest', '散歩'];
+const TEXT_PARTS = [
+  '-',
+  '=',
+  '+',
+  '@',
+  "'",
+  '"',
+  ',',
+  ';',
+  '\t',
+  '\n',
+  ' ',
+  '<b>',
+  '&',
+  'é',
+  '🌧️',
+  'שלום',
+  'tired',
+  '3',
+  'n/a',
+];
+const LABELS = [
+  'Shame',
+  'Sad',
+  'Sadness',
+  'Sleep',
+  'Walk',
+  'Note',
+  'Work (9-5)',
+  'Tea, "strong"',
+  '=Rest',
+  '散歩',
+];
 
 const text = fc
   .array(fc.constantFrom(...TEXT_PARTS), { minLength: 1, maxLength: 8 })
@@ -15,13 +52,19 @@ const label = fc.constantFrom(...LABELS);
 const date = fc.nat(400).map((dayCount) => addDays('2024-01-01', dayCount));
 
 function defineItems(fields) {
-  return fc.uniqueArray(fc.record({ label, ...fields }), { maxLength: 3, selector: (item) => item.label });
+  return fc.uniqueArray(fc.record({ label, ...fields }), {
+    maxLength: 3,
+    selector: (item) => item.label,
+  });
 }
 
 const cardItems = fc.record({
   targets: defineItems({ kind: fc.constantFrom(...TARGET_KINDS), isSafetyRelated: fc.boolean() }),
   skills: defineItems({ module: fc.constantFrom('mindfulness', 'distressTolerance') }),
-  activities: defineItems({ unit: fc.constantFrom('toggle', 'minutes'), isInHours: fc.boolean() }).map((items) =>
+  activities: defineItems({
+    unit: fc.constantFrom('toggle', 'minutes'),
+    isInHours: fc.boolean(),
+  }).map((items) =>
     items.map(({ isInHours, ...item }) => ({
       ...item,
       displayUnit: isInHours && item.unit === 'minutes' ? 'hours' : null,
@@ -50,15 +93,25 @@ function defineCard({ targets, skills, activities }) {
     isImported: fc.boolean(),
     targets: defineAnswers(targets, () => targetAnswer),
     skills: defineAnswers(skills, () => fc.record({ rating: fc.nat(7) })),
-    activities: defineAnswers(activities, ({ unit }) => fc.record({ value: fc.nat(unit === 'toggle' ? 1 : 1440) })),
+    activities: defineAnswers(activities, ({ unit }) =>
+      fc.record({ value: fc.nat(unit === 'toggle' ? 1 : 1440) }),
+    ),
   });
 }
 
 /** Overrides of `buildValidRow`. */
 const otherFields = fc.record({
-  users: fc.record({ displayName: fc.option(label), therapyDay: fc.option(fc.nat(6)), treatmentStartDate: fc.option(date) }),
+  users: fc.record({
+    displayName: fc.option(label),
+    therapyDay: fc.option(fc.nat(6)),
+    treatmentStartDate: fc.option(date),
+  }),
   skills: fc.record({ name: label, explanation: text, archived: fc.boolean() }),
-  journalEntries: fc.record({ date, title: text, body: text.map((value) => convertTextToHtml(value)) }),
+  journalEntries: fc.record({
+    date,
+    title: text,
+    body: text.map((value) => convertTextToHtml(value)),
+  }),
   crisisItems: fc.record({ title: label, steps: text, order: fc.nat(9) }),
   safetyPlanItems: fc.record({ text: label, isTherapist: fc.option(fc.boolean()) }),
   homeworkItems: fc.record({ date, title: label, completedDate: fc.option(date) }),
@@ -72,14 +125,20 @@ function buildRows(context, { items, cardsByDate, fields }) {
   return [
     ...EDITABLE_COLLECTIONS.filter((name) => !isCardCollection(name)).map((collection) => ({
       collection,
-      row: buildValidRow(collection, { userId: uid, ...ownerFields[collection], ...fields[collection] }),
+      row: buildValidRow(collection, {
+        userId: uid,
+        ...ownerFields[collection],
+        ...fields[collection],
+      }),
     })),
     ...['targets', 'activities'].flatMap((collection) =>
       items[collection].map((item, order) =>
         buildSeedRow(context, collection, `item-${order}`, { ...item, order, active: order < 2 }),
       ),
     ),
-    ...Object.entries(cardsByDate).flatMap(([cardDate, card]) => buildCardRows(context, cardDate, card)),
+    ...Object.entries(cardsByDate).flatMap(([cardDate, card]) =>
+      buildCardRows(context, cardDate, card),
+    ),
   ];
 }
 

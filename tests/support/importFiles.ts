@@ -58,7 +58,10 @@ export async function importText(phone, text) {
 /** Returns the JSON export of a `HeadlessPhone`, as an object. */
 export async function exportAccount(phone) {
   await phone.account.loadRowsInRange(DATED_COLLECTIONS, ALL_DATES);
-  const rows = COLLECTIONS.map((collection) => [collection, listLoadedRows(phone.state, collection)]);
+  const rows = COLLECTIONS.map((collection) => [
+    collection,
+    listLoadedRows(phone.state, collection),
+  ]);
   const drafts = Array.from(phone.account.drafts.getState(), ([key, { value }]) => [key, value]);
   return buildAccountExport(Object.fromEntries(rows), Date.now(), Object.fromEntries(drafts));
 }

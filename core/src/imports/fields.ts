@@ -10,7 +10,9 @@ export function filterFields(
   fields: Fields,
   predicate: (name: string, value: unknown) => boolean,
 ): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => predicate(name, value)));
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => predicate(name, value)),
+  );
 }
 
 export function hasAnyField(fields: Fields): boolean {

@@ -1,8 +1,4 @@
-import {
-  matchesBuiltInItem,
-  type BuiltInActivity,
-  type BuiltInTarget,
-} from '../card/builtInItems';
+import { matchesBuiltInItem, type BuiltInActivity, type BuiltInTarget } from '../card/builtInItems';
 import type { ActivityItem, SkillItem, TargetItem } from '../card/edits';
 import { pickActivityDetails, pickTargetDetails } from '../card/schemas';
 import { isLiveRow } from '../rows/row';

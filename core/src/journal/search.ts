@@ -36,7 +36,8 @@ const DOCUMENT_OVERHEAD_LENGTH = 100;
 const EXCERPT_LENGTH = 200;
 const EXCERPT_CONTEXT_LENGTH = 36;
 /** Accented Latin, Greek and Cyrillic letters, and curly apostrophes. */
-const FOLDED_CHARACTER_PATTERN = /[\u00c0-\u024f\u0386-\u0390\u03aa-\u03b0\u03ca-\u03ceЁё\u1e00-\u1fff‘’]/g;
+const FOLDED_CHARACTER_PATTERN =
+  /[\u00c0-\u024f\u0386-\u0390\u03aa-\u03b0\u03ca-\u03ceЁё\u1e00-\u1fff‘’]/g;
 
 const indexesBySource = new WeakMap<object, DocumentIndex>();
 const foldedCharacters = new Map<string, string>();
@@ -55,7 +56,10 @@ function indexText(sourceText: string): IndexedText {
 function indexDocument({ source, title, body, isHtml }: SearchDocument): DocumentIndex {
   const cachedIndex = indexesBySource.get(source);
   if (cachedIndex) return cachedIndex;
-  const index = { title: indexText(title), body: indexText(isHtml ? convertHtmlToText(body) : body) };
+  const index = {
+    title: indexText(title),
+    body: indexText(isHtml ? convertHtmlToText(body) : body),
+  };
   indexesBySource.set(source, index);
   return index;
 }
@@ -100,7 +104,10 @@ export function continueSearch<Document extends SearchDocument>(
   return { matches, nextIndex };
 }
 
-function splitAtMatches({ text, foldedText }: IndexedText, terms: readonly string[]): TextSegment[] {
+function splitAtMatches(
+  { text, foldedText }: IndexedText,
+  terms: readonly string[],
+): TextSegment[] {
   const isMatchByOffset = Array<boolean>(text.length).fill(false);
   for (const term of terms) {
     let offset = foldedText.indexOf(term);

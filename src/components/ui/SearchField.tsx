@@ -12,15 +12,22 @@ import {
 } from '@/theme';
 import { Icon } from './Icon';
 import { HStack } from './Stack';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  autoFocus,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -34,6 +41,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={typography.body.maxScale}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -54,6 +62,23 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   );
 }
 
+/** Looks like a `SearchField`, and opens a screen that has one. */
+export function SearchButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={[styles.field, styles.button]} onPress={onPress}>
+      <Icon name="search-outline" tone="secondary" />
+      <Text tone="secondary">{label}</Text>
+    </Touchable>
+  );
+}
+
 const useStyles = createStyleHook((theme) => ({
   field: {
     paddingHorizontal: spacing.lg,
@@ -61,6 +86,12 @@ const useStyles = createStyleHook((theme) => ({
     borderWidth: 1,
     borderColor: theme.colors.cardBorder,
     backgroundColor: theme.colors.card,
+  },
+  button: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
   },
   input: {
     ...getTextStyle(theme, 'body'),

@@ -13,6 +13,7 @@ export const journalScreens: ScreenDefinitions<JournalRoutes> = {
   JournalEditor: { getComponent: () => JournalEditorScreen },
 };
 
+export { CATEGORY_APPEARANCES } from './categoryAppearances';
 export { useDraftSummaries, type DraftSummary } from './drafts';
 export { isJournalDraft } from './isJournalDraft';
 export { JournalScreen } from './list/JournalScreen';

@@ -62,7 +62,9 @@ export const ResultCard = memo(function ResultCard({
 
   return (
     <Card
-      aria-label={[kindLabel, dateText, joinSegments(title), joinSegments(body)].filter(Boolean).join('. ')}
+      aria-label={[kindLabel, dateText, joinSegments(title), joinSegments(body)]
+        .filter(Boolean)
+        .join('. ')}
       style={{ gap: spacing.sm }}
       onPress={openSource}
     >

@@ -25,7 +25,16 @@ export function useDraftDocuments(): Load & { documents: DraftDocument[] } {
 
   const documents = [...journalDrafts.drafts, ...noteSummaries].map((source): DraftDocument => {
     const { key, date, title, text: body, openDraft } = source;
-    return { type: 'draft', source, key: `draft/${key}`, date, title, body, isHtml: false, openDraft };
+    return {
+      type: 'draft',
+      source,
+      key: `draft/${key}`,
+      date,
+      title,
+      body,
+      isHtml: false,
+      openDraft,
+    };
   });
   return { ...combineLoads(journalDrafts, noteDrafts), documents };
 }

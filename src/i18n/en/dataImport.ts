@@ -12,11 +12,16 @@ export const dataImport = {
     title: 'Bring your history',
     subtitle: 'You’ll see a preview first. Nothing you’ve written here is ever replaced.',
     action: 'Choose a file',
-    privacy: 'The file is read on this phone, and Midpath keeps no copy. It can be up to {{megabytes}} MB.',
-    restoring: 'Your history is still being restored to this phone. You can import once it’s all here.',
+    privacy:
+      'The file is read on this phone, and Midpath keeps no copy. It can be up to {{megabytes}} MB.',
+    restoring:
+      'Your history is still being restored to this phone. You can import once it’s all here.',
     sources: {
       daylio: { title: 'Daylio', subtitle: 'In Daylio: More, Export Entries, then CSV' },
-      spreadsheet: { title: 'A diary card spreadsheet', subtitle: 'One row for each day, saved as CSV' },
+      spreadsheet: {
+        title: 'A diary card spreadsheet',
+        subtitle: 'One row for each day, saved as CSV',
+      },
       json: { title: 'A Midpath export', subtitle: 'The JSON or CSV from Export my data' },
     },
   },
@@ -41,7 +46,8 @@ export const dataImport = {
     scale: '0 {{lowest}} · 5 {{highest}}',
     option: '{{name}}, {{mood}}, {{label}}',
     unrated_one: '1 mood has no number yet. Without one, its entries arrive with no mood.',
-    unrated_other: '{{count}} moods have no number yet. Without one, their entries arrive with no mood.',
+    unrated_other:
+      '{{count}} moods have no number yet. Without one, their entries arrive with no mood.',
     combination:
       'Several entries on one day become one card. Its mood is their average, rounded, and every note is kept with its time.',
   },
@@ -93,7 +99,8 @@ export const dataImport = {
   },
   scales: {
     title: 'Check the scales',
-    subtitle: 'Midpath rates mood and targets from 0 to 5 and skills from 0 to 7, in whole numbers.',
+    subtitle:
+      'Midpath rates mood and targets from 0 to 5 and skills from 0 to 7, in whole numbers.',
     questions: {
       stated: 'These use another scale',
       observed: 'These go outside 0 to 5',
@@ -140,7 +147,8 @@ export const dataImport = {
     now_one: '{{name}} will see 1 of these days, under your sharing settings.',
     now_other: '{{name}} will see {{total}} of these days, under your sharing settings.',
     later_one: '{{name}} could see 1 of these days, once you send them or sharing is live.',
-    later_other: '{{name}} could see {{total}} of these days, once you send them or sharing is live.',
+    later_other:
+      '{{name}} could see {{total}} of these days, once you send them or sharing is live.',
     checking: 'Checking whether a provider could see these days…',
     current: 'No provider can see any of these days.',
     unknown:
@@ -165,7 +173,10 @@ export const dataImport = {
     backup: {
       done: { title: 'Backed up', subtitle: 'It’s on this phone and in your account.' },
       sending: { title: 'Backing up', subtitle: 'You can use Midpath meanwhile.' },
-      waiting: { title: 'Saved on this phone', subtitle: 'It will be backed up when you’re connected.' },
+      waiting: {
+        title: 'Saved on this phone',
+        subtitle: 'It will be backed up when you’re connected.',
+      },
     },
   },
   undo: {
@@ -173,7 +184,8 @@ export const dataImport = {
     named: 'Undo the import of {{fileName}}',
     period: 'Undo works on this phone for {{dayCount}} days, or until you sign out.',
     title: 'Undo this import?',
-    message: 'This removes what {{fileName}} added. Anything you’ve written or changed since stays.',
+    message:
+      'This removes what {{fileName}} added. Anything you’ve written or changed since stays.',
     confirm: 'Undo import',
     keep: 'Keep it',
     done: 'The import is undone.',

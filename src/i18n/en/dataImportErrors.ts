@@ -35,7 +35,8 @@ export const fileErrors = {
   },
   unclosedQuote: {
     title: 'A quotation mark isn’t closed',
-    message: 'It’s in the row on line {{lineNumber}}. Remove or close it, and choose the file again.',
+    message:
+      'It’s in the row on line {{lineNumber}}. Remove or close it, and choose the file again.',
   },
   unknownJson: {
     title: 'This isn’t a Midpath export',
@@ -47,7 +48,8 @@ export const fileErrors = {
   },
   workbook: {
     title: 'This is a workbook or a ZIP file',
-    message: 'Open it in your spreadsheet app, save the sheet as “CSV UTF-8”, and choose that file.',
+    message:
+      'Open it in your spreadsheet app, save the sheet as “CSV UTF-8”, and choose that file.',
   },
 };
 

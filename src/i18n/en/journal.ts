@@ -4,7 +4,7 @@ export const journal = {
   entryCount_one: '1 entry',
   entryCount_other: '{{count, number}} entries',
   newEntry: 'New entry',
-  search: 'Search your journal',
+  search: 'Search all you’ve written',
   untitled: 'Untitled',
   empty: {
     title: 'A page of your own',

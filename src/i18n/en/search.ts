@@ -1,5 +1,4 @@
 export const search = {
-  open: 'Search all you’ve written',
   field: 'Search',
   searching: 'Searching…',
   resultCount_zero: 'No matches',

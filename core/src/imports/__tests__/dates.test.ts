@@ -37,9 +37,18 @@ describe('listDateOrders', () => {
   it.each([
     [['03/04/2026', '13/04/2026'], ['dayFirst']],
     [['3/4/26', '3/14/26'], ['monthFirst']],
-    [['03/04/2026', '04/04/2026', 'Total'], ['dayFirst', 'monthFirst']],
-    [['13/04/2026', '04/14/2026'], ['dayFirst', 'monthFirst']],
-    [['26-03-09', '26-03-14'], ['dayFirst', 'yearFirst']],
+    [
+      ['03/04/2026', '04/04/2026', 'Total'],
+      ['dayFirst', 'monthFirst'],
+    ],
+    [
+      ['13/04/2026', '04/14/2026'],
+      ['dayFirst', 'monthFirst'],
+    ],
+    [
+      ['26-03-09', '26-03-14'],
+      ['dayFirst', 'yearFirst'],
+    ],
   ])('for %j allows %j', (cells, expectedOrders) => {
     expect(listDateOrders(cells).orders).toEqual(expectedOrders);
   });

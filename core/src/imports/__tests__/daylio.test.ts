@@ -3,16 +3,22 @@ import { listDaylioNames } from '../daylio/names';
 import { parseDaylioCsv } from '../daylio/parseDaylioCsv';
 
 function buildCsv(...lines) {
-  return ['full_date,date,weekday,time,mood,activities,scales,note_title,note', ...lines].join('\n');
+  return ['full_date,date,weekday,time,mood,activities,scales,note_title,note', ...lines].join(
+    '\n',
+  );
 }
 
 function readCard(...lines) {
-  return readFileAnswers(buildCsv(...lines.map((line) => `2026-01-05,,,${line}`))).cards['2026-01-05'];
+  return readFileAnswers(buildCsv(...lines.map((line) => `2026-01-05,,,${line}`))).cards[
+    '2026-01-05'
+  ];
 }
 
 describe('parseDaylioCsv', () => {
   it('trims the names of an entry', () => {
-    const { entries } = parseDaylioCsv(buildCsv('2026-01-05,5 janvier,lundi,21:10,tense ,"tea | films / tv ",,,'));
+    const { entries } = parseDaylioCsv(
+      buildCsv('2026-01-05,5 janvier,lundi,21:10,tense ,"tea | films / tv ",,,'),
+    );
 
     expect(entries).toMatchObject([
       { date: '2026-01-05', moodName: 'tense', activities: ['tea', 'films / tv'], note: '' },
@@ -25,7 +31,9 @@ describe('parseDaylioCsv', () => {
     ['<ul><li>Tea</li><li>Toast</li></ul>', '• Tea\n• Toast'],
     ['=1 < 2 & 3 > 2 😞', '=1 < 2 & 3 > 2 😞'],
   ])('converts the note %p to text', (note, expectedNote) => {
-    expect(parseDaylioCsv(buildCsv(`2026-01-05,,,,,,,,${note}`)).entries[0].note).toBe(expectedNote);
+    expect(parseDaylioCsv(buildCsv(`2026-01-05,,,,,,,,${note}`)).entries[0].note).toBe(
+      expectedNote,
+    );
   });
 
   it('reads an older export without note_title', () => {
@@ -37,7 +45,9 @@ describe('parseDaylioCsv', () => {
   it('reports the line of a skipped row after a note of several lines', () => {
     const text = buildCsv('2026-01-05,,,,meh,,,,"One\nTwo"', '2026-02-30,,,,meh,,,,');
 
-    expect(parseDaylioCsv(text).skippedRows).toMatchObject([{ lineNumber: 4, reason: 'invalidDate' }]);
+    expect(parseDaylioCsv(text).skippedRows).toMatchObject([
+      { lineNumber: 4, reason: 'invalidDate' },
+    ]);
   });
 
   it('skips a date that could be either way round', () => {
@@ -60,7 +70,11 @@ describe('a day with several entries', () => {
   });
 
   it('has every note in order of time', () => {
-    const card = readCard('1:15 pm,meh,,Stress: 2/5,Lunch,Soup', '9:00 am,meh,,,,', '12:05 am,meh,,,,Awake');
+    const card = readCard(
+      '1:15 pm,meh,,Stress: 2/5,Lunch,Soup',
+      '9:00 am,meh,,,,',
+      '12:05 am,meh,,,,Awake',
+    );
 
     expect(card.note).toBe('12:05 am\nAwake\n\n1:15 pm · Lunch\nSoup\nStress: 2/5');
   });

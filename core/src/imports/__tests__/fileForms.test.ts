@@ -6,7 +6,16 @@ const FILES = {
   'a Daylio file': {
     rows: [
       ['full_date', 'date', 'weekday', 'time', 'mood', 'activities', 'note_title', 'note'],
-      ['2026-02-14', 'February 14', 'Saturday', '9:10 pm', 'good', 'tea | art', '', 'Late; tired, "ok"'],
+      [
+        '2026-02-14',
+        'February 14',
+        'Saturday',
+        '9:10 pm',
+        'good',
+        'tea | art',
+        '',
+        'Late; tired, "ok"',
+      ],
       ['2026-02-03', 'February 3', 'Tuesday', '8:05 am', 'awful', '', 'Café', 'One\nTwo'],
     ],
     expectedCards: {
@@ -63,16 +72,23 @@ const FORMS = {
   semicolons: (rows) => writeCsv(rows, { delimiter: ';' }),
   tabs: (rows) => writeCsv(rows, { delimiter: '\t' }),
   'a title above the header': (rows) => `My diary, spring\n\n${writeCsv(rows, { delimiter: ';' })}`,
-  'a padded title row': (rows) => writeCsv([rows[0].map((_, index) => (index ? '' : 'Diary')), ...rows]),
+  'a padded title row': (rows) =>
+    writeCsv([rows[0].map((_, index) => (index ? '' : 'Diary')), ...rows]),
   'a sep= line': (rows) => `sep=;\n${writeCsv(rows, { delimiter: ';' })}`,
-  'empty rows': ([header, ...rows]) => `\n${writeCsv([header])}\n,,,\n  \n${writeCsv(rows)}\n,,\n\n`,
+  'empty rows': ([header, ...rows]) =>
+    `\n${writeCsv([header])}\n,,,\n  \n${writeCsv(rows)}\n,,\n\n`,
   'a repeated header': ([header, first, second]) => writeCsv([header, first, header, second]),
-  'upper-case headings': ([header, ...rows]) => writeCsv([header.map((cell) => cell.toUpperCase()), ...rows]),
-  'upper-case values': (rows) => writeCsv(mapCells(rows, (cell, index) => (index < 5 ? cell.toUpperCase() : cell))),
+  'upper-case headings': ([header, ...rows]) =>
+    writeCsv([header.map((cell) => cell.toUpperCase()), ...rows]),
+  'upper-case values': (rows) =>
+    writeCsv(mapCells(rows, (cell, index) => (index < 5 ? cell.toUpperCase() : cell))),
   'spaces inside cells': (rows) => writeCsv(mapCells(rows, (cell) => ` ${cell} `)),
   'a space after each delimiter': (rows) => writeCsv(rows, { delimiter: ', ', quotes: true }),
   'decimal commas': (rows) =>
-    writeCsv(mapCells(rows, (cell) => cell.replace(/^(\d)\./, '$1,')), { delimiter: ';' }),
+    writeCsv(
+      mapCells(rows, (cell) => cell.replace(/^(\d)\./, '$1,')),
+      { delimiter: ';' },
+    ),
   'an empty last column': (rows) => writeCsv(rows.map((cells) => [...cells, ''])),
   'reversed columns': (rows) => writeCsv(rows.map((cells) => [...cells].reverse())),
   'decomposed accents': (rows) => writeCsv(rows).normalize('NFD'),
@@ -115,7 +131,9 @@ describe.each(Object.entries(FILES))('%s', (_fileName, { rows, expectedCards }) 
   });
 
   it('reports a row that an unquoted comma has split', () => {
-    const { skippedItems } = readFileAnswers(`${writeCsv(rows)}\n2026-02-01,1,2,3,4,5,6,Tired, but fine`);
+    const { skippedItems } = readFileAnswers(
+      `${writeCsv(rows)}\n2026-02-01,1,2,3,4,5,6,Tired, but fine`,
+    );
 
     expect(skippedItems).toEqual([{ reason: 'extraCells', lineNumber: 5 }]);
   });

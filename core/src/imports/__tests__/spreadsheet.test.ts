@@ -10,7 +10,9 @@ const KNOWN_ITEMS = listKnownItems(EMPTY_ACCOUNT, BUILT_IN_ITEMS);
 
 /** Each of `lines` is one day's cells, from 2026-01-11. */
 function buildCsv(headings, ...lines) {
-  return [`Date,${headings}`, ...lines.map((line, index) => `2026-01-${11 + index},${line}`)].join('\n');
+  return [`Date,${headings}`, ...lines.map((line, index) => `2026-01-${11 + index},${line}`)].join(
+    '\n',
+  );
 }
 
 function suggestMatches(text, knownItems = KNOWN_ITEMS) {
@@ -47,9 +49,15 @@ describe('suggested matches', () => {
 
   it('prefers the account’s own target to the built-in one', () => {
     const ownTarget = { id: 'own', label: 'Suicidal thoughts', kind: 'thought', deletedAt: null };
-    const account = { ...EMPTY_ACCOUNT, listRows: (name) => (name === 'targets' ? [ownTarget] : []) };
+    const account = {
+      ...EMPTY_ACCOUNT,
+      listRows: (name) => (name === 'targets' ? [ownTarget] : []),
+    };
 
-    const [, { match }] = suggestMatches(buildCsv('Suicide', '2'), listKnownItems(account, BUILT_IN_ITEMS));
+    const [, { match }] = suggestMatches(
+      buildCsv('Suicide', '2'),
+      listKnownItems(account, BUILT_IN_ITEMS),
+    );
 
     expect(match.target.id).toBe('own');
   });
@@ -88,7 +96,10 @@ describe('editing matches', () => {
   it('offers a new item first, then the known ones', () => {
     const columns = suggestMatches(buildCsv('SI', '2'));
 
-    expect([...listItemMatches(columns[1], columns, KNOWN_ITEMS).keys()].slice(0, 2)).toEqual(['SI', 'Suicide']);
+    expect([...listItemMatches(columns[1], columns, KNOWN_ITEMS).keys()].slice(0, 2)).toEqual([
+      'SI',
+      'Suicide',
+    ]);
   });
 });
 
@@ -120,7 +131,9 @@ describe('scales', () => {
   });
 
   it('does not take a row of totals for another scale', () => {
-    expect(listScaleQuestions(suggestMatches(`${buildCsv('Shame', '4', '5')}\nTotal,9`))).toEqual([]);
+    expect(listScaleQuestions(suggestMatches(`${buildCsv('Shame', '4', '5')}\nTotal,9`))).toEqual(
+      [],
+    );
   });
 
   it('leaves a skill that is not ticked unanswered', () => {
@@ -158,7 +171,9 @@ describe('cells', () => {
   });
 
   it('joins several note columns under their headings', () => {
-    expect(readCard('Notes,What happened', 'Tired,A row').note).toBe('Notes: Tired\n\nWhat happened: A row');
+    expect(readCard('Notes,What happened', 'Tired,A row').note).toBe(
+      'Notes: Tired\n\nWhat happened: A row',
+    );
   });
 });
 

@@ -3,7 +3,8 @@ const BLANK_PATTERN = /^([-–—]|n\/?a)?$/;
 const YES_PATTERN = /^(yes|y|x|true|done|taken|[✓✔☑✅]\ufe0f?)$/;
 const NO_PATTERN = /^(no|n|false|none)$/;
 const CLOCK_DURATION_PATTERN = /^(\d{1,2}):([0-5]\d)(:00)?$/;
-const WORDED_DURATION_PATTERN = /^(?:([\d.,]+) ?h(?:ours?|rs?)?)? ?(?:(\d+) ?(?:m|mins?|minutes?)?)?$/;
+const WORDED_DURATION_PATTERN =
+  /^(?:([\d.,]+) ?h(?:ours?|rs?)?)? ?(?:(\d+) ?(?:m|mins?|minutes?)?)?$/;
 /** As minutes, this is either a thousands separator or a decimal mark. */
 const AMBIGUOUS_MINUTES_PATTERN = /^1[.,]\d{3}$/;
 

@@ -43,8 +43,12 @@ export function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
   const nextRow = row && rows[rows.indexOf(row) + 1];
   if (!row || !nextRow || !candidates.includes(nextRow)) return row;
   // A merged cell is saved as its text and then empty cells, with its columns' own headings below.
-  const hasMergedCells = nextRow.cells.some((cell, index) => cell.trim() && row.cells[index] === '');
-  return hasMergedCells && nextRow.cells.every((cell) => parseNumber(cell) === null) ? nextRow : row;
+  const hasMergedCells = nextRow.cells.some(
+    (cell, index) => cell.trim() && row.cells[index] === '',
+  );
+  return hasMergedCells && nextRow.cells.every((cell) => parseNumber(cell) === null)
+    ? nextRow
+    : row;
 }
 
 /**
@@ -78,5 +82,7 @@ export function findDateColumn(headings: readonly string[], rows: readonly CsvRo
   const namedColumns = DATE_HEADINGS.flatMap((heading) =>
     columns.filter(({ name }) => name === heading),
   );
-  return (namedColumns[0] ?? findHighestScoring(columns, ({ dateCount }) => dateCount))?.index ?? -1;
+  return (
+    (namedColumns[0] ?? findHighestScoring(columns, ({ dateCount }) => dateCount))?.index ?? -1
+  );
 }

@@ -59,13 +59,11 @@ export function convertDaylioEntries(
 
   const unmappedMoods = entries
     .filter((entry) => entry.moodName !== '' && getMood(entry) === null)
-    .map(
-      ({ lineNumber, moodName }): SkippedItem => ({
-        reason: 'unmappedMood',
-        lineNumber,
-        excerpt: moodName,
-      }),
-    );
+    .map(({ lineNumber, moodName }): SkippedItem => ({
+      reason: 'unmappedMood',
+      lineNumber,
+      excerpt: moodName,
+    }));
   const entriesByDate = groupByKey(entries, ({ date }) => date);
   return {
     items: Array.from(entriesByDate, ([date, dayEntries]) => buildCard(date, dayEntries)),

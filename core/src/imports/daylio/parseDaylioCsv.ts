@@ -27,7 +27,8 @@ export interface DaylioEntries {
   skippedRows: SkippedRow[];
 }
 
-type DaylioHeading = 'full date' | 'time' | 'mood' | 'activities' | 'scales' | 'note title' | 'note';
+type DaylioHeading =
+  'full date' | 'time' | 'mood' | 'activities' | 'scales' | 'note title' | 'note';
 
 const TIME_PATTERN = /^(\d{1,2})[:.](\d{2})(?::\d{2})?\s*(?:([ap])\.?\s?m\.?)?$/;
 /** Daylio's editor has these, and the journal's does not. */

@@ -29,26 +29,32 @@ const ACCOUNT_FIELDS = [
   'starterActivityIds',
 ];
 
+/** The fields in which sync records its own work. */
+const SYNC_FIELDS = ['replacedAt', 'hasMergedText'];
+
+function listUserFields(fields: object): string[] {
+  return Object.keys(fields).filter((name) => !SYNC_FIELDS.includes(name));
+}
+
 function convertCard(card: DiaryCard): ImportedCard {
   const { date, entry } = card;
   const answers: CardAnswer[] = listItemAnswers(card);
   if (entry.mood !== null) answers.push({ type: 'mood', mood: entry.mood });
   if (entry.note?.trim()) answers.push({ type: 'note', note: entry.note });
   const defaults: Record<string, unknown> = OPTIONAL_FIELD_DEFAULTS.diaryEntries;
-  const entryFields = pickChangedFields(pickFields(entry, Object.keys(defaults)), defaults);
+  const entryFields = pickChangedFields(pickFields(entry, listUserFields(defaults)), defaults);
   return { type: 'card', date, answers, entryFields };
 }
 
 function convertRows(rows: ExportRows): ImportItem[] {
   const otherItems = EDITABLE_COLLECTIONS.filter((name) => !isCardCollection(name)).flatMap(
     (collection) => {
-      const fieldNames = Object.keys(ROW_SCHEMAS[collection].fields);
+      const fieldNames = listUserFields(ROW_SCHEMAS[collection].fields);
       const profileFields = fieldNames.filter((name) => !ACCOUNT_FIELDS.includes(name));
-      return rows[collection].map(
-        (row): ImportItem =>
-          collection === 'users'
-            ? { type: 'profile', fields: pickFields(row, profileFields) }
-            : { type: 'row', collection, id: row.id, fields: pickFields(row, fieldNames) },
+      return rows[collection].map((row): ImportItem =>
+        collection === 'users'
+          ? { type: 'profile', fields: pickFields(row, profileFields) }
+          : { type: 'row', collection, id: row.id, fields: pickFields(row, fieldNames) },
       );
     },
   );

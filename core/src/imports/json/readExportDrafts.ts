@@ -22,7 +22,8 @@ export function readExportDrafts(drafts: Record<string, unknown>): ImportContent
   for (const [key, value] of Object.entries(drafts)) {
     const schema = schemas.get(key.replace(/\/.*/, ''));
     if (!schema) continue;
-    if (schema.isValidSync(value, { strict: true })) content.items.push({ type: 'draft', key, value });
+    if (schema.isValidSync(value, { strict: true }))
+      content.items.push({ type: 'draft', key, value });
     else content.skippedItems.push({ reason: 'invalidRow', excerpt: key });
   }
   return content;

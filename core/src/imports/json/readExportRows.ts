@@ -7,6 +7,7 @@ import { idField } from '../../rows/fields';
 import { getRowName, SINGLETON_ROW_ID, type UntypedRow } from '../../rows/row';
 import { isSupportedRow } from '../../rows/support';
 import { createRowValidator } from '../../rows/validation';
+import { hasVisibleCharacter } from '../../text';
 import type { SkippedItem } from '../content';
 import { isRecord } from './parseExportFile';
 
@@ -32,6 +33,13 @@ function getOverrides(collection: EditableCollection, row: UntypedRow, uid: stri
     default:
       return null;
   }
+}
+
+/** Release 1.0 accepted a name of only invisible characters, which the schemas refuse. */
+function replaceInvisibleName(row: UntypedRow): UntypedRow {
+  const field = ['label', 'name', 'title', 'text'].find((name) => typeof row[name] === 'string');
+  const name = field && (row[field] as string);
+  return field && name && !hasVisibleCharacter(name) ? { ...row, [field]: '…' } : row;
 }
 
 function hasValidScore(row: UntypedRow, assessments: readonly Assessment[]): boolean {
@@ -91,7 +99,8 @@ export function readExportRows(
     const exportedRow = applyFieldDefaults(collection, isRecord(value) ? value : {}) as UntypedRow;
     if (typeof exportedRow.deletedAt === 'number') continue;
     const overrides = getOverrides(collection, exportedRow, context.uid);
-    const row = overrides ? { ...exportedRow, ...overrides } : exportedRow;
+    const ownRow = overrides ? { ...exportedRow, ...overrides } : exportedRow;
+    const row = isValidRow(ownRow) ? ownRow : replaceInvisibleName(ownRow);
     if (isValidRow(row) && satisfiesRules(collection, row, context)) rows.push(row);
     else skippedItems.push(describeInvalidRow(collection, row));
   }

@@ -51,8 +51,8 @@ function buildResetEdit(
   importedValues: Fields,
   defaults: Fields = {},
 ): RowEdit {
-  const names = Object.keys(importedValues).filter((name) =>
-    row[name] !== null && isEqualValue(row[name], importedValues[name]),
+  const names = Object.keys(importedValues).filter(
+    (name) => row[name] !== null && isEqualValue(row[name], importedValues[name]),
   );
   const changes = Object.fromEntries(names.map((name) => [name, defaults[name] ?? null]));
   // A count that the user has given since depends on "acted".

@@ -17,7 +17,8 @@ function findMissingAnswer(
   if (!row) return answer;
   const changes = filterFields(
     values,
-    (field, value) => value !== null && row[field] === null && !(field === 'count' && row.acted === false),
+    (field, value) =>
+      value !== null && row[field] === null && !(field === 'count' && row.acted === false),
   );
   if (!hasAnyField(changes) || !isSupportedRow(collection, row)) return undefined;
   if (answer.type !== 'target') return answer;

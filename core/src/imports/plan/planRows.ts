@@ -2,7 +2,13 @@ import { MAX_CARD_SECTION_ITEM_COUNT } from '../../card/schemas';
 import { MAX_REMINDER_COUNT } from '../../reminders/schemas';
 import type { EditableCollection } from '../../rows/collections';
 import { getNextOrder, isLiveRow, type UntypedRow } from '../../rows/row';
-import { getImportItemDate, type AccountReader, type ImportedRow, type SkippedItem, type SkipReason } from '../content';
+import {
+  getImportItemDate,
+  type AccountReader,
+  type ImportedRow,
+  type SkippedItem,
+  type SkipReason,
+} from '../content';
 import { hasSameContent } from '../fields';
 import type { BuiltInItems } from '../knownItems';
 

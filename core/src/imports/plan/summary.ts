@@ -59,7 +59,9 @@ export function summarizeImport(items: readonly ImportItem[]): ImportSummary {
 function isInScope(item: ImportItem, { scopes }: ShareGrant): boolean {
   if (item.type === 'card') return scopes.card || scopes.analytics;
   const kind = getCountKind(item);
-  return (kind === 'journalEntry' && scopes.journal) || (kind === 'assessment' && scopes.assessments);
+  return (
+    (kind === 'journalEntry' && scopes.journal) || (kind === 'assessment' && scopes.assessments)
+  );
 }
 
 /**

@@ -56,7 +56,9 @@ const MAXIMUM_PATTERN = /(?:out of|(?:^|\D)\/) ?(\d+)/;
 
 /** Reads the last range in `heading`, since a label can have numbers of its own. */
 function parseStatedRange(heading: string): NumberRange | null {
-  const text = normalizeCell(heading).replace(/(\d)_(\d)/, '$1-$2').replace(/_/g, ' ');
+  const text = normalizeCell(heading)
+    .replace(/(\d)_(\d)/, '$1-$2')
+    .replace(/_/g, ' ');
   const [, min = 0, max = MAXIMUM_PATTERN.exec(text)?.[1]] =
     [...text.matchAll(RANGE_PATTERN)].pop() ?? [];
   return Number(min) < Number(max) ? { min: Number(min), max: Number(max) } : null;
@@ -88,7 +90,11 @@ function describeColumn(table: CsvTable, heading: string, index: number): Spread
 }
 
 /** True if `column` can be a column of ticks: it has yes and no, or no number above 1. */
-export function isBinaryColumn({ isYesOrNo, valueRange, hasFractions }: SpreadsheetColumn): boolean {
+export function isBinaryColumn({
+  isYesOrNo,
+  valueRange,
+  hasFractions,
+}: SpreadsheetColumn): boolean {
   return isYesOrNo || (valueRange !== null && valueRange.max <= 1 && !hasFractions);
 }
 

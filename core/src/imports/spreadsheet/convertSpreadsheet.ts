@@ -43,7 +43,10 @@ function addAnswer(answers: Map<string, CardAnswer>, date: string, answer: CardA
   if (earlierAnswer.type === 'target' && answer.type === 'target') {
     const hasActed = (earlierAnswer.changes.acted ?? answer.changes.acted) === true;
     const { count, ...changes } = { ...answer.changes, ...earlierAnswer.changes };
-    answers.set(key, { ...earlierAnswer, changes: hasActed && count ? { ...changes, count } : changes });
+    answers.set(key, {
+      ...earlierAnswer,
+      changes: hasActed && count ? { ...changes, count } : changes,
+    });
   }
   const earlierValues = getAnswerRow(date, earlierAnswer).values;
   return Object.keys(values).every(

@@ -75,12 +75,17 @@ export function listItemMatches(
   matchedColumns: readonly MatchedColumn[],
   knownItems: KnownItems,
 ): Map<string, ColumnMatch> {
-  const [newMatch, ...otherMatches] = listCandidateMatches(matchedColumn, matchedColumns, knownItems);
+  const [newMatch, ...otherMatches] = listCandidateMatches(
+    matchedColumn,
+    matchedColumns,
+    knownItems,
+  );
   const matchesByLabel = new Map<string, ColumnMatch>();
   for (const match of newMatch ? [newMatch, ...otherMatches, matchedColumn.match] : []) {
     const label = getMatchItem(match)?.label ?? '';
     const earlierMatch = matchesByLabel.get(label) ?? newMatch;
-    if (earlierMatch === newMatch || match === matchedColumn.match) matchesByLabel.set(label, match);
+    if (earlierMatch === newMatch || match === matchedColumn.match)
+      matchesByLabel.set(label, match);
   }
   return matchesByLabel;
 }

@@ -13,7 +13,8 @@ export const HEADING_PATTERNS = {
   skill: /\bskills?\b/,
 };
 
-const SCALE_PATTERN = /\([^()]*\)|\[[^[\]]*\]|-?\d+ ?([-–—_]|to) ?\+?\d+|(out of|\/) ?\d+|\by(es)?\/no?\b/gi;
+const SCALE_PATTERN =
+  /\([^()]*\)|\[[^[\]]*\]|-?\d+ ?([-–—_]|to) ?\+?\d+|(out of|\/) ?\d+|\by(es)?\/no?\b/gi;
 /** Words that say how an item is answered, and are not part of its name. */
 const ANSWER_WORD_PATTERN =
   /\b(urges? (to|for)|urges?|acted on|acted|actions?|count|times|how many|(number|hours|minutes) of|(in )?(hours|hrs|minutes|mins))\b/gi;

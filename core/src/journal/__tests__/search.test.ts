@@ -30,7 +30,9 @@ describe('continueSearch', () => {
     ['div', []],
     ['.*', []],
   ])('for %p finds %j', (query, expectedTitles) => {
-    expect(continueSearch(documents, query).matches.map(({ title }) => title)).toEqual(expectedTitles);
+    expect(continueSearch(documents, query).matches.map(({ title }) => title)).toEqual(
+      expectedTitles,
+    );
   });
 
   function buildLongJournal() {
@@ -61,7 +63,10 @@ describe('continueSearch', () => {
 
 describe('buildSearchExcerpt', () => {
   it('marks each word of the query as the user wrote it', () => {
-    const document = buildDocument('İzmir café', '<div>Didn’t go.</div><div>The CAFÉ was shut.</div>');
+    const document = buildDocument(
+      'İzmir café',
+      '<div>Didn’t go.</div><div>The CAFÉ was shut.</div>',
+    );
 
     const { title, body } = buildSearchExcerpt(document, "cafe didn't");
 
@@ -74,7 +79,9 @@ describe('buildSearchExcerpt', () => {
   it('starts at a word shortly before a late match', () => {
     const document = buildDocument('', `${'word '.repeat(200)}Heron.`);
 
-    expect(markMatches(buildSearchExcerpt(document, 'heron').body)).toBe(`…${'word '.repeat(7)}[Heron].`);
+    expect(markMatches(buildSearchExcerpt(document, 'heron').body)).toBe(
+      `…${'word '.repeat(7)}[Heron].`,
+    );
   });
 
   it('shows a late match in text without spaces', () => {

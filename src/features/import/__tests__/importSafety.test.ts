@@ -117,9 +117,14 @@ describe('an import', () => {
     const { phone } = await startAccountPhone();
     const names = Array.from({ length: 76 }, (_, index) => `Activity ${index + 1}`);
 
-    const plan = await planTextImport(phone, `full_date,mood,activities\n${DATE},,${names.join('|')}`);
+    const plan = await planTextImport(
+      phone,
+      `full_date,mood,activities\n${DATE},,${names.join('|')}`,
+    );
 
-    expect(plan.skippedItems).toEqual([{ reason: 'limitReached', date: DATE, excerpt: 'Activity 76' }]);
+    expect(plan.skippedItems).toEqual([
+      { reason: 'limitReached', date: DATE, excerpt: 'Activity 76' },
+    ]);
   });
 });
 
@@ -148,7 +153,10 @@ describe('an undo', () => {
 
     await undoImport();
 
-    expect(await phone.loadCard(DATE)).toMatchObject({ entry: { mood: 3, note: null }, targets: [] });
+    expect(await phone.loadCard(DATE)).toMatchObject({
+      entry: { mood: 3, note: null },
+      targets: [],
+    });
   });
 
   it('keeps what was edited after the import', async () => {

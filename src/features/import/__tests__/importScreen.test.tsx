@@ -8,7 +8,6 @@ import {
   restartApp,
   waitForServerRows,
 } from '@tests/support/launchApp';
-import { setOnline } from '@tests/support/phoneStates';
 
 const DAYLIO_CSV = 'full_date,time,mood,activities,note\n2026-01-11,21:10,tense,tea | art,Fine';
 const SPREADSHEET_CSV = 'Date,Mood\n2026-01-11,3';
@@ -101,7 +100,7 @@ describe('the preview', () => {
 
   it('does not promise privacy while offline', async () => {
     const app = await launchApp();
-    await setOnline(app.services, false);
+    await act(async () => app.services.network.setOnline(false));
     await pickFile(app, SPREADSHEET_CSV);
 
     await pressControl('Continue');

@@ -1,11 +1,22 @@
 import { COLLECTIONS, EDITABLE_COLLECTIONS, PULL_ONLY_COLLECTIONS } from '@midpath/core';
 import { planTextImport } from '@dev/imports/headlessImport';
 import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
-import { buildExportText, exportAccount, importText, startAccountPhone } from '@tests/support/importFiles';
+import {
+  buildExportText,
+  exportAccount,
+  importText,
+  startAccountPhone,
+} from '@tests/support/importFiles';
 import { buildValidRow } from '@tests/support/validRows';
 
 const DRAFT_KEY = 'journalDrafts/entries/draft-1';
-const DRAFT = { kind: 'freeText', entryId: 'draft-1', date: '2026-03-09', name: 'Half', changes: {} };
+const DRAFT = {
+  kind: 'freeText',
+  entryId: 'draft-1',
+  date: '2026-03-09',
+  name: 'Half',
+  changes: {},
+};
 
 async function importExport(collections, accountOptions, fileFields) {
   const { phone } = await startAccountPhone(accountOptions);
@@ -31,7 +42,11 @@ it('adds nothing the second time', async () => {
 
 it('undoes every collection and draft', async () => {
   const drafts = { [DRAFT_KEY]: DRAFT };
-  const { phone, undoImport } = await importExport(undefined, { subscription: 'active' }, { drafts });
+  const { phone, undoImport } = await importExport(
+    undefined,
+    { subscription: 'active' },
+    { drafts },
+  );
 
   await undoImport();
 
@@ -57,13 +72,9 @@ it('removes the assignment from an assessment', async () => {
 it('gives a free account its history, and no paid item', async () => {
   const result = await importExport();
 
-  expect(EDITABLE_COLLECTIONS.filter((name) => !listFilledCollections(result).includes(name))).toEqual([
-    'skills',
-    'targets',
-    'activities',
-    'crisisItems',
-    'affirmationSchedules',
-  ]);
+  expect(
+    EDITABLE_COLLECTIONS.filter((name) => !listFilledCollections(result).includes(name)),
+  ).toEqual(['skills', 'targets', 'activities', 'crisisItems', 'affirmationSchedules']);
 });
 
 it('uses the card’s target of the same name instead of adding a second', async () => {

@@ -17,26 +17,40 @@ const UNCOMPARED_FIELDS = [
 function listComparableRows({ collections }) {
   return EDITABLE_COLLECTIONS.flatMap((collection) =>
     collections[collection]
-      .map((row) => Object.entries({ ...row, collection, id: row.id === row.userId ? 'user' : row.id }))
-      .map((entries) => Object.fromEntries(entries.filter(([name]) => !UNCOMPARED_FIELDS.includes(name))))
+      .map((row) =>
+        Object.entries({ ...row, collection, id: row.id === row.userId ? 'user' : row.id }),
+      )
+      .map((entries) =>
+        Object.fromEntries(entries.filter(([name]) => !UNCOMPARED_FIELDS.includes(name))),
+      )
       .sort((left, right) => left.id.localeCompare(right.id)),
   );
 }
 
 function listAnswers({ date, entry, targets, skills, activities }) {
-  const indexByLabel = (rows, getValue) => Object.fromEntries(rows.map((row) => [row.label, getValue(row)]));
+  const indexByLabel = (rows, getValue) =>
+    Object.fromEntries(rows.map((row) => [row.label, getValue(row)]));
   return {
     date,
     mood: entry.mood,
     note: entry.note,
     targets: indexByLabel(targets, ({ rating, acted, count }) => ({ rating, acted, count })),
     skills: indexByLabel(skills, ({ rating }) => rating),
-    activities: indexByLabel(activities, ({ unit, displayUnit, value }) => ({ unit, displayUnit, value })),
+    activities: indexByLabel(activities, ({ unit, displayUnit, value }) => ({
+      unit,
+      displayUnit,
+      value,
+    })),
   };
 }
 
 function buildCsv(cards) {
-  return buildCardsCsv(buildCardTable(cards, cards.map(({ date }) => date)));
+  return buildCardsCsv(
+    buildCardTable(
+      cards,
+      cards.map(({ date }) => date),
+    ),
+  );
 }
 
 /** Checks `assertProperty` on a phone of each random account. */
@@ -61,7 +75,9 @@ it('gives the same export after importing JSON into an empty subscribed account'
 
     const phone = await importIntoEmptyAccount(JSON.stringify(sourceExport));
 
-    expect(listComparableRows(await exportAccount(phone))).toEqual(listComparableRows(sourceExport));
+    expect(listComparableRows(await exportAccount(phone))).toEqual(
+      listComparableRows(sourceExport),
+    );
   }));
 
 it('keeps every answer and note through CSV', () =>
@@ -70,7 +86,9 @@ it('keeps every answer and note through CSV', () =>
 
     const phone = await importIntoEmptyAccount(buildCsv(sourceCards));
 
-    expect((await phone.loadCards(ALL_DATES)).map(listAnswers)).toEqual(sourceCards.map(listAnswers));
+    expect((await phone.loadCards(ALL_DATES)).map(listAnswers)).toEqual(
+      sourceCards.map(listAnswers),
+    );
   }));
 
 it('adds nothing from an account’s own CSV', () =>
@@ -80,11 +98,14 @@ it('adds nothing from an account’s own CSV', () =>
     expect(plan.items).toEqual([]);
   }));
 
-it.each(['-', '- tea\n- toast', '=1+1', "'=quoted", ' @home '])('keeps the note %j through CSV', async (note) => {
-  const { phone: sourcePhone, today } = await startAccountPhone();
-  await sourcePhone.saveAnswer(today, { type: 'note', note });
+it.each(['-', '- tea\n- toast', '=1+1', "'=quoted", ' @home '])(
+  'keeps the note %j through CSV',
+  async (note) => {
+    const { phone: sourcePhone, today } = await startAccountPhone();
+    await sourcePhone.saveAnswer(today, { type: 'note', note });
 
-  const phone = await importIntoEmptyAccount(buildCsv(await sourcePhone.loadCards(ALL_DATES)));
+    const phone = await importIntoEmptyAccount(buildCsv(await sourcePhone.loadCards(ALL_DATES)));
 
-  expect((await phone.loadCard(today)).entry.note).toBe(note);
-});
+    expect((await phone.loadCard(today)).entry.note).toBe(note);
+  },
+);

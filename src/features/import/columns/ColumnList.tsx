@@ -20,7 +20,11 @@ interface ColumnListProps {
 
 const PAGE_SIZE = 80;
 
-export function ColumnList({ matchedColumns, knownItems, onChange }: ColumnListProps): ReactElement {
+export function ColumnList({
+  matchedColumns,
+  knownItems,
+  onChange,
+}: ColumnListProps): ReactElement {
   const { t } = useTranslation('dataImport');
   const { visibleItems, moreButton } = usePagedItems(matchedColumns, PAGE_SIZE);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -46,7 +50,9 @@ export function ColumnList({ matchedColumns, knownItems, onChange }: ColumnListP
           {...editedColumn}
           knownItems={knownItems}
           matchedColumns={matchedColumns}
-          onChange={(match) => onChange(replaceColumnMatch(matchedColumns, editedColumn.column, match))}
+          onChange={(match) =>
+            onChange(replaceColumnMatch(matchedColumns, editedColumn.column, match))
+          }
           onClose={() => setEditedIndex(null)}
         />
       )}
@@ -54,7 +60,11 @@ export function ColumnList({ matchedColumns, knownItems, onChange }: ColumnListP
   );
 }
 
-function ColumnRow({ column, match, onPress }: MatchedColumn & { onPress: () => void }): ReactElement {
+function ColumnRow({
+  column,
+  match,
+  onPress,
+}: MatchedColumn & { onPress: () => void }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const title = getColumnTitle(column);

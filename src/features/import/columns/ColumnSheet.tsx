@@ -38,7 +38,9 @@ export function ColumnSheet({
         label={t('columns.roleLabel')}
         options={ROLES.map((role) => ({ value: role, label: t(`columns.roles.${role}`) }))}
         value={match.role}
-        onChange={(role) => role !== match.role && onChange(buildColumnMatch(column, role, knownItems))}
+        onChange={(role) =>
+          role !== match.role && onChange(buildColumnMatch(column, role, knownItems))
+        }
       />
       <ItemFields {...props} />
     </Sheet>

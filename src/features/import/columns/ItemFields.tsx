@@ -47,7 +47,10 @@ export function ItemFields({
       {isNewItem && 'target' in match && (
         <ChipField
           label={t('columns.kindLabel', { label: item.label })}
-          options={TARGET_KINDS.map((kind) => ({ value: kind, label: t(`common:targetKinds.${kind}`) }))}
+          options={TARGET_KINDS.map((kind) => ({
+            value: kind,
+            label: t(`common:targetKinds.${kind}`),
+          }))}
           value={match.target.kind}
           onChange={(kind) => onChange({ ...match, target: { ...match.target, kind } })}
         />
@@ -55,7 +58,10 @@ export function ItemFields({
       {isNewItem && match.role === 'skill' && (
         <ChipField
           label={t('columns.moduleLabel', { label: item.label })}
-          options={SKILL_MODULES.map((name) => ({ value: name, label: t(`common:modules.${name}`) }))}
+          options={SKILL_MODULES.map((name) => ({
+            value: name,
+            label: t(`common:modules.${name}`),
+          }))}
           value={match.skill.module}
           onChange={(module) => onChange({ ...match, skill: { ...match.skill, module } })}
         />

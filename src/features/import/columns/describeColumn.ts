@@ -28,7 +28,11 @@ export function describeMatch(match: ColumnMatch): { text: string; icon: IconNam
         tone: TARGET_GROUP_TONES[getTargetGroup(match.target)],
       };
     case 'skill':
-      return { text: t('matches.skill', { label: match.skill.name }), icon: 'leaf-outline', tone: 'success' };
+      return {
+        text: t('matches.skill', { label: match.skill.name }),
+        icon: 'leaf-outline',
+        tone: 'success',
+      };
     case 'activity':
       return {
         text: t(`matches.${match.unit}`, { label: match.activity.label }),

@@ -40,7 +40,11 @@ export class ImportStorage {
     return this.storage.readValue(getBatchKey(record, batchIndex));
   }
 
-  writeBatch(record: ImportRecord, batchIndex: number, items: readonly ImportItem[]): Promise<void> {
+  writeBatch(
+    record: ImportRecord,
+    batchIndex: number,
+    items: readonly ImportItem[],
+  ): Promise<void> {
     return this.storage.writeValue(getBatchKey(record, batchIndex), items);
   }
 

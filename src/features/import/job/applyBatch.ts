@@ -1,13 +1,12 @@
-import {
-  buildImportEdits,
-  buildUndoEdits,
-  isEqualValue,
-  type ImportItem,
-} from '@midpath/core';
+import { buildImportEdits, buildUndoEdits, isEqualValue, type ImportItem } from '@midpath/core';
 import type { Account, AccountState } from '@/sync';
 import { createAccountReader } from './accountContext';
 
-function applyDraft({ drafts }: Account, item: ImportItem, isUndo: boolean): Promise<boolean> | true {
+function applyDraft(
+  { drafts }: Account,
+  item: ImportItem,
+  isUndo: boolean,
+): Promise<boolean> | true {
   if (item.type !== 'draft') return true;
   const [expectedValue, nextValue] = isUndo ? [item.value, undefined] : [undefined, item.value];
   return isEqualValue(drafts.getDraft(item.key), expectedValue)

@@ -71,7 +71,12 @@ function PlanDetails({ plan }: { plan: ImportPlan }): ReactElement {
           <SummaryCard items={items} />
           <SharingNotice items={items} />
           {remarks.length > 0 && (
-            <Notice isStatic tone="neutral" icon="shield-checkmark-outline" message={remarks.join(' ')} />
+            <Notice
+              isStatic
+              tone="neutral"
+              icon="shield-checkmark-outline"
+              message={remarks.join(' ')}
+            />
           )}
         </>
       )}

@@ -34,7 +34,13 @@ export function SummaryCard({ items }: { items: readonly ImportItem[] }): ReactE
         {IMPORT_COUNT_KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
           const [label, total] = [t(`preview.counts.${kind}`), formatCount(counts[kind])];
           return (
-            <HStack key={kind} accessible aria-label={`${label}, ${total}`} justify="space-between" gap="md">
+            <HStack
+              key={kind}
+              accessible
+              aria-label={`${label}, ${total}`}
+              justify="space-between"
+              gap="md"
+            >
               <Text>{label}</Text>
               <Text font="semibold" style={{ flexShrink: 0 }}>
                 {total}

@@ -26,9 +26,7 @@ export function ResultView({ record }: { record: ImportRecord }): ReactElement {
   const backupState = useAppSelector(selectBackupState);
   useAnnouncement(t('result.title'));
   return (
-    <StackScreen
-      footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
-    >
+    <StackScreen footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}>
       <VStack fill justify="center" gap="md">
         <EmptyState
           icon="checkmark"

@@ -31,7 +31,9 @@ export function MoodChoices({ names, moodsByKey, onChange }: MoodChoicesProps): 
               tone="info"
               maxRating={MAX_MOOD}
               value={moodsByKey.get(key) ?? null}
-              getRatingLabel={(mood) => t('moods.option', { name: label, mood, label: getMoodLabel(mood) })}
+              getRatingLabel={(mood) =>
+                t('moods.option', { name: label, mood, label: getMoodLabel(mood) })
+              }
               onChange={(mood) => onChange(new Map(moodsByKey).set(key, mood))}
             />
           ))}

@@ -26,7 +26,11 @@ export function SpreadsheetSteps({
   const questions = listScaleQuestions(matchedColumns);
 
   const columnList = (
-    <ColumnList matchedColumns={matchedColumns} knownItems={knownItems} onChange={setMatchedColumns} />
+    <ColumnList
+      matchedColumns={matchedColumns}
+      knownItems={knownItems}
+      onChange={setMatchedColumns}
+    />
   );
   const questionCards = questions.map((question) => (
     <ScaleQuestionCard
@@ -42,9 +46,17 @@ export function SpreadsheetSteps({
   return (
     <StepSequence
       steps={[
-        { name: 'columns', isComplete: findMatchProblem(matchedColumns) === null, content: columnList },
+        {
+          name: 'columns',
+          isComplete: findMatchProblem(matchedColumns) === null,
+          content: columnList,
+        },
         dateStep,
-        questions.length > 0 && { name: 'scales', isComplete: areScalesChosen, content: questionCards },
+        questions.length > 0 && {
+          name: 'scales',
+          isComplete: areScalesChosen,
+          content: questionCards,
+        },
       ]}
       hasChanges={matchedColumns !== suggestedColumns}
       buildContent={() =>

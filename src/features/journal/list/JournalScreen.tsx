@@ -5,8 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import { EmptyState, IconButton, ListCell, SectionHeader, VStack } from '@/components/ui';
-import { useRefresh } from '@/hooks';
+import {
+  EmptyState,
+  IconButton,
+  ListCell,
+  SearchButton,
+  SectionHeader,
+  VStack,
+} from '@/components/ui';
+import { useAppNavigation, useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { spacing } from '@/theme';
 import { CATEGORY_APPEARANCES } from '../categoryAppearances';
@@ -40,6 +47,7 @@ function renderItem({ item: { entry, isFirstOfMonth } }: { item: ListItem }): Re
 
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
+  const navigation = useAppNavigation();
   const scrollProps = {
     contentContainerStyle: useListPadding(),
     refreshControl: useRefreshControl(useRefresh(JOURNAL_COLLECTIONS)),
@@ -53,6 +61,7 @@ export function JournalScreen(): ReactElement {
 
   const header = (
     <VStack gap="md">
+      <SearchButton label={t('search')} onPress={() => navigation.navigate('Search')} />
       {!isFirstUse && <NewEntryButtons />}
       <DraftList />
       <UpdateNotice collections={JOURNAL_COLLECTIONS} />

@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { fontFamilies } from '@/theme';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { buildCardRows } from '@tests/support/cardRows';
-import { getCurrentRoute, launchApp, openTab, pressControl, restartApp, typeText } from '@tests/support/launchApp';
+import {
+  getCurrentRoute,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+  typeText,
+} from '@tests/support/launchApp';
 
 const DRAFT = {
   kind: 'freeText',
@@ -17,7 +24,11 @@ function buildWritingRows(context) {
   return [
     ...buildCardRows(context, '2012-05-13', { note: 'A Heron on the canal' }),
     ...buildCardRows(context, '2026-01-02', { note: 'A deleted heron', deletedAt: context.now }),
-    buildSeedRow(context, 'journalEntries', 'walk', { ...entry, date: '2026-01-03', title: 'Walk' }),
+    buildSeedRow(context, 'journalEntries', 'walk', {
+      ...entry,
+      date: '2026-01-03',
+      title: 'Walk',
+    }),
     buildSeedRow(context, 'journalEntries', 'facts', {
       ...entry,
       date: '2026-01-04',
@@ -30,7 +41,12 @@ function buildWritingRows(context) {
 
 async function searchWriting(query) {
   const { services, uid } = await launchApp({ account: { buildExtraRows: buildWritingRows } });
-  await act(() => services.encryptedStorage.writeValue(`accounts/${uid}/local/journalDrafts/entries/draft`, DRAFT));
+  await act(() =>
+    services.encryptedStorage.writeValue(
+      `accounts/${uid}/local/journalDrafts/entries/draft`,
+      DRAFT,
+    ),
+  );
   await restartApp(services);
   await openTab('Journal');
   await pressControl('Search all you’ve written');
@@ -41,7 +57,11 @@ it('finds a draft, a worksheet, an entry and an old card note, in that order', a
   await searchWriting('heron');
 
   await screen.findByText('4 matches');
-  expect(screen.getAllByRole('button', { name: /heron/i }).map(({ props }) => props.accessibilityLabel ?? props['aria-label'])).toEqual([
+  expect(
+    screen
+      .getAllByRole('button', { name: /heron/i })
+      .map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
+  ).toEqual([
     'Draft. Jan 5, 2026. Unfinished. Another heron',
     'Worksheet. Jan 4, 2026. Check the Facts. Saw a heron.',
     'Journal. Jan 3, 2026. Walk. Saw a heron.',
