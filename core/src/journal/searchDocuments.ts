@@ -22,7 +22,8 @@ export function listSavedDocuments(rows: {
       const { date, note } = source;
       return { type: 'note', source, key: date, date, title: '', body: note ?? '', isHtml: false };
     });
-  return [...entries, ...notes].sort(
-    (left, right) => Number(left.date < right.date) - Number(left.date > right.date),
-  );
+  return [...entries, ...notes].sort((left, right) => {
+    if (left.date === right.date) return right.source.createdAt - left.source.createdAt;
+    return left.date < right.date ? 1 : -1;
+  });
 }

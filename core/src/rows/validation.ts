@@ -1,24 +1,38 @@
 import type { AnySchema } from 'yup';
 import { ROW_SCHEMAS, type EditableCollection } from './collections';
 
+/** Ids, dates and labels repeat. Longer text does not. */
+const MAX_CACHED_TEXT_LENGTH = 64;
+const MAX_CACHED_VALUE_COUNT = 4000;
+
+const validValuesBySchema = new Map<AnySchema, Set<unknown>>();
+
+function isCacheable(value: unknown): boolean {
+  if (typeof value === 'string') return value.length <= MAX_CACHED_TEXT_LENGTH;
+  return value === null || typeof value !== 'object';
+}
+
+function isValidValue(schema: AnySchema, value: unknown): boolean {
+  const validValues = validValuesBySchema.get(schema) ?? new Set();
+  if (validValues.has(value)) return true;
+  if (!schema.isValidSync(value, { strict: true })) return false;
+  if (validValues.size >= MAX_CACHED_VALUE_COUNT) validValues.clear();
+  if (isCacheable(value)) validValuesBySchema.set(schema, validValues.add(value));
+  return true;
+}
+
 /**
- * Returns a check of rows against the schema of `collection`, for many rows at once. yup is slow on
- * Hermes, and rows repeat their values, so it sees each distinct value of a field once.
+ * Returns the first of `fieldNames`, by default all, whose value in `row` breaks the schema. yup is
+ * slow on Hermes and an import has thousands of rows, so a value that has passed is not checked again.
  */
-export function createRowValidator(
+export function findInvalidField(
   collection: EditableCollection,
-): (row: Record<string, unknown>) => boolean {
-  const fields = Object.entries(ROW_SCHEMAS[collection].fields).map(([name, schema]) => ({
-    name,
-    schema: schema as AnySchema,
-    validValues: new Set<unknown>(),
-  }));
-  return (row) =>
-    fields.every(({ name, schema, validValues }) => {
-      const value = row[name];
-      if (validValues.has(value)) return true;
-      const isValid = schema.isValidSync(value, { strict: true });
-      if (isValid) validValues.add(value);
-      return isValid;
-    });
+  row: Record<string, unknown>,
+  fieldNames: readonly string[] = Object.keys(ROW_SCHEMAS[collection].fields),
+): string | undefined {
+  const schemas = ROW_SCHEMAS[collection].fields as Record<string, AnySchema | undefined>;
+  return fieldNames.find((name) => {
+    const schema = schemas[name];
+    return !schema || !isValidValue(schema, row[name]);
+  });
 }

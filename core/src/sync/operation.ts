@@ -3,6 +3,7 @@ import { applyFieldDefaults } from '../rows/defaults';
 import type { RowEdit } from '../rows/edits';
 import { isEqualValue, type UntypedRow } from '../rows/row';
 import { isSupportedRow, UnsupportedRowError } from '../rows/support';
+import { findInvalidField } from '../rows/validation';
 import { mergeTexts } from './mergeTexts';
 import { isTextField } from './textFields';
 
@@ -69,10 +70,8 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
   const editedFields = Object.keys(edit.changes).filter(
     (field) => !currentRow || !isEqualValue(currentRow[field], row[field]),
   );
-  const schema = ROW_SCHEMAS[edit.collection];
-  if (currentRow)
-    editedFields.forEach((field) => schema.validateSyncAt(field, row, { strict: true }));
-  else schema.validateSync(row, { strict: true });
+  const invalidField = findInvalidField(edit.collection, row, currentRow && editedFields);
+  if (invalidField) ROW_SCHEMAS[edit.collection].validateSyncAt(invalidField, row, { strict: true });
 
   const write: RowWrite = {
     collection: edit.collection,

@@ -18,22 +18,21 @@ export function ImportScreen(): ReactElement {
   const job = useImportJob();
   const { records, hasFailed } = useSyncExternalStore(job.subscribe, job.getState);
   const [file, setFile] = useState<ImportFile | null>(null);
-  const [shownImportId, setShownImportId] = useState<string | null>(null);
+  const finishedRecords = records?.filter(({ phase }) => phase === 'imported');
+  // The imports that finished before this visit have no result to show.
+  const [earlierRecords, setEarlierRecords] = useState(finishedRecords);
+  if (finishedRecords && !earlierRecords) setEarlierRecords(finishedRecords);
   // An import is compared with the whole account, so that it overwrites and duplicates nothing.
   const load = useRangeLoad(DATED_COLLECTIONS, ALL_DATES);
   useRefresh(COLLECTIONS);
 
   const activeRecord = records?.find(isRecordActive);
-  if (activeRecord) {
-    if (activeRecord.id !== shownImportId) {
-      setShownImportId(activeRecord.id);
-      setFile(null);
-    }
-    return <ProgressView record={activeRecord} hasFailed={hasFailed} />;
-  }
-  const finishedRecord = records?.find(({ id }) => id === shownImportId);
-  if (finishedRecord) return <ResultView record={finishedRecord} />;
-  if (!file) return <StartView records={records} hasFailed={hasFailed} onPick={setFile} />;
+  const newRecord = finishedRecords?.find((record) => !earlierRecords?.includes(record));
+  if (file && (activeRecord || newRecord)) setFile(null);
+
+  if (activeRecord) return <ProgressView record={activeRecord} hasFailed={hasFailed} />;
+  if (newRecord) return <ResultView record={newRecord} />;
+  if (!file) return <StartView records={finishedRecords} hasFailed={hasFailed} onPick={setFile} />;
   if (load.status === 'ready') return <FileSteps file={file} onCancel={() => setFile(null)} />;
   return (
     <StackScreen title={t('start.title')} overline={file.name} onBack={() => setFile(null)}>

@@ -6,7 +6,7 @@ import { applyFieldDefaults } from '../../rows/defaults';
 import { idField } from '../../rows/fields';
 import { getRowName, SINGLETON_ROW_ID, type UntypedRow } from '../../rows/row';
 import { isSupportedRow } from '../../rows/support';
-import { createRowValidator } from '../../rows/validation';
+import { findInvalidField } from '../../rows/validation';
 import { hasVisibleCharacter } from '../../text';
 import type { SkippedItem } from '../content';
 import { isRecord } from './parseExportFile';
@@ -92,7 +92,7 @@ export function readExportRows(
   exportedValue: unknown,
   context: ExportContext,
 ): { rows: UntypedRow[]; skippedItems: SkippedItem[] } {
-  const isValidRow = createRowValidator(collection);
+  const isValidRow = (row: UntypedRow): boolean => !findInvalidField(collection, row);
   const rows: UntypedRow[] = [];
   const skippedItems: SkippedItem[] = [];
   for (const value of [exportedValue ?? []].flat()) {

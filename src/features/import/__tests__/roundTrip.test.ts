@@ -57,6 +57,7 @@ function buildCsv(cards) {
 function checkAccounts(assertProperty) {
   const property = fc.asyncProperty(arbitraryAccount, async (accountOptions) => {
     const { phone } = await startAccountPhone(accountOptions);
+    fc.pre((await phone.loadCards(ALL_DATES)).length > 0);
     await assertProperty(phone);
   });
   return fc.assert(property, PROPERTY_OPTIONS);

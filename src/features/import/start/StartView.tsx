@@ -23,7 +23,7 @@ export function StartView({
   const { t } = useTranslation(['dataImport', 'common']);
   const job = useImportJob();
   const { pickFile, isPending, problem } = usePickFile(onPick);
-  const finishedRecords = records?.filter(({ phase }) => phase === 'imported') ?? [];
+  const finishedRecords = records ?? [];
 
   return (
     <StackScreen
