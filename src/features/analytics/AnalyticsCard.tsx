@@ -1,6 +1,7 @@
 import { MIN_TREND_CARD_COUNT, type CardTable } from '@midpath/core';
 import { memo, type ReactElement } from 'react';
-import { VStack } from '@/components/ui';
+import { RowGroup, VStack } from '@/components/ui';
+import { ImportRow } from '@/features/import';
 import { spacing } from '@/theme';
 import { ActivitiesCard } from './cards/ActivitiesCard';
 import { ActivityComparisonCards } from './cards/ActivityComparisonCards';
@@ -25,6 +26,11 @@ interface CardInput {
 // Functions, so that inline requires evaluate a card's module only when the card is drawn.
 const CARD_RENDERERS = {
   moreDays: ({ cardCount }) => <MoreDaysPrompt cardCount={cardCount} />,
+  importOffer: () => (
+    <RowGroup>
+      <ImportRow />
+    </RowGroup>
+  ),
   upgrade: ({ cardCount }) => <UpgradePrompt cardCount={cardCount} />,
   mood: ({ table }) => <MoodCard table={table} />,
   safetyTargets: ({ table }) => <SafetyTargetsCard table={table} />,
@@ -63,6 +69,7 @@ export function listCardNames(
   const names: (CardName | false)[] = [
     !hasTrends && 'moreDays',
     cardCount > 0 && 'mood',
+    !hasTrends && 'importOffer',
     !isUnlocked && 'upgrade',
     ...(isUnlocked && hasTrends ? listTrendCardNames(table) : []),
   ];
