@@ -17,6 +17,7 @@ import {
   type ImportSource,
 } from '@midpath/core';
 import { BUILT_IN_ITEMS } from '@/features/import/job/accountContext';
+import { isJournalDraft } from '@/features/journal/isJournalDraft';
 import { ASSESSMENTS } from '@content/assessmentCatalogue';
 
 function getFirstDateOrder(table: CsvTable, dateIndex: number): DateOrder | null {
@@ -33,6 +34,7 @@ export function convertWithSuggestions(
     return convertExportFile(source.file, {
       uid: account.uid,
       assessments: ASSESSMENTS,
+      isJournalDraft,
       knownItems,
     });
   if (source.format === 'daylio') {

@@ -30,9 +30,9 @@ export function findInvalidField(
   row: Record<string, unknown>,
   fieldNames: readonly string[] = Object.keys(ROW_SCHEMAS[collection].fields),
 ): string | undefined {
-  const schemas = ROW_SCHEMAS[collection].fields as Record<string, AnySchema | undefined>;
+  const schemas: Record<string, unknown> = ROW_SCHEMAS[collection].fields;
   return fieldNames.find((name) => {
-    const schema = schemas[name];
+    const schema = schemas[name] as AnySchema | undefined;
     return !schema || !isValidValue(schema, row[name]);
   });
 }

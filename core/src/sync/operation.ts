@@ -71,7 +71,8 @@ export function buildRowWrite(edit: RowEdit, context: WriteContext): RowWrite {
     (field) => !currentRow || !isEqualValue(currentRow[field], row[field]),
   );
   const invalidField = findInvalidField(edit.collection, row, currentRow && editedFields);
-  if (invalidField) ROW_SCHEMAS[edit.collection].validateSyncAt(invalidField, row, { strict: true });
+  if (invalidField)
+    ROW_SCHEMAS[edit.collection].validateSyncAt(invalidField, row, { strict: true });
 
   const write: RowWrite = {
     collection: edit.collection,

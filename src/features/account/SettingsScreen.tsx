@@ -4,6 +4,7 @@ import { StackScreen } from '@/components/layout';
 import { Button, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { AppLockRow, LockDelayRow } from '@/features/appLock';
 import { CrisisCountryRow } from '@/features/crisis';
+import { ImportRow } from '@/features/import';
 import { SubscriptionRow } from '@/features/subscription';
 import { GroupDayRow, TherapyDayRow } from '@/features/week';
 import { useAppNavigation } from '@/hooks';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactElement {
         {lockDelayMs !== null && <LockDelayRow currentDelayMs={lockDelayMs} />}
         <SubscriptionRow />
         <ExportDataRow />
+        <ImportRow />
       </RowGroup>
       <SectionHeader title={t('settings.about')} />
       <RowGroup>

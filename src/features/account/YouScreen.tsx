@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout';
 import { ListRow, RowGroup, SectionHeader } from '@/components/ui';
+import { ImportRow } from '@/features/import';
 import { RemindersRow } from '@/features/reminders';
 import { SharingRow } from '@/features/sharing';
 import { BackupStatusCard } from '@/features/status';
@@ -36,6 +37,7 @@ export function YouScreen(): ReactElement {
       <RowGroup>
         <SubscriptionRow />
         <ExportDataRow />
+        <ImportRow />
         <ListRow
           icon="settings-outline"
           tone="neutral"

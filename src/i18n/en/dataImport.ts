@@ -13,7 +13,7 @@ export const dataImport = {
     subtitle: 'You’ll see a preview first. Nothing you’ve written here is ever replaced.',
     action: 'Choose a file',
     privacy:
-      'The file is read on this phone, and Midpath keeps no copy. It can be up to {{megabytes}} MB.',
+      'The file, up to {{megabytes}} MB, is read on this phone. Only what you import is saved to your account.',
     restoring:
       'Your history is still being restored to this phone. You can import once it’s all here.',
     sources: {
@@ -130,6 +130,7 @@ export const dataImport = {
       note: 'Notes',
       journalEntry: 'Journal entries and worksheets',
       assessment: 'Assessments',
+      skipped: 'Left out, as listed below',
       other: 'Card items, settings and the rest',
     },
     existing_one: '1 answer or item is already in Midpath, and stays as it is.',

@@ -94,7 +94,7 @@ export const today = {
       placeholder: 'hours',
       decrease: '{{label}}, half an hour less',
       increase: '{{label}}, half an hour more',
-      instruction: 'Enter up to 24 hours, such as 6.5 or 6:30.',
+      instruction: 'Enter up to 24 hours, such as {{example}} or 6:30.',
     },
     count: {
       placeholder: 'optional',

@@ -41,10 +41,15 @@ function countNames(spellings: readonly string[]): DaylioName[] {
   return [...names.values()].sort((left, right) => right.entryCount - left.entryCount);
 }
 
-/** Lists the moods and activities of `entries`, the most used first. */
+function getMoodRank({ key }: DaylioName): number {
+  const defaultKeys = Object.keys(DEFAULT_MOODS);
+  return defaultKeys.includes(key) ? defaultKeys.indexOf(key) : defaultKeys.length;
+}
+
+/** Lists the moods and activities of `entries`: Daylio's own moods from the best, then the most used names. */
 export function listDaylioNames(entries: readonly DaylioEntry[]): DaylioNames {
   return {
-    moods: countNames(entries.map(({ moodName }) => moodName)),
+    moods: countNames(entries.map(({ moodName }) => moodName)).sort((left, right) => getMoodRank(left) - getMoodRank(right) || right.entryCount - left.entryCount),
     activities: countNames(entries.flatMap(({ activities }) => activities)),
   };
 }

@@ -13,11 +13,12 @@ import { pickFields } from '../fields';
 import type { KnownItems } from '../knownItems';
 import { mapItemIds, type ExportRows } from './mapItemIds';
 import type { ExportFile } from './parseExportFile';
-import { readExportDrafts } from './readExportDrafts';
+import { readExportDrafts, type DraftCheck } from './readExportDrafts';
 import { readExportRows, type ExportContext } from './readExportRows';
 
 interface ConversionContext extends ExportContext {
   knownItems: KnownItems;
+  isJournalDraft: DraftCheck;
 }
 
 /** The fields of the user row that describe the account or the phone, and that the user did not write. */
@@ -71,7 +72,7 @@ export function convertExportFile(file: ExportFile, context: ConversionContext):
   const laterCollections = Object.entries(file.collections)
     .filter(([name]) => !COLLECTIONS.some((collection) => collection === name))
     .filter(([, value]) => Array.isArray(value) && value.length > 0);
-  const drafts = readExportDrafts(file.drafts);
+  const drafts = readExportDrafts(file.drafts, context.isJournalDraft);
 
   return {
     items: [...convertRows(mapItemIds(rows as ExportRows, context.knownItems)), ...drafts.items],

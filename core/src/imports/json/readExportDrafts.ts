@@ -1,14 +1,16 @@
-import { array, number, object, string, type AnySchema } from 'yup';
+import { array, mixed, number, object, string, type AnySchema } from 'yup';
 import { localDateField } from '../../rows/fields';
 import type { ImportContent } from '../content';
 
+export type DraftCheck = (value: unknown) => boolean;
+
 /** Returns the shape of each kind of draft that holds the user's writing, by the first part of its key. */
-function buildDraftSchemas(): Map<string, AnySchema> {
+function buildDraftSchemas(isJournalDraft: DraftCheck): Map<string, AnySchema> {
   const text = string().defined();
   const answers = array(number().required()).required();
   const callNotes = { situation: string(), skillsTried: string(), request: string() };
   return new Map<string, AnySchema>([
-    ['journalDrafts', object({ date: localDateField })],
+    ['journalDrafts', mixed().test(isJournalDraft)],
     ['noteDrafts', object({ text, baseNote: text })],
     ['coachingCallNotes', object({ editDate: localDateField, ...callNotes })],
     ['assessmentDrafts', object({ startDate: localDateField, answers })],
@@ -16,8 +18,11 @@ function buildDraftSchemas(): Map<string, AnySchema> {
 }
 
 /** Returns the exported drafts that a screen can open. The state of onboarding or of the player is not writing. */
-export function readExportDrafts(drafts: Record<string, unknown>): ImportContent {
-  const schemas = buildDraftSchemas();
+export function readExportDrafts(
+  drafts: Record<string, unknown>,
+  isJournalDraft: DraftCheck,
+): ImportContent {
+  const schemas = buildDraftSchemas(isJournalDraft);
   const content: ImportContent = { items: [], skippedItems: [] };
   for (const [key, value] of Object.entries(drafts)) {
     const schema = schemas.get(key.replace(/\/.*/, ''));

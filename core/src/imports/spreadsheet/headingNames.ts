@@ -1,3 +1,4 @@
+import { memoizeByCell } from '../csv/cells';
 import { normalizeHeading } from '../csv/header';
 import { capitalizeName } from '../newItems';
 import type { SpreadsheetColumn } from './columns';
@@ -33,12 +34,12 @@ function removeAnswerWords(heading: string): string {
 }
 
 /** Returns what two names of one item have in common: "selfharm" for "Urge to self-harm (0–5)". */
-export function getNameKey(name: string): string {
-  return normalizeHeading(removeAnswerWords(name))
+export const getNameKey = memoizeByCell((name) =>
+  normalizeHeading(removeAnswerWords(name))
     .replace(FILLER_WORD_PATTERN, '')
     .replace(/&/g, 'and')
-    .replace(/ /g, '');
-}
+    .replace(/ /g, ''),
+);
 
 /** Returns the name of a new item for `column`: "Gambling" for "Gambling urge (0–5)". */
 export function getColumnName({ heading, index }: SpreadsheetColumn): string {

@@ -68,7 +68,7 @@ function PlanDetails({ plan }: { plan: ImportPlan }): ReactElement {
         />
       ) : (
         <>
-          <SummaryCard items={items} />
+          <SummaryCard items={items} skippedItems={skippedItems} />
           <SharingNotice items={items} />
           {remarks.length > 0 && (
             <Notice

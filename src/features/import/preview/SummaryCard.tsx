@@ -1,4 +1,4 @@
-import { IMPORT_COUNT_KINDS, summarizeImport, type ImportItem } from '@midpath/core';
+import { IMPORT_COUNT_KINDS, summarizeImport, type ImportContent } from '@midpath/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, HStack, Separator, Text, VStack } from '@/components/ui';
@@ -7,10 +7,12 @@ import { MoodBars } from './MoodBars';
 
 const MIN_CHART_MOOD_COUNT = 7;
 
-export function SummaryCard({ items }: { items: readonly ImportItem[] }): ReactElement {
+export function SummaryCard({ items, skippedItems }: ImportContent): ReactElement {
   const { t } = useTranslation('dataImport');
   const { cardCount, moods, dateRange, counts } = useMemo(() => summarizeImport(items), [items]);
   const rangeDates = dateRange ? [...new Set([dateRange.startDate, dateRange.endDate])] : [];
+  const totals = { ...counts, skipped: skippedItems.length };
+  const kinds = [...IMPORT_COUNT_KINDS, 'skipped' as const].filter((kind) => totals[kind] > 0);
   const figure = cardCount > 0 ? cardCount : items.length;
 
   return (
@@ -31,8 +33,8 @@ export function SummaryCard({ items }: { items: readonly ImportItem[] }): ReactE
       )}
       <Separator />
       <VStack gap="sm">
-        {IMPORT_COUNT_KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
-          const [label, total] = [t(`preview.counts.${kind}`), formatCount(counts[kind])];
+        {kinds.map((kind) => {
+          const [label, total] = [t(`preview.counts.${kind}`), formatCount(totals[kind])];
           return (
             <HStack
               key={kind}

@@ -1,5 +1,6 @@
 import { convertExportFile, listKnownItems } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
+import { isJournalDraft } from '@/features/journal';
 import { useAccount, useAppStore } from '@/store';
 import { ASSESSMENTS } from '@content/assessmentCatalogue';
 import { BUILT_IN_ITEMS, createAccountReader } from '../job/accountContext';
@@ -32,7 +33,12 @@ export function FileSteps({
       steps={[]}
       hasChanges={false}
       buildContent={() =>
-        convertExportFile(source.file, { uid: account.uid, assessments: ASSESSMENTS, knownItems })
+        convertExportFile(source.file, {
+          uid: account.uid,
+          assessments: ASSESSMENTS,
+          isJournalDraft,
+          knownItems,
+        })
       }
       {...fileProps}
     />

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { FieldError, HStack, IconButton, TextField, VStack } from '@/components/ui';
+import { formatNumber } from '@/i18n';
 import { createStyleHook, fontFamilies, sizes, spacing, useIsLargeText } from '@/theme';
 import { AnswerRow } from './AnswerRow';
 import { useReportInvalidField } from './InvalidFields';
@@ -127,7 +128,9 @@ export function StepperRow(props: StepperRowProps): ReactElement {
       </AnswerRow>
       {showsError && (
         <FieldError
-          message={t('stepper.notSaved', { instruction: t(`stepper.${quantity}.instruction`) })}
+          message={t('stepper.notSaved', {
+            instruction: t(`stepper.${quantity}.instruction`, { example: formatNumber(6.5) }),
+          })}
         />
       )}
     </VStack>
