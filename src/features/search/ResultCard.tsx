@@ -17,7 +17,7 @@ export type ResultDocument = SavedDocument | DraftDocument;
 
 const APPEARANCES = {
   ...CATEGORY_APPEARANCES,
-  note: { icon: 'today-outline', tone: 'emotion' },
+  note: { icon: 'today-outline', tone: 'info' },
   draft: { icon: 'pencil-outline', tone: 'neutral' },
 } as const;
 

@@ -84,6 +84,9 @@ export const dataImport = {
     },
     units: { toggle: 'Yes or no', minutes: 'Minutes', hours: 'Hours' },
     matches: {
+      date: 'The card’s day',
+      mood: 'The day’s mood',
+      note: 'The card’s note',
       target: 'Target: {{label}}',
       acted: 'Acted: {{label}}',
       count: 'Times acted: {{label}}',
@@ -168,8 +171,8 @@ export const dataImport = {
   result: {
     title: 'Your history is here',
     message_zero: 'Everything in the preview is now in Midpath.',
-    message_one: '1 day is now in your calendar and your search.',
-    message_other: '{{total}} days are now in your calendar and your search.',
+    message_one: '1 day is now in your calendar.',
+    message_other: '{{total}} days are now in your calendar.',
     undoTitle: 'You can change your mind',
     backup: {
       done: { title: 'Backed up', subtitle: 'It’s on this phone and in your account.' },

@@ -49,7 +49,9 @@ function getMoodRank({ key }: DaylioName): number {
 /** Lists the moods and activities of `entries`: Daylio's own moods from the best, then the most used names. */
 export function listDaylioNames(entries: readonly DaylioEntry[]): DaylioNames {
   return {
-    moods: countNames(entries.map(({ moodName }) => moodName)).sort((left, right) => getMoodRank(left) - getMoodRank(right) || right.entryCount - left.entryCount),
+    moods: countNames(entries.map(({ moodName }) => moodName)).sort(
+      (left, right) => getMoodRank(left) - getMoodRank(right) || right.entryCount - left.entryCount,
+    ),
     activities: countNames(entries.flatMap(({ activities }) => activities)),
   };
 }

@@ -15,11 +15,13 @@ export type RatingConversion =
   /** Yes, or any number above 0, becomes the skill rating `rating`. */
   | { type: 'tick'; rating: number };
 
+/** `uncertain` columns fit 0 to 5, in a sheet where others do not. */
+const QUESTION_CAUSES = ['stated', 'observed', 'uncertain', 'skill'] as const;
+
 /** One question for all the columns that appear to share a scale. */
 export interface ScaleQuestion {
   key: string;
-  /** `uncertain` columns fit 0 to 5, in a sheet where others do not. */
-  cause: 'stated' | 'observed' | 'uncertain' | 'skill';
+  cause: (typeof QUESTION_CAUSES)[number];
   columns: SpreadsheetColumn[];
   options: RatingConversion[];
 }
@@ -60,11 +62,14 @@ function listOptions(
   cause: ScaleQuestion['cause'],
   columns: readonly SpreadsheetColumn[],
 ): RatingConversion[] {
+  const unchanged = { type: 'unchanged' } as const;
   // The skill scale is categorical, so no other scale maps onto it.
-  if (cause === 'skill') return USED_SKILL_RATINGS.map((rating) => ({ type: 'tick', rating }));
+  if (cause === 'skill')
+    return [...USED_SKILL_RATINGS.map((rating) => ({ type: 'tick' as const, rating })), unchanged];
   const statedRange = columns[0]?.statedRange;
   const scales = statedRange ? [statedRange] : listFittingScales(columns);
-  return scales.map((scale) => ({ type: 'linear', ...scale }));
+  const options = scales.map((scale) => ({ type: 'linear' as const, ...scale }));
+  return cause === 'uncertain' ? [unchanged, ...options] : [...options, unchanged];
 }
 
 /** Returns what to ask about the columns that are not, or may not be, on Midpath's scales. */
@@ -72,21 +77,20 @@ export function listScaleQuestions(matchedColumns: readonly MatchedColumn[]): Sc
   const isSheetOnOtherScale = matchedColumns.some(
     (matchedColumn) => matchedColumn.match.role !== 'skill' && getCause(matchedColumn, false),
   );
-  const askedColumns = matchedColumns.flatMap((matchedColumn) => {
-    const cause = getCause(matchedColumn, isSheetOnOtherScale);
-    const { column } = matchedColumn;
-    const key = cause === 'stated' ? JSON.stringify(column.statedRange) : cause;
-    return cause && key ? [{ key, cause, column }] : [];
-  });
-  return [...groupByKey(askedColumns, ({ key }) => key).values()].flatMap((group) => {
-    const columns = group.map(({ column }) => column);
-    return group.slice(0, 1).map(({ cause }) => ({
+  return QUESTION_CAUSES.flatMap((cause) => {
+    const groups = groupByKey(
+      matchedColumns.filter(
+        (matchedColumn) => getCause(matchedColumn, isSheetOnOtherScale) === cause,
+      ),
+      // A sheet often rates mood on a scale of its own.
+      ({ column, match }) => JSON.stringify(column.statedRange ?? match.role),
+    );
+    return Array.from(groups.values(), (group) => {
+      const columns = group.map(({ column }) => column);
       // An answer applies only to the columns that it was given for.
-      key: `${cause}:${columns.map(({ index }) => index).join()}`,
-      cause,
-      columns,
-      options: [...listOptions(cause, columns), { type: 'unchanged' as const }],
-    }));
+      const key = `${cause}:${columns.map(({ index }) => index).join()}`;
+      return { key, cause, columns, options: listOptions(cause, columns) };
+    });
   });
 }
 

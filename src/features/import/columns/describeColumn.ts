@@ -24,7 +24,7 @@ export function describeMatch(match: ColumnMatch): { text: string; icon: IconNam
     case 'count':
       return {
         text: t(`matches.${match.role}`, { label: match.target.label }),
-        icon: match.role === 'target' ? 'pulse-outline' : 'flag-outline',
+        icon: match.role === 'target' ? 'speedometer-outline' : 'flag-outline',
         tone: TARGET_GROUP_TONES[getTargetGroup(match.target)],
       };
     case 'skill':
@@ -40,11 +40,11 @@ export function describeMatch(match: ColumnMatch): { text: string; icon: IconNam
         tone: 'info',
       };
     case 'mood':
-      return { text: t('roles.mood'), icon: 'happy-outline', tone: 'info' };
+      return { text: t('matches.mood'), icon: 'happy-outline', tone: 'info' };
     case 'date':
-      return { text: t('roles.date'), icon: 'calendar-outline', tone: 'info' };
+      return { text: t('matches.date'), icon: 'calendar-outline', tone: 'info' };
     case 'note':
-      return { text: t('roles.note'), icon: 'document-text-outline', tone: 'info' };
+      return { text: t('matches.note'), icon: 'document-text-outline', tone: 'info' };
     case 'ignored':
       return { text: t('roles.ignored'), icon: 'remove-outline', tone: 'neutral' };
   }

@@ -1,4 +1,5 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks';
 import { isRecordActive } from './ImportStorage';
@@ -9,6 +10,7 @@ export function ImportResumer(): null {
   const { t } = useTranslation('dataImport');
   const job = useImportJob();
   const showToast = useToast();
+  const navigationContainer = useContext(NavigationContainerRefContext);
   const isPaused = useSyncExternalStore(job.subscribe, () => {
     const { hasFailed, records = [] } = job.getState();
     return hasFailed && records.some(isRecordActive);
@@ -16,7 +18,8 @@ export function ImportResumer(): null {
 
   useEffect(() => void job.resumeWork(), [job]);
   useEffect(() => {
-    if (isPaused) showToast({ message: t('progress.pausedToast') });
-  }, [isPaused, showToast, t]);
+    if (isPaused && navigationContainer?.getCurrentRoute()?.name !== 'Import')
+      showToast({ message: t('progress.pausedToast') });
+  }, [isPaused, navigationContainer, showToast, t]);
   return null;
 }
