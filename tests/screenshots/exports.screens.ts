@@ -19,6 +19,12 @@ test('the export screens', async ({ app }) => {
   await expect(app.getControl('Export JSON')).toBeEnabled();
   await app.captureScreen('export-data');
 
+  await app.setOnline(false);
+  await app.pressControl('Export JSON');
+  await app.captureScreen('export-stale');
+  await app.pressControl('Cancel');
+  await app.setOnline(true);
+
   await app.navigateTo('ExportPdf');
   await app.captureScreen('export-pdf');
   await app.pressControl('Back');

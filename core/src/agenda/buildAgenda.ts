@@ -1,7 +1,7 @@
-import { isSkillHelpful } from '../card/ratings';
+import { isSkillHelpful, isStrongRating } from '../card/ratings';
 import type { HomeworkItem } from '../homework/schemas';
 import type { CardTable, RecordedActivity } from '../week/cardTable';
-import { isStrongUrge, listUrgeSeries } from '../week/targetSeries';
+import { listUrgeSeries } from '../week/targetSeries';
 import { getRangeOfDates } from '../week/weeks';
 import { listTargetLines, type AgendaRank, type AgendaTargetLine } from './targetLines';
 
@@ -75,7 +75,7 @@ function listMissedMedicationLines({
 function summarizeSuccesses({ week, homeworkItems = [] }: AgendaInput): WeekSuccesses {
   return {
     resistedUrgeCount: listUrgeSeries(week).flatMap(({ ratings, acted }) =>
-      ratings.filter((rating, dayIndex) => isStrongUrge(rating) && acted[dayIndex] === false),
+      ratings.filter((rating, dayIndex) => isStrongRating(rating) && acted[dayIndex] === false),
     ).length,
     helpfulSkills: week.skills
       .map(({ label, ratings }) => ({ label, dayCount: ratings.filter(isSkillHelpful).length }))

@@ -1,4 +1,5 @@
 import type { TargetItem } from '../card/edits';
+import { MIN_STRONG_RATING } from '../card/ratings';
 import { pickTargetDetails, type TargetDetails } from '../card/schemas';
 import { getTargetGroup } from '../card/targetGroups';
 import {
@@ -7,7 +8,7 @@ import {
   type DailyValues,
   type TargetSeries,
 } from '../week/cardTable';
-import { computeActedTotal, MIN_STRONG_URGE_RATING } from '../week/targetSeries';
+import { computeActedTotal } from '../week/targetSeries';
 
 /** DBT's target hierarchy, in the order in which a therapist reads it. */
 export const AGENDA_RANKS = ['lifeThreatening', 'therapyInterfering', 'qualityOfLife'] as const;
@@ -17,7 +18,7 @@ export type AgendaRank = (typeof AGENDA_RANKS)[number];
 export const MIN_LISTED_RATINGS: Record<AgendaRank, number> = {
   lifeThreatening: 3,
   therapyInterfering: 3,
-  qualityOfLife: MIN_STRONG_URGE_RATING,
+  qualityOfLife: MIN_STRONG_RATING,
 };
 
 /** A life-threatening target is also listed when its highest rating is this far above last week's. */

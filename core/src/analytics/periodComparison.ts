@@ -1,6 +1,6 @@
-import { isSkillHelpful } from '../card/ratings';
+import { isSkillHelpful, isStrongRating } from '../card/ratings';
 import type { CardTable, DailyValues, RecordedTarget } from '../week/cardTable';
-import { isStrongUrge, listUrgeSeries } from '../week/targetSeries';
+import { listUrgeSeries } from '../week/targetSeries';
 import { computeMean } from './statistics';
 
 export const COMPARED_PERIOD_DAY_COUNT = 28;
@@ -71,7 +71,7 @@ function listMeasures(table: CardTable): Measure[] {
       {
         measure: 'strongUrge',
         target,
-        values: target.ratings.map((rating) => (rating === null ? null : isStrongUrge(rating))),
+        values: target.ratings.map((rating) => (rating === null ? null : isStrongRating(rating))),
       },
     ]),
     { measure: 'helpfulSkill', target: null, values: helpedDays },

@@ -1,6 +1,6 @@
-import { isSkillHelpful, isSkillUsed } from '../card/ratings';
+import { isSkillHelpful, isSkillUsed, isStrongRating } from '../card/ratings';
 import type { CardTable, RecordedSkill } from '../week/cardTable';
-import { isStrongUrge, listUrgeSeries } from '../week/targetSeries';
+import { listUrgeSeries } from '../week/targetSeries';
 
 export interface StrongUrgeDays {
   dayCount: number;
@@ -12,7 +12,7 @@ export interface StrongUrgeDays {
 export function summarizeStrongUrgeDays(table: CardTable): StrongUrgeDays {
   const urges = listUrgeSeries(table);
   const dayIndexes = [...table.dates.keys()].filter((dayIndex) =>
-    urges.some(({ ratings }) => isStrongUrge(ratings[dayIndex] ?? null)),
+    urges.some(({ ratings }) => isStrongRating(ratings[dayIndex] ?? null)),
   );
   const skills = table.skills.map(({ ratings, ...skill }) => {
     const dayRatings = dayIndexes.map((dayIndex) => ratings[dayIndex] ?? null);

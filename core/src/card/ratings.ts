@@ -14,9 +14,11 @@ export function mergeSkillRating(storedRating: number | null, voiceRating: numbe
   return Math.max(storedRating ?? voiceRating, voiceRating);
 }
 
+export const MIN_STRONG_RATING = 4;
+
 /** True for a target rating of 4 or 5. */
 export function isStrongRating(rating: number | null): boolean {
-  return rating !== null && rating >= 4;
+  return rating !== null && rating >= MIN_STRONG_RATING;
 }
 
 export function shouldOfferCrisisHelp(

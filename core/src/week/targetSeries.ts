@@ -1,12 +1,6 @@
 import { getTargetGroup } from '../card/targetGroups';
 import type { CardTable, TargetSeries } from './cardTable';
 
-export const MIN_STRONG_URGE_RATING = 4;
-
-export function isStrongUrge(rating: number | null): boolean {
-  return rating !== null && rating >= MIN_STRONG_URGE_RATING;
-}
-
 export function listUrgeSeries({ targets }: CardTable): TargetSeries[] {
   return targets.filter((target) => getTargetGroup(target) === 'urges');
 }

@@ -10,6 +10,7 @@ export const week = {
   nextWeek: 'Next week',
   exportPdf: 'Export PDF',
   urgeLabel: '{{label}} urge',
+  verbUrgeLabel: 'Urge to {{action}}',
   sections: {
     urges: 'Urges',
     emotions: 'Emotions',

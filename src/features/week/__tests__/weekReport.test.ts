@@ -35,7 +35,7 @@ describe('the agenda', () => {
     ).toEqual([
       'Suicide urge reached 5 | Friday · didn’t act · not rated last week',
       'Self-harm | Acted on Thursday | reached 4 · not rated last week',
-      'Quit therapy urge reached 4 | Friday · not rated last week',
+      'Urge to quit therapy reached 4 | Friday · not rated last week',
       'Alcohol or drugs | Acted on Wednesday (3 in all) | reached 5 · not rated last week',
     ]);
   });
