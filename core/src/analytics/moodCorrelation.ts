@@ -28,11 +28,12 @@ export function computeMoodCorrelation(
 ): MoodCorrelation | null {
   const pairedMoods: number[] = [];
   const pairedValues: number[] = [];
-  moods.forEach((mood, dayIndex) => {
-    if (mood === null) return;
+  for (let dayIndex = 0; dayIndex < moods.length; dayIndex += 1) {
+    const mood = moods[dayIndex] ?? null;
+    if (mood === null) continue;
     pairedMoods.push(mood);
     pairedValues.push(values[dayIndex] ?? 0);
-  });
+  }
   if (pairedMoods.length < MIN_PAIRED_DAY_COUNT) return null;
 
   const coefficient = computePearsonCorrelation(pairedValues, pairedMoods);

@@ -9,10 +9,15 @@ function listDeviations(values: readonly number[]): number[] {
 }
 
 function sumLaggedProducts(deviations: readonly number[], lag: number): number {
+  const { length } = deviations;
   let sum = 0;
-  for (let index = lag; index < deviations.length; index += 1)
+  for (let index = lag; index < length; index += 1)
     sum += (deviations[index] as number) * (deviations[index - lag] as number);
   return sum;
+}
+
+function sumSquaredDeviations(values: readonly number[]): number {
+  return sumLaggedProducts(listDeviations(values), 0);
 }
 
 /** Returns the two-sided p-value of Student's t, by Abramowitz and Stegun 26.7.3 and 26.7.4. */
@@ -41,8 +46,8 @@ export function computeMeanDifferencePValue(
   varianceInflation = 1,
 ): number {
   const [firstCount, secondCount] = [firstValues.length, secondValues.length];
-  const firstSquares = sumLaggedProducts(listDeviations(firstValues), 0);
-  const secondSquares = sumLaggedProducts(listDeviations(secondValues), 0);
+  const firstSquares = sumSquaredDeviations(firstValues);
+  const secondSquares = sumSquaredDeviations(secondValues);
   const welchVariance =
     firstSquares / (firstCount - 1) / firstCount + secondSquares / (secondCount - 1) / secondCount;
   const pooledVariance =

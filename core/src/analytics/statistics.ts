@@ -15,7 +15,10 @@ export interface RatingStatistics {
 }
 
 export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+  // On Hermes, a callback per element costs more than the arithmetic.
+  let sum = 0;
+  for (let index = 0; index < values.length; index += 1) sum += values[index] as number;
+  return sum;
 }
 
 export function computeMean(values: readonly number[]): number {
