@@ -8,6 +8,7 @@ import { AgendaLink } from '@/features/week';
 import { useAppNavigation, useEveningDate, useRefresh, useToday } from '@/hooks';
 import { formatDate, i18n } from '@/i18n';
 import { useAccount } from '@/store';
+import { spacing } from '@/theme';
 import { CalendarSheet } from './CalendarSheet';
 import { CardEditor } from './CardEditor';
 import { CardOverline } from './CardOverline';
@@ -65,6 +66,7 @@ export function TodayScreen({ route }: { route: { params?: TodayTabParams } }): 
             isCompact
             icon="compass-outline"
             label={t('rightNow:name')}
+style={{ gap: spacing.xs, paddingHorizontal: spacing.md }}
             onPress={() => navigation.navigate('RightNow')}
           />
           <NextHomeworkRow />

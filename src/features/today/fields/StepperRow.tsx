@@ -107,7 +107,7 @@ export function StepperRow(props: StepperRowProps): ReactElement {
   return (
     <VStack gap="xs">
       <AnswerRow label={title} caption={caption}>
-        <HStack>
+        <HStack gap="xs">
           {renderStepButton(-1)}
           <TextField
             ref={inputRef}
@@ -140,6 +140,8 @@ export function StepperRow(props: StepperRowProps): ReactElement {
 const useStyles = createStyleHook(() => ({
   button: { height: sizes.chip },
   input: {
+    // What the buttons leave of a card at 320 points.
+    maxWidth: 158,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
     paddingVertical: 0,
