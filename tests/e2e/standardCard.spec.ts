@@ -56,6 +56,17 @@ test('the standard card with eight skills ends within two screens', async ({ app
   expect(lastChip.y + lastChip.height).toBeLessThanOrEqual(tabBar.y + scrollingHeight);
 });
 
+test('the save summary opens the missed day at the top', async ({ app }) => {
+  await app.signIn(ACCOUNT);
+  await app.pressControl('Mood 3, Okay', 'radio');
+  await app.pressControl('Save card');
+
+  await app.pressControl(/^Fill in /);
+
+  await expect(app.getControl('Mood 3, Okay', 'radio')).not.toBeChecked();
+  await expect(app.getControl('Mood 3, Okay', 'radio')).toBeInViewport();
+});
+
 const SAFETY_TARGETS = Array.from({ length: 20 }, (_, index) => ({
   id: `target-${index + 1}`,
   label: `Target ${index + 1}`,

@@ -66,7 +66,7 @@ export function TodayScreen({ route }: { route: { params?: TodayTabParams } }): 
             isCompact
             icon="compass-outline"
             label={t('rightNow:name')}
-style={{ gap: spacing.xs, paddingHorizontal: spacing.md }}
+            style={{ gap: spacing.xs, paddingHorizontal: spacing.md }}
             onPress={() => navigation.navigate('RightNow')}
           />
           <NextHomeworkRow />
