@@ -7,6 +7,9 @@ const ACCOUNT = {
   historyDayCount: 1,
 };
 
+// Between midnight and 04:00 Today has one more row, so these run in a zone where it is daytime.
+test.use({ timezoneId: new Date().getUTCHours() < 12 ? 'Asia/Tokyo' : 'America/Sao_Paulo' });
+
 test('an evening on the standard card takes at most 16 taps', async ({ app, page }) => {
   const { uid, today } = await app.signIn(ACCOUNT);
   await page.evaluate(() => {
