@@ -1,7 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const optimizeMetroConfig = require('../scripts/support/optimizeMetroConfig');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
-module.exports = config;
+module.exports = optimizeMetroConfig(config);
