@@ -8,7 +8,12 @@ export interface CollectionRow {
 }
 
 /** Rows with long text get a key each, so that no value nears Android's 2 MB limit. */
-const KEY_PER_ROW_COLLECTIONS: CollectionName[] = ['journalEntries', 'skills', 'crisisItems'];
+const KEY_PER_ROW_COLLECTIONS: CollectionName[] = [
+  'journalEntries',
+  'skills',
+  'crisisItems',
+  'unmergedTexts',
+];
 
 function getShardKey({ collection, row }: CollectionRow): string {
   const partitionKey = `${collection}/${getPartition(collection, row)}`;

@@ -36,7 +36,7 @@ export function StackScreen({
   const navigation = useAppNavigation();
   return (
     <Background>
-      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
+      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
         {backIcon && (
           <IconButton
             icon={backIcon}

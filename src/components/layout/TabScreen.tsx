@@ -20,7 +20,7 @@ export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenPr
   const heading = <ScreenTitle title={title} overline={overline} />;
   return (
     <Background>
-      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
+      <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
         <VStack fill>{!isTitleBelowHeader && heading}</VStack>
         {action}
         <CrisisButton />
