@@ -16,7 +16,8 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   defaultNS: 'common',
-  resources: { en: { ...en } },
+  // The namespace object is passed as it is, so each file is evaluated at its first use.
+  resources: { en },
   initAsync: false,
   // React Native renders text as text. Code that builds HTML escapes it there.
   interpolation: { escapeValue: false },
