@@ -81,6 +81,18 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    files: ['src/**', 'content/**', 'core/src/*/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportAllDeclaration[exportKind="value"]',
+          message: 'List the exports by name: `export *` evaluates its module at once.',
+        },
+      ],
+    },
+  },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   restrictImports(['index.ts', 'src/**', 'functions/src/**', 'content/**'], []),
   restrictImports(['src/App.tsx', 'src/navigation/**'], [FEATURE_INTERNAL_IMPORTS]),

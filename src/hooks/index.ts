@@ -1,23 +1,29 @@
-export * from './useAnnouncement';
-export * from './useAppNavigation';
-export * from './useCardDate';
-export * from './useClockValue';
-export * from './useCloseScreen';
-export * from './useConfigurationRows';
-export * from './useDeleteRow';
-export * from './useHardwareBack';
-export * from './useHomework';
-export * from './useLeaveGuard';
-export * from './useLifecycle';
-export * from './usePaidFeature';
-export * from './useRefresh';
-export * from './useRequest';
-export * from './useRowEditor';
-export * from './useSaveAnswer';
-export * from './useSaveEdits';
-export * from './useServerChange';
-export * from './useSkillsById';
-export * from './useSubscription';
-export * from './useSystemPrompt';
-export * from './useToast';
-export * from './useWeekRange';
+export { useAnnouncement } from './useAnnouncement';
+export {
+  SLIDE_UP_OPTIONS,
+  useAppNavigation,
+  type AppRoutes,
+  type ScreenDefinitions,
+  type ScreenProps,
+} from './useAppNavigation';
+export { useCardDate, useEveningDate } from './useCardDate';
+export { useClockValue, useToday } from './useClockValue';
+export { useCloseScreen } from './useCloseScreen';
+export { useConfigurationRows } from './useConfigurationRows';
+export { useDeleteRow } from './useDeleteRow';
+export { useHardwareBack } from './useHardwareBack';
+export { useHomework } from './useHomework';
+export { useLeaveGuard } from './useLeaveGuard';
+export { useLifecycle } from './useLifecycle';
+export { usePaidFeature } from './usePaidFeature';
+export { usePolling, useRefresh } from './useRefresh';
+export { useRequest, type Request } from './useRequest';
+export { useRowEditor, type RowEditor } from './useRowEditor';
+export { useSaveAnswer } from './useSaveAnswer';
+export { useSaveEdits } from './useSaveEdits';
+export { useServerChange } from './useServerChange';
+export { useSkillsById } from './useSkillsById';
+export { useSubscription } from './useSubscription';
+export { useSystemPrompt } from './useSystemPrompt';
+export { ToastContext, useToast, type ToastOptions } from './useToast';
+export { useLastWeekday, useWeekRange } from './useWeekRange';

@@ -1,5 +1,20 @@
-export * from './format';
-export * from './formatAnswers';
-export * from './formatUrgeLabel';
+export {
+  describeDay,
+  formatCount,
+  formatDate,
+  formatDateRange,
+  formatDateWithContext,
+  formatNumber,
+  formatTime,
+  formatWeekday,
+  getFirstWeekday,
+  getMoodLabel,
+  getRequestErrorMessage,
+  getSkillRatingLabel,
+  listWeekdays,
+  WEEKDAYS,
+} from './format';
+export { formatActedAnswer, formatActivityValue } from './formatAnswers';
+export { formatUrgeLabel } from './formatUrgeLabel';
 export { i18n } from './i18n';
 export { applyLocale, getRegionalFormat } from './regionalFormat';

@@ -1,12 +1,39 @@
-export * from './cardSelectors';
-export * from './cardTables';
+export { selectCard, selectDeletedCard, selectNote, selectOpenCardDate } from './cardSelectors';
+export {
+  buildDisplayTable,
+  CONFIGURATION_COLLECTIONS,
+  selectConfigurationRows,
+  type ConfigurationRows,
+} from './cardTables';
 export { createAppStore, type AppStore, type RootState } from './createAppStore';
-export * from './draftHooks';
-export * from './hooks';
-export * from './Load';
-export * from './noteDrafts';
+export { useDraft, useDrafts, type Draft } from './draftHooks';
+export {
+  SessionContext,
+  useAccount,
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useIsOnline,
+  useOptionalAccount,
+  useSessionManager,
+} from './hooks';
+export { combineLoads, type Load } from './Load';
+export {
+  commitNoteDraft,
+  commitStoredNoteDrafts,
+  getNoteDraftKey,
+  NOTE_DRAFT_SCOPE,
+  setNoteDraft,
+} from './noteDrafts';
 export { updatePreferences, type Preferences } from './preferencesSlice';
-export * from './rowHooks';
-export * from './rowSelectors';
+export {
+  useCardsInRange,
+  useRangeLoad,
+  useRow,
+  useRows,
+  useRowsInRange,
+  useUser,
+} from './rowHooks';
+export { selectRow, selectRowsInRange, selectUser, type RowsByCollection } from './rowSelectors';
 export { SessionManager } from './SessionManager';
 export { selectLockDelayMs, updateSession } from './sessionSlice';

@@ -1,3 +1,17 @@
-export * from './callables';
-export * from './schemas';
-export * from './signIn';
+export type * from './callables';
+export {
+  buildNewUserFields,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_STARTER_ITEM_COUNT,
+  userSchema,
+  type User,
+} from './schemas';
+export {
+  emailField,
+  extractSignInCode,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
+  SIGN_IN_RESEND_INTERVAL_MS,
+  signInCodeRequestSchema,
+  signInCodeVerificationSchema,
+} from './signIn';

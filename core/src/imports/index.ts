@@ -11,20 +11,59 @@ export {
   MAX_CSV_ROW_COUNT,
   type CsvTable,
 } from './csv/table';
-export * from './daylio/convertDaylioEntries';
-export * from './daylio/names';
-export * from './daylio/parseDaylioCsv';
-export * from './groupByKey';
-export * from './ImportFileError';
-export * from './json/convertExportFile';
+export { convertDaylioEntries } from './daylio/convertDaylioEntries';
+export {
+  listDaylioNames,
+  suggestDaylioChoices,
+  type DaylioChoices,
+  type DaylioName,
+  type DaylioNames,
+} from './daylio/names';
+export {
+  findDaylioColumn,
+  isDaylioTable,
+  parseDaylioCsv,
+  readDaylioEntries,
+  type DaylioEntries,
+  type DaylioEntry,
+} from './daylio/parseDaylioCsv';
+export { groupByKey } from './groupByKey';
+export { ImportFileError, type ImportFileErrorReason } from './ImportFileError';
+export { convertExportFile } from './json/convertExportFile';
 export type { ExportFile } from './json/parseExportFile';
-export * from './knownItems';
-export * from './newItems';
-export * from './plan/batches';
-export * from './plan/importEdits';
+export {
+  findKnownItem,
+  listKnownItems,
+  type BuiltInItems,
+  type KnownItem,
+  type KnownItems,
+} from './knownItems';
+export {
+  acceptsSourceUnit,
+  buildNewActivity,
+  buildNewSkill,
+  buildNewTarget,
+  capitalizeName,
+  deriveImportId,
+  type SourceUnit,
+} from './newItems';
+export { splitImportBatches } from './plan/batches';
+export { buildImportEdits, buildUndoEdits } from './plan/importEdits';
 export { planImport, type ImportPlan } from './plan/planImport';
-export * from './plan/summary';
-export * from './readImportFile';
+export {
+  countSharedDays,
+  IMPORT_COUNT_KINDS,
+  summarizeImport,
+  type ImportCountKind,
+  type ImportSummary,
+} from './plan/summary';
+export {
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_MEGABYTES,
+  readImportFile,
+  readImportText,
+  type ImportSource,
+} from './readImportFile';
 export type {
   ColumnMatch,
   ColumnRole,
@@ -32,12 +71,23 @@ export type {
   Spreadsheet,
   SpreadsheetColumn,
 } from './spreadsheet/columns';
-export * from './spreadsheet/convertSpreadsheet';
-export * from './spreadsheet/editMatches';
+export { convertSpreadsheet, type SpreadsheetChoices } from './spreadsheet/convertSpreadsheet';
+export {
+  findMatchProblem,
+  getDateIndex,
+  getMatchItem,
+  listItemMatches,
+  replaceColumnMatch,
+} from './spreadsheet/editMatches';
 export {
   listScaleQuestions,
   scaleRating,
   type RatingConversion,
   type ScaleQuestion,
 } from './spreadsheet/scales';
-export * from './spreadsheet/suggestMatches';
+export {
+  buildActivityMatch,
+  buildColumnMatch,
+  buildColumnTarget,
+  suggestColumnMatches,
+} from './spreadsheet/suggestMatches';

@@ -1,3 +1,8 @@
-export * from './ratingRaises';
-export * from './subjects';
-export * from './suggestSkills';
+export { buildRaiseEdits, buildRaiseUndoEdits, type RatingRaise } from './ratingRaises';
+export { listTargetSubjects, type RightNowSubject } from './subjects';
+export {
+  suggestSkills,
+  type RightNowOption,
+  type RightNowRequest,
+  type RightNowRule,
+} from './suggestSkills';

@@ -1,6 +1,67 @@
-export * from './collections';
-export * from './defaults';
-export * from './edits';
-export * from './fields';
-export * from './row';
-export * from './support';
+export {
+  CARD_COLLECTIONS,
+  CARD_ITEM_COLLECTIONS,
+  COLLECTIONS,
+  DATED_COLLECTIONS,
+  EDITABLE_COLLECTIONS,
+  getCollectionPath,
+  getRowKey,
+  getRowPath,
+  isCardCollection,
+  isConfigurationCollection,
+  isDatedCollection,
+  PULL_ONLY_COLLECTIONS,
+  ROW_SCHEMAS,
+  type CardCollection,
+  type CollectionName,
+  type DatedCollection,
+  type EditableCollection,
+  type Row,
+  type RowFields,
+  type UndatedCollection,
+} from './collections';
+export { applyFieldDefaults, OPTIONAL_FIELD_DEFAULTS, type OptionalField } from './defaults';
+export {
+  buildCreateEdit,
+  buildDeleteEdit,
+  buildFormEdit,
+  buildReorderEdits,
+  buildRestoreEdit,
+  buildUpdateEdit,
+  buildUpsertEdit,
+  pickChangedFields,
+  type RowEdit,
+} from './edits';
+export {
+  copiedLabelField,
+  defineEnum,
+  defineInteger,
+  defineRequiredText,
+  defineText,
+  idField,
+  instantField,
+  labelField,
+  localDateField,
+  MAX_LABEL_LENGTH,
+  orderField,
+  timeOfDayField,
+  weekdaysField,
+} from './fields';
+export {
+  buildTombstone,
+  DELETED_ROW_RETENTION_MS,
+  getNextOrder,
+  getRowName,
+  isEqualValue,
+  isLiveRow,
+  isTombstone,
+  SINGLETON_ROW_ID,
+  sortByOrder,
+  TOMBSTONE_DELETED_AT,
+  type BaseRow,
+  type FieldVersions,
+  type RowOf,
+  type ServerRow,
+  type UntypedRow,
+} from './row';
+export { isSupportedRow, UnsupportedRowError } from './support';

@@ -1,4 +1,32 @@
-export * from './callables';
-export * from './entitlement';
-export * from './features';
-export * from './plans';
+export {
+  purchaseReceiptSchema,
+  type PurchaseReceipt,
+  type SubscriptionCallables,
+} from './callables';
+export {
+  deriveEntitlement,
+  getSubscriptionStatus,
+  isEntitled,
+  NO_ENTITLEMENT,
+  PURCHASE_STORES,
+  type Entitlement,
+  type PurchaseStore,
+  type SubscriptionStatus,
+} from './entitlement';
+export {
+  getReminderFeature,
+  PAID_FEATURES,
+  requiresSubscription,
+  type Feature,
+  type PaidFeature,
+} from './features';
+export {
+  computeMonthlyPrice,
+  computeSavingPercent,
+  findPlanByProductId,
+  MONTH_COUNT_BY_PLAN,
+  PLANS,
+  PRODUCT_ID_BY_PLAN,
+  type Plan,
+  type PlanOffer,
+} from './plans';

@@ -1,5 +1,13 @@
-export * from './merge';
-export * from './operation';
-export * from './refusals';
-export * from './schemas';
+export { mergeOperations, type MergedRow } from './merge';
+export {
+  applyPendingWrites,
+  buildRowWrite,
+  computeUpdatedAt,
+  createShortId,
+  type Operation,
+  type RowWrite,
+  type StampedOperation,
+} from './operation';
+export { inferRefusalReason, type RefusalReason } from './refusals';
+export { unmergedTextSchema, type UnmergedText } from './schemas';
 export { isTextField } from './textFields';

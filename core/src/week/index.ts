@@ -1,5 +1,25 @@
-export * from './addBlankSeries';
-export * from './cardTable';
-export * from './sortCardTable';
-export * from './targetSeries';
-export * from './weeks';
+export { addBlankSeries, type ActiveItems } from './addBlankSeries';
+export {
+  buildCardTable,
+  createBlankValues,
+  getActivityKey,
+  getSkillKey,
+  getTargetKey,
+  type ActivitySeries,
+  type CardTable,
+  type DailyValues,
+  type RecordedActivity,
+  type RecordedSkill,
+  type RecordedTarget,
+  type SkillSeries,
+  type TargetSeries,
+} from './cardTable';
+export { sortCardTable, type CardConfiguration } from './sortCardTable';
+export { computeActedTotal, listUrgeSeries } from './targetSeries';
+export {
+  getPreviousWeekRange,
+  getRangeOfDates,
+  getWeekRange,
+  splitIntoWeeks,
+  WEEK_DAY_COUNT,
+} from './weeks';

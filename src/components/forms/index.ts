@@ -1,4 +1,4 @@
-export * from './DateRow';
-export * from './DiscardChanges';
-export * from './FormSheet';
-export * from './TimeRow';
+export { DateRow, DateSheet } from './DateRow';
+export { DiscardChangesDialog, DiscardChangesGuard } from './DiscardChanges';
+export { FormSheet } from './FormSheet';
+export { TimeRow } from './TimeRow';

@@ -1,4 +1,4 @@
-export * from './CrisisFirstRow';
-export * from './LoadState';
-export * from './MergedTextNotice';
-export * from './UpdateNotice';
+export { CrisisFirstRow } from './CrisisFirstRow';
+export { LoadState } from './LoadState';
+export { MergedTextNotice } from './MergedTextNotice';
+export { UpdateNotice } from './UpdateNotice';
