@@ -54,13 +54,19 @@ test('importing from Daylio, and searching', async ({ app }) => {
   await expect(app.page.getByText(/\d+ matches/)).toBeVisible();
   await app.captureScreen('search-results');
 
+  await app.navigateTo('Card', { date: addDays(today, -20) });
+  await app.captureScreen('import-card', { height: 2400 });
+
   await app.navigateTo('Import');
   await app.captureScreen('import-recent');
 });
 
 test('importing a spreadsheet', async ({ app }) => {
   await app.signIn({ cardItems: STANDARD_CARD_ITEMS });
-  await app.navigateTo('Import');
+  await app.pressControl('Analytics', 'tab');
+  await expect(app.getControl(/^Import my history/)).toBeVisible();
+  await app.captureScreen('import-offer');
+  await app.pressControl(/^Import my history/);
   await pickFile(app, 'Diary card.xlsx', 'PK');
   await expect(app.page.getByRole('alert')).toBeVisible();
   await app.captureScreen('import-refused');

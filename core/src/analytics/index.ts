@@ -37,6 +37,7 @@ export {
   type PeriodPair,
 } from './periodComparison';
 export {
+  computeMean,
   computePearsonCorrelation,
   computeRatingStatistics,
   type RatingStatistics,

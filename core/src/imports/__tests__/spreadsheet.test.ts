@@ -136,6 +136,13 @@ describe('scales', () => {
     );
   });
 
+  it('reads scales and units from a row below the header', () => {
+    expect(readFileAnswers('Date,Suicide,Walk\n,0-10,hours\n2026-01-11,4,1')).toEqual({
+      cards: { '2026-01-11': { Suicide: { rating: 2 }, Walk: 60 } },
+      skippedItems: [],
+    });
+  });
+
   it('leaves a skill that is not ticked unanswered', () => {
     expect(readCard('Wise Mind,STOP', 'x,no')).toEqual({ 'Wise Mind': 4 });
   });

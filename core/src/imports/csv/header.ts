@@ -5,6 +5,7 @@ import type { CsvRow } from './rows';
 
 /** In order of preference, for a table with several columns of dates. */
 const DATE_HEADINGS = ['full date', 'date', 'day', 'datum', 'fecha'];
+const UNIT_PATTERN = /^[([]?(\d+ ?(?:[-–]|to) ?\d+|hours|hrs|h|minutes|mins?)[)\]]?$/i;
 
 /** Returns the lower-case words of a heading, however they are joined: "full date" for `Full_Date`. */
 export function normalizeHeading(heading: string): string {
@@ -68,6 +69,12 @@ export function listHeadings(headerRow: CsvRow, groupRow: CsvRow | undefined): s
     const needsGroupName = isRepeated || /^(urge|act|acted|action)$/i.test(heading);
     return needsGroupName ? `${groupName} ${heading}`.trim() : heading;
   });
+}
+
+/** Returns the cells of `row` that give a scale or a unit, such as "0-10" or "hours". A day's row has none. */
+export function listUnits(row: CsvRow | undefined): (string | undefined)[] {
+  if (!row || hasDateCell(row) || row.cells.some((cell) => parseNumber(cell) !== null)) return [];
+  return row.cells.map((cell) => UNIT_PATTERN.exec(cell.trim())?.[1]);
 }
 
 /** Returns the index of the column of dates, or -1. A heading such as "Date" decides between several. */

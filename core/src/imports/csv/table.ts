@@ -2,7 +2,7 @@ import type { SkippedRow, SkipReason } from '../content';
 import { ImportFileError } from '../ImportFileError';
 import { memoizeByCell } from './cells';
 import { isDateCell, parseDateCell, type DateOrder } from './dates';
-import { findHeaderRow, findHighestScoring, hasDateCell, listHeadings } from './header';
+import { findHeaderRow, findHighestScoring, hasDateCell, listHeadings, listUnits } from './header';
 import { parseCsvRows, type CsvRow } from './rows';
 
 export const MAX_CSV_ROW_COUNT = 100_000;
@@ -51,12 +51,19 @@ export function readCsvTable(text: string): CsvTable {
   const allRows = parseAllRows(text);
   const headerRow = findHeaderRow(allRows.slice(0, SAMPLE_ROW_COUNT));
   if (!headerRow) throw new ImportFileError('noHeader');
-  const groupRow = allRows[allRows.indexOf(headerRow) - 1];
-  const headings = listHeadings(headerRow, groupRow);
+  const headerIndex = allRows.indexOf(headerRow);
+  const units = listUnits(allRows[headerIndex + 1]);
+  const unitRow = units.some(Boolean) ? allRows[headerIndex + 1] : undefined;
+  const headings = listHeadings(headerRow, allRows[headerIndex - 1]).map((heading, index) =>
+    units[index] && !heading.includes(`(${units[index]})`)
+      ? `${heading} (${units[index]})`
+      : heading,
+  );
 
   const table: CsvTable = { headings, rows: [], skippedRows: [] };
   for (const row of allRows) {
     const { lineNumber, cells } = row;
+    if (row === unitRow) continue;
     // A sheet can repeat its header for each week.
     if (cells.every((cell, index) => cell === headerRow.cells[index])) continue;
     if (lineNumber < headerRow.lineNumber) {

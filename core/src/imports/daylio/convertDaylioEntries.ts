@@ -1,3 +1,4 @@
+import { computeMean } from '../../analytics/statistics';
 import type { CardAnswer } from '../../card/edits';
 import { normalizeText } from '../../text';
 import type { ImportContent, ImportedCard, SkippedItem } from '../content';
@@ -40,10 +41,7 @@ export function convertDaylioEntries(
   function buildCard(date: string, dayEntries: DaylioEntry[]): ImportedCard {
     const answers: CardAnswer[] = [];
     const moods = dayEntries.map(getMood).filter((mood) => mood !== null);
-    if (moods.length > 0) {
-      const mean = moods.reduce((sum, mood) => sum + mood) / moods.length;
-      answers.push({ type: 'mood', mood: Math.round(mean) });
-    }
+    if (moods.length > 0) answers.push({ type: 'mood', mood: Math.round(computeMean(moods)) });
     const note = joinNotes(dayEntries);
     if (note !== '') answers.push({ type: 'note', note });
 

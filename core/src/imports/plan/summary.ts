@@ -1,5 +1,6 @@
 import type { DateRange } from '../../dates';
-import type { ShareGrant } from '../../sharing/schemas';
+import { isCoveredByGrant } from '../../sharing/grants';
+import type { ShareGrant, ShareScope } from '../../sharing/schemas';
 import { getImportItemDate, type ImportItem } from '../content';
 
 export const IMPORT_COUNT_KINDS = [
@@ -56,12 +57,11 @@ export function summarizeImport(items: readonly ImportItem[]): ImportSummary {
   };
 }
 
-function isInScope(item: ImportItem, { scopes }: ShareGrant): boolean {
-  if (item.type === 'card') return scopes.card || scopes.analytics;
+function listShareScopes(item: ImportItem): ShareScope[] {
+  if (item.type === 'card') return ['card', 'analytics'];
   const kind = getCountKind(item);
-  return (
-    (kind === 'journalEntry' && scopes.journal) || (kind === 'assessment' && scopes.assessments)
-  );
+  if (kind === 'journalEntry') return ['journal'];
+  return kind === 'assessment' ? ['assessments'] : [];
 }
 
 /**
@@ -70,8 +70,10 @@ function isInScope(item: ImportItem, { scopes }: ShareGrant): boolean {
  */
 export function countSharedDays(items: readonly ImportItem[], grant: ShareGrant): number {
   if (grant.status === 'revoked') return 0;
-  const dates = items
-    .filter((item) => isInScope(item, grant))
-    .flatMap((item) => getImportItemDate(item) ?? []);
-  return new Set(dates.filter((date) => date >= grant.startDate)).size;
+  const sharedDates = items.flatMap((item) => {
+    const date = getImportItemDate(item);
+    const scopes = listShareScopes(item);
+    return date && scopes.some((scope) => isCoveredByGrant(grant, scope, date)) ? date : [];
+  });
+  return new Set(sharedDates).size;
 }

@@ -1,4 +1,5 @@
 import {
+  computeMean,
   countDaysBetween,
   groupByKey,
   MAX_MOOD,
@@ -19,7 +20,7 @@ const MAX_BAR_COUNT = 36;
 const BAR_WIDTH = 5;
 
 function computeMeanMood(moods: Moods): number {
-  return moods.reduce((sum, { mood }) => sum + mood, 0) / moods.length;
+  return computeMean(moods.map(({ mood }) => mood));
 }
 
 /** The mean mood over `range`, in equal periods. A period without a mood has an empty track. */
