@@ -16,6 +16,9 @@ it.each([
   ['active', {}, 0],
   ['pending', { card: true }, 1],
   ['revoked', { card: true }, 0],
-])('counts the imported days that a grant with status %s and %j covers', (status, scopes, expectedCount) => {
-  expect(countSharedDays(ITEMS, { status, scopes, startDate: '2026-01-10' })).toBe(expectedCount);
-});
+])(
+  'counts the imported days that a grant with status %s and %j covers',
+  (status, scopes, expectedCount) => {
+    expect(countSharedDays(ITEMS, { status, scopes, startDate: '2026-01-10' })).toBe(expectedCount);
+  },
+);

@@ -69,7 +69,6 @@ function listShareScopes(item: ImportItem): ShareScope[] {
  * too, because it can start to show them with no further choice of days.
  */
 export function countSharedDays(items: readonly ImportItem[], grant: ShareGrant): number {
-  if (grant.status === 'revoked') return 0;
   const sharedDates = items.flatMap((item) => {
     const date = getImportItemDate(item);
     const scopes = listShareScopes(item);
