@@ -54,6 +54,10 @@ it.each(['dialectical-abstinence', 'clear-mind', 'burning-bridges', 'alternate-r
 it.each([
   ['rehearsing-a-new-dream', 'replays a trauma, do this with a therapist'],
   ['ending-relationships', 'safety comes first'],
+  ['wise-mind', 'in danger isn’t Wise Mind'],
+  ['check-the-facts', 'calm your body first'],
+  ['accepts', 'come back to the problem'],
+  ['half-smiling-and-willing-hands', 'leave out the smile'],
 ])('has the required caution in %s', (skillId, phrase) => {
   expect(getSkill(skillId).caution).toContain(phrase);
 });

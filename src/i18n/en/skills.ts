@@ -50,8 +50,9 @@ export const skills = {
     meditation: 'Meditation · {{minuteCount}} min',
   },
   record: {
-    overline_one: '{{moduleName}} · Helped on {{helpedDayCount}} of {{count}} day',
-    overline_other: '{{moduleName}} · Helped on {{helpedDayCount}} of {{count}} days',
+    overline_one: '{{moduleName}} · Helped on {{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0day',
+    overline_other:
+      '{{moduleName}} · Helped on {{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0days',
     title: 'Your last {{dayCount}} days',
     summary_one: 'Used on {{count}} day, helped on {{helpedDayCount}}',
     summary_other: 'Used on {{count}} days, helped on {{helpedDayCount}}',
