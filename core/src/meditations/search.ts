@@ -1,5 +1,5 @@
-import { findMatches, type SearchEntry } from '../search/findMatches';
-import { buildSearchText } from '../search/searchText';
+import { findMatches } from '../search/findMatches';
+import { buildSearchText, type SearchEntry } from '../search/searchText';
 import { normalizeText } from '../text';
 import { isBuiltInPractice, type Meditation, type MeditationTheme } from './catalogue';
 import { roundToMinutes } from './playback';

@@ -1,10 +1,6 @@
+import { filterBySubstring } from './filterBySubstring';
 import { parseQuery, type SearchCatalog, type SearchTerm } from './parseQuery';
-import { matchesWordPattern, type WordPattern } from './searchText';
-
-export interface SearchEntry {
-  /** Results of `buildSearchText`, most relevant first. Every entry of an index has the same number. */
-  searchFields: string[];
-}
+import { matchesWordPattern, type SearchEntry, type WordPattern } from './searchText';
 
 function filterByPattern<Entry extends SearchEntry>(
   entries: readonly Entry[],
@@ -26,7 +22,13 @@ function filterByTerm<Entry extends SearchEntry>(
 ): readonly Entry[] {
   const fieldIndexes = [...(entries[0]?.searchFields.keys() ?? [])];
   const matchLists = term.patterns
-    .flatMap((pattern) => fieldIndexes.map((index) => filterByPattern(entries, pattern, index)))
+    .flatMap((pattern) => {
+      // Each synonym needs its own scan and matches few entries, unlike a prefix that is being typed.
+      const candidates = term.hasSynonyms
+        ? filterBySubstring(entries, pattern.root.trim())
+        : entries;
+      return fieldIndexes.map((index) => filterByPattern(candidates, pattern, index));
+    })
     .filter((matches) => matches.length > 0);
   return matchLists.length > 1 ? [...new Set(matchLists.flat())] : (matchLists[0] ?? []);
 }

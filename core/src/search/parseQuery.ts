@@ -1,11 +1,14 @@
 import { stem } from 'porter2';
 import stopWordList from '../../../content/search/stopWords.json';
 import synonymGroups from '../../../content/search/synonyms.json';
+import { hasSelfHarmWords } from '../voice/hasCrisisWords';
 import { buildWordPattern, splitSearchWords, type WordPattern } from './searchText';
 
 /** Later words of a pasted text are ignored. */
 const MAX_QUERY_WORD_COUNT = 40;
 const MAX_PHRASE_WORD_COUNT = 4;
+/** Replaces a query about suicide or self-harm. Its synonyms match only crisis survival skills. */
+const SELF_HARM_PHRASE = 'self harm';
 
 export type SearchCatalog = 'skills' | 'meditations';
 
@@ -57,7 +60,7 @@ function splitPhrases(query: string): string[] {
 /** Returns the terms of `query`. Stop words are dropped, unless it has no other words. */
 export function parseQuery(query: string, catalog: SearchCatalog): SearchTerm[] {
   const { stopWords, synonymsByStem } = getVocabulary();
-  const phrases = splitPhrases(query);
+  const phrases = hasSelfHarmWords(query) ? [SELF_HARM_PHRASE] : splitPhrases(query);
   const contentPhrases = phrases.filter((phrase) => !stopWords.has(phrase));
   return (contentPhrases.length > 0 ? contentPhrases : phrases).map((phrase) => {
     const synonyms = synonymsByStem.get(stemPhrase(phrase))?.[catalog] ?? [];

@@ -3,6 +3,11 @@ import { normalizeText } from '../text';
 
 const PUNCTUATION = /['.,;:!?&()"“”/–—-]/g;
 
+export interface SearchEntry {
+  /** Results of `buildSearchText`, most relevant first. Every entry of an index has the same number. */
+  searchFields: string[];
+}
+
 /** Normalizes `text` so that a space precedes every word. Punctuation after a word also ends a phrase. */
 export function buildSearchText(text: string): string {
   return ` ${normalizeText(text).replace(PUNCTUATION, (mark) => (mark === "'" ? '' : ' '))}`;

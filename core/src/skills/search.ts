@@ -1,5 +1,5 @@
-import { findMatches, type SearchEntry } from '../search/findMatches';
-import { buildSearchText, splitSearchWords } from '../search/searchText';
+import { findMatches } from '../search/findMatches';
+import { buildSearchText, splitSearchWords, type SearchEntry } from '../search/searchText';
 import { isBuiltInSkill, type LibrarySkill } from './schemas';
 
 interface IndexedSkill extends SearchEntry {

@@ -1,5 +1,5 @@
 export type * from './callables';
-export { hasCrisisWords } from './hasCrisisWords';
+export { hasCrisisWords, hasSelfHarmWords } from './hasCrisisWords';
 export {
   formatVoiceLinkCode,
   normalizeVoiceLinkCode,

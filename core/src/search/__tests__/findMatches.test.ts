@@ -40,6 +40,12 @@ it('ranks the typed word above a synonym', () => {
   expect(searchTexts(['Anger', 'Furious'], 'furious')).toEqual(['Furious', 'Anger']);
 });
 
+it('lists each match of a synonym once, in order', () => {
+  const texts = ['Anger, anger', '', 'Danger', 'Old anger'];
+
+  expect(searchTexts(texts, 'furious')).toEqual(['Anger, anger', 'Old anger']);
+});
+
 it('ranks an earlier field above a later one', () => {
   expect(searchTexts(['Sun|Rain', 'Rain|Sun'], 'rain')).toEqual(['Rain|Sun', 'Sun|Rain']);
 });
