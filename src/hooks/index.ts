@@ -12,7 +12,7 @@ export { useCloseScreen } from './useCloseScreen';
 export { useConfigurationRows } from './useConfigurationRows';
 export { useDeleteRow } from './useDeleteRow';
 export { useHardwareBack } from './useHardwareBack';
-export { useHomework } from './useHomework';
+export { useHomework, useRecentHomework } from './useHomework';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useLifecycle } from './useLifecycle';
 export { usePaidFeature } from './usePaidFeature';

@@ -8,7 +8,7 @@ const LOADED_DAY_COUNT = 150;
 /** At most this far after an item's `date`, so that it stays loaded for 60 days after it is due. */
 const MAX_DUE_DAY_COUNT = 90;
 
-/** Returns the dates on which the homework that the app lists was set. Travel can make one tomorrow. */
+/** Returns the dates on which the homework that Today and reminders read was set. Travel can make one tomorrow. */
 export function getHomeworkRange(today: string): DateRange {
   return { startDate: addDays(today, -LOADED_DAY_COUNT), endDate: addDays(today, 1) };
 }
@@ -52,18 +52,17 @@ export function findNextHomework(
   return openItems.find((item) => item.dueDate >= today) ?? openItems.pop();
 }
 
-/** Completes the earliest open homework that asks for the worksheet of the entry with `entryId`. */
+/** Completes the earliest open homework for an entry's worksheet. `completedDate` then locates the entry. */
 export function buildHomeworkCompletionEdits(
   items: readonly HomeworkItem[],
-  { worksheetId, entryId }: { worksheetId: string; entryId: string },
-  today: string,
+  { worksheetId, entryId, date }: { worksheetId: string; entryId: string; date: string },
 ): RowEdit[] {
   if (items.some(({ journalEntryId }) => journalEntryId === entryId)) return [];
   const item = listOpenHomework(items).find(
     ({ kind, contentId }) => kind === 'worksheet' && contentId === worksheetId,
   );
   return item
-    ? [buildUpdateEdit('homeworkItems', item, { completedDate: today, journalEntryId: entryId })]
+    ? [buildUpdateEdit('homeworkItems', item, { completedDate: date, journalEntryId: entryId })]
     : [];
 }
 

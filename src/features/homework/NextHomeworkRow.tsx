@@ -2,7 +2,7 @@ import { findNextHomework, type HomeworkItem } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useAppNavigation, useHomework, useToday } from '@/hooks';
+import { useAppNavigation, useRecentHomework, useToday } from '@/hooks';
 import { createStyleHook, radii, sizes, spacing, useIsLargeText } from '@/theme';
 import { formatDueDate, HOMEWORK_ICONS } from './homeworkAppearance';
 import { HomeworkSheet } from './HomeworkSheet';
@@ -10,7 +10,7 @@ import { HomeworkSheet } from './HomeworkSheet';
 /** A pill with the homework that is due next, for a wrapping row on Today. */
 export function NextHomeworkRow(): ReactElement | null {
   const today = useToday();
-  const item = findNextHomework(useHomework().items, today);
+  const item = findNextHomework(useRecentHomework().items, today);
   return item ? <HomeworkPill key={item.id} item={item} today={today} /> : null;
 }
 

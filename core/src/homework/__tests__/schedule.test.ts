@@ -72,16 +72,16 @@ it('lists completed homework until its due date has passed', () => {
 });
 
 describe('buildHomeworkCompletionEdits', () => {
-  const entry = { worksheetId: 'cope-ahead', entryId: 'entry' };
+  const entry = { worksheetId: 'cope-ahead', entryId: 'entry', date: THURSDAY };
 
-  it('completes only the earliest item for the worksheet', () => {
+  it('completes the earliest item for the worksheet on the entry’s date', () => {
     const items = [
       buildItem('lesson', { kind: 'lesson' }),
       buildItem('second', { dueDate: '2024-03-21' }),
       buildItem('first'),
     ];
 
-    expect(buildHomeworkCompletionEdits(items, entry, THURSDAY)).toMatchObject([
+    expect(buildHomeworkCompletionEdits(items, entry)).toMatchObject([
       { id: 'first', changes: { completedDate: THURSDAY, journalEntryId: 'entry' } },
     ]);
   });
@@ -92,7 +92,7 @@ describe('buildHomeworkCompletionEdits', () => {
       buildItem('second'),
     ];
 
-    expect(buildHomeworkCompletionEdits(items, entry, THURSDAY)).toEqual([]);
+    expect(buildHomeworkCompletionEdits(items, entry)).toEqual([]);
   });
 });
 

@@ -4,6 +4,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  restartApp,
   typeText,
   waitForServerRows,
 } from '@tests/support/launchApp';
@@ -73,6 +74,15 @@ it('marks a lesson as done from Today', async () => {
   await pressControl('Mark as done');
 
   await waitForServerRows(app, 'homeworkItems', [{ completedDate: '2024-03-11' }]);
+});
+
+it('lists open homework from a year ago in Practice', async () => {
+  const { services } = await launchWithHomework({ date: '2023-03-01', dueDate: '2023-03-08' });
+  await restartApp(services);
+
+  await openTab('Practice');
+
+  expect(await screen.findByText('Worksheet · still open')).toBeOnTheScreen();
 });
 
 describe('overdue homework', () => {

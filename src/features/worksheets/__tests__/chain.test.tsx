@@ -56,18 +56,25 @@ it('saves a chain under its target’s title, with an id from its date and targe
   const app = await launchApp();
   const date = addDays(app.today, -40);
   await navigateTo('ChainAnalysis', { date, target: TARGET });
+  await typeText('What I did', 'At home');
 
   await finishChain();
 
-  expect(await waitForServerAnswers(app, { behavior: buildTextAnswer('Self-harm') })).toMatchObject(
-    {
-      id: `chain_${date}_self-harm`,
-      date,
-      kind: 'chainAnalysis',
-      title: 'Self-harm',
-      targetId: 'self-harm',
-    },
-  );
+  expect(await waitForServerAnswers(app, { behavior: buildTextAnswer('At home') })).toMatchObject({
+    id: `chain_${date}_self-harm`,
+    date,
+    kind: 'chainAnalysis',
+    title: 'Self-harm',
+    targetId: 'self-harm',
+  });
+});
+
+it('refuses to finish a chain that holds only its target’s name', async () => {
+  await openChain();
+
+  await finishChain();
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Answer at least one question first.');
 });
 
 it('saves links in their order after a move', async () => {
@@ -155,15 +162,14 @@ it('leaves a deleted chain’s answers out of the new one', async () => {
     buildChainRow(context, { deletedAt: context.now - 1000 }),
   );
   await screen.findByText(/^You deleted a chain about this/);
+  await typeText('What I did', 'At home');
 
   await finishChain();
 
-  expect(await waitForServerAnswers(app, { behavior: buildTextAnswer('Self-harm') })).toMatchObject(
-    {
-      body: '<h3>What I did</h3><div>Self-harm</div>',
-      deletedAt: null,
-    },
-  );
+  expect(await waitForServerAnswers(app, { behavior: buildTextAnswer('At home') })).toMatchObject({
+    body: '<h3>What I did</h3><div>At home</div>',
+    deletedAt: null,
+  });
 });
 
 describe('from release 1.0', () => {

@@ -21,7 +21,6 @@ import {
   useRequest,
   useSaveEdits,
   useToast,
-  useToday,
 } from '@/hooks';
 import type { Draft } from '@/store';
 
@@ -64,7 +63,6 @@ export function useWorksheetForm({
   const { isClosing, closeScreen } = useCloseScreen();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
-  const today = useToday();
   const homework = useHomework();
   const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<WorksheetFormState['error']>(null);
@@ -98,7 +96,8 @@ export function useWorksheetForm({
   }
 
   const saveRequest = useRequest(async () => {
-    if (!isNewEntry && !hasDraftChanges(draft)) return closeWithoutDraft();
+    // The subject that fills in a new entry's first step does not count as an answer.
+    if (!hasDraftChanges(draft)) return isNewEntry ? setError('blank') : closeWithoutDraft();
     const oversizedStep = steps.find(
       ({ id }) => getAnswerLength(answers[id]) > MAX_WORKSHEET_ANSWER_LENGTH,
     );
@@ -107,9 +106,7 @@ export function useWorksheetForm({
     if (fields.body === '') return setError('blank');
     if (areAnswerFieldsTooLong(fields)) return setError('tooLong');
 
-    const homeworkEdits = isNewEntry
-      ? buildHomeworkCompletionEdits(homework.items, draft, today)
-      : [];
+    const homeworkEdits = isNewEntry ? buildHomeworkCompletionEdits(homework.items, draft) : [];
     if (!(await saveEdits([buildWorksheetEdit(draft, fields), ...homeworkEdits]))) return;
     showToast({ message: t('form.saved') });
     await closeWithoutDraft(openResult);
