@@ -24,7 +24,7 @@ const options = defineList({
   ...appearance,
 });
 const STEP_FIELDS = {
-  text: { isQuote: boolean(), detectsCrisisWords: boolean(), linksStepId: string() },
+  text: { isQuote: boolean(), linksStepId: string() },
   list: {},
   choice: { options, isMultiple: boolean() },
   rating: { lowLabel: text, highLabel: text },

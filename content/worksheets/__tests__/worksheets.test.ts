@@ -142,13 +142,26 @@ describe.each(WORKSHEETS)('$id', (worksheet) => {
   });
 });
 
-it('links to no lesson from a result that Crisis can show while signed out', () => {
-  const pinnable = WORKSHEETS.filter(({ canPinToCrisis }) => canPinToCrisis);
+it.each([
+  ['wise-mind', 'danger'],
+  ['radical-acceptance', 'harmed'],
+  ['middle-path', 'abuse'],
+])('has a caution in %s, which homework opens without its lesson', (worksheetId, word) => {
+  expect(getWorksheet(worksheetId).caution).toContain(word);
+});
 
-  expect(pinnable.map(({ id }) => id)).toEqual(['pros-and-cons', 'soothing-kit', 'lapse-plan']);
-  expect(
-    pinnable.flatMap(({ resultSections }) => resultSections).filter(({ skillId }) => skillId),
-  ).toEqual([]);
+describe('the worksheets that can be pinned to Crisis', () => {
+  const worksheets = WORKSHEETS.filter(({ canPinToCrisis }) => canPinToCrisis);
+
+  it('are Pros and Cons, the soothing kit and the lapse plan', () => {
+    expect(worksheets.map(({ id }) => id)).toEqual(['pros-and-cons', 'soothing-kit', 'lapse-plan']);
+  });
+
+  it('link to no lesson, since Crisis shows them while signed out', () => {
+    const sections = worksheets.flatMap(({ resultSections }) => resultSections);
+
+    expect(sections.filter(({ skillId }) => skillId)).toEqual([]);
+  });
 });
 
 describe('Check the Facts', () => {
@@ -199,6 +212,10 @@ describe('How Firmly to Ask or Refuse', () => {
       questionCount: 10,
       band: { title: expectedTitle },
     });
+  });
+
+  it.each([0, 3, 5])('exempts sex and danger from the advice to yield at %i of 10', (yesCount) => {
+    expect(computeScore('refuse', yesCount).band.text).toContain('no is always enough');
   });
 
   it('recommends nothing while a factor is skipped', () => {

@@ -41,8 +41,6 @@ export interface TextStep extends StepBase {
   type: 'text';
   /** The answer is words to say or think, and is set as a quotation. */
   isQuote?: boolean;
-  /** Words of suicide or self-harm in the answer show a way to Crisis. */
-  detectsCrisisWords?: boolean;
   /** A links step whose links can each take a skill on this step. */
   linksStepId?: string;
 }

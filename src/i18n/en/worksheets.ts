@@ -12,7 +12,7 @@ export const worksheets = {
     finish: 'Finish',
     placeholder: 'In your own words',
     crisisOffer:
-      'If this urge is here now, don’t weigh it up. Your safety plan and the crisis line come first.',
+      'If you might hurt yourself, this worksheet can wait. Your safety plan and the crisis line come first.',
     showExample: 'See an example',
     hideExample: 'Hide the example',
     example: 'For example',

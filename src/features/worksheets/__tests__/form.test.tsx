@@ -144,13 +144,24 @@ it('starts empty after its draft is discarded', async () => {
   expect(await screen.findByLabelText('What happened')).toHaveDisplayValue('');
 });
 
-it('offers Crisis when the urge to weigh is suicide', async () => {
-  await openWorksheet('pros-and-cons');
-  await typeText('The urge', 'To kill myself');
+it.each([
+  ['pros-and-cons', 'The urge'],
+  ['check-the-facts', 'What happened'],
+])('offers Crisis for words of suicide in %s', async (worksheetId, label) => {
+  await openWorksheet(worksheetId);
+  await typeText(label, 'I want to kill myself');
 
   await pressControl('I need help now');
 
   expect(getCurrentRoute().name).toBe('Crisis');
+});
+
+it('does not offer Crisis for an everyday request for help', async () => {
+  await openWorksheet('dear-man');
+
+  await typeText('The conversation', 'I need help with the dishes');
+
+  expect(screen.queryByRole('button', { name: 'I need help now' })).toBeNull();
 });
 
 it('refuses to finish without an answer', async () => {

@@ -1,3 +1,4 @@
+import { CHAIN_WORKSHEET_ID } from '@midpath/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
@@ -6,6 +7,7 @@ import { Button, HStack, Notice, SegmentedBar } from '@/components/ui';
 import { SharedWithNotice } from '@/features/sharing';
 import { useAnnouncement, useHardwareBack } from '@/hooks';
 import { StepField } from '../fields/StepField';
+import { CrisisOffer } from './CrisisOffer';
 import { FormFootnote } from './FormFootnote';
 import { RecalledAnswers } from './RecalledAnswers';
 import { SaveButton } from './SaveButton';
@@ -33,6 +35,8 @@ export function WorksheetForm({
   const previousStep = isEditedStep ? undefined : steps[stepIndex - 1];
   const nextStep = steps[stepIndex + 1];
   const canSave = !nextStep || !draft.isNewEntry;
+  // A chain looks back on self-harm, so those words are expected in it.
+  const offersCrisis = worksheet.id !== CHAIN_WORKSHEET_ID;
   const showPreviousStep = previousStep && (() => showStep(previousStep.id));
   const progressLabel = t('form.progress', {
     title: worksheet.title,
@@ -80,6 +84,7 @@ export function WorksheetForm({
         answers={draft.answers}
         updateAnswer={form.updateAnswer}
       />
+      {offersCrisis && <CrisisOffer answer={draft.answers[step.id]} />}
       <StepHint step={step} />
       {form.error && <Notice tone="danger" message={t(`form.errors.${form.error}`)} />}
       {form.hasUnstoredChanges && <Notice tone="danger" message={t('form.draftNotStored')} />}
