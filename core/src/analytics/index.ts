@@ -27,13 +27,13 @@ export {
 } from './moodCorrelation';
 export { listMoodLinks, type MoodLink } from './moodLinks';
 export {
-  COMPARED_PERIOD_DAY_COUNT,
   compareMoodAverages,
   comparePeriods,
   MIN_PERIOD_ANSWER_COUNT,
   type DayFrequency,
   type FrequencyChange,
   type PeriodComparison,
+  type PeriodMeasure,
   type PeriodPair,
 } from './periodComparison';
 export {

@@ -3,7 +3,7 @@ import type { CardTable, DailyValues, RecordedTarget } from '../week/cardTable';
 import { listUrgeSeries } from '../week/targetSeries';
 import { computeMean } from './statistics';
 
-export const COMPARED_PERIOD_DAY_COUNT = 28;
+const COMPARED_PERIOD_DAY_COUNT = 28;
 export const MIN_PERIOD_ANSWER_COUNT = 14;
 /** People skip hard days most, so a period with far fewer answers than the other would look better. */
 const MIN_ANSWER_COUNT_RATIO = 2 / 3;
@@ -18,10 +18,13 @@ export interface DayFrequency {
   answeredDayCount: number;
 }
 
-export interface FrequencyChange extends PeriodPair<DayFrequency> {
+export interface PeriodMeasure {
   measure: 'acted' | 'strongUrge' | 'helpfulSkill';
   /** Null for `helpfulSkill`. */
   target: RecordedTarget | null;
+}
+
+export interface FrequencyChange extends PeriodMeasure, PeriodPair<DayFrequency> {
   /** False if unequal numbers of answered days would shift the counts by a day or more. Show shares then. */
   areCountsComparable: boolean;
 }
@@ -30,6 +33,8 @@ export interface PeriodComparison {
   startDate: string;
   cardCounts: PeriodPair<number>;
   frequencies: FrequencyChange[];
+  /** The safety-related measures with too few answers. Their absence would read as none. */
+  incomparableSafetyMeasures: PeriodMeasure[];
 }
 
 /** Returns each period's answers, or null if they are too few or too unequal to compare. */
@@ -52,9 +57,11 @@ function countDays(answers: boolean[]): DayFrequency {
   return { dayCount: answers.filter(Boolean).length, answeredDayCount: answers.length };
 }
 
-type Measure = Pick<FrequencyChange, 'measure' | 'target'> & { values: DailyValues<boolean> };
+interface MeasureSeries extends PeriodMeasure {
+  values: DailyValues<boolean>;
+}
 
-function listMeasures(table: CardTable): Measure[] {
+function listMeasures(table: CardTable): MeasureSeries[] {
   const urges = listUrgeSeries(table);
   const targets = table.targets.filter(
     (target) => target.isSafetyRelated || urges.includes(target),
@@ -66,7 +73,7 @@ function listMeasures(table: CardTable): Measure[] {
       : table.skills.some(({ ratings }) => isSkillHelpful(ratings[dayIndex] ?? null)),
   );
   return [
-    ...targets.flatMap((target): Measure[] => [
+    ...targets.flatMap((target): MeasureSeries[] => [
       { measure: 'acted', target, values: target.acted },
       {
         measure: 'strongUrge',
@@ -78,8 +85,14 @@ function listMeasures(table: CardTable): Measure[] {
   ];
 }
 
+function isSafetyMeasure({ measure, target }: PeriodMeasure): boolean {
+  if (!target?.isSafetyRelated) return false;
+  // Only a behavior has the "acted" question.
+  return measure !== 'acted' || target.kind === 'behaviour';
+}
+
 function compareMeasure(
-  { values, ...measure }: Measure,
+  { values, ...measure }: MeasureSeries,
   startIndex: number,
 ): FrequencyChange | null {
   const answers = listPeriodAnswers(values, startIndex);
@@ -117,11 +130,13 @@ export function comparePeriods(table: CardTable): PeriodComparison | null {
   if (startIndex === null) return null;
   const entries = listPeriodAnswers(table.entries, startIndex);
   if (!entries) return null;
+  const measures = listMeasures(table);
   return {
     startDate: table.dates[startIndex] as string,
     cardCounts: { first: entries.first.length, latest: entries.latest.length },
-    frequencies: listMeasures(table).flatMap(
-      (measure) => compareMeasure(measure, startIndex) ?? [],
-    ),
+    frequencies: measures.flatMap((measure) => compareMeasure(measure, startIndex) ?? []),
+    incomparableSafetyMeasures: measures
+      .filter(isSafetyMeasure)
+      .filter(({ values }) => listPeriodAnswers(values, startIndex) === null),
   };
 }

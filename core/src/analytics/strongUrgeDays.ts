@@ -4,6 +4,8 @@ import { listUrgeSeries } from '../week/targetSeries';
 
 export interface StrongUrgeDays {
   dayCount: number;
+  /** The days on which any urge has a rating. */
+  ratedDayCount: number;
   /** The skills used on at least one of those days, most often helpful first. */
   skills: (RecordedSkill & { usedDayCount: number; helpedDayCount: number })[];
 }
@@ -24,6 +26,9 @@ export function summarizeStrongUrgeDays(table: CardTable): StrongUrgeDays {
   });
   return {
     dayCount: dayIndexes.length,
+    ratedDayCount: table.dates.filter((_, dayIndex) =>
+      urges.some(({ ratings }) => ratings[dayIndex] !== null),
+    ).length,
     skills: skills
       .filter(({ usedDayCount }) => usedDayCount > 0)
       .sort(

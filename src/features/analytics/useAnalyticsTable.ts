@@ -24,7 +24,11 @@ export function useAnalyticsTable(range: AnalyticsRange): Load & { table: CardTa
     const startDate = knownStartDate ?? cards.find(({ entry }) => !entry.isImported)?.date ?? today;
     // After travel to the west, a start date that was set as "today" can be tomorrow.
     const dates = startDate > today ? [today] : listDates({ startDate, endDate: today });
-    return buildDisplayTable(cards, dates, configuration);
+    // A safety-related target has a series even if it is unanswered, so that blanks cannot read as safe.
+    const targets = configuration.targets.filter(
+      (target) => target.active && target.isSafetyRelated,
+    );
+    return buildDisplayTable(cards, dates, configuration, { targets, skills: [], activities: [] });
   }, [isReady, knownStartDate, cards, today, configuration]);
   return { ...load, table };
 }

@@ -12,6 +12,8 @@ export const agenda = {
     unknown: 'The cards don’t say how this week was',
     ratedDays_one: 'Rated on {{ratedDayCount}} of 1 day',
     ratedDays_other: 'Rated on {{ratedDayCount}} of {{count}} days',
+    partlyRated_one: 'not rated',
+    partlyRated_other: 'rated on {{ratedDayCount}} of {{count}} days',
     elevatedDays: '{{rating}} or more on {{elevatedDayCount}} days',
     acted: 'Acted on {{days}}',
     actedTotal: 'Acted on {{days}} ({{total}} in all)',

@@ -72,6 +72,7 @@ export const analytics = {
       'Four weeks from {{date}} ({{first}}\u00A0cards), and the latest four ({{latest}}\u00A0cards)',
     tooFewCards:
       'From week eight, this compares your first and latest four weeks. To be fair, it needs a similar number of cards in each, and at least {{requiredCount}}.',
+    tooFewAnswers: '{{measure}}: not enough answers to compare',
     skills: 'Skills',
     measures: {
       acted: 'Days acted on',
@@ -90,7 +91,9 @@ export const analytics = {
   },
   strongUrges: {
     title: 'What helped on hard days',
-    dayCount_zero: 'No urge was rated 4 or 5 on these cards.',
+    ratedDayCount_zero: 'No urge was rated in these days.',
+    ratedDayCount_one: 'Urges were rated on 1 day, and none at 4 or 5.',
+    ratedDayCount_other: 'Urges were rated on {{count}} days, and none at 4 or 5.',
     dayCount_one: '1 day with an urge at 4 or 5',
     dayCount_other: '{{count}} days with an urge at 4 or 5',
     noSkills: 'When you rate a skill that you used on a hard day, it appears here.',

@@ -36,6 +36,15 @@ it('leaves out a question that the latest cards rarely answer', () => {
   expect(comparePeriods(table).frequencies).toEqual([]);
 });
 
+it('reports a safety-related question that the latest cards rarely answer', () => {
+  const ratedDay = { targets: { 'self-harm': { rating: 1 } } };
+  const table = buildTable([...buildPeriod(14, ratedDay), ...buildPeriod(13, ratedDay)]);
+
+  expect(comparePeriods(table).incomparableSafetyMeasures).toMatchObject([
+    { measure: 'acted', target: { label: 'Self-harm' } },
+  ]);
+});
+
 it('does not count imported cards as days on which no skill helped', () => {
   const table = buildTable([
     ...Array(28).fill({ mood: 2, isImported: true }),

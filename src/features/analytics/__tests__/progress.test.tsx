@@ -91,7 +91,21 @@ describe('"Then and now"', () => {
       ],
     });
 
-    expect(await screen.findByLabelText(/^PHQ-9.*from 19 to 11$/s)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^PHQ-9.*Jan 13, 2020 – Mar 10, 2020, from 19 to 11$/s),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('cards on which no urge is answered', () => {
+  it.each([
+    'Days acted on: not enough answers to compare',
+    'No urge was rated in these days.',
+    'No ratings in these days.',
+  ])('show "%s"', async (expectedText) => {
+    await openRange('Since I started', { days: Array(56).fill({ mood: 4 }) });
+
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   });
 });
 

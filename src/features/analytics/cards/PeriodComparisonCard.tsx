@@ -7,21 +7,38 @@ import {
   type CardTable,
   type DayFrequency,
   type FrequencyChange,
+  type PeriodMeasure,
   type PeriodPair,
 } from '@midpath/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/states';
-import { BeforeAfterRow, Card, Separated, Text } from '@/components/ui';
-import { formatDate, formatDateRange, formatUrgeLabel } from '@/i18n';
+import { BeforeAfterRow, Card, Separated, Text, VStack } from '@/components/ui';
+import { formatDate, formatUrgeLabel, i18n } from '@/i18n';
 import { useRowsInRange } from '@/store';
 
 const ASSESSMENT_COLLECTIONS = ['assessmentResponses'] as const;
 
+function formatMeasureTitle({ measure, target }: PeriodMeasure): string {
+  if (!target) return i18n.t('analytics:periods.skills');
+  return measure === 'acted' ? target.label : formatUrgeLabel(target);
+}
+
+function IncomparableMeasureRow({ measure, target }: PeriodMeasure): ReactElement {
+  const { t } = useTranslation('analytics', { keyPrefix: 'periods' });
+  return (
+    <VStack accessible>
+      <Text variant="heading">{formatMeasureTitle({ measure, target })}</Text>
+      <Text variant="caption" tone="secondary">
+        {t('tooFewAnswers', { measure: t(`measures.${measure}`) })}
+      </Text>
+    </VStack>
+  );
+}
+
 function FrequencyChangeRow({ change }: { change: FrequencyChange }): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'periods' });
-  const { measure, target, first, latest, areCountsComparable } = change;
-  const targetLabel = target && (measure === 'acted' ? target.label : formatUrgeLabel(target));
+  const { measure, first, latest, areCountsComparable } = change;
 
   function formatFigure({ dayCount, answeredDayCount }: DayFrequency): string {
     return areCountsComparable
@@ -31,7 +48,7 @@ function FrequencyChangeRow({ change }: { change: FrequencyChange }): ReactEleme
 
   return (
     <BeforeAfterRow
-      title={targetLabel ?? t('skills')}
+      title={formatMeasureTitle(change)}
       subtitle={`${t(`measures.${measure}`)}\n${t('dayCounts', { first, latest })}`}
       before={formatFigure(first)}
       after={formatFigure(latest)}
@@ -41,10 +58,11 @@ function FrequencyChangeRow({ change }: { change: FrequencyChange }): ReactEleme
 
 function AssessmentChangeRow({ first, latest }: PeriodPair<AssessmentResponse>): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'periods' });
+  const dates = [first, latest].map(({ date }) => formatDate(date, 'monthDayYear'));
   return (
     <BeforeAfterRow
       title={first.assessmentId.toUpperCase()}
-      subtitle={`${t('assessments')}\n${formatDateRange({ startDate: first.date, endDate: latest.date })}`}
+      subtitle={`${t('assessments')}\n${dates.join(' – ')}`}
       before={String(first.total)}
       after={String(latest.total)}
     />
@@ -64,7 +82,7 @@ export function PeriodComparisonCard({ table }: { table: CardTable }): ReactElem
       </Card>
     );
   }
-  const { startDate, cardCounts, frequencies } = comparison;
+  const { startDate, cardCounts, frequencies, incomparableSafetyMeasures } = comparison;
   const assessmentChanges =
     load.status === 'ready' ? listAssessmentChanges(rows.assessmentResponses) : [];
   return (
@@ -73,6 +91,9 @@ export function PeriodComparisonCard({ table }: { table: CardTable }): ReactElem
       subtitle={t('cardCounts', { ...cardCounts, date: formatDate(startDate, 'monthDayYear') })}
     >
       <Separated>
+        {incomparableSafetyMeasures.map(({ measure, target }, index) => (
+          <IncomparableMeasureRow key={index} measure={measure} target={target} />
+        ))}
         {frequencies.map((change, index) => (
           <FrequencyChangeRow key={index} change={change} />
         ))}

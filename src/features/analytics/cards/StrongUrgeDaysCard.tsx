@@ -11,9 +11,13 @@ const COLLAPSED_SKILL_COUNT = 3;
 export function StrongUrgeDaysCard({ table }: { table: CardTable }): ReactElement {
   const { t } = useTranslation('analytics');
   const navigation = useAppNavigation();
-  const { dayCount, skills } = summarizeStrongUrgeDays(table);
+  const { dayCount, ratedDayCount, skills } = summarizeStrongUrgeDays(table);
+  const subtitle =
+    dayCount > 0
+      ? t('strongUrges.dayCount', { count: dayCount })
+      : t('strongUrges.ratedDayCount', { count: ratedDayCount });
   return (
-    <Card title={t('strongUrges.title')} subtitle={t('strongUrges.dayCount', { count: dayCount })}>
+    <Card title={t('strongUrges.title')} subtitle={subtitle}>
       {dayCount > 0 && skills.length === 0 && (
         <Text tone="secondary">{t('strongUrges.noSkills')}</Text>
       )}

@@ -33,8 +33,8 @@ describe('the agenda', () => {
         ...agenda.qualityOfLife,
       ]),
     ).toEqual([
-      'Suicide urge reached 5 | Friday · didn’t act · not rated last week',
-      'Self-harm | Acted on Thursday | reached 4 · not rated last week',
+      'Suicide urge reached 5 | Friday · didn’t act · rated on 1 of 7 days · not rated last week',
+      'Self-harm | Acted on Thursday | reached 4 · rated on 1 of 7 days · not rated last week',
       'Urge to quit therapy reached 4 | Friday · not rated last week',
       'Alcohol or drugs | Acted on Wednesday (3 in all) | reached 5 · not rated last week',
     ]);
@@ -50,6 +50,7 @@ describe('the agenda', () => {
   });
 
   it.each([
+    [Array(7).fill({ rating: 3, acted: false }), 'didn’t act · not rated last week'],
     [[{ rating: 4 }], 'Saturday · didn’t say whether you acted'],
     [[{ rating: 0, acted: false }], 'highest 0 | Rated on 1 of 7 days · didn’t act'],
     [

@@ -44,7 +44,19 @@ function describeNotActed({ notActedDates, unstatedDates }: AgendaTargetLine): s
   });
 }
 
-function describeActedTarget(line: AgendaTargetLine): AgendaText {
+/** A life-threatening target's highest rating says nothing about its unrated days. */
+function describePartialRating(
+  { rank, ratedDayCount }: AgendaTargetLine,
+  dayCount: number,
+): string | false {
+  return (
+    rank === 'lifeThreatening' &&
+    ratedDayCount < dayCount &&
+    i18n.t('agenda:target.partlyRated', { ratedDayCount, count: dayCount })
+  );
+}
+
+function describeActedTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
   const { target, highestRating: rating, actedTotal: total, unstatedDates } = line;
   const days = formatDays(line.actedDates);
   const highestDays = formatDays(line.highestDates);
@@ -59,13 +71,14 @@ function describeActedTarget(line: AgendaTargetLine): AgendaText {
       rating !== null && i18n.t(`agenda:target.${reachedKey}`, { rating, days: highestDays }),
       unstatedDates.length > 0 &&
         i18n.t('agenda:target.unstatedOn', { days: formatDays(unstatedDates) }),
+      describePartialRating(line, dayCount),
       describeLastWeek(line),
     ]),
   };
 }
 
 function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
-  if (line.actedDates.length > 0) return describeActedTarget(line);
+  if (line.actedDates.length > 0) return describeActedTarget(line, dayCount);
   const { highestRating: rating, highestDates, elevatedDayCount, ratedDayCount } = line;
   const label = formatUrgeLabel(line.target);
   if (rating === null) {
@@ -89,7 +102,12 @@ function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
       label,
       rating,
     }),
-    details: joinDetails([...dayDetails, describeNotActed(line), describeLastWeek(line)]),
+    details: joinDetails([
+      ...dayDetails,
+      describeNotActed(line),
+      line.meetsRule && describePartialRating(line, dayCount),
+      describeLastWeek(line),
+    ]),
   };
 }
 
