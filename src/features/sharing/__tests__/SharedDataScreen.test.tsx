@@ -1,5 +1,6 @@
-import { applyFieldDefaults, computeAnalytics } from '@midpath/core';
+import { applyFieldDefaults, buildAnswerFields, computeAnalytics } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
+import { getWorksheet } from '@content/worksheets';
 import { navigateTo, pressControl } from '@tests/support/launchApp';
 import { buildValidRow, ROW_DATE } from '@tests/support/validRows';
 import { launchSharingApp, PROVIDER_ROUTE } from './launchSharingApp';
@@ -42,6 +43,19 @@ it('shows a journal entry from the server as text', async () => {
   await openPreview(async () => buildJournalPage('Newest'));
 
   expect(await screen.findByText('It eased.')).toBeOnTheScreen();
+});
+
+it('shows markup, emoji and right-to-left text in a worksheet answer as typed', async () => {
+  const text = '<b>bold</b> &amp; 👩🏽‍🦱 مرحبا';
+  const worksheetId = 'dear-man';
+  const entry = buildReadRow('journalEntries', {
+    worksheetId,
+    ...buildAnswerFields(getWorksheet(worksheetId), { describe: { type: 'text', text } }),
+  });
+
+  await openPreview(async () => buildPage('journal', { date: ROW_DATE, entry }));
+
+  expect(await screen.findByText(text, { exact: false })).toBeOnTheScreen();
 });
 
 it('shows a worksheet answer that was removed from the entry’s body', async () => {
