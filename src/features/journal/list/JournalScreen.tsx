@@ -1,18 +1,10 @@
 import { getMonth, type JournalEntry } from '@midpath/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import {
-  EmptyState,
-  IconButton,
-  ListCell,
-  SearchButton,
-  SectionHeader,
-  VStack,
-} from '@/components/ui';
+import { EmptyState, IconButton, SearchButton, SectionHeader, VStack } from '@/components/ui';
 import { useAppNavigation, useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { spacing } from '@/theme';
@@ -98,26 +90,18 @@ export function JournalScreen(): ReactElement {
         )
       }
     >
-      {/* A FlashList that becomes empty while its screen is covered can stay blank afterwards. */}
-      {items.length === 0 ? (
-        <ScrollView {...scrollProps}>
-          {header}
-          {footer}
-        </ScrollView>
-      ) : (
-        <FlashList
-          {...scrollProps}
-          CellRendererComponent={ListCell}
-          data={items}
-          keyExtractor={({ entry }) => entry.id}
-          renderItem={renderItem}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
-          // Otherwise a new entry, or a wider filter, is inserted above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={loadMore}
-        />
-      )}
+      <FlatList
+        {...scrollProps}
+        data={items}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={renderItem}
+        initialNumToRender={4}
+        windowSize={3}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+      />
       {isShowingDeleted && <DeletedEntriesSheet onClose={() => setIsShowingDeleted(false)} />}
     </TabScreen>
   );

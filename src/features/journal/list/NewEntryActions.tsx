@@ -33,7 +33,6 @@ export const NewEntryButtons = memo(function NewEntryButtons(): ReactElement {
     <HStack wrap gap="sm">
       <Button {...buttonProps} icon="create-outline" label={t('newEntry')} onPress={startEntry} />
       <HStack gap="sm" style={{ flexGrow: 1 }}>
-        {' '}
         <Button
           {...buttonProps}
           variant="card"
