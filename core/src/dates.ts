@@ -16,11 +16,16 @@ function createZonedFormatter(
   options: Intl.DateTimeFormatOptions,
 ): (instant: Date, timeZone: string) => string {
   const formatters = new Map<string, Intl.DateTimeFormat>();
+  let last = { key: '', text: '' };
   return (instant, timeZone) => {
+    // Screens ask for the current minute on every render.
+    const key = `${Math.floor(instant.getTime() / MINUTE_MS)} ${timeZone}`;
+    if (key === last.key) return last.text;
     const formatter =
       formatters.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
     formatters.set(timeZone, formatter);
-    return formatter.format(instant);
+    last = { key, text: formatter.format(instant) };
+    return last.text;
   };
 }
 

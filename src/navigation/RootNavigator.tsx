@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   type LinkingOptions,
 } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TimeZoneSync } from '@/features/account';
 import { authScreens, WelcomeScreen } from '@/features/auth';
 import { CrisisCopySync } from '@/features/crisis';
@@ -31,20 +31,19 @@ const LINKING: LinkingOptions<AppRoutes> = {
 };
 
 // Every phase shares the Home route, so a Crisis screen above it stays open when the phase changes.
-const HOME_SCREENS: Record<AppPhase, ComponentType> = {
-  loading: LoadingScreen,
-  readFailed: ReadFailedScreen,
-  signedOut: WelcomeScreen,
-  firstSync: FirstSyncScreen,
-  onboarding: CardSetupScreen,
-  ready: TabNavigator,
+const HOME_SCREENS: Record<AppPhase, () => ReactElement> = {
+  loading: () => <LoadingScreen />,
+  readFailed: () => <ReadFailedScreen />,
+  signedOut: () => <WelcomeScreen />,
+  firstSync: () => <FirstSyncScreen />,
+  onboarding: () => <CardSetupScreen />,
+  ready: () => <TabNavigator />,
 };
 
 export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const phase = useAppSelector(selectAppPhase);
   const hasAccount = phase === 'onboarding' || phase === 'ready';
-  const HomeScreen = HOME_SCREENS[phase];
   const screens = {
     ...publicScreens,
     ...(phase === 'signedOut' && authScreens),
@@ -53,7 +52,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={LINKING}>
-      <StackNavigator home={<HomeScreen />} screens={screens} />
+      <StackNavigator home={HOME_SCREENS[phase]()} screens={screens} />
       <CrisisCopySync />
       <DeletedAccountCleanup />
       <ExportCleanup />

@@ -17,11 +17,11 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-      <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Practice" component={PracticeScreen} />
-      <Tabs.Screen name="Journal" component={JournalScreen} />
-      <Tabs.Screen name="Analytics" component={AnalyticsScreen} />
-      <Tabs.Screen name="You" component={YouScreen} />
+      <Tabs.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tabs.Screen name="Practice" getComponent={() => PracticeScreen} />
+      <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
+      <Tabs.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
+      <Tabs.Screen name="You" getComponent={() => YouScreen} />
     </Tabs.Navigator>
   );
 }

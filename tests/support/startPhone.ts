@@ -29,8 +29,8 @@ export async function syncPhones(...phonesToSync) {
 }
 
 /** Starts a phone that has restored the whole account and gone offline. */
-export async function startOfflinePhone(server, uid) {
-  const phone = await startPhone(server, uid);
+export async function startOfflinePhone(server, uid, configure) {
+  const phone = await startPhone(server, uid, configure);
   await phone.waitForState(({ account }) => areRowsRestored(account, DATED_COLLECTIONS, ALL_DATES));
   await syncPhones(phone);
   phone.services.network.setOnline(false);

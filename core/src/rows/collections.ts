@@ -1,59 +1,39 @@
-import { userSchema } from '../account/schemas';
-import { affirmationScheduleSchema } from '../affirmations/schemas';
-import { sessionTopicSchema } from '../agenda/schemas';
-import { assessmentResponseSchema, type AssessmentAssignment } from '../assessments/schemas';
-import {
-  activitySchema,
-  cardSkillSchema,
-  diaryEntrySchema,
-  entryActivitySchema,
-  entrySkillSchema,
-  entryTargetSchema,
-  targetSchema,
-} from '../card/schemas';
-import { crisisItemSchema, safetyPlanItemSchema } from '../crisis/schemas';
-import { homeworkItemSchema } from '../homework/schemas';
-import { journalEntrySchema } from '../journal/schemas';
-import { meditationReferenceSchema, meditationSessionSchema } from '../meditations/schemas';
-import { quizAttemptSchema } from '../quiz/schemas';
-import { reminderSchema } from '../reminders/schemas';
+import type { AssessmentAssignment } from '../assessments/schemas';
 import type { ShareGrant } from '../sharing/schemas';
-import { customSkillSchema } from '../skills/schemas';
 import type { Entitlement } from '../subscription/entitlement';
-import { unmergedTextSchema } from '../sync/schemas';
 import type { VoiceLink } from '../voice/schemas';
-import { pinnedWorksheetSchema } from '../worksheets/schemas';
 import type { OptionalField } from './defaults';
 import type { BaseRow, RowOf } from './row';
+import type { ROW_SCHEMAS } from './rowSchemas';
 
-/** The collections that a user edits through the write queue. `firestore.rules` mirrors each schema. */
-export const ROW_SCHEMAS = {
-  users: userSchema,
-  skills: customSkillSchema,
-  cardSkills: cardSkillSchema,
-  targets: targetSchema,
-  activities: activitySchema,
-  diaryEntries: diaryEntrySchema,
-  entryTargets: entryTargetSchema,
-  entrySkills: entrySkillSchema,
-  entryActivities: entryActivitySchema,
-  journalEntries: journalEntrySchema,
-  crisisItems: crisisItemSchema,
-  safetyPlanItems: safetyPlanItemSchema,
-  pinnedWorksheets: pinnedWorksheetSchema,
-  assessmentResponses: assessmentResponseSchema,
-  quizAttempts: quizAttemptSchema,
-  meditationSessions: meditationSessionSchema,
-  meditationFavorites: meditationReferenceSchema,
-  hiddenMeditations: meditationReferenceSchema,
-  homeworkItems: homeworkItemSchema,
-  sessionTopics: sessionTopicSchema,
-  unmergedTexts: unmergedTextSchema,
-  reminders: reminderSchema,
-  affirmationSchedules: affirmationScheduleSchema,
-};
+/** The collections that a user edits through the write queue. */
+export const EDITABLE_COLLECTIONS = [
+  'users',
+  'skills',
+  'cardSkills',
+  'targets',
+  'activities',
+  'diaryEntries',
+  'entryTargets',
+  'entrySkills',
+  'entryActivities',
+  'journalEntries',
+  'crisisItems',
+  'safetyPlanItems',
+  'pinnedWorksheets',
+  'assessmentResponses',
+  'quizAttempts',
+  'meditationSessions',
+  'meditationFavorites',
+  'hiddenMeditations',
+  'homeworkItems',
+  'sessionTopics',
+  'unmergedTexts',
+  'reminders',
+  'affirmationSchedules',
+] as const;
 
-export type EditableCollection = keyof typeof ROW_SCHEMAS;
+export type EditableCollection = (typeof EDITABLE_COLLECTIONS)[number];
 
 /** Collections that the phone pulls but never queues a write for. */
 interface PullOnlyRows {
@@ -73,8 +53,6 @@ type OwnFields<Name extends CollectionName> = Omit<Row<Name>, keyof BaseRow>;
 /** The fields that a writer supplies. It may leave out those that have a default. */
 export type RowFields<Name extends CollectionName> = Omit<OwnFields<Name>, OptionalField<Name>> &
   Partial<OwnFields<Name>>;
-
-export const EDITABLE_COLLECTIONS = Object.keys(ROW_SCHEMAS) as EditableCollection[];
 
 export const PULL_ONLY_COLLECTIONS: (keyof PullOnlyRows)[] = [
   'entitlements',
@@ -112,7 +90,11 @@ export function isCardCollection(collection: CollectionName): collection is Card
 
 /** True for the user's undated collections. A commit to one also touches the user row, which tells other phones to pull. */
 export function isConfigurationCollection(collection: CollectionName): boolean {
-  return collection in ROW_SCHEMAS && collection !== 'users' && !isDatedCollection(collection);
+  return (
+    EDITABLE_COLLECTIONS.some((name) => name === collection) &&
+    collection !== 'users' &&
+    !isDatedCollection(collection)
+  );
 }
 
 export function getCollectionPath(uid: string, collection: CollectionName): string {

@@ -11,7 +11,6 @@ export {
   isConfigurationCollection,
   isDatedCollection,
   PULL_ONLY_COLLECTIONS,
-  ROW_SCHEMAS,
   type CardCollection,
   type CollectionName,
   type DatedCollection,
@@ -64,4 +63,5 @@ export {
   type ServerRow,
   type UntypedRow,
 } from './row';
+export { ROW_SCHEMAS } from './rowSchemas';
 export { isSupportedRow, UnsupportedRowError } from './support';

@@ -1,5 +1,6 @@
 import type { AnySchema } from 'yup';
-import { ROW_SCHEMAS, type EditableCollection } from './collections';
+import type { EditableCollection } from './collections';
+import { ROW_SCHEMAS } from './rowSchemas';
 
 /** Ids, dates and labels repeat. Longer text does not. */
 const MAX_CACHED_TEXT_LENGTH = 64;

@@ -1,6 +1,7 @@
 import { reach, type Schema } from 'yup';
-import { ROW_SCHEMAS, type EditableCollection } from '../rows/collections';
+import type { EditableCollection } from '../rows/collections';
 import { isEqualValue, type FieldVersions, type UntypedRow } from '../rows/row';
+import { ROW_SCHEMAS } from '../rows/rowSchemas';
 import type { RowWrite } from './operation';
 import { TEXT_FIELDS } from './textFields';
 

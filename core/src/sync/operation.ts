@@ -1,7 +1,8 @@
-import { ROW_SCHEMAS, type EditableCollection } from '../rows/collections';
+import type { EditableCollection } from '../rows/collections';
 import { applyFieldDefaults } from '../rows/defaults';
 import type { RowEdit } from '../rows/edits';
 import { isEqualValue, type UntypedRow } from '../rows/row';
+import { ROW_SCHEMAS } from '../rows/rowSchemas';
 import { isSupportedRow, UnsupportedRowError } from '../rows/support';
 import { findInvalidField } from '../rows/validation';
 import { mergeTexts } from './mergeTexts';

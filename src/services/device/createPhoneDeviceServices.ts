@@ -1,11 +1,10 @@
-import { isTimeZone } from '@midpath/core';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { getCalendars } from 'expo-localization';
 import { AppState, Share, type AppStateStatus } from 'react-native';
+import { createTimeZoneReader } from './createTimeZoneReader';
 import type { DeviceServices, LifecycleState } from './DeviceServices';
 import { phoneLocale } from './phoneLocale';
 import { keepScreenAwake } from './keepScreenAwake';
@@ -17,14 +16,6 @@ const HAPTIC_FEEDBACK = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   soft: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
 };
-
-/** The native id follows travel at once, but Hermes refuses some of them, such as a renamed or custom zone. */
-function getTimeZone(): string {
-  const { timeZone } = getCalendars()[0];
-  return timeZone && isTimeZone(timeZone)
-    ? timeZone
-    : new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 function convertAppState(state: AppStateStatus): LifecycleState {
   return state === 'active' || state === 'background' ? state : 'inactive';
@@ -38,7 +29,7 @@ export function createPhoneDeviceServices(): DeviceServices {
     clock: {
       getNow: () => Date.now(),
       getMonotonicTime: () => performance.now(),
-      getTimeZone,
+      getTimeZone: createTimeZoneReader(),
     },
     network: {
       observeOnline(listener) {

@@ -22,8 +22,10 @@ beforeEach(async () => {
   now = Date.now();
   server = new FakeServer(() => now);
   ({ uid, today } = await seedAccount(server));
-  phone = await startOfflinePhone(server, uid);
-  otherPhone = await startOfflinePhone(server, uid);
+  const stopClock = ({ clock }) => (clock.getNow = () => now);
+  phone = await startOfflinePhone(server, uid, stopClock);
+  otherPhone = await startOfflinePhone(server, uid, stopClock);
+  // Both measured offsets are 0, and from here each edit is later than the one before.
   for (const { services } of [phone, otherPhone]) services.clock.getNow = () => (now += 10);
 });
 

@@ -1,13 +1,9 @@
 import { assembleCards, type CardRows, type DiaryCard } from '../../card/assemble';
 import { listItemAnswers, type CardAnswer } from '../../card/edits';
-import {
-  COLLECTIONS,
-  EDITABLE_COLLECTIONS,
-  isCardCollection,
-  ROW_SCHEMAS,
-} from '../../rows/collections';
+import { COLLECTIONS, EDITABLE_COLLECTIONS, isCardCollection } from '../../rows/collections';
 import { OPTIONAL_FIELD_DEFAULTS } from '../../rows/defaults';
 import { pickChangedFields } from '../../rows/edits';
+import { ROW_SCHEMAS } from '../../rows/rowSchemas';
 import type { ImportContent, ImportedCard, ImportItem, SkippedItem } from '../content';
 import { pickFields } from '../fields';
 import type { KnownItems } from '../knownItems';
