@@ -54,7 +54,10 @@ module.exports = {
   projects: [
     defineNodeProject('unit', ['core', 'content', 'src/sync']),
     // These need the backend that `npm test` or `npm run backend` starts, and so does tests/acceptance.
-    defineNodeProject('server', ['functions', 'scripts', 'tests/rules', 'tests/integration']),
+    {
+      ...defineNodeProject('server', ['functions', 'scripts', 'tests/rules', 'tests/integration']),
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setupServer.ts'],
+    },
     defineNativeProject('ios', iosPreset, ['src', 'tests/acceptance']),
     defineNativeProject('android', androidPreset, ['src/services', 'tests/acceptance']),
   ],

@@ -11,15 +11,6 @@ const FILES = {
   'a JSON export': buildExportText(),
 };
 
-// Node's `fetch` builds arrays outside Jest's realm, and the Firestore SDK refuses to write those back.
-beforeAll(() => {
-  jest.spyOn(Response.prototype, 'json').mockImplementation(async function parseBody() {
-    return JSON.parse(await this.text());
-  });
-});
-
-afterAll(() => jest.restoreAllMocks());
-
 /** Syncs until the queue is empty. Rejects at the first request that fails. */
 function uploadQueue(phone) {
   return new Promise((resolve, reject) => {

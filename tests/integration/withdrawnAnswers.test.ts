@@ -7,14 +7,6 @@ import { reconcileCard } from '../../functions/src/sync/reconcileCard';
 
 const [WISE_MIND] = SAMPLE_CARD_ITEMS.skills;
 
-// Node's `json()` builds arrays outside Jest's sandbox, and the Firestore SDK refuses to write those back.
-beforeAll(() => {
-  jest.spyOn(Response.prototype, 'json').mockImplementation(async function () {
-    return JSON.parse(await this.text());
-  });
-});
-afterAll(() => jest.restoreAllMocks());
-
 async function connectPhone() {
   const { portal, client, grant } = await connectClientAndProvider();
   return {
