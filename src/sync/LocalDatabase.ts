@@ -211,8 +211,7 @@ export class LocalDatabase {
     await this.queue.loadPartitions(isInRange);
     const storedRows = await this.rowStorage.readPartitions(shouldLoad);
     const queuedWrites = this.queue
-      .listOperations()
-      .flatMap((operation) => operation.writes)
+      .listPartitionWrites(isInRange)
       .filter(({ collection, row }) => shouldLoad(collection, getPartition(collection, row)));
     this.publishConfirmedRows([...indexConfirmedRows(queuedWrites, storedRows).values()]);
   }

@@ -32,7 +32,9 @@ const FOREGROUND_COLLECTIONS: CollectionName[] = [
   'shareGrants',
   ...CARD_COLLECTIONS,
 ];
-/** Under a day, so that a daily user's every collection is pulled once a day. */
+/** Only their own screens and the export use these, and each pulls them first. */
+const ON_DEMAND_COLLECTIONS: CollectionName[] = ['quizAttempts', 'meditationSessions'];
+/** Under a day, so that a daily user's other collections are pulled once a day. */
 const MAX_PULL_AGE_MS = 20 * HOUR_MS;
 
 interface PulledPage {
@@ -66,11 +68,13 @@ export class RowPuller {
   /** Returns what to pull at launch, in the foreground and on reconnecting. Each costs a billed read. */
   listDueCollections(): CollectionName[] {
     const now = this.serverClock.getNow();
-    return COLLECTIONS.filter(
-      (collection) =>
-        FOREGROUND_COLLECTIONS.includes(collection) ||
-        Math.abs(now - (this.state[collection]?.pulledAt ?? 0)) > MAX_PULL_AGE_MS,
-    );
+    return COLLECTIONS.filter((collection) => {
+      const pulledAt = this.getPulledAt(collection);
+      if (pulledAt === undefined || FOREGROUND_COLLECTIONS.includes(collection)) return true;
+      return (
+        !ON_DEMAND_COLLECTIONS.includes(collection) && Math.abs(now - pulledAt) > MAX_PULL_AGE_MS
+      );
+    });
   }
 
   getPulledAt(collection: CollectionName): number | undefined {

@@ -16,8 +16,8 @@ export function getWriteKey(write: RowWrite): string {
   return getRowKey(write.collection, write.row.id);
 }
 
-function sortBySequence(operations: Operation[]): Operation[] {
-  return operations.sort((left, right) => left.sequence - right.sequence);
+function sortBySequence<Item extends { sequence: number }>(items: Item[]): Item[] {
+  return items.sort((left, right) => left.sequence - right.sequence);
 }
 
 /** The edits that the server has not confirmed. They are stored by partition, so launch reads only recent ones. */
@@ -26,7 +26,7 @@ export class WriteQueue {
   private unloadedKeys: SegmentKey[] = [];
   /** The stored keys whose values have been read or written. */
   private readonly loadedKeys = new Set<string>();
-  private readonly operationsByRow = new Map<string, Operation[]>();
+  private readonly writesByRow = new Map<string, { sequence: number; write: RowWrite }[]>();
   private readonly unsavedSequences = new Set<number>();
   private nextSequence = 1;
 
@@ -77,11 +77,17 @@ export class WriteQueue {
     return sortBySequence(this.segments.flatMap(({ operations }) => operations));
   }
 
+  /** Returns the loaded writes of the matching partitions, in no particular order. */
+  listPartitionWrites(isIncluded: (partition: string) => boolean): RowWrite[] {
+    return this.segments
+      .filter(({ partition }) => isIncluded(partition))
+      .flatMap(({ operations }) => operations.flatMap(({ writes }) => writes));
+  }
+
   listRowWrites(collection: CollectionName, id: string): readonly RowWrite[] {
-    if (this.operationsByRow.size === 0) return [];
-    return sortBySequence(this.operationsByRow.get(getRowKey(collection, id)) ?? []).flatMap(
-      ({ writes }) =>
-        writes.filter((write) => write.row.id === id && write.collection === collection),
+    if (this.writesByRow.size === 0) return [];
+    return sortBySequence(this.writesByRow.get(getRowKey(collection, id)) ?? []).map(
+      ({ write }) => write,
     );
   }
 
@@ -115,11 +121,11 @@ export class WriteQueue {
     sequences.forEach((sequence) => this.unsavedSequences.delete(sequence));
     this.updateSegments((operation) => (sequences.has(operation.sequence) ? null : operation));
     for (const rowKey of new Set(operations.flatMap(({ writes }) => writes.map(getWriteKey)))) {
-      const remaining = this.operationsByRow
+      const remaining = this.writesByRow
         .get(rowKey)
         ?.filter(({ sequence }) => !sequences.has(sequence));
-      if (remaining?.length) this.operationsByRow.set(rowKey, remaining);
-      else this.operationsByRow.delete(rowKey);
+      if (remaining?.length) this.writesByRow.set(rowKey, remaining);
+      else this.writesByRow.delete(rowKey);
     }
   }
 
@@ -145,10 +151,11 @@ export class WriteQueue {
     this.segments.push(...segments);
     for (const operation of segments.flatMap(({ operations }) => operations)) {
       this.nextSequence = Math.max(this.nextSequence, operation.sequence + 1);
-      for (const rowKey of new Set(operation.writes.map(getWriteKey))) {
-        const rowOperations = this.operationsByRow.get(rowKey);
-        if (rowOperations) rowOperations.push(operation);
-        else this.operationsByRow.set(rowKey, [operation]);
+      for (const write of operation.writes) {
+        const rowKey = getWriteKey(write);
+        const entries = this.writesByRow.get(rowKey) ?? [];
+        entries.push({ sequence: operation.sequence, write });
+        this.writesByRow.set(rowKey, entries);
       }
     }
   }

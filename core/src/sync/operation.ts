@@ -103,19 +103,18 @@ export function applyPendingWrites(
   confirmedRow: UntypedRow | undefined,
   writes: readonly RowWrite[],
 ): UntypedRow | undefined {
-  let row = confirmedRow;
+  const row = writes[0] ? { ...(confirmedRow ?? writes[0].row) } : confirmedRow;
+  if (!row) return undefined;
   for (const write of writes) {
-    const previousRow = row ?? write.row;
-    row = {
-      ...previousRow,
-      ...mergeTexts(previousRow, write, true).changes,
-      updatedAt: write.row.updatedAt,
-    };
-    for (const field of write.changedFields) {
-      if (!isTextField(write.collection, field)) row[field] = write.row[field];
-    }
+    const valueFields = write.changedFields.filter(
+      (field) => !isTextField(write.collection, field),
+    );
+    if (valueFields.length < write.changedFields.length)
+      Object.assign(row, mergeTexts(row, write, true).changes);
+    for (const field of valueFields) row[field] = write.row[field];
+    row.updatedAt = write.row.updatedAt;
   }
-  if (row?.textEditIds === undefined) return row;
+  if (row.textEditIds === undefined) return row;
   const { textEditIds, ...displayedRow } = row;
   return displayedRow;
 }
