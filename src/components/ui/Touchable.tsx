@@ -33,7 +33,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const control = useRef<View>(null);
-  const { recordTouch, acceptPress } = useTapGuard();
+  const { recordTouch, acceptPress } = useTapGuard(isRepeatable);
 
   function handlePressIn(event: GestureResponderEvent): void {
     recordTouch(event);
@@ -41,7 +41,7 @@ export function Touchable({
   }
 
   function handlePress(event: GestureResponderEvent): void {
-    if (!isRepeatable && !acceptPress()) return;
+    if (!acceptPress()) return;
     lastPressedControl = control;
     onPress?.(event);
   }

@@ -23,7 +23,8 @@ interface TapGuard {
   acceptPress: () => boolean;
 }
 
-export function useTapGuard(): TapGuard {
+/** With `isRepeatable`, a tap starts no double tap, so every tap of a series counts. */
+export function useTapGuard(isRepeatable: boolean): TapGuard {
   const pendingTouch = useRef<NativeTouchEvent>(null);
   return {
     recordTouch: ({ nativeEvent }) => (pendingTouch.current = nativeEvent),
@@ -32,7 +33,7 @@ export function useTapGuard(): TapGuard {
       pendingTouch.current = null;
       if (!touch) return true;
       if (isSecondTap(touch)) return false;
-      lastTap = touch;
+      if (!isRepeatable) lastTap = touch;
       return true;
     },
   };

@@ -2,7 +2,6 @@ export const today = {
   title: { today: 'Today’s card', date: '{{date}} card', weekday: '{{day}}’s card' },
   chooseDate: 'Choose a date, {{date}}',
   weekGrid: 'Week grid',
-  saveStatus: { saving: 'Saving', saved: 'Saved', failed: 'Not saved' },
   calendar: {
     title: 'Choose a day',
     filledCount_one: '1 day filled in this month',

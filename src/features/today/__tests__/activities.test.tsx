@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { NO_CARD_ITEMS } from '@dev/sampleData/sampleAccount';
 import { SAMPLE_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { buildRecentCardRows } from '@tests/support/cardRows';
-import { launchApp, pressControl, typeText, waitForServerRows } from '@tests/support/launchApp';
+import {
+  doubleTapControl,
+  launchApp,
+  pressControl,
+  typeText,
+  waitForServerRows,
+} from '@tests/support/launchApp';
 
 const SLEEP = { label: 'Sleep', unit: 'minutes', displayUnit: 'hours' };
 
@@ -10,7 +16,7 @@ function launchWithActivities(days = []) {
   const activities = [...SAMPLE_CARD_ITEMS.activities, { ...SLEEP, id: 'sleep' }];
   return launchApp({
     account: {
-      cardItems: { ...NO_CARD_ITEMS, activities },
+      cardItems: { ...NO_CARD_ITEMS, skills: SAMPLE_CARD_ITEMS.skills, activities },
       buildExtraRows: (context) => buildRecentCardRows(context, days),
     },
   });
@@ -38,6 +44,24 @@ it('steps minutes by five', async () => {
 });
 
 describe('hours', () => {
+  it('count both taps of a quick series', async () => {
+    const app = await launchWithActivities();
+    await typeText('Sleep, hours', '6');
+
+    await doubleTapControl('Sleep, half an hour more');
+
+    await waitForServerRows(app, 'entryActivities', [{ ...SLEEP, value: 420 }]);
+  });
+
+  it('ignore the second tap of a double tap that closed a sheet', async () => {
+    await launchWithActivities();
+    await pressControl('STOP, not rated');
+
+    await doubleTapControl('Close', 'Sleep, half an hour more');
+
+    expect(screen.getByLabelText('Sleep, hours')).toHaveDisplayValue('');
+  });
+
   it('step by a half, and are stored as minutes', async () => {
     const app = await launchWithActivities();
     await typeText('Sleep, hours', '6,5');
