@@ -376,12 +376,21 @@ service cloud.firestore {
       }
 
       match /entryTargets/{id} {
+        function isOptionalRaise(raise) {
+          return raise == null
+            || (raise.keys().hasOnly(['rating', 'raisedAt', 'cardRating'])
+              && isRating(raise.rating, 5)
+              && isEditTime(raise.raisedAt)
+              && isRating(raise.cardRating, 5));
+        }
+
         function isValidEntryTarget(row) {
           return isOwnRowWrite(uid, id, ['entryId', 'date', 'label', 'targetId', 'kind',
-              'isSafetyRelated', 'isTherapyInterfering', 'rating', 'acted', 'count'])
+              'isSafetyRelated', 'isTherapyInterfering', 'rating', 'acted', 'count', 'lastRaise'])
             && isEntryItem(row, row.targetId)
             && hasTargetDetails(row)
             && isRating(row.rating, 5)
+            && isOptionalRaise(row.get('lastRaise', null))
             && (row.acted == null || row.acted is bool)
             && (row.get('count', null) == null || isInteger(row.count, 1, 999));
         }

@@ -142,7 +142,8 @@ export class LocalDatabase {
     confirmedOperations: readonly Operation[] = [],
   ): Promise<void> {
     if (serverRows.length === 0) return Promise.resolve();
-    const rows = serverRows.map(({ collection, row: { fieldUpdatedAt, ...row } }) => ({
+    // These two fields serve only the merge, which reads them from the server.
+    const rows = serverRows.map(({ collection, row: { fieldUpdatedAt, lastRaise, ...row } }) => ({
       collection,
       row,
     }));

@@ -7,6 +7,7 @@ import {
   buildCardRestoreEdits,
   buildCreateEdit,
   buildItemAddEdits,
+  buildRaiseEdits,
   DAY_MS,
   MINUTE_MS,
 } from '@midpath/core';
@@ -143,6 +144,21 @@ describe('two phones', () => {
     await syncPhones(otherPhone, offlinePhone);
 
     expect((await offlinePhone.loadCard(today)).entry.mood).toBe(4);
+  });
+
+  it('keeps a raise when an earlier, lower rating syncs last', async () => {
+    const [offlinePhone, otherPhone] = [
+      await startOfflinePhone(server, uid),
+      await startPhone(server, uid),
+    ];
+    await rateTarget(offlinePhone, shame, 1);
+    await sleep(EDIT_GAP_MS);
+    const raise = { date: today, target: shame, previousRating: null, rating: 4 };
+    await otherPhone.account.saveEdits(buildRaiseEdits(raise, undefined));
+
+    await syncPhones(otherPhone, offlinePhone);
+
+    expect((await offlinePhone.loadCard(today)).targets).toMatchObject([{ rating: 4 }]);
   });
 
   it('does not replay an edit over a later one after a lost acknowledgement', async () => {

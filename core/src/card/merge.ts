@@ -27,12 +27,6 @@ export function keepUnseenCheckIns({ serverRow, phoneRow, appliedFields }: Merge
   return { rating, voiceCheckIns };
 }
 
-/** A raise cannot lower a rating that its phone had not seen. */
-export function keepHigherRating({ mergedRow, serverRow, isRaiseOnly }: MergeRuleInput): object {
-  const isLowered = Number(mergedRow.rating) < Number(serverRow.rating);
-  return isRaiseOnly && isLowered ? { rating: serverRow.rating } : {};
-}
-
 /** A value keeps the unit that it was entered in, even if another phone has changed the unit. */
 export function keepValueUnit({ phoneRow, serverRow, appliedFields }: MergeRuleInput): object {
   if (!appliedFields.includes('value') && phoneRow.value === serverRow.value) return {};

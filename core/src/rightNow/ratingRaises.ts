@@ -16,13 +16,13 @@ function buildRatingEdits(
   return buildAnswerEdits(date, entry, [{ type: 'target', target, changes: { rating } }]);
 }
 
-/** A higher rating from another phone stays, whichever phone syncs first. */
+/** The higher of the raise and another phone's earlier rating stays, whichever phone syncs first. */
 export function buildRaiseEdits(raise: RatingRaise, entry: DiaryEntry | undefined): RowEdit[] {
   return buildRatingEdits(raise, entry).map((edit) => ({ ...edit, isRaiseOnly: true }));
 }
 
-/** Restores `previousRating`, unless the server holds another rating than the raised one. */
+/** Restores `previousRating`, but keeps a rating that another phone has given. */
 export function buildRaiseUndoEdits(raise: RatingRaise, entry: DiaryEntry | undefined): RowEdit[] {
   const edits = buildRatingEdits({ ...raise, rating: raise.previousRating }, entry);
-  return edits.map((edit) => ({ ...edit, isConditional: true }));
+  return edits.map((edit) => ({ ...edit, isRaiseOnly: true, isConditional: true }));
 }

@@ -12,7 +12,7 @@ export interface RowEdit {
   shownFields?: Record<string, unknown>;
   /** Changes a field only if the server still has the value that this phone has, and deletes only an unchanged row. */
   isConditional?: boolean;
-  /** Keeps a target's rating on the server if it is higher than the one in `changes`. */
+  /** Keeps a target's earlier rating if it is higher than the one in `changes`. With `isConditional`, undoes a raise. */
   isRaiseOnly?: boolean;
   /** False also restores a row that another phone deleted earlier. Null leaves that as it is. */
   isDeleted: boolean | null;

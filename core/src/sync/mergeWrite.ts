@@ -1,10 +1,6 @@
 import { mergeStarterIds } from '../account/starterItems';
-import {
-  keepHigherRating,
-  keepUnseenCheckIns,
-  keepValueUnit,
-  markVoiceEntryMerged,
-} from '../card/merge';
+import { keepUnseenCheckIns, keepValueUnit, markVoiceEntryMerged } from '../card/merge';
+import { mergeRatingRaise } from '../card/mergeRatingRaise';
 import type { EditableCollection } from '../rows/collections';
 import { applyFieldDefaults } from '../rows/defaults';
 import { isEqualValue, isTombstone, type ServerRow, type UntypedRow } from '../rows/row';
@@ -12,20 +8,21 @@ import { hasUnseenText, mergeTexts } from './mergeTexts';
 import type { RowWrite } from './operation';
 import { isTextField } from './textFields';
 
-export interface MergeRuleInput {
+export interface MergeRuleInput extends Pick<RowWrite, 'isConditional' | 'isRaiseOnly'> {
   mergedRow: ServerRow;
   serverRow: ServerRow;
   phoneRow: UntypedRow;
   /** The fields, other than text, that took the phone's value. */
   appliedFields: string[];
-  isRaiseOnly?: boolean;
+  /** The write's edit time. */
+  updatedAt: number;
 }
 
 /** Each returns the fields to override after the field-by-field merge. */
 const MERGE_RULES: Partial<Record<EditableCollection, (input: MergeRuleInput) => object>> = {
   users: mergeStarterIds,
   diaryEntries: markVoiceEntryMerged,
-  entryTargets: keepHigherRating,
+  entryTargets: mergeRatingRaise,
   entrySkills: keepUnseenCheckIns,
   entryActivities: keepValueUnit,
 };
@@ -103,7 +100,7 @@ function applyWrite(serverRow: ServerRow, write: RowWrite, updatedAt: number): W
   }
   for (const field of [...appliedFields, ...mergedTextFields]) {
     row.updatedAt = Math.max(row.updatedAt, updatedAt);
-    // A conditional write or a raise leaves the edit time, so that an edit which has yet to sync still wins.
+    // A conditional write or a raise leaves the edit time, so that an earlier edit still applies when it syncs.
     if (!write.isConditional && !write.isRaiseOnly)
       row.fieldUpdatedAt[field] = Math.max(row.fieldUpdatedAt[field] ?? 0, updatedAt);
   }
@@ -114,6 +111,8 @@ function applyWrite(serverRow: ServerRow, write: RowWrite, updatedAt: number): W
     serverRow,
     phoneRow: write.row,
     appliedFields,
+    updatedAt,
+    isConditional: write.isConditional,
     isRaiseOnly: write.isRaiseOnly,
   });
   return { row: { ...row, ...overrides }, displacedTexts };

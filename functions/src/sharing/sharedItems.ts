@@ -35,7 +35,7 @@ export function splitIntoReads(dates: readonly string[]): string[][] {
 /** Leaves out the fields that only sync uses. */
 export function convertToSharedRow(
   collection: DatedCollection,
-  { syncedAt, fieldUpdatedAt, writeToken, textEditIds, ...row }: DocumentData,
+  { syncedAt, fieldUpdatedAt, writeToken, textEditIds, lastRaise, ...row }: DocumentData,
 ): DocumentData {
   return applyFieldDefaults(collection, row);
 }

@@ -16,10 +16,14 @@ beforeEach(async () => {
   raise = { date: today, target, previousRating: null, rating: 3 };
 });
 
-/** Saves `rating` on the other phone a minute ago, and then raises this phone's to 3. */
-async function raiseAfterUnseenRating(rating) {
+function rateOnOtherPhone(rating) {
+  return otherPhone.saveAnswer(today, { type: 'target', target, changes: { rating } });
+}
+
+/** Saves `ratings` in turn on the other phone a minute ago, and then raises this phone's to 3. */
+async function raiseAfterUnseenRatings(ratings) {
   otherPhone.services.clock.offsetMs = -MINUTE_MS;
-  await otherPhone.saveAnswer(today, { type: 'target', target, changes: { rating } });
+  for (const rating of ratings) await rateOnOtherPhone(rating);
   otherPhone.services.clock.offsetMs = 0;
   await phone.account.saveEdits(buildRaiseEdits(raise, undefined));
 }
@@ -28,35 +32,39 @@ function readServerRating() {
   return server.readRow(uid, 'entryTargets', getEntryItemId(today, target.id)).rating;
 }
 
-it('keeps a higher rating that reaches the server first', async () => {
-  await raiseAfterUnseenRating(5);
+describe.each([
+  ['before', () => [otherPhone, phone]],
+  ['after', () => [phone, otherPhone]],
+])('earlier ratings that sync %s a raise to 3', (_order, listPhones) => {
+  it.each([
+    [[5], 5],
+    [[1], 3],
+    [[5, 1], 3],
+    [[5, null], 3],
+  ])('%j give %i', async (ratings, expectedRating) => {
+    await raiseAfterUnseenRatings(ratings);
 
-  await syncPhones(otherPhone, phone);
+    await syncPhones(...listPhones());
 
-  expect(readServerRating()).toBe(5);
+    expect(readServerRating()).toBe(expectedRating);
+  });
+
+  it.each([5, 3, 1])('keep a %i when the raise is undone', async (rating) => {
+    await raiseAfterUnseenRatings([rating]);
+    await phone.account.saveEdits(buildRaiseUndoEdits(raise, undefined));
+
+    await syncPhones(...listPhones());
+
+    expect(readServerRating()).toBe(rating);
+  });
 });
 
-it('keeps a higher rating that reaches the server last', async () => {
-  await raiseAfterUnseenRating(5);
-
+it('lets a later rating lower a raise', async () => {
+  await raiseAfterUnseenRatings([]);
   await syncPhones(phone, otherPhone);
+  await rateOnOtherPhone(1);
 
-  expect(readServerRating()).toBe(5);
-});
+  await syncPhones(otherPhone);
 
-it('raises a lower rating on the server', async () => {
-  await raiseAfterUnseenRating(1);
-
-  await syncPhones(otherPhone, phone);
-
-  expect(readServerRating()).toBe(3);
-});
-
-it('keeps a higher rating when the raise is undone', async () => {
-  await raiseAfterUnseenRating(5);
-  await phone.account.saveEdits(buildRaiseUndoEdits(raise, undefined));
-
-  await syncPhones(otherPhone, phone);
-
-  expect(readServerRating()).toBe(5);
+  expect(readServerRating()).toBe(1);
 });
