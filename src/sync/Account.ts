@@ -14,6 +14,7 @@ import { DecryptionError } from '@/services/storage/Cipher';
 import { accountActions, type AccountStore } from './accountSlice';
 import { getAccountStorage, type AccountStorage } from './accountStorage';
 import { DraftStore } from './DraftStore';
+import { FailedEdits } from './FailedEdits';
 import { LocalDatabase } from './LocalDatabase';
 import { OperationPusher } from './OperationPusher';
 import { RowPuller } from './RowPuller';
@@ -41,6 +42,7 @@ export class Account {
   private readonly pusher: OperationPusher;
   private readonly puller: RowPuller;
   private readonly scheduler: SyncScheduler;
+  private readonly failedEdits = new FailedEdits();
   private subscriptions: (() => void)[] = [];
   private isClosed = false;
 
@@ -170,14 +172,21 @@ export class Account {
   ): Promise<boolean> {
     const groups = editGroups.filter((edits) => edits.length > 0);
     if (groups.length === 0) return true;
-    for (const { collection, range } of this.database.listUnloadedRanges(groups.flat())) {
+    const allEdits = groups.flat();
+    for (const { collection, range } of this.database.listUnloadedRanges(allEdits)) {
       // Without the stored row an edit still merges field by field, so a failed read does not block it.
       await this.database
         .loadRowsInRange([collection], range)
         .catch(this.services.crashReporter.reportError);
     }
-    this.database.applyEdits(groups, { ...this.serverClock.getEditTimes(), ...options });
-    return this.retrySave();
+    const state = this.store.getState();
+    this.database.applyEdits(
+      groups.map((edits) => edits.map((edit) => this.failedEdits.rebaseEdit(edit, state))),
+      { ...this.serverClock.getEditTimes(), ...options },
+    );
+    const isSaved = await this.retrySave();
+    this.failedEdits.recordSave(allEdits, isSaved);
+    return isSaved;
   }
 
   private reportError(error: unknown): void {
