@@ -2,6 +2,7 @@ import { listExcessStarterKeys } from '../account/starterItems';
 import { reconcileCardRow } from '../card/merge';
 import { getRowKey, isCardCollection, type EditableCollection } from '../rows/collections';
 import { buildTombstone, isEqualValue, isTombstone, type ServerRow } from '../rows/row';
+import { getTextEditId } from './mergeTexts';
 import { mergeWrite } from './mergeWrite';
 import type { RowWrite, StampedOperation } from './operation';
 
@@ -19,7 +20,7 @@ function buildUnmergedTextRow(
   updatedAt: number,
 ): ServerRow {
   return {
-    id: `${write.textEditId}-${field}`,
+    id: `${getTextEditId(write)}-${field}`,
     userId: write.row.userId,
     createdAt: updatedAt,
     updatedAt,

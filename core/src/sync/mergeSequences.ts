@@ -45,10 +45,12 @@ export function mergeSequences(versions: Versions<string[]>, separator: string[]
   );
 }
 
-export function splitLines(text: string): string[] {
+function splitAtLineBreaks(text: string): string[] {
   return text === '' ? [] : text.split('\n');
 }
 
 export function mergeParagraphs(versions: Versions<string>): string {
-  return mergeSequences(mapVersions(versions, splitLines), ['']).join('\n').replace(/^\n+/, '');
+  return mergeSequences(mapVersions(versions, splitAtLineBreaks), [''])
+    .join('\n')
+    .replace(/^\n+/, '');
 }

@@ -15,6 +15,11 @@ interface TextMerge {
   displacedTexts: Record<string, string>;
 }
 
+/** A write from storage format 1 has no id, so its time identifies it. */
+export function getTextEditId({ textEditId, row }: RowWrite): string {
+  return textEditId ?? String(row.updatedAt);
+}
+
 function getBaseText(
   row: UntypedRow & Partial<FieldVersions>,
   write: RowWrite,
@@ -31,7 +36,8 @@ function isValidField(collection: EditableCollection, field: string, value: unkn
 
 /** Merges the text fields of `write` into `row`. The row records the write's id, so a replay changes nothing. */
 export function mergeTexts(row: UntypedRow, write: RowWrite, isWriteLater: boolean): TextMerge {
-  const { collection, textEditId = String(write.row.updatedAt) } = write;
+  const { collection } = write;
+  const textEditId = getTextEditId(write);
   const result: TextMerge = { changes: {}, displacedTexts: {} };
   const changedTexts = Object.entries(TEXT_FIELDS[collection] ?? {}).filter(([field]) =>
     write.changedFields.includes(field),

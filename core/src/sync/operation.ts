@@ -17,7 +17,7 @@ export interface RowWrite {
   baseUpdatedAt: number;
   /** What the user saw in each changed text field and, for a conditional write, in every changed field. */
   baseValues?: Record<string, unknown>;
-  /** Identifies a write that changes text. One from storage format 1 is identified by its time. */
+  /** Identifies a write that changes text. Read it with `getTextEditId`. */
   textEditId?: string;
   /** See `RowEdit`. */
   isConditional?: boolean;

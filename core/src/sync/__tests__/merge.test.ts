@@ -55,7 +55,7 @@ describe('mergeOperations', () => {
     ]);
   });
 
-  it('unites the starter ids of two phones', () => {
+  it('stores the union of two phones’ starter ids', () => {
     const serverUser = buildServerRow('users', { starterTargetIds: ['first'] }, 100);
 
     const [{ row }] = mergeWrites(
@@ -134,6 +134,17 @@ it('does not restore a deleted item that a stale phone reorders', () => {
   );
 
   expect(row.deletedAt).toBe(200);
+});
+
+it('gives each text that a format 1 write displaces a row of its own', () => {
+  const serverEntry = buildServerRow('diaryEntries', { note: 'a'.repeat(3000) }, 200);
+
+  const [firstId, secondId] = [300, 400].map((updatedAt) => {
+    const write = buildWrite('diaryEntries', { note: 'b'.repeat(3000) }, { updatedAt });
+    return mergeWrites([serverEntry], updatedAt, write)[1].row.id;
+  });
+
+  expect(firstId).not.toBe(secondId);
 });
 
 it('keeps a value with the unit that it was entered in', () => {
