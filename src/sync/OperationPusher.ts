@@ -1,4 +1,9 @@
-import type { MergedRow, Operation, StampedOperation } from '@midpath/core';
+import {
+  buildExcessItemEdits,
+  type MergedRow,
+  type Operation,
+  type StampedOperation,
+} from '@midpath/core';
 import { getErrorReason, type RemoteRows } from '@/services/backend/Backend';
 import { accountActions, type AccountStore } from './accountSlice';
 import { buildPurgedCardEdits } from './buildPurgedCardEdits';
@@ -88,7 +93,10 @@ export class OperationPusher {
   }
 
   private async storeResult(batch: StampedOperation[], mergedRows: MergedRow[]): Promise<void> {
-    const editGroups = await buildPurgedCardEdits(this.database, this.store, { batch, mergedRows });
+    const editGroups = [
+      ...(await buildPurgedCardEdits(this.database, this.store, { batch, mergedRows })),
+      ...buildExcessItemEdits(batch, mergedRows).map((edit) => [edit]),
+    ];
     if (editGroups.length > 0) {
       this.database.applyEdits(editGroups, this.serverClock.getEditTimes());
       await this.database.persistEdits();

@@ -39,6 +39,7 @@ it('gives one card and no refused write when two phones finish onboarding', asyn
     { starterTargetIds: ['bingeing', 'lying', 'misery', 'anxiety', 'envy'] },
   ]);
   await waitForServerRows(account, 'targets', Array(15).fill({ active: true }));
+  await waitForServerRows(account, 'unmergedTexts', [{ text: 'Rumination' }]);
   await waitForServerRows(account, 'reminders', [{ type: 'diary' }]);
   await waitFor(() => expect(screen.getAllByLabelText(/, 0 of 5$/).length).toBe(15));
 });

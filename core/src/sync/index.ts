@@ -1,3 +1,4 @@
+export { buildExcessItemEdits } from './buildExcessItemEdits';
 export { mergeOperations, type MergedRow } from './merge';
 export {
   applyPendingWrites,

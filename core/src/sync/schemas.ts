@@ -3,7 +3,7 @@ import { MAX_JOURNAL_BODY_LENGTH } from '../journal/schemas';
 import { defineText, idField, localDateField } from '../rows/fields';
 import type { RowOf } from '../rows/row';
 
-/** The version of a text that a merge displaced, because both together were over the field's limit. */
+/** What a merge had no room for: one version of a text or, from `targets` or `activities`, a starter item's label. */
 export const unmergedTextSchema = object({
   /** The collection of the row that it came from. */
   source: idField,

@@ -7,6 +7,7 @@ import { formatDate } from '@/i18n';
 import { useAccount, useAppSelector, useIsOnline, useRows, type RootState } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
 import { DamagedStorageNotice } from './DamagedStorageNotice';
+import { ExcessItemsNotice, isExcessItem } from './ExcessItemsNotice';
 import { RefusedWritesNotice } from './RefusedWritesNotice';
 import { UnmergedTextNotice } from './UnmergedTextNotice';
 
@@ -30,7 +31,9 @@ export function SyncBanner(): ReactElement | null {
     (state) => state.account.hasSyncError && state.account.pendingOperationCount > 0,
   );
   const restoreBoundary = useAppSelector(selectRestoreBoundary);
-  const [unmergedText] = useRows('unmergedTexts');
+  const unmergedRows = useRows('unmergedTexts');
+  const unmergedText = unmergedRows.find((row) => !isExcessItem(row));
+  const excessItems = unmergedRows.filter(isExcessItem);
 
   if (hasSaveFailed) {
     return (
@@ -45,6 +48,7 @@ export function SyncBanner(): ReactElement | null {
   if (hasDamagedStorage) return <DamagedStorageNotice />;
   if (refusedOperations.length > 0) return <RefusedWritesNotice operations={refusedOperations} />;
   if (unmergedText) return <UnmergedTextNotice key={unmergedText.id} row={unmergedText} />;
+  if (excessItems.length > 0) return <ExcessItemsNotice rows={excessItems} />;
   if (!isOnline) return <StatusLine icon="cloud-offline-outline" message={t('offline')} />;
   if (isPushFailing) return <StatusLine icon="cloud-offline-outline" message={t('unreachable')} />;
   if (restoreBoundary)

@@ -13,6 +13,13 @@ export const status = {
     discard: 'Discard it',
     discarded: 'Discarded',
   },
+  excessItems: {
+    title_one: '1 item didn’t fit on your card',
+    title_other: '{{count}} items didn’t fit on your card',
+    message:
+      'Another phone had used your free items, so we left out: {{labels}}. Any answers you gave are kept.',
+    dismiss: 'OK',
+  },
   backup: {
     draftsTitle: 'What you’ve saved is backed up.',
     draftsMessage_one: '1 draft is only on this phone until you finish it.',
