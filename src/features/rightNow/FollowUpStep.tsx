@@ -84,15 +84,17 @@ export function FollowUpStep({
         </Text>
       </Card>
       {subject.isLifeThreatening && <CrisisHelp />}
-      <UsedSkillButton
-        skillId={suggestion.option.skillId}
-        label={t('followUp.rateSkill', { name: suggestion.skillName })}
-      />
       {!card.isCardDeleted && (
-        <NoteLineButton
-          date={card.date}
-          context={`${subject.label} ${strengths.join(' → ')}`.trim()}
-        />
+        <>
+          <UsedSkillButton
+            skillId={suggestion.option.skillId}
+            label={t('followUp.rateSkill', { name: suggestion.skillName })}
+          />
+          <NoteLineButton
+            date={card.date}
+            context={`${subject.label} ${strengths.join(' → ')}`.trim()}
+          />
+        </>
       )}
     </StackScreen>
   );

@@ -1,14 +1,14 @@
-import { MAX_NOTE_LENGTH } from '@midpath/core';
+import { buildNoteEdits, MAX_NOTE_LENGTH } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/forms';
 import { Button, TextField } from '@/components/ui';
-import { useSaveAnswer, useToast } from '@/hooks';
+import { useSaveEdits, useToast } from '@/hooks';
 import { useServices } from '@/services';
-import { selectNote, useAppStore, useDraft } from '@/store';
+import { selectNote, selectRow, useAppStore, useDraft } from '@/store';
 import { formatCurrentTime } from './formatCurrentTime';
 
-const DRAFT_KEY = 'rightNow/noteLine';
+const DRAFT_KEY = 'rightNowDrafts/noteLine';
 
 interface NoteLineProps {
   date: string;
@@ -24,10 +24,12 @@ function NoteLineSheet({
   const { t } = useTranslation(['rightNow', 'common']);
   const services = useServices();
   const store = useAppStore();
-  const saveAnswer = useSaveAnswer(date);
+  const saveEdits = useSaveEdits();
   const showToast = useToast();
   const { value: draft = '', setValue: setDraft } = useDraft<string>(DRAFT_KEY);
   const [error, setError] = useState<string>();
+  // Fixed, so that saving again after a storage failure replaces the line instead of adding another.
+  const [baseNote] = useState(() => selectNote(store.getState(), date));
   const text = draft.trim();
 
   function closeSheet(): void {
@@ -38,13 +40,11 @@ function NoteLineSheet({
   async function saveLine(): Promise<void> {
     if (text === '') return setError(t('common:validation.required'));
     const line = `${formatCurrentTime(services)} · ${context}: ${text}`;
-    const currentNote = selectNote(store.getState(), date).trimEnd();
-    // After a storage failure, the note in memory already has the line.
-    const isAppended = currentNote.endsWith(`${context}: ${text}`);
-    const note = isAppended ? currentNote : [currentNote, line].filter(Boolean).join('\n');
+    const note = [baseNote.trimEnd(), line].filter(Boolean).join('\n');
     if (note.length > MAX_NOTE_LENGTH)
       return setError(t('note.tooLong', { length: note.length, limit: MAX_NOTE_LENGTH }));
-    if (!(await saveAnswer({ type: 'note', note }))) return;
+    const entry = selectRow(store.getState(), 'diaryEntries', date);
+    if (!(await saveEdits(buildNoteEdits(date, entry, { text: note, baseNote })))) return;
     closeSheet();
     showToast({ message: t('note.saved') });
   }
@@ -87,7 +87,9 @@ export function NoteLineButton(props: NoteLineProps): ReactElement {
         label={t('note.open')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <NoteLineSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <NoteLineSheet key={props.date} {...props} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { getEntryItemId, type SkillItem } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HStack, OptionRow, Sheet, Text, TextButton, VStack } from '@/components/ui';
+import { HStack, Notice, OptionRow, Sheet, Text, TextButton, VStack } from '@/components/ui';
 import { useAppNavigation, useCardDate, useSaveAnswer, useToday } from '@/hooks';
 import { formatDateWithContext, getSkillRatingLabel } from '@/i18n';
-import { useRow } from '@/store';
+import { selectDeletedCard, useAppSelector, useRow } from '@/store';
 import { spacing } from '@/theme';
 
 const RATING_GROUPS = [
@@ -35,7 +35,9 @@ export function SkillRatingSheet({
   // Fixed, so that midnight does not change the card under an open sheet.
   const [date] = useState(requestedDate ?? cardDate);
   const saveAnswer = useSaveAnswer(date);
-  const rating = useRow('entrySkills', getEntryItemId(date, skill.id))?.rating ?? null;
+  const answer = useRow('entrySkills', getEntryItemId(date, skill.id));
+  const isCardDeleted = useAppSelector((state) => selectDeletedCard(state, date) !== undefined);
+  const rating = isCardDeleted ? null : (answer?.rating ?? null);
 
   async function selectRating(value: number | null): Promise<void> {
     const newRating = value === rating ? null : value;
@@ -74,6 +76,7 @@ export function SkillRatingSheet({
         </HStack>
       }
     >
+      {isCardDeleted && <Notice isStatic isCompact message={t('restoresCard')} />}
       {RATING_GROUPS.map(({ name, ratings }) => (
         <VStack
           key={name}

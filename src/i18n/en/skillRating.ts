@@ -2,6 +2,7 @@ export const skillRating = {
   about: 'About this skill',
   forDate: 'For {{date}}',
   groups: { unused: 'Didn’t use it', effort: 'Made the effort', natural: 'Without trying' },
+  restoresCard: 'You deleted this day’s card. A rating brings it back, with its other answers.',
   used: 'I used this',
   rated: '{{label}} · rated {{rating}}',
   savedToday: '{{name}} is on today’s card.',

@@ -1,8 +1,9 @@
 import { addDays, buildNewUserFields, DAY_MS } from '@midpath/core';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { QUIZ_QUESTIONS } from '@content/quiz';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import {
+  doubleTapControl,
   getCurrentRoute,
   launchApp,
   navigateTo,
@@ -31,6 +32,15 @@ it('marks the correct option and explains it after a wrong answer', async () => 
 
   expect(screen.getByLabelText(`Answer: ${options[correctIndex]}`)).toBeOnTheScreen();
   expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
+
+it('does not skip the explanation on a double tap', async () => {
+  await startQuiz();
+  fireEvent.press(screen.getAllByRole('radio')[0]);
+
+  await doubleTapControl('Check answer', 'Next question');
+
+  expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
 });
 
 it('asks before it leaves a partly answered quiz', async () => {

@@ -1,53 +1,20 @@
-import { addDays, MAX_NOTE_LENGTH } from '@midpath/core';
+import { addDays } from '@midpath/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
-import { buildRecentCardRows } from '@tests/support/cardRows';
 import {
   getCurrentRoute,
   launchApp,
   navigateTo,
   openTab,
   pressControl,
-  restartApp,
-  typeText,
   waitForServerRows,
 } from '@tests/support/launchApp';
-
-const NOTE_LABEL = 'What’s going on?';
-
-/** `days` are the most recent cards, the last one today's. */
-async function openRightNow({
-  days = [],
-  now = '2026-01-09T14:14:00Z',
-  buildExtraRows = (context) => buildRecentCardRows(context, days),
-} = {}) {
-  const app = await launchApp({
-    account: { buildExtraRows },
-    configure: ({ clock }) => clock.setNow(now),
-  });
-  await navigateTo('RightNow');
-  return app;
-}
-
-function selectStrength(strength) {
-  return pressControl(`Strength ${strength} of 5`, 'radio');
-}
-
-async function rateSubject(label, strength) {
-  await pressControl(label, 'radio');
-  await selectStrength(strength);
-}
-
-async function finishPacedBreathing() {
-  await pressControl('Start Paced breathing');
-  await pressControl('Finish');
-  await pressControl('Done');
-}
-
-async function typeNoteLine(text) {
-  await pressControl('Add a line to my note');
-  await typeText(NOTE_LABEL, text);
-}
+import {
+  finishPacedBreathing,
+  openRightNow,
+  rateSubject,
+  selectStrength,
+} from '@tests/support/rightNow';
 
 describe('suggestions', () => {
   it('opens from Practice', async () => {
@@ -192,16 +159,25 @@ describe('the card', () => {
     expect(screen.getByText('Your card keeps Thursday’s highest: Anger 4.')).toBeOnTheScreen();
     await waitForServerRows(app, 'entryTargets', [{ date: addDays(app.today, -1) }]);
   });
+});
 
-  it('does not restore a deleted card', async () => {
-    await openRightNow({ days: buildShameCard(1) });
+describe('with a deleted card', () => {
+  beforeEach(async () => {
+    await openRightNow({ days: [{ mood: 2 }] });
     await pressControl('Close');
     await pressControl(/^Delete this card/);
     await navigateTo('RightNow');
-
     await rateSubject('Anger', 4);
+  });
 
+  it('does not restore it for a strength', () => {
     expect(screen.getByText(/^You deleted this day’s card/)).toBeOnTheScreen();
+  });
+
+  it('does not offer to rate the skill', async () => {
+    await finishPacedBreathing();
+
+    expect(screen.queryByRole('button', { name: 'Rate TIPP on my card' })).toBeNull();
   });
 });
 
@@ -249,56 +225,5 @@ describe('after a skill', () => {
     await pressControl('Try another');
 
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
-  });
-});
-
-describe('the note line', () => {
-  it('appends the line with the time', async () => {
-    const app = await openRightNow({ days: [{ note: 'Slept badly.' }] });
-    await rateSubject('Anger', 4);
-    await typeNoteLine(' Call with Dad ');
-
-    await pressControl('Add to my note');
-
-    await waitForServerRows(app, 'diaryEntries', [
-      { note: 'Slept badly.\n2:14 PM · Anger 4: Call with Dad' },
-    ]);
-  });
-
-  it('appends the line once when a failed save is retried', async () => {
-    const app = await openRightNow();
-    await rateSubject('Anger', 4);
-    await typeNoteLine('Call with Dad');
-    app.services.plainStorage.beforeWrite = () => Promise.reject(new Error('disk full'));
-    await pressControl('Add to my note');
-    app.services.plainStorage.beforeWrite = undefined;
-
-    await pressControl('Add to my note');
-
-    await waitForServerRows(app, 'diaryEntries', [{ note: '2:14 PM · Anger 4: Call with Dad' }]);
-  });
-
-  it('keeps the text if the note would be too long', async () => {
-    await openRightNow({ days: [{ note: 'a'.repeat(MAX_NOTE_LENGTH) }] });
-    await rateSubject('Anger', 4);
-    await typeNoteLine('Call with Dad');
-
-    await pressControl('Add to my note');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/The most is 5000/);
-    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Call with Dad');
-  });
-
-  it('restores unsaved text after the app is killed', async () => {
-    const { services } = await openRightNow();
-    await rateSubject('Anger', 4);
-    await typeNoteLine('Call with Dad');
-
-    await restartApp(services);
-    await navigateTo('RightNow');
-    await rateSubject('Anger', 3);
-    await pressControl('Add a line to my note');
-
-    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Call with Dad');
   });
 });

@@ -5,6 +5,7 @@ import { buildRecentCardRows } from '@tests/support/cardRows';
 import {
   doubleTapControl,
   launchApp,
+  navigateTo,
   pressControl,
   typeText,
   waitForServerRows,
@@ -65,4 +66,17 @@ it('records a new rating of a renamed skill under its current name', async () =>
   await pressControl(/^5,/, 'radio');
 
   await waitForServerRows(app, 'entrySkills', [{ label: 'STOP', rating: 5 }]);
+});
+
+it('warns that "I used this" restores a deleted card', async () => {
+  await launchApp();
+  await pressControl('Mood 3, Okay', 'radio');
+  await pressControl('Delete this card');
+  await navigateTo('SkillDetail', { skillId: 'stop' });
+
+  await pressControl('I used this');
+
+  expect(
+    screen.getByText(/^You deleted this day’s card. A rating brings it back/),
+  ).toBeOnTheScreen();
 });
