@@ -1,4 +1,4 @@
-import { matchesBuiltInItem, type BuiltInTarget } from '../card/builtInItems';
+import { hasBuiltInLabel, matchesBuiltInItem, type BuiltInTarget } from '../card/builtInItems';
 import type { TargetItem } from '../card/edits';
 import type { Target } from '../card/schemas';
 import { hasCrisisWords } from '../voice/hasCrisisWords';
@@ -27,6 +27,16 @@ function buildSubject(target: TargetItem, builtIn: BuiltInTarget | undefined): R
   };
 }
 
+/** A target that is renamed and no longer safety-related can mean something else than its built-in. */
+function isRepurposed(target: Target, builtIn: BuiltInTarget): boolean {
+  return (
+    target.id === builtIn.id &&
+    builtIn.isSafetyRelated &&
+    !target.isSafetyRelated &&
+    !hasBuiltInLabel(target, builtIn)
+  );
+}
+
 /**
  * Returns a subject for each of `offeredIds`, using the user's own target where one counts as that
  * built-in, and then for the card's other targets. Life-threatening ones come first.
@@ -39,9 +49,20 @@ export function listTargetSubjects(
   const sortedTargets = [...ownTargets].sort(
     (left, right) => Number(right.active) - Number(left.active) || left.order - right.order,
   );
-  const offeredTargets = offeredIds
-    .flatMap((offeredId) => builtInTargets.filter(({ id }) => id === offeredId))
-    .map((builtIn) => sortedTargets.find((own) => matchesBuiltInItem(own, builtIn)) ?? builtIn);
+  const offeredBuiltIns = offeredIds.flatMap((offeredId) =>
+    builtInTargets.filter(({ id }) => id === offeredId),
+  );
+  // Their crisis help stays on offer. They record no rating, because their id is in use.
+  const unrecordedSubjects = offeredBuiltIns
+    .filter((builtIn) => ownTargets.some((own) => isRepurposed(own, builtIn)))
+    .map((builtIn) => ({
+      ...buildSubject(builtIn, builtIn),
+      id: `builtIn/${builtIn.id}`,
+      target: null,
+    }));
+  const offeredTargets = offeredBuiltIns.map(
+    (builtIn) => sortedTargets.find((own) => matchesBuiltInItem(own, builtIn)) ?? builtIn,
+  );
   const targets = new Set([...offeredTargets, ...sortedTargets.filter(({ active }) => active)]);
   const subjects = [...targets].map((target) =>
     buildSubject(
@@ -51,6 +72,7 @@ export function listTargetSubjects(
   );
   return [
     ...subjects.filter(({ isLifeThreatening }) => isLifeThreatening),
+    ...unrecordedSubjects,
     ...subjects.filter(
       ({ isLifeThreatening, target }) => !isLifeThreatening && target?.kind !== 'thought',
     ),

@@ -47,3 +47,11 @@ it.each([
     isLifeThreatening: true,
   });
 });
+
+it('still offers self-harm after its target has become something else', () => {
+  const subjects = listSubjects({ id: 'self-harm', label: 'Overspending' }, ['self-harm']);
+
+  expect(subjects).toContainEqual(
+    expect.objectContaining({ label: 'Self-harm', isLifeThreatening: true, target: null }),
+  );
+});
