@@ -25,7 +25,7 @@ export type CardItem = ItemDetails & { id: string };
 export interface ItemSectionState {
   section: ItemSection;
   builtInItems: readonly BuiltInItem[];
-  /** Every row of the section: inactive rows, and rows from a later release, included. */
+  /** Every row of the section that is not deleted: inactive rows, and rows from a later release, included. */
   rows: readonly Row<ItemSection>[];
   user: User;
   subscriptionStatus: SubscriptionStatus;

@@ -2,6 +2,7 @@ import {
   buildCardSkillAddEdit,
   buildUpdateEdit,
   isCardSectionFull,
+  isLiveRow,
   MAX_CARD_SECTION_ITEM_COUNT,
   type CardSkill,
 } from '@midpath/core';
@@ -19,6 +20,7 @@ export function useCardSkill(skillId: string): { isOnCard: boolean; toggleSkill:
   const saveEdits = useSaveEdits();
   const showToast = useToast();
   const cardSkill = useRow('cardSkills', skillId);
+  const isOnCard = cardSkill !== undefined && cardSkill.active && isLiveRow(cardSkill);
 
   async function removeSkill(row: CardSkill): Promise<void> {
     const saveActive = (active: boolean): Promise<boolean> =>
@@ -31,9 +33,9 @@ export function useCardSkill(skillId: string): { isOnCard: boolean; toggleSkill:
   }
 
   function toggleSkill(): void {
-    const cardSkills = listUndatedRows(store.getState().account, 'cardSkills');
+    const cardSkills = listUndatedRows(store.getState().account, 'cardSkills').filter(isLiveRow);
     haptics.playFeedback('selection');
-    if (cardSkill?.active) {
+    if (isOnCard) {
       void removeSkill(cardSkill);
     } else if (isCardSectionFull(cardSkills)) {
       showToast({ message: t('card.full', { limit: MAX_CARD_SECTION_ITEM_COUNT }) });
@@ -42,5 +44,5 @@ export function useCardSkill(skillId: string): { isOnCard: boolean; toggleSkill:
     }
   }
 
-  return { isOnCard: cardSkill?.active ?? false, toggleSkill };
+  return { isOnCard, toggleSkill };
 }

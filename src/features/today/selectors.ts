@@ -1,6 +1,7 @@
 import {
   getEntryItemId,
   isActivityAnswered,
+  isLiveRow,
   isSkillAnswered,
   isSupportedRow,
   isTargetAnswered,
@@ -51,7 +52,8 @@ function selectActiveRows<Name extends keyof typeof ANSWER_COLLECTIONS>(
   date: string,
 ): Row<Name>[] {
   const answerCollection: CardCollection = ANSWER_COLLECTIONS[collection];
-  const rows = listUndatedRows(state.account, collection).filter(({ id, active }) => {
+  const liveRows = listUndatedRows(state.account, collection).filter(isLiveRow);
+  const rows = liveRows.filter(({ id, active }) => {
     const answer = selectRow(state, answerCollection, getEntryItemId(date, id));
     return active && (!answer || isSupportedRow(answerCollection, answer));
   });
