@@ -81,6 +81,16 @@ it('keeps an offline attempt across a restart', async () => {
   expect(await screen.findByText('Last time: 4 out of 10')).toBeOnTheScreen();
 });
 
+it('shows another phone’s attempt on Practice', async () => {
+  const app = await launchApp();
+  const fields = { module: 'mindfulness', date: app.today, takenAt: app.now, score: 7 };
+  await app.server.seedRows([buildSeedRow(app, 'quizAttempts', 'attempt', fields)]);
+
+  await openTab('Practice');
+
+  expect(await screen.findByText('Last time: 7 out of 10')).toBeOnTheScreen();
+});
+
 it('explains a missed question in the result', async () => {
   await startQuiz();
 
