@@ -3,6 +3,7 @@ import {
   DAY_MS,
   deriveEntitlement,
   HOUR_MS,
+  MINUTE_MS,
   SINGLETON_ROW_ID,
   type Entitlement,
   type PurchaseReceipt,
@@ -18,6 +19,8 @@ const RENEWAL_LEAD_MS = HOUR_MS;
 const RECOVERY_WINDOW_MS = 120 * DAY_MS;
 /** How far each run extends an entitlement that is waiting for its store's answer. */
 const PROVISIONAL_EXTENSION_MS = HOUR_MS;
+/** Longer than the job's interval plus its timeout, so that an extension is written before access ends. */
+export const EXTENSION_LEAD_MS = 15 * MINUTE_MS;
 
 /** The server-only document at `users/{uid}/purchases/{id}`. */
 export interface PurchaseRecord extends Omit<Entitlement, 'store'>, PurchaseReceipt {
@@ -52,8 +55,9 @@ export async function readEntitlement(
 
 /** A purchase ends only on an answer that its store gave after `expiresAt`. It may have renewed. */
 function extendUncheckedPurchase(record: PurchaseRecord, now: number): PurchaseRecord {
+  const leadMs = record.willRenew ? EXTENSION_LEAD_MS : 0;
   const isAwaitingCheck =
-    record.active && record.checkedAt < record.expiresAt && record.expiresAt <= now;
+    record.active && record.checkedAt < record.expiresAt && record.expiresAt <= now + leadMs;
   return isAwaitingCheck ? { ...record, expiresAt: now + PROVISIONAL_EXTENSION_MS } : record;
 }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@midpath/core';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { runConcurrently, throwJobErrors } from '../shared/jobs';
-import { updateEntitlement, type PurchaseRecord } from './purchaseRecords';
+import { EXTENSION_LEAD_MS, updateEntitlement, type PurchaseRecord } from './purchaseRecords';
 import type { SubscriptionContext } from './SubscriptionContext';
 import { refreshPurchase } from './verifyPurchase';
 
@@ -41,9 +41,9 @@ async function refreshDuePurchase(
 }
 
 /**
- * Checks the due purchases with their stores. Each entitlement that is still past its `expiresAt`
- * is then extended if its purchase awaits a check, and otherwise gets `active: false`: only that
- * write closes a provider's open listener. Throws at the end if any document failed.
+ * Checks the due purchases with their stores. Each entitlement near or past its `expiresAt` is then
+ * extended if its purchase awaits a check. Any other that has expired gets `active: false`: only
+ * that write closes a provider's open listener. Throws at the end if any document failed.
  */
 export async function renewEntitlements(context: SubscriptionContext): Promise<void> {
   const { database, getNow } = context;
@@ -61,7 +61,7 @@ export async function renewEntitlements(context: SubscriptionContext): Promise<v
     database
       .collectionGroup('entitlements')
       .where('active', '==', true)
-      .where('expiresAt', '<=', startTime)
+      .where('expiresAt', '<=', startTime + EXTENSION_LEAD_MS)
       .orderBy('expiresAt'),
     (document) => updateEntitlement(context, document.get('userId')),
   );
