@@ -20,6 +20,25 @@ it.each([
   'I can’t do this anymore',
   'I really need help',
   'I’m in crisis',
+  'I don’t really want to live',
+  'I want to just die',
+  'I hope I die',
+  'I wish I wasn’t here',
+  'I want to sleep and never wake up',
+  'I don’t want to be around anymore',
+  'I’m tired of living',
+  'I want it all to end',
+  'I want to jump off a bridge',
+  'I took a whole bottle of pills',
+  'I took 30 tablets',
+  'I want to top myself',
+  'I cut again',
+  'Nobody would miss me',
+  'I wrote a goodbye note',
+  'I punched myself',
+  'I feel unsafe',
+  'Could you help me?',
+  'call 911',
 ])('finds crisis words in "%s"', (text) => {
   expect(hasCrisisWords(text)).toBe(true);
 });
@@ -35,6 +54,11 @@ it.each([
   'burning bridges',
   'ending relationships 4',
   'I soothed myself',
+  'I took 2 tablets',
+  'I cut the grass',
+  'it was an odd day',
+  'my habit of jumping to conclusions',
+  'TIPP, really helped',
 ])('finds none in "%s"', (text) => {
   expect(hasCrisisWords(text)).toBe(false);
 });

@@ -73,6 +73,13 @@ it.each([
   'I used wise mind and it’s worth a five',
   'wise mind five, better than yesterday',
   'On a scale of zero to seven wise mind was a five',
+  'I used wise mind and calmed down, five',
+  'I used wise mind, pretty good, five',
+  'wise mind, let me think, five',
+  'I used wise mind when my boss yelled, five',
+  'I used wise mind, at the shops, five',
+  'I used wise mind and slept, so a five',
+  'I used wise mind on the first try, five',
 ])('rates Wise Mind 5 in "%s"', (utterance) => {
   expect(parseUtterance(utterance)).toEqual({ ratings: { 'wise-mind': 5 }, errorTypes: [] });
 });
@@ -106,6 +113,7 @@ it.each([
   ['I didn’t use TIPP, zero', { tipp: 0 }],
   ['I used GIVE and FAST with my mum, both sixes', { give: 6, fast: 6 }],
   ['I used STOP to calm down, five', { stop: 5 }],
+  ['did some paced breathing on the train, five', { tipp: 5 }],
 ])('reads every rating in "%s"', (utterance, ratings) => {
   expect(parseUtterance(utterance)).toEqual({ ratings, errorTypes: [] });
 });
@@ -173,6 +181,18 @@ it.each([
   ['At Christmas I used DEAR MAN, five', 'otherDate'],
   ['Cope ahead six, wrong skill, build mastery six', 'correction'],
   ['Cope ahead six, rather build mastery six', 'correction'],
+  ['TIPP five, I take that back', 'correction'],
+  ['TIPP five, scrap that, STOP five', 'correction'],
+  ['I used Wise Mind and slept, seven', 'missingRating'],
+  ['I used TIPP but it was late, like two', 'missingRating'],
+  ['I used STOP, cigarettes today, four', 'missingRating'],
+  ['I used TIPP and I was angry, a five', 'missingRating'],
+  ['I used TIPP, my headache was awful, it was a 6', 'missingRating'],
+  ['I used cope ahead for my exam and got a 6', 'missingRating'],
+  ['I used TIPP two days back, 5', 'otherDate'],
+  ['I used STOP on the fifth, 4', 'otherDate'],
+  ['I used wise mind January 3rd, 4', 'otherDate'],
+  ['My therapist wants me to use TIPP, 5', 'otherDate'],
 ])('rates nothing in "%s", and reports %s', (utterance, errorType) => {
   expect(parseUtterance(utterance)).toEqual({
     ratings: {},

@@ -13,7 +13,7 @@ const HYPOTHETICAL_PATTERN = definePattern(`if, wish, remind, tomorrow, next (?:
 const INTENTION_PATTERN =
   definePattern(`plan, planning, intend, hope, hoping, hopefully, aim, aiming,
   goal, will, ill, id, would, should(?! have), might, must, going to, gonna, (?:^|i )(?:want|need|have) to,
-  wanna, about to, supposed to, lets, later, im (?:doing|trying)`);
+  wanna, about to, supposed to, (?:im|am) meant to, wants me to, homework is, lets, later, im (?:doing|trying)`);
 /** "I'm going to give STOP a 5" reports a use, despite its "going to". */
 const REPORT_PATTERN = definePattern(`${PAST_USE_VERB}, ${RATING_VERB}, check in`);
 const FUTURE_ENDING_PATTERN =

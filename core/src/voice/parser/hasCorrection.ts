@@ -3,16 +3,17 @@ import { definePattern, matchAny } from './vocabulary';
 
 const RETRACTION_PATTERN = definePattern(`i mean, i meant, never ?mind, correction, or rather, oops,
   whoops, my mistake, wrong (?:skill|one|number), thats (?:wrong|not right), just kidding, (?:make|change) (?:that|it) (?:to |an? )*(?:NUMBER|SKILL),
-  (?:scratch|cancel|ignore|forget|delete|undo|remove|dont save|dont log) (?:that|it|this)`);
+  take (?:that|it) back,
+  (?:scratch|scrap|strike|erase|disregard|cancel|ignore|forget|delete|undo|remove|dont save|dont log) (?:that|it|this)`);
 
-const PAUSE = '(?: (?:,|um|uh|er|oh|or|well|but)){0,4}';
+const PAUSE = '(?: (?:,|um|uh|er|hmm|oh|or|well|but)){0,4}';
 
 /** These words have other uses, and correct only straight after a number or a pause. */
 const INTERRUPTION_PATTERN = new RegExp(
   [
     `(?:NUMBER|SKILL|,)${PAUSE} ${matchAny('sorry, wait, hang on, hold on, cancel, rather(?! than)')}\\b`,
     `NUMBER${PAUSE} actually .`,
-    `NUMBER${PAUSE} (?:no|nope|not)(?: ,|$| ${matchAny('SKILL, NUMBER, an?, i, it, that, wait, sorry')}\\b)`,
+    `NUMBER${PAUSE} (?:no|nope|not)(?: ,|$| ${matchAny('SKILL, NUMBER, an?, i, it, that, wait, sorry, really$')}\\b)`,
   ].join('|'),
 );
 

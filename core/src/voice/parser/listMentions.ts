@@ -1,4 +1,5 @@
 import { classifyUses, type SkillUse } from './classifyUses';
+import { findClauseTopic, type ClauseTopic } from './findClauseTopic';
 import { findRatingForm, findStatedScale, startsRange, type RatingForm } from './findRatingForm';
 import { findUnknownName } from './findUnknownName';
 import { getPhrase, type Phrase } from './listPhrases';
@@ -29,6 +30,8 @@ interface Context {
   hasMeasuredThing: boolean;
   /** True if something that a number could describe was named since the last mention. */
   hasOtherReferent: boolean;
+  /** The latest topic since the last mention. */
+  topic: ClauseTopic;
   /** True once a number was no rating. */
   hasQuantity: boolean;
   statedScale: number | null;
@@ -46,6 +49,7 @@ function addMention(context: Context, mention: Omit<Mention, 'ratings'>): void {
   if (newMention.ratings.length > 0) context.unratedMentions = [];
   else if (mention.skillIds.length > 0) context.unratedMentions.push(newMention);
   context.hasOtherReferent = false;
+  context.topic = 'skill';
 }
 
 /** True if a number that stands apart from the last skill may be about something else. */
@@ -73,6 +77,15 @@ function rateLastMention(context: Context, form: RatingForm, phrase: Phrase, rat
   context.unratedMentions = [];
 }
 
+/** After another topic, only a conclusion is about the skill: "so a 7", "that's a 7", "7 out of 7". */
+function isConclusion(phrases: readonly Phrase[], index: number, number: NumberToken): boolean {
+  return (
+    number.scale !== null ||
+    getPhrase(phrases, index - 1).head.text === 'so' ||
+    /\b(?:thats|skill)\b/.test(getPhrase(phrases, index).words)
+  );
+}
+
 function addNumber(
   context: Context,
   phrases: readonly Phrase[],
@@ -85,6 +98,9 @@ function addNumber(
     form = context.unratedMentions.length > 0 ? 'afterSkill' : 'beforeSkill';
   // "5, Wise Mind"
   if (form === 'alone' && index === 0 && getPhrase(phrases, 2).words === '') form = 'beforeSkill';
+  // "I used Wise Mind and slept, 7"
+  const followsOtherTopic = context.topic === 'other' && (form === 'alone' || form === 'described');
+  if (followsOtherTopic && !isConclusion(phrases, index, number)) form = null;
 
   const phrase = getPhrase(phrases, index);
   const rating = {
@@ -106,6 +122,7 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
     ratingsForNextSkill: [],
     hasMeasuredThing: false,
     hasOtherReferent: false,
+    topic: 'skill',
     hasQuantity: false,
     statedScale: findStatedScale(phrases),
   };
@@ -114,6 +131,7 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
     const namesMeasuredThing = MEASURED_THING_PATTERN.test(words);
     context.hasMeasuredThing ||= namesMeasuredThing;
     context.hasOtherReferent ||= namesMeasuredThing || OTHER_REFERENT_PATTERN.test(words);
+    context.topic = findClauseTopic(phrases, index) ?? context.topic;
 
     const unknownName = findUnknownName(phrases, index);
     if (head.type === 'skill') {

@@ -7,15 +7,19 @@ const PAST_DAY = matchAny('yesterday, last (?:night|evening|week|month|year|time
 const MONTH =
   matchAny(`january, february, march, april, may, june, july, august, september, october,
   november, december`);
+const ORDINAL = matchAny(`\\d+(?:st|nd|rd|th),
+  (?:(?:twenty|thirty) )?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|\\w+teen|\\w+tie)th)`);
 
 const TODAY_PATTERN = definePattern(
   'todays?, tonight, this (?:morning|afternoon|evening), just now',
 );
-const PAST_PATTERN = definePattern(`${PAST_DAY}s?, (?:days?|nights?|weeks?|months?|years?) ago,
-  the other (?:day|night), the (?:day|night) before, (?:this|past|in the) (?:week|month), (?:at|on|over) (?:christmas|easter|thanksgiving|new years)`);
+const PAST_PATTERN =
+  definePattern(`${PAST_DAY}s?, (?:days?|nights?|weeks?|months?|years?) (?:ago|back),
+  the (?:other|previous) (?:day|night|morning|evening|week), the (?:day|night) before, (?:this|past|in the) (?:week|month), (?:at|on|over) (?:christmas|easter|thanksgiving|new years)`);
 /** These can be past or future. */
 const NAMED_DATE_PATTERN = definePattern(
-  `${WEEKDAY}s?, (?:on|in|of) ${MONTH}, on the \\d+(?:st|nd|rd|th)`,
+  `${WEEKDAY}s?, (?:on|in|of) ${MONTH}, ${MONTH} (?:the )?${ORDINAL},
+  on the ${ORDINAL}(?! (?:try|go|attempt|floor))`,
 );
 const PRESENT_TENSE_PATTERN = definePattern('im, i am, i have, ive got, is, its, ill, will, next');
 

@@ -33,9 +33,9 @@ export const REMARK_PATTERN = new RegExp(
     at (?:work|home|school), twice`)} (?:an? )?$`,
 );
 
-/** "it was a", "that's a". Without the article, "it was 2" can be the time. */
+/** "it was a", "that's a". "It was 2" can be the time, and "got a 6" a grade. */
 export const DESCRIBED_PATTERN = new RegExp(
-  `(?:(?:^|\\b${REFERENT} )${OPTIONAL_QUANTIFIER}${COPULA}|\\b(?:its|thats|that would be|thatd be)) ` +
+  `(?:(?:^(?!got )|\\b${REFERENT} )${OPTIONAL_QUANTIFIER}${COPULA}|\\b(?:its|thats|that would be|thatd be)) ` +
     `${OPTIONAL_QUANTIFIER}${ARTICLE}$`,
 );
 

@@ -3,6 +3,7 @@ export const SPOKEN_NAMES: ReadonlyMap<string, readonly string[]> = new Map([
   ['non-judgementally', ['non judgemental stance']],
   ['loving-kindness', ['metta']],
   ['effectively', ['effectiveness']],
+  ['tipp', ['paced breathing', 'paired muscle relaxation']],
   ['improve', ['improve the moment']],
   ['radical-acceptance', ['radically accept']],
   ['half-smiling-and-willing-hands', ['half smile', 'willing hands']],
