@@ -13,12 +13,15 @@ const VISCERA =
   'oil of the joints|(head|body) ?hairs?|hairs? of the (head|body)|undigested|' +
   'contents of the stomach|stomach contents';
 /** Any one of these can occur in a body scan. Two together are a list of parts. */
-const TISSUES = 'hairs?|nails|teeth|skin|flesh|bones?|blood|sweat|fat|diaphragm|lungs|organs';
-const BODY = 'body|bodies|bodily|flesh';
+const TISSUES =
+  'hairs?|nails|teeth|skin|flesh|bones?|blood|sweat|fat|diaphragm|lungs|organs|' +
+  'tendons|brain|stomach|guts|spit';
+const BODY = 'body|bodies|bodily|flesh|bones';
 const DECLINE =
   'imperman*|anicca|inconstan*|transien*|dissol*|disintegrat*|perish*|fragil*|ag(e)?ing|' +
-  'break* (up|down)|fall* apart|unreliab*|disenchant*|not (self|me|mine)';
-const RECOLLECTIONS = 're ?collect*|rememb*|remind*|reflect*|contemplat*|subjects';
+  'break* (up|down)|fall* apart|unreliab*|disenchant*|not (self|me|mine|last)|declin*|' +
+  'deteriorat*|wither*|frail*|fail(s|ing)|dust';
+const RECOLLECTIONS = 're ?collect*|rememb*|remind*|reflect*|contemplat*|subjects|facts';
 
 // A false match costs one recording and a miss can reach someone in crisis, so the lists are broad.
 export const SENSITIVE_TOPICS = {
@@ -36,6 +39,8 @@ export const SENSITIVE_TOPICS = {
     '(end|tak)* (my|your|one s|their|his|her) (own )?life',
     'be forgotten',
     'cease to exist',
+    'non ?existence',
+    'annihilat*',
   ]),
   'death contemplation': compileKeywords([
     'death*',
@@ -51,14 +56,22 @@ export const SENSITIVE_TOPICS = {
     'corpse*',
     'charnel',
     'cemeter*',
-    'graveyard*',
+    'grave(s|yards?)?',
+    'burial*',
+    'hospice',
+    'ashes',
+    'phowa',
+    'sivathik*',
     'funeral*',
     'cremat*',
     'bardo',
-    '(last|final) breaths?',
+    '(last|final) (breath|moment)s?',
+    '(your|my) (last|final) (day|night|hour)s?',
+    'goodbye to (\\w+ )?(life|body)',
+    'leav* (\\w+ )?body behind',
     'end of (your |our )?life',
     '(year|day|hour)s? to live',
-    `(?<!(day|week|part|session|of) )(five|5) ?((daily|frequent|great|essential) ){0,2}(${RECOLLECTIONS})`,
+    `(?<!(day|week|part|session|of) )(five|5)(fold)? ?((daily|frequent|great|essential) ){0,2}(${RECOLLECTIONS})`,
     '(five|5)( \\w+){1,3} (recollection|remembrance)',
     '(daily|frequent) (recollection|remembrance|contemplation)s?',
     'recollections',
@@ -66,7 +79,8 @@ export const SENSITIVE_TOPICS = {
     'upajjh*',
     'abhinha*',
     'old age',
-    'nature to (age|grow old|sicken)',
+    '(nature|subject) to (age|ag(e)?ing|sicken|sickness|illness|\\w+ (ill|sick))',
+    'grow* old',
     buildProximityPattern('ag(e)?ing', 'sickness|illness', 1),
     '(heavenly|divine) messengers?',
     'mort',
@@ -84,10 +98,17 @@ export const SENSITIVE_TOPICS = {
     'disgust*',
     '(un|non|not) ?(attractive|beaut)*',
     'impur*',
+    'filth*',
+    'chod',
   ]),
   'body parts': compileKeywords([
-    '(31|32|thirty ?(one|two))( \\w+){0,2} ?parts?',
-    'bod(il)?y ?parts',
+    '(31|32|thirty ?(one|two))( \\w+){0,2} ?(part|aspect|constituent)s?',
+    'dvattims*',
+    'atthika',
+    'bod(il)?y ?(parts|part (meditation|contemplation|practice))',
+    '(bag|sack) of (skin|flesh|bones)',
+    'autops*',
+    'dissect*',
     'parts of (\\w+ )?body',
     'anatomical*',
     '(internal|inner) organs',
@@ -100,7 +121,10 @@ export const SENSITIVE_TOPICS = {
   'bodily decay': compileKeywords([
     'decay*',
     'decompos*',
-    'rotting',
+    'rot(s|ten|ting)?',
+    'bloated',
+    'fester*',
+    'maggots?',
     'putr[ei]*',
     buildProximityPattern(BODY, DECLINE, 4),
   ]),

@@ -31,6 +31,17 @@ it.each([
   ['A-subha Practice', 'body repulsion'],
   ['Kāya gatā sati', 'body repulsion'],
   ['The Un-Beautiful', 'body repulsion'],
+  ['The Body as a Bag of Filth', 'body repulsion'],
+  ['Thirty-Two Aspects of the Body', 'body parts'],
+  ['Heart, Lungs, Stomach', 'body parts'],
+  ['Tendons and Bones', 'body parts'],
+  ['This Body Will Not Last', 'bodily decay'],
+  ['The Withering Body', 'bodily decay'],
+  ['The Bloated and Festering', 'bodily decay'],
+  ['Five Facts to Reflect On', 'death contemplation'],
+  ['I Am of the Nature to Grow Ill', 'death contemplation'],
+  ['Your Last Day', 'death contemplation'],
+  ['Imagining Your Own Burial', 'death contemplation'],
 ])('screens %j for %s', (text, expectedTopic) => {
   expect(screenText(text)).toBe(expectedTopic);
 });
@@ -41,6 +52,8 @@ it.each([
   'Early Morning - Body (Part 1)',
   'Whole Body Breathing',
   'Kindness for the Body',
+  'Feeling Your Sitting Bones',
+  'Last Day Guided Meditation',
   'Relaxing into Impermanence',
   'Recollecting Our Goodness',
   'Day 5 Reflections and Guided Metta',
