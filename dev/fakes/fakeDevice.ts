@@ -77,6 +77,7 @@ export class FakeLifecycle implements Lifecycle {
 export class FakeDeviceLock implements DeviceLock {
   result: Awaited<ReturnType<DeviceLock['authenticateUser']>> = 'authenticated';
   isAppSwitcherProtected = false;
+  bootClockOffsetMs = 0;
 
   async authenticateUser(): ReturnType<DeviceLock['authenticateUser']> {
     return this.result;
@@ -84,5 +85,9 @@ export class FakeDeviceLock implements DeviceLock {
 
   async setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
     this.isAppSwitcherProtected = isEnabled;
+  }
+
+  getTimeSinceBootMs(): number {
+    return performance.now() + this.bootClockOffsetMs;
   }
 }

@@ -35,3 +35,15 @@ it('keeps the encrypted database out of Android backups and phone-to-phone trans
     'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
   });
 });
+
+it.each(['apple', 'android'])('links the boot clock module on %s', (platform) => {
+  const commandArguments = [
+    'expo-modules-autolinking',
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ];
+
+  expect(execFileSync('npx', commandArguments, { encoding: 'utf8' })).toContain('BootClockModule');
+});

@@ -1,7 +1,11 @@
+import { requireNativeModule } from 'expo';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import type { DeviceLock } from './DeviceLock';
+
+/** Implemented in `modules/boot-clock`. */
+type BootClock = Pick<DeviceLock, 'getTimeSinceBootMs'>;
 
 export const phoneDeviceLock: DeviceLock = {
   async authenticateUser(promptMessage) {
@@ -14,4 +18,6 @@ export const phoneDeviceLock: DeviceLock = {
     if (Platform.OS === 'android')
       await (isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
   },
+
+  getTimeSinceBootMs: () => requireNativeModule<BootClock>('BootClock').getTimeSinceBootMs(),
 };

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { launchApp, navigateTo, pressControl } from '@tests/support/launchApp';
 
 /** Launches the app with the lock on, and a user who cannot unlock it. Returns its services. */
-export async function enableAppLock(delayLabel) {
+export async function launchAppWithLock(delayLabel) {
   const { services } = await launchApp({ account: { hasWriting: true } });
   await navigateTo('Settings');
   await pressControl(/^App lock/, 'switch');
@@ -17,15 +17,14 @@ export async function enableAppLock(delayLabel) {
   return services;
 }
 
-/** In the background, the wall clock moves by `wallMs` and the monotonic clock by `monotonicMs`. */
 export async function backgroundAndResumeApp(
-  { lifecycle, clock },
-  wallMs = 0,
-  monotonicMs = wallMs,
+  { lifecycle, clock, deviceLock },
+  durationMs = 0,
+  wallClockChangeMs = durationMs,
 ) {
   await act(async () => lifecycle.setState('background'));
-  clock.offsetMs += wallMs;
-  clock.monotonicOffsetMs += monotonicMs;
+  deviceLock.bootClockOffsetMs += durationMs;
+  clock.offsetMs += wallClockChangeMs;
   await act(async () => lifecycle.setState('active'));
 }
 

@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, Text, VStack } from '@/components/ui';
-import { usePaidFeature, usePolling, useRequest, useServerChange, useSystemPrompt } from '@/hooks';
+import { usePaidFeature, usePolling, useRequest, useServerChange } from '@/hooks';
 import { formatDate, getRequestErrorMessage } from '@/i18n';
 import { useServices } from '@/services';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { ChangeFailureDialog } from '../changes/ChangeFailureDialog';
 import { GRANT_COLLECTIONS } from '../useGrants';
 import { MailInviteSheet } from './MailInviteSheet';
+import { useShareText } from './useShareText';
 
 const POLLED_COLLECTIONS = ['shareGrants'] as const;
 const POLL_INTERVAL_MS = 10_000;
@@ -45,11 +46,10 @@ export function ExpiredInviteCard({ providerId }: { providerId: string }): React
 export function InviteCard({ providerId, invite }: InviteCardProps): ReactElement {
   const { t } = useTranslation('sharing');
   const styles = useStyles();
-  const { clock, links } = useServices();
+  const { clock } = useServices();
   const { runIfUnlocked } = usePaidFeature('sharing');
   const [isMailSheetOpen, setIsMailSheetOpen] = useState(false);
-  const runSystemPrompt = useSystemPrompt();
-  const share = useRequest(() => runSystemPrompt(() => links.shareText(invite.message)));
+  const share = useShareText();
   const expiryDate = getLocalDate(new Date(invite.expiresAt), clock.getTimeZone());
   usePolling(POLLED_COLLECTIONS, POLL_INTERVAL_MS);
 
@@ -85,7 +85,7 @@ export function InviteCard({ providerId, invite }: InviteCardProps): ReactElemen
           variant="tinted"
           icon="share-outline"
           label={t('invite.share')}
-          onPress={() => share.run()}
+          onPress={() => share.run(invite.message)}
         />
       </VStack>
       {share.error && <Notice tone="danger" message={getRequestErrorMessage(share.error)} />}
