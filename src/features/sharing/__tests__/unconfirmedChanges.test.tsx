@@ -111,6 +111,24 @@ it('shows the switch as off once a request that never arrived can no longer comm
   expect(await screen.findByRole('switch', { name: /^Journal, Entries/ })).not.toBeChecked();
 });
 
+it('shows a request that commits after another phone’s change was read', async () => {
+  const { server, updateGrant } = await openProvider();
+  const { changeShareSetting } = server.callables;
+  server.callables.changeShareSetting = () => Promise.reject(new BackendError('timeout'));
+  await pressControl(/^Journal/, 'switch');
+  await updateGrant({ clientName: 'Changed on another phone' });
+  await pressControl('Yes, share');
+  await screen.findByText('We couldn’t confirm that');
+  await pressControl('Not now');
+  await screen.findByRole('switch', { name: /^Journal, Entries/ });
+
+  await changeShareSetting({ name: 'journal', isOn: true });
+
+  expect(
+    await screen.findByRole('switch', { name: /^Journal/, checked: true }, { timeout: 30_000 }),
+  ).toBeOnTheScreen();
+});
+
 it('shows the switch as off after the server refuses the change', async () => {
   const { server } = await openProvider();
   server.callables.changeShareSetting = () => Promise.reject(new BackendError('notEntitled'));

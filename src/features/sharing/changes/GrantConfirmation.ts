@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAccount, useAppStore, useDrafts, useIsOnline } from '@/store';
+import { useAccount, useDrafts, useIsOnline } from '@/store';
 import {
   CHANGE_DRAFT_SCOPE,
   confirmChanges,
@@ -13,7 +13,6 @@ const RETRY_INTERVAL_MS = 10_000;
 /** Pulls the grants until the outcome of every stored change is known. */
 export function GrantConfirmation(): null {
   const account = useAccount();
-  const store = useAppStore();
   const isOnline = useIsOnline();
   const { values } = useDrafts<UnconfirmedChange>(CHANGE_DRAFT_SCOPE);
   const needsPull = isOnline && [...values.values()].some(({ isSending }) => !isSending);
@@ -26,9 +25,9 @@ export function GrantConfirmation(): null {
 
   useEffect(() => {
     if (!needsPull) return;
-    void confirmChanges(account, store);
-    const timer = setInterval(() => void confirmChanges(account, store), RETRY_INTERVAL_MS);
+    void confirmChanges(account);
+    const timer = setInterval(() => void confirmChanges(account), RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [account, needsPull, store]);
+  }, [account, needsPull]);
   return null;
 }

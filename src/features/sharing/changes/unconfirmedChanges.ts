@@ -1,5 +1,5 @@
 import type { ShareGrant, ShareSettingName } from '@midpath/core';
-import { selectRow, useDrafts, useRows, type AppStore } from '@/store';
+import { useDrafts, useRows } from '@/store';
 import type { Account } from '@/sync';
 import { GRANT_COLLECTIONS } from '../useGrants';
 
@@ -31,17 +31,17 @@ function hasGrantChanged(change: UnconfirmedChange, grant: ShareGrant | undefine
   return grant !== undefined && grant.updatedAt !== change.grantUpdatedAt;
 }
 
-/** Pulls the grants, and removes each change that has committed or no longer can. */
-export async function confirmChanges(account: Account, store: AppStore): Promise<void> {
+/**
+ * Pulls the grants, and removes each change that can no longer commit. A changed grant is not enough,
+ * because another request or phone can have changed it.
+ */
+export async function confirmChanges(account: Account): Promise<void> {
   const changesBeforePull = listStoredChanges(account);
   const pullStartedAt = account.getServerNow();
   if (!(await account.syncNow(GRANT_COLLECTIONS))) return;
 
   const confirmedChanges = listStoredChanges(account).filter(
-    (change) =>
-      changesBeforePull.includes(change) &&
-      (change.deadline <= pullStartedAt ||
-        hasGrantChanged(change, selectRow(store.getState(), 'shareGrants', change.providerId))),
+    (change) => changesBeforePull.includes(change) && change.deadline <= pullStartedAt,
   );
   await Promise.all(
     confirmedChanges.map(({ providerId }) =>

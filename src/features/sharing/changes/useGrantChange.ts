@@ -59,7 +59,7 @@ export function useGrantChange(): SendGrantChange {
       throw error;
     }
     await storeChange(account, answeredChange);
-    await confirmChanges(account, store);
+    await confirmChanges(account);
     if (listStoredChanges(account).includes(answeredChange))
       await storeChange(account, { ...answeredChange, isSending: false });
   };
