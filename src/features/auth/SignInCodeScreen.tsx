@@ -8,22 +8,23 @@ import { useServices } from '@/services';
 import { createStyleHook, getTextStyle, spacing } from '@/theme';
 import { getSignInErrorMessage, isConnectionError } from './getSignInErrorMessage';
 import { ResendCodeButton } from './ResendCodeButton';
+import { verifyCode } from './verifyCode';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
-  const { backend } = useServices();
+  const services = useServices();
   const [code, setCode] = useState('');
   const [challengeId, setChallengeId] = useState(route.params.challengeId);
   // A code works once, so a retry after a failed token exchange reuses the token.
   const customToken = useRef<string>(null);
 
   const signIn = useRequest(async (enteredCode: string) => {
-    customToken.current ??= (
-      await backend.callFunction('verifySignInCode', { email, code: enteredCode, challengeId })
-    ).customToken;
-    await backend.auth.signInWithToken(customToken.current);
+    const request = { email, code: enteredCode, challengeId };
+    const hasEarlierCode = challengeId !== route.params.challengeId;
+    customToken.current ??= await verifyCode(services, request, hasEarlierCode);
+    await services.backend.auth.signInWithToken(customToken.current);
   });
 
   function handleChangeText(text: string): void {

@@ -27,7 +27,7 @@ export const auth = {
     alreadyHave: 'I already have a code',
   },
   errors: {
-    wrongCode: 'That code isn’t right. Check the email you last asked for, and try again.',
+    wrongCode: 'That code isn’t right. Check the email, and try again.',
     expiredCode: 'That code has expired. Ask for a new one.',
     tooManyAttempts: 'That code has had too many tries. Ask for a new one.',
     mailFailed: 'We couldn’t send the email. Check the address and try again in a minute.',

@@ -21,7 +21,7 @@ async function submitEmail(email, callables = {}) {
 async function submitCodeAndGetChallengeId(server) {
   await typeText('Code', '12345678');
   await screen.findByText(/isn’t right/);
-  return server.callables.verifySignInCode.mock.lastCall[0].challengeId;
+  return server.callables.verifySignInCode.mock.calls[0][0].challengeId;
 }
 
 async function requestNewCode(services) {
@@ -105,6 +105,23 @@ it('checks a code against the newest challenge', async () => {
   await screen.findByText('A new code is on its way.');
 
   expect(await submitCodeAndGetChallengeId(server)).toBe('second');
+});
+
+it('signs in with the first mail’s code after a resend', async () => {
+  const { server, services } = await submitEmail('name@example.test');
+  const { uid } = await seedAccount(server);
+  await screen.findByLabelText('Code');
+  server.callables.requestSignInCode.mockResolvedValue({ challengeId: 'second' });
+  server.callables.verifySignInCode = async ({ challengeId }) => {
+    if (challengeId === 'second') throw new BackendError('wrongCode');
+    return { customToken: createEmulatorToken(uid) };
+  };
+  await requestNewCode(services);
+  await screen.findByText('A new code is on its way.');
+
+  await typeText('Code', '12345678');
+
+  expect(await screen.findByRole('heading', { name: /day’s card$/ })).toBeOnTheScreen();
 });
 
 it('checks a code against any challenge after the response to a resend is lost', async () => {
