@@ -4,7 +4,6 @@ import { HistoryScreen } from './HistoryScreen';
 import { MeditationsScreen } from './library/MeditationsScreen';
 import { PlayerScreen } from './player/PlayerScreen';
 
-export { MeditationRow } from './MeditationRow';
 export { MeditationsRow } from './MeditationsRow';
 export { MiniPlayer } from './player/MiniPlayer';
 export { useOpenMeditation, usePauseMeditation } from './state/hooks';

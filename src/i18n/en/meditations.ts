@@ -1,7 +1,6 @@
 export const meditations = {
   row: { title: 'Meditations', subtitle: 'By theme, teacher or length' },
   minutes: '{{minuteCount}}\u00a0min',
-  meditationLength: 'Meditation · {{duration}}',
   meditationCount_one: '1 meditation',
   meditationCount_other: '{{count, number}} meditations',
   library: {

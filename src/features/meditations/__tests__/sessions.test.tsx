@@ -26,6 +26,16 @@ it('gives no credit for the time that a seek skips', async () => {
   await waitForServerRows(app, 'meditationSessions', [{ durationSec: 1200, listenedSec: 61 }]);
 });
 
+it('does not complete a session that seeks to the end and back', async () => {
+  const app = await openPlayer(STREAM);
+  await reportTrackState(app.services, { positionSec: 1195 });
+  await reportTrackState(app.services, { positionSec: 0 });
+
+  await closePlayer();
+
+  await waitForServerRows(app, 'meditationSessions', [{ completed: false }]);
+});
+
 it('keeps one session across a pause', async () => {
   const app = await openPlayer(STREAM);
   await advancePlayback(app.services, 60);

@@ -21,7 +21,7 @@ type SessionFields = RowFields<'meditationSessions'> & { listenedSec: number };
  * no server write. `commitSessions` turns drafts into rows.
  */
 export class SessionLog {
-  private session: { id: string; fields: SessionFields } | null = null;
+  private session: { id: string; fields: SessionFields; isLogged: boolean } | null = null;
   /** Null unless the last state was `playing`. */
   private lastSample: PositionSample | null = null;
   private hasChanges = false;
@@ -37,6 +37,7 @@ export class SessionLog {
     this.lastSample = null;
     this.session = {
       id: createId(),
+      isLogged: false,
       fields: { ...start, meditationId, title, durationSec, listenedSec: 0, completed: false },
     };
   }
@@ -54,7 +55,8 @@ export class SessionLog {
   saveDraft(): void {
     if (!this.session || !this.hasChanges) return;
     const { id, fields } = this.session;
-    if (!fields.completed && fields.listenedSec < MIN_PARTIAL_SESSION_SEC) return;
+    this.session.isLogged ||= fields.completed || fields.listenedSec >= MIN_PARTIAL_SESSION_SEC;
+    if (!this.session.isLogged) return;
     this.hasChanges = false;
     const listenedSec = Math.round(fields.listenedSec);
     void this.account.drafts.setDraft(`${DRAFT_SCOPE}/${id}`, { ...fields, listenedSec });
