@@ -153,3 +153,9 @@ it('opens the app’s settings on a phone without a page for exact alarms', asyn
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+it('shows a notification that is due while the app is open', async () => {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
