@@ -21,15 +21,10 @@ export class ObservableValue<Value> {
 /** A running clock that can be set. */
 export class FakeClock implements Clock {
   offsetMs = 0;
-  monotonicOffsetMs = 0;
   timeZone = 'UTC';
 
   getNow(): number {
     return Date.now() + this.offsetMs;
-  }
-
-  getMonotonicTime(): number {
-    return Date.now() + this.monotonicOffsetMs;
   }
 
   getTimeZone(): string {

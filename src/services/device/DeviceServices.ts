@@ -4,8 +4,6 @@ import type { View } from 'react-native';
 export interface Clock {
   /** The phone's own time, in milliseconds since the Unix epoch. It can be wrong. */
   getNow(): number;
-  /** Milliseconds from an arbitrary origin. Setting the time does not affect it, but it stops while the phone sleeps. */
-  getMonotonicTime(): number;
   /** The phone's current IANA time zone. */
   getTimeZone(): string;
 }

@@ -28,7 +28,6 @@ export function createPhoneDeviceServices(): DeviceServices {
   return {
     clock: {
       getNow: () => Date.now(),
-      getMonotonicTime: () => performance.now(),
       getTimeZone: createTimeZoneReader(),
     },
     network: {
