@@ -21,6 +21,7 @@ it('erases an account that another phone deleted, once its sign-in is lost', asy
     account: { historyDayCount: 1, hasWriting: true },
   });
   server.callables.isAccountDeleted = async () => true;
+  server.callables.unregisterPushDevice = async () => null;
 
   await act(() => services.backend.auth.signOut());
 

@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase/app';
+import { initializeApp, setLogLevel } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { FakeKeyValueStorage } from '@dev/fakes/FakeKeyValueStorage';
 import { createNodeCipher } from '@tests/support/createNodeCipher';
@@ -30,6 +30,8 @@ async function launchAuth(appName, faults) {
   return { auth, plainStorage };
 }
 
+// The SDK logs each simulated failure.
+beforeAll(() => setLogLevel('silent'));
 // The SDK leaves a request's timeout running after the request has failed.
 beforeAll(() => jest.useFakeTimers());
 afterAll(() => jest.useRealTimers());
