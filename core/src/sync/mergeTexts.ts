@@ -80,3 +80,11 @@ export function hasUnseenText(
     return format.listParts(row[field]).some((part) => part !== '' && !seenParts.has(part));
   });
 }
+
+/** True if `write` deletes `row` without having seen all of its text. Such a deletion has no effect. */
+export function isDeletingUnseenText(row: UntypedRow, write: RowWrite): boolean {
+  return (
+    write.row.deletedAt !== null &&
+    hasUnseenText(write.collection, row, { ...write.row, ...write.baseValues })
+  );
+}

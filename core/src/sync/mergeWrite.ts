@@ -4,7 +4,7 @@ import { mergeRatingRaise } from '../card/mergeRatingRaise';
 import type { EditableCollection } from '../rows/collections';
 import { applyFieldDefaults } from '../rows/defaults';
 import { isEqualValue, isTombstone, type ServerRow, type UntypedRow } from '../rows/row';
-import { hasUnseenText, mergeTexts } from './mergeTexts';
+import { hasUnseenText, isDeletingUnseenText, mergeTexts } from './mergeTexts';
 import type { RowWrite } from './operation';
 import { isTextField } from './textFields';
 
@@ -56,8 +56,8 @@ function hasShownValue(serverRow: ServerRow, write: RowWrite, field: string): bo
 }
 
 function canDeleteRow(serverRow: ServerRow, write: RowWrite): boolean {
-  const { collection, row, baseUpdatedAt } = write;
-  if (hasUnseenText(collection, serverRow, { ...row, ...write.baseValues })) return false;
+  const { row, baseUpdatedAt } = write;
+  if (isDeletingUnseenText(serverRow, write)) return false;
   if (!write.isConditional) return true;
   // A check-in advances no edit time, but it does change `source`.
   return (

@@ -5,7 +5,7 @@ import { isEqualValue, type UntypedRow } from '../rows/row';
 import { ROW_SCHEMAS } from '../rows/rowSchemas';
 import { isSupportedRow, UnsupportedRowError } from '../rows/support';
 import { findInvalidField } from '../rows/validation';
-import { mergeTexts } from './mergeTexts';
+import { isDeletingUnseenText, mergeTexts } from './mergeTexts';
 import { isTextField } from './textFields';
 
 export interface RowWrite {
@@ -111,7 +111,9 @@ export function applyPendingWrites(
     );
     if (valueFields.length < write.changedFields.length)
       Object.assign(row, mergeTexts(row, write, true).changes);
-    for (const field of valueFields) row[field] = write.row[field];
+    for (const field of valueFields) {
+      if (field !== 'deletedAt' || !isDeletingUnseenText(row, write)) row[field] = write.row[field];
+    }
     row.updatedAt = write.row.updatedAt;
   }
   if (row.textEditIds === undefined) return row;

@@ -142,6 +142,27 @@ describe('a journal entry', () => {
 
     expect(server.readRow(uid, 'journalEntries', 'entry').deletedAt).toBeNull();
   });
+
+  it('is shown again when it is deleted during a pull that brings unseen text', async () => {
+    await saveBody(otherPhone, `${FIRST}<div>B</div>`, FIRST);
+    await syncPhones(otherPhone);
+    const entry = selectRow(phone.store.getState(), 'journalEntries', 'entry');
+    let deletion;
+    phone.services.requests.intercept = async (name, sendRequest) => {
+      if (name === 'commitOperations') throw new BackendError('timeout');
+      if (name === 'fetchChanges')
+        await (deletion ??= phone.account.saveEdits([buildDeleteEdit('journalEntries', entry)]));
+      return sendRequest();
+    };
+
+    phone.services.network.setOnline(true);
+    await phone.account.syncNow(['journalEntries']);
+
+    expect(selectRow(phone.store.getState(), 'journalEntries', 'entry')).toMatchObject({
+      body: `${FIRST}<div>B</div>`,
+      deletedAt: null,
+    });
+  });
 });
 
 describe('starting a new card', () => {
