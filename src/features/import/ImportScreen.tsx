@@ -13,8 +13,19 @@ import { StartView } from './start/StartView';
 import type { ImportFile } from './start/usePickFile';
 import { FileSteps } from './steps/FileSteps';
 
-export function ImportScreen(): ReactElement {
+/** Loads the whole account first. The file is compared with it, so that nothing is overwritten or duplicated. */
+function FileView({ file, onCancel }: { file: ImportFile; onCancel: () => void }): ReactElement {
   const { t } = useTranslation('dataImport');
+  const load = useRangeLoad(DATED_COLLECTIONS, ALL_DATES);
+  if (load.status === 'ready') return <FileSteps file={file} onCancel={onCancel} />;
+  return (
+    <StackScreen title={t('start.title')} overline={file.name} onBack={onCancel}>
+      <LoadState load={load} restoringMessage={t('start.restoring')} />
+    </StackScreen>
+  );
+}
+
+export function ImportScreen(): ReactElement {
   const job = useImportJob();
   const { records, hasFailed } = useSyncExternalStore(job.subscribe, job.getState);
   const [file, setFile] = useState<ImportFile | null>(null);
@@ -22,8 +33,6 @@ export function ImportScreen(): ReactElement {
   // The imports that finished before this visit have no result to show.
   const [earlierRecords, setEarlierRecords] = useState(finishedRecords);
   if (finishedRecords && !earlierRecords) setEarlierRecords(finishedRecords);
-  // An import is compared with the whole account, so that it overwrites and duplicates nothing.
-  const load = useRangeLoad(DATED_COLLECTIONS, ALL_DATES);
   useRefresh(COLLECTIONS);
 
   const activeRecord = records?.find(isRecordActive);
@@ -33,10 +42,5 @@ export function ImportScreen(): ReactElement {
   if (activeRecord) return <ProgressView record={activeRecord} hasFailed={hasFailed} />;
   if (newRecord) return <ResultView record={newRecord} />;
   if (!file) return <StartView records={finishedRecords} hasFailed={hasFailed} onPick={setFile} />;
-  if (load.status === 'ready') return <FileSteps file={file} onCancel={() => setFile(null)} />;
-  return (
-    <StackScreen title={t('start.title')} overline={file.name} onBack={() => setFile(null)}>
-      <LoadState load={load} restoringMessage={t('start.restoring')} />
-    </StackScreen>
-  );
+  return <FileView file={file} onCancel={() => setFile(null)} />;
 }
