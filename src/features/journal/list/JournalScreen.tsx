@@ -1,19 +1,17 @@
 import { getMonth, type JournalEntry } from '@midpath/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
-import { LoadState, UpdateNotice } from '@/components/states';
-import { EmptyState, IconButton, SearchButton, SectionHeader, VStack } from '@/components/ui';
-import { useAppNavigation, useRefresh } from '@/hooks';
+import { LoadState } from '@/components/states';
+import { EmptyState, IconButton, SectionHeader, VStack } from '@/components/ui';
+import { useRefresh } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { spacing } from '@/theme';
 import { CATEGORY_APPEARANCES } from '../categoryAppearances';
 import { DeletedEntriesSheet } from './DeletedEntriesSheet';
-import { DraftList } from './DraftList';
 import { EntryCard } from './EntryCard';
-import { FilterTabs } from './FilterTabs';
-import { FirstEntryPrompt, NewEntryButtons } from './NewEntryActions';
+import { JournalHeader } from './JournalHeader';
 import { JOURNAL_COLLECTIONS, useJournalEntries, type JournalFilter } from './useJournalEntries';
 
 interface ListItem {
@@ -28,18 +26,17 @@ function buildListItems(entries: readonly JournalEntry[]): ListItem[] {
   }));
 }
 
-function renderItem({ item: { entry, isFirstOfMonth } }: { item: ListItem }): ReactElement {
+const EntryRow = memo(function EntryRow({ entry, isFirstOfMonth }: ListItem): ReactElement {
   return (
     <VStack gap="md" style={{ paddingTop: spacing.md }}>
       {isFirstOfMonth && <SectionHeader title={formatDate(entry.date, 'monthYear')} />}
       <EntryCard entry={entry} />
     </VStack>
   );
-}
+});
 
 export function JournalScreen(): ReactElement {
   const { t } = useTranslation('journal');
-  const navigation = useAppNavigation();
   const scrollProps = {
     contentContainerStyle: useListPadding(),
     refreshControl: useRefreshControl(useRefresh(JOURNAL_COLLECTIONS)),
@@ -49,17 +46,6 @@ export function JournalScreen(): ReactElement {
   const { entries, totalCount, mayHaveDeletedEntries, loadMore, ...load } =
     useJournalEntries(filter);
   const items = useMemo(() => buildListItems(entries), [entries]);
-  const isFirstUse = totalCount === 0;
-
-  const header = (
-    <VStack gap="md">
-      <SearchButton label={t('search')} onPress={() => navigation.navigate('Search')} />
-      {!isFirstUse && <NewEntryButtons />}
-      <DraftList />
-      <UpdateNotice collections={JOURNAL_COLLECTIONS} />
-      {isFirstUse ? <FirstEntryPrompt /> : <FilterTabs filter={filter} onChange={setFilter} />}
-    </VStack>
-  );
 
   const footer = (
     <VStack gap="md" style={{ paddingTop: spacing.md }}>
@@ -94,10 +80,12 @@ export function JournalScreen(): ReactElement {
         {...scrollProps}
         data={items}
         keyExtractor={({ entry }) => entry.id}
-        renderItem={renderItem}
+        renderItem={({ item }) => <EntryRow {...item} />}
         initialNumToRender={4}
         windowSize={3}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <JournalHeader isFirstUse={totalCount === 0} filter={filter} onFilterChange={setFilter} />
+        }
         ListFooterComponent={footer}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
