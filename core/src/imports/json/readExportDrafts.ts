@@ -13,7 +13,7 @@ function buildDraftSchemas(isJournalDraft: DraftCheck): Map<string, AnySchema> {
     ['journalDrafts', mixed().test(isJournalDraft)],
     ['noteDrafts', object({ text, baseNote: text })],
     ['rightNowDrafts', text],
-    ['coachingCallNotes', object({ editDate: localDateField, ...callNotes })],
+    ['coachingDrafts', object({ editDate: localDateField, ...callNotes })],
     ['assessmentDrafts', object({ startDate: localDateField, answers })],
   ]);
 }

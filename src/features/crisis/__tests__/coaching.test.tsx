@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   launchApp,
   navigateTo,
+  openTab,
   pressControl,
   restartApp,
   typeText,
@@ -83,6 +84,14 @@ describe('notes for the call', () => {
     await pressControl('Crisis');
     await pressControl('Make notes');
   }
+
+  it('are not reported as backed up', async () => {
+    await restartApp(await writeNotes());
+
+    await openTab('You');
+
+    expect(await screen.findByText(/^1 draft is only on this phone/)).toBeOnTheScreen();
+  });
 
   it('are not needed to call', async () => {
     const { links } = await openCrisis();

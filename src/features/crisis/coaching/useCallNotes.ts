@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useToday } from '@/hooks';
 import { useOptionalAccount } from '@/store';
 
-const DRAFT_KEY = 'coachingCallNotes';
+const DRAFT_KEY = 'coachingDrafts/callNotes';
 
 export const CALL_NOTE_FIELDS = ['situation', 'skillsTried', 'request'] as const;
 
