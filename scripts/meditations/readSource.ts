@@ -24,6 +24,6 @@ export async function readSource(location: string): Promise<SourceItem[]> {
     chunks.push(chunk);
   }
   const text = new TextDecoder('utf-8', { fatal: true }).decode(Buffer.concat(chunks)).trim();
-  if (text === '') throw new Error('the source is empty');
+  if (text === '') throw new Error(`location=${location} has no content`);
   return text.startsWith('<') ? parseFeed(text) : parseManifest(text);
 }
