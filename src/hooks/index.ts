@@ -22,6 +22,7 @@ export { useRowEditor, type RowEditor } from './useRowEditor';
 export { useSaveAnswer } from './useSaveAnswer';
 export { useSaveEdits } from './useSaveEdits';
 export { useServerChange } from './useServerChange';
+export { useSignUpDate } from './useSignUpDate';
 export { useSkillsById } from './useSkillsById';
 export { useSubscription } from './useSubscription';
 export { useSystemPrompt } from './useSystemPrompt';

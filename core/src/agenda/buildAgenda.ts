@@ -1,4 +1,5 @@
 import { isSkillHelpful, isStrongRating } from '../card/ratings';
+import { ALL_DATES } from '../dates';
 import type { HomeworkItem } from '../homework/schemas';
 import type { CardTable, RecordedActivity } from '../week/cardTable';
 import { listUrgeSeries } from '../week/targetSeries';
@@ -16,6 +17,8 @@ export interface AgendaInput {
   week: CardTable;
   lastWeek: CardTable;
   today: string;
+  /** The first date on which a card was expected. An earlier blank day is not a missed card. */
+  firstDate?: string;
   homeworkItems?: readonly AgendaHomework[];
   /** Defaults to the built-in activity's id. */
   isMedication?: (activity: RecordedActivity) => boolean;
@@ -44,8 +47,11 @@ export interface Agenda extends Record<AgendaRank, AgendaLine[]> {
 }
 
 /** A card for `today` can still be filled in, so it does not count as missed. */
-function listMissedCardLines(blankDates: string[], today: string): AgendaLine[] {
-  const dates = blankDates.filter((date) => date < today);
+function listMissedCardLines(
+  blankDates: string[],
+  { today, firstDate = ALL_DATES.startDate }: AgendaInput,
+): AgendaLine[] {
+  const dates = blankDates.filter((date) => date >= firstDate && date < today);
   return dates.length >= MIN_LISTED_MISSED_DAY_COUNT ? [{ type: 'missedCards', dates }] : [];
 }
 
@@ -89,7 +95,7 @@ function summarizeSuccesses({ week, homeworkItems = [] }: AgendaInput): WeekSucc
 
 /** Returns what a session should cover. `lifeThreatening` is never empty, so blanks cannot read as safe. */
 export function buildAgenda(input: AgendaInput): Agenda {
-  const { week, lastWeek, today } = input;
+  const { week, lastWeek } = input;
   const targetLines = listTargetLines(week, lastWeek);
   const listLines = (rank: AgendaRank): AgendaLine[] =>
     targetLines.filter((line) => line.rank === rank);
@@ -99,7 +105,7 @@ export function buildAgenda(input: AgendaInput): Agenda {
     lifeThreatening: safetyLines.length > 0 ? safetyLines : [{ type: 'noSafetyAnswers' }],
     therapyInterfering: [
       ...listLines('therapyInterfering'),
-      ...listMissedCardLines(blankDates, today),
+      ...listMissedCardLines(blankDates, input),
       ...listOpenHomeworkLines(input),
     ],
     qualityOfLife: [...listLines('qualityOfLife'), ...listMissedMedicationLines(input)],

@@ -23,6 +23,7 @@ export interface WeekSources {
   homeworkItems: readonly HomeworkItem[];
   configuration: ConfigurationRows;
   today: string;
+  signUpDate: string;
 }
 
 export interface WeekReport {
@@ -62,6 +63,7 @@ export function buildWeekReport(dates: string[], sources: WeekSources): WeekRepo
     week: table,
     lastWeek: buildDisplayTable(cards, previousDates, configuration),
     today,
+    firstDate: sources.signUpDate,
     homeworkItems: sources.homeworkItems.filter(isLiveRow),
     isMedication,
   });

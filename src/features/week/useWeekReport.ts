@@ -1,6 +1,6 @@
 import { listDates, type DateRange } from '@midpath/core';
 import { useMemo } from 'react';
-import { useConfigurationRows } from '@/hooks';
+import { useConfigurationRows, useSignUpDate } from '@/hooks';
 import { combineLoads, useCardsInRange, useRowsInRange, type Load } from '@/store';
 import { buildWeekReport, type WeekReport } from './buildWeekReport';
 import { getSourceRanges, HOMEWORK_COLLECTIONS } from './sourceRanges';
@@ -14,6 +14,7 @@ export function useWeekReport(
   const { cards, ...cardLoad } = useCardsInRange(ranges.cards);
   const { rows, ...homeworkLoad } = useRowsInRange(HOMEWORK_COLLECTIONS, ranges.homework);
   const configuration = useConfigurationRows();
+  const signUpDate = useSignUpDate();
   const load = combineLoads(cardLoad, homeworkLoad);
   const isReady = load.status === 'ready';
   const report = useMemo(() => {
@@ -23,7 +24,8 @@ export function useWeekReport(
       cards,
       configuration,
       today,
+      signUpDate,
     });
-  }, [isReady, startDate, endDate, rows, cards, configuration, today]);
+  }, [isReady, startDate, endDate, rows, cards, configuration, today, signUpDate]);
   return { ...load, report };
 }

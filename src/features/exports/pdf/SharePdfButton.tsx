@@ -17,7 +17,7 @@ import { Notice, Text } from '@/components/ui';
 import { selectTopics } from '@/features/topics';
 import { buildCardPdf, getSourceRanges, HOMEWORK_COLLECTIONS } from '@/features/week';
 import { buildEntryPdfBlocks } from '@/features/worksheets';
-import { usePaidFeature, useToday } from '@/hooks';
+import { usePaidFeature, useSignUpDate, useToday } from '@/hooks';
 import { useSharePdf } from '@/pdf';
 import {
   combineLoads,
@@ -65,6 +65,7 @@ export function SharePdfButton({ range, parts }: SharePdfButtonProps): ReactElem
   const today = useToday();
   const lastWeekday = useUser().therapyDay ?? getWeekday(range.endDate);
   const access = usePaidFeature('pdfExport');
+  const signUpDate = useSignUpDate();
   const ranges = getSourceRanges(range);
   const { cards, ...cardLoad } = useCardsInRange(ranges.cards);
   const homeworkLoad = useRangeLoad(HOMEWORK_COLLECTIONS, ranges.homework);
@@ -82,6 +83,7 @@ export function SharePdfButton({ range, parts }: SharePdfButtonProps): ReactElem
       cards: assembleCards(selectRowsInRange(state, CARD_COLLECTIONS, ranges.cards)),
       configuration: selectConfigurationRows(state),
       today,
+      signUpDate,
       range,
       lastWeekday,
       includesNotes: parts.notes,

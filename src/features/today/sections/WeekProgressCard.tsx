@@ -1,11 +1,9 @@
-import { addDays, findLatestMissedDate, getLocalDate, getRangeEndingOn } from '@midpath/core';
+import { addDays, findLatestMissedDate, getRangeEndingOn } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SegmentedBar } from '@/components/ui';
-import { useCardDate } from '@/hooks';
+import { useCardDate, useSignUpDate } from '@/hooks';
 import { formatDate } from '@/i18n';
-import { useServices } from '@/services';
-import { useUser } from '@/store';
 import { useFilledDates } from '../useFilledDates';
 
 /** Counts the cards of the last seven days, and offers the latest missed day since the account was created. */
@@ -15,8 +13,7 @@ export function WeekProgressCard({
   onOpenDate: (date: string) => void;
 }): ReactElement | null {
   const { t } = useTranslation('today');
-  const { clock } = useServices();
-  const signUpDate = getLocalDate(new Date(useUser().createdAt), clock.getTimeZone());
+  const signUpDate = useSignUpDate();
   const week = getRangeEndingOn(useCardDate(), 7);
   const { filledDates, status } = useFilledDates(week);
   if (status !== 'ready') return null;

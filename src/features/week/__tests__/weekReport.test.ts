@@ -8,13 +8,14 @@ import { buildGridSections } from '../grid/gridSections';
 
 const SATURDAY = '2020-03-14';
 
-function buildReport(days, activeTargets = []) {
+function buildReport(days, activeTargets = [], signUpDate = '2020-01-01') {
   const targets = activeTargets.map((target, order) => ({ ...target, order, active: true }));
   return buildWeekReport(listDates(getRangeEndingOn(SATURDAY, 7)), {
     cards: buildCards(SATURDAY, days),
     configuration: { targets, cardSkills: [], skills: [], activities: [] },
     homeworkItems: [],
     today: SATURDAY,
+    signUpDate,
   });
 }
 
@@ -37,6 +38,14 @@ describe('the agenda', () => {
       'Self-harm | Acted on Thursday | reached 4 · rated on 1 of 7 days · not rated last week',
       'Urge to quit therapy reached 4 | Friday · not rated last week',
       'Alcohol or drugs | Acted on Wednesday (3 in all) | reached 5 · not rated last week',
+    ]);
+  });
+
+  it('counts no missed card before sign-up', () => {
+    const { agenda } = buildReport([], [], '2020-03-11');
+
+    expect(agenda.therapyInterfering).toEqual([
+      { type: 'missedCards', dates: ['2020-03-11', '2020-03-12', '2020-03-13'] },
     ]);
   });
 
