@@ -60,7 +60,7 @@ test('a crash', async ({ app, page }) => {
 
 test('the first sync', async ({ app, page }) => {
   const { uid } = await seedAccount(app.server);
-  await page.route(/getServerTime/, () => undefined);
+  await page.route(/runQuery|batchGet/, () => undefined);
   await app.open();
   await page.evaluate(
     (token) => midpathDev.services.backend.auth.signInWithToken(token),
