@@ -98,6 +98,8 @@ export class Simulation {
       device.isStorageFull = false;
       await device.launchProcess();
       device.phone.services.network.setOnline(true);
+      // Advancing `now` during a clock measurement would act as latency, which the expected order ignores.
+      await flushPromises();
     }
     for (const { phone } of [...this.devices, ...this.devices]) await phone.account.syncNow();
   }
