@@ -19,7 +19,7 @@ test('a week', async ({ app, page }) => {
 
   await app.pressControl('Agenda', 'radio');
   await app.getControl('Previous week').click({ clickCount: 3 });
-  await expect(page.getByText(/0 of 7 days/).first()).toBeVisible();
+  await expect(page.getByText('0 of 7 days')).toBeVisible();
   await app.captureScreen('week-empty');
 
   await app.pressControl(/^Therapy day/);
