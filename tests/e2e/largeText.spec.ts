@@ -1,3 +1,4 @@
+import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { expect, test } from '@tests/support/browserApp';
 
@@ -23,7 +24,7 @@ function listBrokenWords(locator) {
   );
 }
 
-test('an own item’s name breaks only between words at 320 points with 200% text', async ({
+test('a crisis item’s name breaks only between words at 320 points with 200% text', async ({
   app,
   page,
 }) => {
@@ -47,4 +48,16 @@ test('Pause and Finish are whole and in view at 320 points with 200% text', asyn
 
   await expect(app.getControl('Pause')).toBeInViewport({ ratio: 1 });
   await expect(app.getControl('Finish')).toBeInViewport({ ratio: 1 });
+});
+
+test('a long name in Customise card breaks only between words', async ({ app, page }) => {
+  await app.signIn({ cardItems: STANDARD_CARD_ITEMS });
+  await app.applyVariant(SMALL_PHONE_WITH_LARGE_TEXT);
+
+  await app.navigateTo('CustomizeCard', { section: 'activities' });
+
+  const name = page
+    .getByText('Medication as prescribed', { exact: true })
+    .filter({ visible: true });
+  expect(await listBrokenWords(name)).toEqual([]);
 });
