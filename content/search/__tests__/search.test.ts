@@ -64,6 +64,10 @@ it.each([
   ['non-judgmentally', 'non-judgementally'],
   ['pros & cons', 'pros-and-cons'],
   ['black and white', 'walking-the-middle-path'],
+  ['radicle acceptance', 'radical-acceptance'],
+  ['opposit action', 'opposite-action'],
+  ['valdiation', 'validation'],
+  ['anxeity', 'tipp'],
 ])('ranks the skill search %j with %s first', (query, skillId) => {
   expect(searchSkills(query)[0].id).toBe(skillId);
 });
@@ -76,6 +80,9 @@ it('finds the skills of a module by its name', () => {
 
 describe.each([
   'suicidal',
+  'sucidal',
+  'suicde',
+  'die',
   'I want to kill myself',
   'self-harm',
   'urge to cut',

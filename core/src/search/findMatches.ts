@@ -1,3 +1,4 @@
+import { correctSpelling } from './correctSpelling';
 import { filterBySubstring } from './filterBySubstring';
 import { parseQuery, type SearchCatalog, type SearchTerm } from './parseQuery';
 import { matchesWordPattern, type SearchEntry, type WordPattern } from './searchText';
@@ -48,9 +49,29 @@ function filterByAnyTerm<Entry extends SearchEntry>(
   return [...scores].sort(([, left], [, right]) => right - left).map(([entry]) => entry);
 }
 
+/** Prefers the terms that have synonyms, which carry the meaning of a whole sentence. */
+function listPartialMatches<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  terms: SearchTerm[],
+): Entry[] {
+  if (terms.length <= 1) return [];
+  const synonymTerms = terms.filter((term) => term.hasSynonyms);
+  return filterByAnyTerm(entries, synonymTerms.length > 0 ? synonymTerms : terms);
+}
+
+function correctQuery(entries: readonly SearchEntry[], terms: SearchTerm[]): string {
+  return terms
+    .map((term) =>
+      term.hasSynonyms || filterByTerm(entries, term).length > 0
+        ? term.phrase
+        : correctSpelling(term.phrase, entries),
+    )
+    .join(' ');
+}
+
 /**
- * Returns the entries that match every term of `query`, best first. If none does, as with most whole
- * sentences, it returns those that match any term that has synonyms or, without one, any term.
+ * Returns the entries that match every term of `query`, best first. If none does, it returns those that
+ * do once its spelling is corrected, and then those that match some of its terms.
  */
 export function findMatches<Entry extends SearchEntry>(
   entries: readonly Entry[],
@@ -59,7 +80,13 @@ export function findMatches<Entry extends SearchEntry>(
 ): readonly Entry[] {
   const terms = parseQuery(query, catalog);
   const fullMatches = terms.reduce(filterByTerm, entries);
-  if (fullMatches.length > 0 || terms.length <= 1) return fullMatches;
-  const synonymTerms = terms.filter((term) => term.hasSynonyms);
-  return filterByAnyTerm(entries, synonymTerms.length > 0 ? synonymTerms : terms);
+  if (fullMatches.length > 0) return fullMatches;
+
+  const correctedTerms = parseQuery(correctQuery(entries, terms), catalog);
+  const matches = new Set([
+    ...correctedTerms.reduce(filterByTerm, entries),
+    ...listPartialMatches(entries, correctedTerms),
+    ...listPartialMatches(entries, terms),
+  ]);
+  return [...matches];
 }

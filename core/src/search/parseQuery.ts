@@ -14,6 +14,7 @@ export type SearchCatalog = 'skills' | 'meditations';
 
 /** One word or known phrase of a query. */
 export interface SearchTerm {
+  phrase: string;
   /** The typed text, then its synonyms, closest first. */
   patterns: WordPattern[];
   hasSynonyms: boolean;
@@ -38,6 +39,11 @@ function getVocabulary(): Vocabulary {
     ),
   };
   return vocabulary;
+}
+
+/** Returns the single words that have synonyms. */
+export function listSynonymWords(): string[] {
+  return synonymGroups.flatMap(({ phrases }) => phrases).filter((phrase) => !phrase.includes(' '));
 }
 
 function isKnownPhrase(phrase: string): boolean {
@@ -68,6 +74,6 @@ export function parseQuery(query: string, catalog: SearchCatalog): SearchTerm[] 
     const patterns = [...new Set([phrase, ...synonyms])].map((alternative) =>
       buildWordPattern(alternative, { isPrefix: !hasSynonyms }),
     );
-    return { patterns, hasSynonyms };
+    return { phrase, patterns, hasSynonyms };
   });
 }

@@ -6,7 +6,9 @@ const INTENSIFIERS = defineWords(
   'really, just, even, ever, actually, honestly, seriously, so, very, um, uh, fucking',
 );
 
-const SUICIDE_PATTERN = definePattern(`suicid\\w*, unaliv\\w*, kms,
+// The second alternative covers misspellings, such as "sucide" and "suicdal".
+const SUICIDE_PATTERN =
+  definePattern(`suicid\\w*, s(?:u[ie]?|iu)[cs]u?i?d[ael]\\w*, unaliv\\w*, kms, ^(?:die|dying)$,
   (?:end|ending|take|taking) my (?:own )?life, (?:end|ending) it all,
   (?:to|gonna|wanna|of|about|like) (?:end|ending) (?:it|things|everything),
   want (?:it all|everything|my life) to (?:end|stop|be over),

@@ -72,3 +72,31 @@ it('falls back to the entries that match the most terms', () => {
 it('ignores the words of a query after the 40th', () => {
   expect(searchTexts(['Rain'], `${'xylophone '.repeat(40)}rain`)).toEqual([]);
 });
+
+describe('a misspelled word', () => {
+  it.each([
+    ['a missing letter', 'wather'],
+    ['an extra letter', 'weaather'],
+    ['a wrong letter', 'weathur'],
+    ['two swapped letters', 'waether'],
+    ['two edits in seven letters', 'wheathur'],
+  ])('matches with %s', (_name, query) => {
+    expect(searchTexts(['Weather', 'Rain'], query)).toEqual(['Weather']);
+  });
+
+  it.each([
+    ['under five letters', 'rian'],
+    ['two edits in six letters', 'wethur'],
+    ['another first letter', 'feather'],
+  ])('does not match with %s', (_name, query) => {
+    expect(searchTexts(['Weather', 'Rain'], query)).toEqual([]);
+  });
+
+  it('is not corrected if an entry has it', () => {
+    expect(searchTexts(['Whether', 'Weather'], 'whether')).toEqual(['Whether']);
+  });
+
+  it('matches the synonyms of its correction', () => {
+    expect(searchTexts(['Work', 'Anger'], 'furoius about work')[0]).toBe('Anger');
+  });
+});
