@@ -109,6 +109,8 @@ export const dataImport = {
       observed: 'These go outside 0 to 5',
       uncertain: 'Are these on another scale too?',
       skill: 'How should these skills be rated?',
+      unstated: 'Did you rate these from 0 to 5?',
+      unstatedSkill: 'Did you rate these skills from 0 to 7?',
     },
     linear: 'Convert a {{min}} to {{max}} scale',
     linearHint: '{{min}} becomes 0, {{value}} becomes {{rating}}, {{max}} becomes 5',

@@ -105,7 +105,8 @@ describe('editing matches', () => {
 
 describe('scales', () => {
   it.each([
-    ['Mood,Shame', '5,0', []],
+    ['Mood (0-5),Shame (0-5)', '5,0', []],
+    ['Shame,Fear', '5,0', ['unstated']],
     ['Shame (0-10)', '2', ['stated']],
     ['Mood 1 to 5', '2', ['stated']],
     ['Shame out of 10', '2', ['stated']],
@@ -113,6 +114,7 @@ describe('scales', () => {
     ['Shame,Suicide', '8,4', ['observed', 'uncertain']],
     ['Wise Mind', 'x', ['skill']],
     ['Wise Mind', '1', ['skill']],
+    ['Wise Mind', '5', ['unstatedSkill']],
     ['Wise Mind (0-7)', '1', []],
   ])('for %p with %p asks %j', (headings, line, expectedCauses) => {
     const questions = listScaleQuestions(suggestMatches(buildCsv(headings, line)));
@@ -131,9 +133,9 @@ describe('scales', () => {
   });
 
   it('does not take a row of totals for another scale', () => {
-    expect(listScaleQuestions(suggestMatches(`${buildCsv('Shame', '4', '5')}\nTotal,9`))).toEqual(
-      [],
-    );
+    const questions = listScaleQuestions(suggestMatches(`${buildCsv('Shame', '4', '5')}\nTotal,9`));
+
+    expect(questions).toMatchObject([{ cause: 'unstated' }]);
   });
 
   it('reads scales and units from a row below the header', () => {

@@ -14,7 +14,7 @@ import { listScaleQuestions, type RatingConversion } from './scales';
 export interface SpreadsheetChoices {
   matchedColumns: readonly MatchedColumn[];
   dateOrder: DateOrder | null;
-  /** An answer to each of `listScaleQuestions`, by its key. */
+  /** An answer to each of `listScaleQuestions` that has no `defaultOption`, by its key. */
   conversionsByKey: ReadonlyMap<string, RatingConversion>;
 }
 
@@ -23,8 +23,9 @@ const NON_ANSWER_ROLES = ['ignored', 'date', 'note'];
 const FORMULA_ESCAPE_PATTERN = /^'(?='*(\t|\s*[=+\-@]))/;
 
 function mapConversionsByIndex(choices: SpreadsheetChoices): Map<number, RatingConversion> {
-  const entries = listScaleQuestions(choices.matchedColumns).flatMap(({ key, columns }) => {
-    const conversion = choices.conversionsByKey.get(key);
+  const entries = listScaleQuestions(choices.matchedColumns).flatMap((question) => {
+    const { key, columns, defaultOption } = question;
+    const conversion = choices.conversionsByKey.get(key) ?? defaultOption;
     if (!conversion) throw new RangeError(`conversionsByKey has no value for key=${key}`);
     return columns.map(({ index }) => [index, conversion] as const);
   });

@@ -3,6 +3,7 @@ import { parseNumber, parseYesOrNo } from '../csv/cells';
 import { groupByKey } from '../groupByKey';
 import {
   isBinaryColumn,
+  type ColumnRole,
   type MatchedColumn,
   type NumberRange,
   type SpreadsheetColumn,
@@ -15,8 +16,15 @@ export type RatingConversion =
   /** Yes, or any number above 0, becomes the skill rating `rating`. */
   | { type: 'tick'; rating: number };
 
-/** `uncertain` columns fit 0 to 5, in a sheet where others do not. */
-const QUESTION_CAUSES = ['stated', 'observed', 'uncertain', 'skill'] as const;
+/** `uncertain` and `unstated` columns fit Midpath's scale but state none. `uncertain` ones are beside columns that do not fit. */
+const QUESTION_CAUSES = [
+  'stated',
+  'observed',
+  'uncertain',
+  'skill',
+  'unstated',
+  'unstatedSkill',
+] as const;
 
 /** One question for all the columns that appear to share a scale. */
 export interface ScaleQuestion {
@@ -24,8 +32,12 @@ export interface ScaleQuestion {
   cause: (typeof QUESTION_CAUSES)[number];
   columns: SpreadsheetColumn[];
   options: RatingConversion[];
+  /** Applies unless the user chooses another option. Without it, the user must choose. */
+  defaultOption: RatingConversion | undefined;
 }
 
+/** The roles whose ratings are from 0 to 5. */
+const RATED_ROLES: ColumnRole[] = ['mood', 'target'];
 const COMMON_MAXIMUMS = [MAX_TARGET_RATING, 7, 10, 100];
 const USED_SKILL_RATINGS = [4, 5, 6, 7];
 
@@ -51,11 +63,13 @@ function getCause(
   const isUncertain = isSheetOnOtherScale && !column.statedRange;
   if (match.role === 'skill') {
     const isTicked = column.isYesOrNo || (isBinaryColumn(column) && !column.statedRange);
-    return hasOtherScale(column, MAX_SKILL_RATING) || isTicked || isUncertain ? 'skill' : null;
+    if (hasOtherScale(column, MAX_SKILL_RATING) || isTicked || isUncertain) return 'skill';
+    return column.statedRange ? null : 'unstatedSkill';
   }
-  if (match.role !== 'mood' && match.role !== 'target') return null;
+  if (!RATED_ROLES.includes(match.role)) return null;
   if (hasOtherScale(column, MAX_TARGET_RATING)) return column.statedRange ? 'stated' : 'observed';
-  return isUncertain ? 'uncertain' : null;
+  if (column.statedRange) return null;
+  return isUncertain ? 'uncertain' : 'unstated';
 }
 
 function listOptions(
@@ -64,18 +78,22 @@ function listOptions(
 ): RatingConversion[] {
   const unchanged = { type: 'unchanged' } as const;
   // The skill scale is categorical, so no other scale maps onto it.
-  if (cause === 'skill')
-    return [...USED_SKILL_RATINGS.map((rating) => ({ type: 'tick' as const, rating })), unchanged];
+  const tickOptions = USED_SKILL_RATINGS.map((rating) => ({ type: 'tick' as const, rating }));
+  if (cause === 'skill') return [...tickOptions, unchanged];
+  if (cause === 'unstatedSkill') return [unchanged, ...tickOptions];
   const statedRange = columns[0]?.statedRange;
   const scales = statedRange ? [statedRange] : listFittingScales(columns);
   const options = scales.map((scale) => ({ type: 'linear' as const, ...scale }));
-  return cause === 'uncertain' ? [unchanged, ...options] : [...options, unchanged];
+  return cause === 'stated' || cause === 'observed'
+    ? [...options, unchanged]
+    : [unchanged, ...options];
 }
 
 /** Returns what to ask about the columns that are not, or may not be, on Midpath's scales. */
 export function listScaleQuestions(matchedColumns: readonly MatchedColumn[]): ScaleQuestion[] {
   const isSheetOnOtherScale = matchedColumns.some(
-    (matchedColumn) => matchedColumn.match.role !== 'skill' && getCause(matchedColumn, false),
+    ({ column, match }) =>
+      RATED_ROLES.includes(match.role) && hasOtherScale(column, MAX_TARGET_RATING),
   );
   return QUESTION_CAUSES.flatMap((cause) => {
     const groups = groupByKey(
@@ -89,7 +107,9 @@ export function listScaleQuestions(matchedColumns: readonly MatchedColumn[]): Sc
       const columns = group.map(({ column }) => column);
       // An answer applies only to the columns that it was given for.
       const key = `${cause}:${columns.map(({ index }) => index).join()}`;
-      return { key, cause, columns, options: listOptions(cause, columns) };
+      const options = listOptions(cause, columns);
+      const hasDefault = cause === 'unstated' || cause === 'unstatedSkill';
+      return { key, cause, columns, options, defaultOption: hasDefault ? options[0] : undefined };
     });
   });
 }

@@ -10,7 +10,7 @@ import {
 } from '@tests/support/launchApp';
 
 const DAYLIO_CSV = 'full_date,time,mood,activities,note\n2026-01-11,21:10,tense,tea | art,Fine';
-const SPREADSHEET_CSV = 'Date,Mood\n2026-01-11,3';
+const SPREADSHEET_CSV = 'Date,Mood (0-5)\n2026-01-11,3';
 const PROVIDER = { id: 'provider', name: 'Dr Sample', role: 'Therapist' };
 
 async function pickFile({ services }, content, name = 'history.csv') {
@@ -49,6 +49,7 @@ it('imports a column as the target that the user chose', async () => {
   await pressControl('Target', 'radio');
   await pressControl('Sadness', 'radio');
   await pressControl('Done');
+  await pressControl('Continue');
 
   await confirmImport();
 
@@ -56,7 +57,12 @@ it('imports a column as the target that the user chose', async () => {
 });
 
 it.each([
-  ['the date order', 'Date,Mood\n03/04/2025,3', 'Day first, Apr 3, 2025', { id: '2025-04-03' }],
+  [
+    'the date order',
+    'Date,Mood (0-5)\n03/04/2025,3',
+    'Day first, Apr 3, 2025',
+    { id: '2025-04-03' },
+  ],
   ['a conversion', 'Date,Mood\n2026-01-11,8', /^Convert a 0 to 10 scale/, { mood: 4 }],
 ])('waits for the user to choose %s', async (_question, text, option, expectedEntry) => {
   const app = await launchWithFile(text);
@@ -67,6 +73,28 @@ it.each([
   await confirmImport();
 
   await waitForServerRows(app, 'diaryEntries', [expectedEntry]);
+});
+
+describe('ratings up to 5 with no stated scale', () => {
+  const UNSTATED_SCALE_CSV = 'Date,Mood\n2026-01-11,4';
+
+  it('are shown as kept', async () => {
+    await launchWithFile(UNSTATED_SCALE_CSV);
+
+    await pressControl('Continue');
+
+    expect(screen.getByRole('radio', { name: /^Keep the numbers/ })).toBeChecked();
+  });
+
+  it('are converted from the scale that the user chooses', async () => {
+    const app = await launchWithFile(UNSTATED_SCALE_CSV);
+    await pressControl('Continue');
+
+    await pressControl(/^Convert a 0 to 10 scale/, 'radio');
+    await confirmImport();
+
+    await waitForServerRows(app, 'diaryEntries', [{ mood: 2 }]);
+  });
 });
 
 describe('the preview', () => {
@@ -91,7 +119,10 @@ describe('the preview', () => {
   it('counts the days that a provider will see', async () => {
     const buildExtraRows = (context) => [buildSampleGrantRow(context, PROVIDER, { live: true })];
     const app = await launchApp({ account: { subscription: 'active', buildExtraRows } });
-    await pickFile(app, `Date,Mood\n${addDays(app.today, -30)},3\n${addDays(app.today, -31)},3`);
+    await pickFile(
+      app,
+      `Date,Mood (0-5)\n${addDays(app.today, -30)},3\n${addDays(app.today, -31)},3`,
+    );
 
     await pressControl('Continue');
 

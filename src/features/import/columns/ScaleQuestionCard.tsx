@@ -28,6 +28,7 @@ export function ScaleQuestionCard({
 }: ScaleQuestionCardProps): ReactElement {
   const { t } = useTranslation('dataImport');
   const title = t(`scales.questions.${cause}`);
+  const isSkillScale = cause === 'skill' || cause === 'unstatedSkill';
 
   function describeOption(option: RatingConversion): { label: string; description: string } {
     if (option.type === 'tick') {
@@ -35,7 +36,7 @@ export function ScaleQuestionCard({
       return { label: getSkillRatingLabel(rating), description: t('scales.tick', { rating }) };
     }
     if (option.type === 'unchanged') {
-      const max = cause === 'skill' ? MAX_SKILL_RATING : MAX_TARGET_RATING;
+      const max = isSkillScale ? MAX_SKILL_RATING : MAX_TARGET_RATING;
       return { label: t('scales.unchanged'), description: t('scales.unchangedHint', { max }) };
     }
     const { min, max } = option;
@@ -62,7 +63,7 @@ export function ScaleQuestionCard({
           <OptionRow
             key={JSON.stringify(option)}
             {...describeOption(option)}
-            tone={cause === 'skill' ? 'success' : 'info'}
+            tone={isSkillScale ? 'success' : 'info'}
             isSelected={isEqualValue(option, conversion)}
             onPress={() => onChange(option)}
           />

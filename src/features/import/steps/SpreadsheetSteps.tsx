@@ -36,13 +36,15 @@ export function SpreadsheetSteps({
     <ScaleQuestionCard
       key={question.key}
       question={question}
-      conversion={conversionsByKey.get(question.key)}
+      conversion={conversionsByKey.get(question.key) ?? question.defaultOption}
       onChange={(conversion) =>
         setConversionsByKey(new Map(conversionsByKey).set(question.key, conversion))
       }
     />
   ));
-  const areScalesChosen = questions.every(({ key }) => conversionsByKey.has(key));
+  const areScalesChosen = questions.every(
+    ({ key, defaultOption }) => conversionsByKey.has(key) || defaultOption !== undefined,
+  );
   return (
     <StepSequence
       steps={[
