@@ -1,7 +1,8 @@
 import {
   ALL_DATES,
   DATED_COLLECTIONS,
-  isEntitled,
+  getSubscriptionStatus,
+  NO_ENTITLEMENT,
   planImport,
   readImportText,
   SINGLETON_ROW_ID,
@@ -22,7 +23,10 @@ export async function planTextImport(phone: HeadlessPhone, text: string): Promis
   return planImport(convertWithSuggestions(readImportText(text), account), {
     account,
     builtInItems: BUILT_IN_ITEMS,
-    isSubscribed: isEntitled(entitlement, phone.account.getServerNow()),
+    subscriptionStatus: getSubscriptionStatus(
+      entitlement ?? NO_ENTITLEMENT,
+      phone.account.getServerNow(),
+    ),
     today: getToday(phone.services.clock),
     noteEntryTitle: 'Imported note',
   });

@@ -1,5 +1,6 @@
 import {
   getSubscriptionStatus,
+  isSubscribedStatus,
   NO_ENTITLEMENT,
   SINGLETON_ROW_ID,
   type Entitlement,
@@ -19,5 +20,5 @@ export function useSubscription(): Subscription {
   const account = useAccount();
   const entitlement = useRow('entitlements', SINGLETON_ROW_ID) ?? NO_ENTITLEMENT;
   const status = useClockValue(() => getSubscriptionStatus(entitlement, account.getServerNow()));
-  return { entitlement, status, isSubscribed: status === 'renewing' || status === 'ending' };
+  return { entitlement, status, isSubscribed: isSubscribedStatus(status) };
 }

@@ -1,7 +1,12 @@
 import { ALL_DATES, CARD_COLLECTIONS } from '@midpath/core';
 import { buildDaylioCsv } from '@dev/imports/sampleFiles';
 import { EmulatorServer } from '../support/EmulatorServer';
-import { buildExportText, importText, startAccountPhone } from '../support/importFiles';
+import {
+  buildExportText,
+  buildStarterCollections,
+  importText,
+  startAccountPhone,
+} from '../support/importFiles';
 import { syncPhones } from '../support/startPhone';
 
 const FILES = {
@@ -39,6 +44,15 @@ describe.each([
 
     expect(await phone.loadCards(ALL_DATES)).toEqual([]);
   });
+});
+
+it('uploads the starter items of a free account', async () => {
+  const { phone, server, uid } = await startAccountPhone({}, new EmulatorServer());
+
+  await importText(phone, buildExportText(buildStarterCollections(['one', 'two'])));
+  await uploadQueue(phone);
+
+  expect(await server.listRows(uid, 'targets')).toHaveLength(2);
 });
 
 it('uploads an import in at most one request per 50 rows', async () => {

@@ -74,6 +74,14 @@ export async function startAccountPhone(accountOptions, server = new FakeServer(
   return { phone, server, ...context };
 }
 
+/** Returns the collections of a free account's export, with a starter target for each of `ids`. */
+export function buildStarterCollections(ids) {
+  return {
+    users: [buildValidRow('users', { starterTargetIds: ids })],
+    targets: ids.map((id) => buildValidRow('targets', { id, label: id })),
+  };
+}
+
 /** Returns a JSON export. By default it has one row of every editable collection. */
 export function buildExportText(collections, fileFields) {
   const validRows = EDITABLE_COLLECTIONS.map((name) => [name, [buildValidRow(name)]]);

@@ -5,7 +5,7 @@ import type { Row } from '../rows/collections';
 import { buildCreateEdit, buildUpdateEdit, type RowEdit } from '../rows/edits';
 import { getNextOrder } from '../rows/row';
 import { isSupportedRow } from '../rows/support';
-import type { SubscriptionStatus } from '../subscription/entitlement';
+import { isSubscribedStatus, type SubscriptionStatus } from '../subscription/entitlement';
 import { normalizeText } from '../text';
 import { hasBuiltInLabel, matchesBuiltInItem, type BuiltInItem } from './builtInItems';
 import {
@@ -92,8 +92,8 @@ export function getItemAllowance({
   rows,
   user,
   subscriptionStatus,
-}: ItemSectionState): number {
-  if (subscriptionStatus === 'renewing' || subscriptionStatus === 'ending') return Infinity;
+}: Omit<ItemSectionState, 'builtInItems'>): number {
+  if (isSubscribedStatus(subscriptionStatus)) return Infinity;
   if (subscriptionStatus === 'expired' && rows.length > 0) return 0;
   return MAX_STARTER_ITEM_COUNT - user[STARTER_LIST_FIELDS[section]].length;
 }

@@ -16,6 +16,8 @@ export interface ImportedRow {
   collection: EditableCollection;
   id: string;
   fields: Record<string, unknown>;
+  /** On a planned row that takes the starter allowance: the ids of all such rows of `collection`. */
+  starterIds?: string[];
 }
 
 /** Fields of the user row. */

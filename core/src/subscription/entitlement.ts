@@ -24,6 +24,10 @@ export const NO_ENTITLEMENT: Entitlement = {
 
 export type SubscriptionStatus = 'free' | 'renewing' | 'ending' | 'expired';
 
+export function isSubscribedStatus(status: SubscriptionStatus): boolean {
+  return status === 'renewing' || status === 'ending';
+}
+
 /** Offline, the last known entitlement holds until its `expiresAt`. */
 export function isEntitled(
   entitlement: Pick<Entitlement, 'active' | 'expiresAt'> | undefined,

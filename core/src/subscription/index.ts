@@ -7,6 +7,7 @@ export {
   deriveEntitlement,
   getSubscriptionStatus,
   isEntitled,
+  isSubscribedStatus,
   NO_ENTITLEMENT,
   PURCHASE_STORES,
   type Entitlement,

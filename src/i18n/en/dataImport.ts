@@ -144,6 +144,9 @@ export const dataImport = {
       '1 note goes to your journal, because it’s too long for a card or its day already has one.',
     displacedNotes_other:
       '{{total}} notes go to your journal, because they’re too long for a card or their day already has one.',
+    starterItems_one: '1 item counts as one of your free targets or activities, even if you undo.',
+    starterItems_other:
+      '{{count}} items count as your free targets or activities, even if you undo.',
     nothingNew: 'Nothing to add',
     allExisting: 'Midpath already has all that it can bring from this file.',
     nothingUsable: 'We found nothing in this file that we can bring.',

@@ -18,13 +18,7 @@ interface ConversionContext extends ExportContext {
 }
 
 /** The fields of the user row that describe the account or the phone, and that the user did not write. */
-const ACCOUNT_FIELDS = [
-  'authId',
-  'timezone',
-  'onboardingDone',
-  'starterTargetIds',
-  'starterActivityIds',
-];
+const ACCOUNT_FIELDS = ['authId', 'timezone', 'onboardingDone'];
 
 /** The fields in which sync records its own work. */
 const SYNC_FIELDS = ['replacedAt', 'hasMergedText'];

@@ -1,8 +1,11 @@
+import { MAX_STARTER_ITEM_COUNT } from '../../account/schemas';
+import { STARTER_LIST_FIELDS } from '../../account/starterItems';
 import { buildAnswerEdits } from '../../card/edits';
+import type { ItemSection } from '../../card/itemEdits';
 import type { DiaryEntry } from '../../card/schemas';
 import type { EditableCollection } from '../../rows/collections';
 import { OPTIONAL_FIELD_DEFAULTS } from '../../rows/defaults';
-import type { RowEdit } from '../../rows/edits';
+import { buildUpdateEdit, type RowEdit } from '../../rows/edits';
 import { isEqualValue, isLiveRow, type UntypedRow } from '../../rows/row';
 import { isSupportedRow } from '../../rows/support';
 import { getAnswerRow } from '../answerRows';
@@ -35,10 +38,24 @@ function buildRowEdits({ collection, id, fields }: ImportedRow, account: Account
   return isRestorable ? [{ ...buildEdit(collection, row, {}), isDeleted: false }] : [];
 }
 
+/** The rules accept a starter item only if the user row lists its id, so both are saved together. */
+function buildStarterItemEdits(item: ImportedRow, account: AccountReader): RowEdit[] {
+  const field = STARTER_LIST_FIELDS[item.collection as ItemSection];
+  const [user] = account.listRows('users');
+  const ids = [...new Set([user?.[field] ?? [], item.starterIds ?? []].flat())];
+  // The user can have added items since the import was planned.
+  if (!user || ids.indexOf(item.id) >= MAX_STARTER_ITEM_COUNT) return [];
+  return [
+    buildUpdateEdit('users', user, { [field]: ids.slice(0, MAX_STARTER_ITEM_COUNT) }),
+    ...buildRowEdits(item, account),
+  ];
+}
+
 /** Returns the edits that add what the account still lacks of a planned `item`. A draft has none. */
 export function buildImportEdits(item: ImportItem, account: AccountReader): RowEdit[] {
   if (item.type === 'card') return buildCardEdits(item, account);
-  if (item.type === 'row') return buildRowEdits(item, account);
+  if (item.type === 'row')
+    return item.starterIds ? buildStarterItemEdits(item, account) : buildRowEdits(item, account);
   const user = account.findRow('users', account.uid);
   const changes = item.type === 'profile' ? pickMissingProfileFields(item.fields, account) : {};
   return user && hasAnyField(changes) ? [buildEdit('users', user, changes)] : [];
@@ -81,14 +98,21 @@ function buildCardUndoEdits(card: ImportedCard, account: AccountReader): RowEdit
   return hasChanges ? [entryEdit, ...changedItemEdits] : [];
 }
 
+function buildRowUndoEdits(
+  { collection, id, fields, starterIds }: ImportedRow,
+  account: AccountReader,
+): RowEdit[] {
+  const row = account.findRow(collection, id);
+  if (!row || !isLiveRow(row) || !hasSameContent(row, fields)) return [];
+  // The allowance is never returned, so a starter item only leaves the card, and can be put back.
+  if (starterIds) return [buildEdit(collection, row, { active: false })];
+  return [{ ...buildEdit(collection, row, {}), isDeleted: true }];
+}
+
 /** Returns the edits that remove what a planned `item` added, except where it has been edited since. */
 export function buildUndoEdits(item: ImportItem, account: AccountReader): RowEdit[] {
   if (item.type === 'card') return buildCardUndoEdits(item, account);
-  if (item.type === 'row') {
-    const row = account.findRow(item.collection, item.id);
-    const isUnchanged = row && isLiveRow(row) && hasSameContent(row, item.fields);
-    return isUnchanged ? [{ ...buildEdit(item.collection, row, {}), isDeleted: true }] : [];
-  }
+  if (item.type === 'row') return buildRowUndoEdits(item, account);
   const user = account.findRow('users', account.uid);
   if (item.type === 'draft' || !user) return [];
   return [buildResetEdit('users', user, item.fields)].filter(({ changes }) => hasAnyField(changes));

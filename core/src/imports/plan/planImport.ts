@@ -13,7 +13,7 @@ import { buildNoteEntries } from './noteEntries';
 import { planCard, type CardPlan } from './planCard';
 import { planRows, type RowPlanContext } from './planRows';
 
-export interface PlanContext extends RowPlanContext {
+export interface PlanContext extends Omit<RowPlanContext, 'profileFields'> {
   today: string;
   /** The title of a journal entry that is made from a note. */
   noteEntryTitle: string;
@@ -93,7 +93,10 @@ export function planImport(content: ImportContent, context: PlanContext): Import
     [...items.filter((item) => item.type === 'row'), ...noteEntries],
     ({ collection }) => collection,
   );
-  const rowPlans = Array.from(rowsByCollection, ([name, rows]) => planRows(name, rows, context));
+  const profileFields = items.find((item) => item.type === 'profile')?.fields ?? {};
+  const rowPlans = Array.from(rowsByCollection, ([name, rows]) =>
+    planRows(name, rows, { ...context, profileFields }),
+  );
   const rows = rowPlans.flatMap((rowPlan) => rowPlan.rows);
   const noteEntryIds = new Set(noteEntries.map(({ id }) => id));
 

@@ -2,19 +2,13 @@ import { MAX_CARD_SECTION_ITEM_COUNT } from '../../card/schemas';
 import { MAX_REMINDER_COUNT } from '../../reminders/schemas';
 import type { EditableCollection } from '../../rows/collections';
 import { getNextOrder, isLiveRow, type UntypedRow } from '../../rows/row';
-import {
-  getImportItemDate,
-  type AccountReader,
-  type ImportedRow,
-  type SkippedItem,
-  type SkipReason,
-} from '../content';
+import { isSubscribedStatus } from '../../subscription/entitlement';
+import { getImportItemDate, type ImportedRow, type SkippedItem, type SkipReason } from '../content';
 import { hasSameContent } from '../fields';
 import type { BuiltInItems } from '../knownItems';
+import { planStarterIds, type StarterContext } from './planStarterIds';
 
-export interface RowPlanContext {
-  account: AccountReader;
-  isSubscribed: boolean;
+export interface RowPlanContext extends StarterContext {
   builtInItems: BuiltInItems;
 }
 
@@ -59,8 +53,11 @@ function describeSkippedRow(row: ImportedRow, reason: SkipReason): SkippedItem {
 export function planRows(
   collection: EditableCollection,
   rows: readonly ImportedRow[],
-  { account, isSubscribed, builtInItems }: RowPlanContext,
+  context: RowPlanContext,
 ): { rows: ImportedRow[]; existingRowCount: number; skippedItems: SkippedItem[] } {
+  const { account, subscriptionStatus, builtInItems } = context;
+  const isSubscribed = isSubscribedStatus(subscriptionStatus);
+  const starterIds = planStarterIds(collection, rows, context);
   const liveRows = (account.listRows(collection) as unknown as UntypedRow[]).filter(isLiveRow);
   const comparedRows = CONTENT_KEYED_COLLECTIONS.includes(collection) ? liveRows : [];
   const orderOffset = getNextOrder(
@@ -78,16 +75,21 @@ export function planRows(
     if (existingRow && isLiveRow(existingRow)) continue;
     if (comparedRows.some((liveRow) => hasSameContent(liveRow, fields))) continue;
 
+    const isStarter = starterIds.includes(row.id);
     if (existingRow && !hasSameContent(existingRow, fields)) {
       skippedItems.push(describeSkippedRow(row, 'deleted'));
-    } else if (!isSubscribed && isPaidRow(row, builtInItems)) {
+    } else if (!isSubscribed && !isStarter && isPaidRow(row, builtInItems)) {
       skippedItems.push(describeSkippedRow(row, 'needsSubscription'));
     } else if (fields.active !== false && remainingCount <= 0) {
       skippedItems.push(describeSkippedRow(row, 'limitReached'));
     } else {
       if (fields.active !== false) remainingCount -= 1;
       const order = typeof fields.order === 'number' && { order: fields.order + orderOffset };
-      plannedRows.push({ ...row, fields: { ...fields, ...order } });
+      plannedRows.push({
+        ...row,
+        fields: { ...fields, ...order },
+        ...(isStarter && { starterIds }),
+      });
     }
   }
   const existingRowCount = rows.length - plannedRows.length - skippedItems.length;

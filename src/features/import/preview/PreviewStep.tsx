@@ -52,9 +52,11 @@ export function PreviewStep({
 function PlanDetails({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation('dataImport');
   const { items, skippedItems, existingCount, displacedNoteCount } = plan;
+  const starterCount = items.filter((item) => item.type === 'row' && item.starterIds).length;
   const remarks = [
     existingCount > 0 && t('preview.existing', getCountValues(existingCount)),
     displacedNoteCount > 0 && t('preview.displacedNotes', getCountValues(displacedNoteCount)),
+    starterCount > 0 && t('preview.starterItems', { count: starterCount }),
   ].filter(Boolean);
 
   return (

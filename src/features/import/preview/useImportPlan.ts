@@ -18,7 +18,7 @@ export function useImportPlan(
   const store = useAppStore();
   const job = useImportJob();
   const today = useToday();
-  const { isSubscribed } = useSubscription();
+  const subscriptionStatus = useSubscription().status;
   const [content, setContent] = useState<ImportContent | null>(null);
 
   // A large file takes a moment to convert, so the skeleton is drawn first.
@@ -34,11 +34,11 @@ export function useImportPlan(
       planImport(content, {
         account: createAccountReader(account, store.getState().account),
         builtInItems: BUILT_IN_ITEMS,
-        isSubscribed,
+        subscriptionStatus,
         today,
         noteEntryTitle: t('noteEntryTitle'),
       }),
-    [content, account, store, isSubscribed, today, t],
+    [content, account, store, subscriptionStatus, today, t],
   );
 
   const startRequest = useRequest(async () => {
