@@ -22,7 +22,6 @@ export {
   commitNoteDraft,
   commitStoredNoteDrafts,
   getNoteDraftKey,
-  NOTE_DRAFT_SCOPE,
   setNoteDraft,
 } from './noteDrafts';
 export { updatePreferences, type Preferences } from './preferencesSlice';

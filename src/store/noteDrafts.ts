@@ -1,11 +1,14 @@
-import { buildNoteEdits, MAX_NOTE_LENGTH, type NoteDraft } from '@midpath/core';
+import {
+  buildNoteEdits,
+  MAX_NOTE_LENGTH,
+  WRITING_DRAFT_SCOPES,
+  type NoteDraft,
+} from '@midpath/core';
 import { Mutex } from 'async-mutex';
 import type { Account } from '@/sync';
 import type { AppStore } from './createAppStore';
 import { selectNote } from './cardSelectors';
 import { selectRow } from './rowSelectors';
-
-export const NOTE_DRAFT_SCOPE = 'noteDrafts';
 
 const commitMutex = new Mutex();
 
@@ -15,7 +18,7 @@ interface OpenAccount {
 }
 
 export function getNoteDraftKey(date: string): string {
-  return `${NOTE_DRAFT_SCOPE}/${date}`;
+  return `${WRITING_DRAFT_SCOPES.note}/${date}`;
 }
 
 /** Stores what is typed in the note of `date`. It survives a killed app, and does not leave the phone. */
@@ -54,6 +57,6 @@ export function commitNoteDraft({ account, store }: OpenAccount, date: string): 
 
 /** Commits the drafts that a killed app left, since their cards may never be opened again. */
 export async function commitStoredNoteDrafts(openAccount: OpenAccount): Promise<void> {
-  for (const date of openAccount.account.drafts.listDrafts(NOTE_DRAFT_SCOPE).keys())
+  for (const date of openAccount.account.drafts.listDrafts(WRITING_DRAFT_SCOPES.note).keys())
     await commitNoteDraft(openAccount, date);
 }

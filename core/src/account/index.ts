@@ -1,4 +1,5 @@
 export type * from './callables';
+export { findWritingDraftKind, WRITING_DRAFT_SCOPES, type WritingDraftKind } from './draftScopes';
 export {
   buildNewUserFields,
   MAX_DISPLAY_NAME_LENGTH,

@@ -1,4 +1,9 @@
-import { isAssessmentDraftExpired, type AssessmentDraft, type AssessmentId } from '@midpath/core';
+import {
+  isAssessmentDraftExpired,
+  WRITING_DRAFT_SCOPES,
+  type AssessmentDraft,
+  type AssessmentId,
+} from '@midpath/core';
 import { useToday } from '@/hooks';
 import { useDraft, type Draft } from '@/store';
 
@@ -9,7 +14,7 @@ interface CurrentDraft extends Draft<AssessmentDraft> {
 
 export function useAssessmentDraft(assessmentId: AssessmentId): CurrentDraft {
   const today = useToday();
-  const draft = useDraft<AssessmentDraft>(`assessmentDrafts/${assessmentId}`);
+  const draft = useDraft<AssessmentDraft>(`${WRITING_DRAFT_SCOPES.assessment}/${assessmentId}`);
   return draft.value && isAssessmentDraftExpired(draft.value, today)
     ? { ...draft, value: undefined, expiredStartDate: draft.value.startDate }
     : { ...draft, expiredStartDate: null };

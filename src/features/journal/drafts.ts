@@ -2,6 +2,7 @@ import {
   CHAIN_WORKSHEET_ID,
   convertHtmlToText,
   listTypedTexts,
+  WRITING_DRAFT_SCOPES,
   type EntryCategory,
   type JournalFormValues,
 } from '@midpath/core';
@@ -12,8 +13,6 @@ import {
 } from '@/features/worksheets';
 import { useDraft, useDrafts, type Draft, type Load } from '@/store';
 import { useOpenJournalEntry } from './useOpenJournalEntry';
-
-const DRAFT_SCOPE = 'journalDrafts';
 
 export interface EntryDraft {
   kind: 'freeText';
@@ -37,12 +36,14 @@ export interface DraftSummary {
 }
 
 export function useEntryDraft(entryId: string): Draft<EntryDraft> {
-  return useDraft(`${DRAFT_SCOPE}/entries/${entryId}`);
+  return useDraft(`${WRITING_DRAFT_SCOPES.journal}/entries/${entryId}`);
 }
 
 /** Lists every unfinished entry, worksheet and chain. */
 export function useDraftSummaries(): Load & { drafts: DraftSummary[] } {
-  const { values, ...load } = useDrafts<EntryDraft | StoredWorksheetDraft>(DRAFT_SCOPE);
+  const { values, ...load } = useDrafts<EntryDraft | StoredWorksheetDraft>(
+    WRITING_DRAFT_SCOPES.journal,
+  );
   const openEntry = useOpenJournalEntry();
   const openWorksheetDraft = useOpenWorksheetDraft();
 

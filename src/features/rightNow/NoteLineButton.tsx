@@ -1,4 +1,4 @@
-import { buildNoteEdits, MAX_NOTE_LENGTH } from '@midpath/core';
+import { buildNoteEdits, MAX_NOTE_LENGTH, WRITING_DRAFT_SCOPES } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/forms';
@@ -8,7 +8,7 @@ import { useServices } from '@/services';
 import { selectNote, selectRow, useAppStore, useDraft } from '@/store';
 import { formatCurrentTime } from './formatCurrentTime';
 
-const DRAFT_KEY = 'rightNowDrafts/noteLine';
+const DRAFT_KEY = `${WRITING_DRAFT_SCOPES.noteLine}/noteLine`;
 
 interface NoteLineProps {
   date: string;

@@ -1,7 +1,7 @@
-import type { NoteDraft, SearchDocument } from '@midpath/core';
+import { WRITING_DRAFT_SCOPES, type NoteDraft, type SearchDocument } from '@midpath/core';
 import { useDraftSummaries } from '@/features/journal';
 import { useAppNavigation } from '@/hooks';
-import { combineLoads, NOTE_DRAFT_SCOPE, useDrafts, type Load } from '@/store';
+import { combineLoads, useDrafts, type Load } from '@/store';
 
 export interface DraftDocument extends SearchDocument {
   type: 'draft';
@@ -14,7 +14,7 @@ export interface DraftDocument extends SearchDocument {
 export function useDraftDocuments(): Load & { documents: DraftDocument[] } {
   const navigation = useAppNavigation();
   const journalDrafts = useDraftSummaries();
-  const noteDrafts = useDrafts<NoteDraft>(NOTE_DRAFT_SCOPE);
+  const noteDrafts = useDrafts<NoteDraft>(WRITING_DRAFT_SCOPES.note);
   const noteSummaries = Array.from(noteDrafts.values, ([date, { text }]) => ({
     key: date,
     date,

@@ -1,6 +1,7 @@
 import {
   CHAIN_WORKSHEET_ID,
   migrateChainDraft,
+  WRITING_DRAFT_SCOPES,
   type TextChainDraft,
   type WorksheetDraft,
 } from '@midpath/core';
@@ -22,7 +23,7 @@ export function useWorksheetDraft(
   ...ids: (string | undefined)[]
 ): Draft<WorksheetDraft> {
   const draft = useDraft<StoredWorksheetDraft>(
-    ['journalDrafts', group, ...ids].filter(Boolean).join('/'),
+    [WRITING_DRAFT_SCOPES.journal, group, ...ids].filter(Boolean).join('/'),
   );
   return { ...draft, value: draft.value && readWorksheetDraft(draft.value) };
 }

@@ -1,21 +1,21 @@
 import { array, mixed, number, object, string, type AnySchema } from 'yup';
+import { findWritingDraftKind, type WritingDraftKind } from '../../account/draftScopes';
 import { localDateField } from '../../rows/fields';
 import type { ImportContent } from '../content';
 
 export type DraftCheck = (value: unknown) => boolean;
 
-/** Returns the shape of each kind of draft that holds the user's writing, by the first part of its key. */
-function buildDraftSchemas(isJournalDraft: DraftCheck): Map<string, AnySchema> {
+function buildDraftSchemas(isJournalDraft: DraftCheck): Record<WritingDraftKind, AnySchema> {
   const text = string().defined();
   const answers = array(number().required()).required();
   const callNotes = { situation: string(), skillsTried: string(), request: string() };
-  return new Map<string, AnySchema>([
-    ['journalDrafts', mixed().test(isJournalDraft)],
-    ['noteDrafts', object({ text, baseNote: text })],
-    ['rightNowDrafts', text],
-    ['coachingDrafts', object({ editDate: localDateField, ...callNotes })],
-    ['assessmentDrafts', object({ startDate: localDateField, answers })],
-  ]);
+  return {
+    journal: mixed().test(isJournalDraft),
+    note: object({ text, baseNote: text }),
+    noteLine: text,
+    callNotes: object({ editDate: localDateField, ...callNotes }),
+    assessment: object({ startDate: localDateField, answers }),
+  };
 }
 
 /** Returns the exported drafts that a screen can open. The state of onboarding or of the player is not writing. */
@@ -26,9 +26,9 @@ export function readExportDrafts(
   const schemas = buildDraftSchemas(isJournalDraft);
   const content: ImportContent = { items: [], skippedItems: [] };
   for (const [key, value] of Object.entries(drafts)) {
-    const schema = schemas.get(key.replace(/\/.*/, ''));
-    if (!schema) continue;
-    if (schema.isValidSync(value, { strict: true }))
+    const kind = findWritingDraftKind(key);
+    if (!kind) continue;
+    if (schemas[kind].isValidSync(value, { strict: true }))
       content.items.push({ type: 'draft', key, value });
     else content.skippedItems.push({ reason: 'invalidRow', excerpt: key });
   }

@@ -90,7 +90,7 @@ describe('notes for the call', () => {
 
     await openTab('You');
 
-    expect(await screen.findByText(/^1 draft is only on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText('Only on this phone: your notes for a call.')).toBeOnTheScreen();
   });
 
   it('are not needed to call', async () => {

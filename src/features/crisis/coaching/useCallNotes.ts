@@ -1,8 +1,9 @@
+import { WRITING_DRAFT_SCOPES } from '@midpath/core';
 import { useState } from 'react';
 import { useToday } from '@/hooks';
 import { useOptionalAccount } from '@/store';
 
-const DRAFT_KEY = 'coachingDrafts/callNotes';
+const DRAFT_KEY = `${WRITING_DRAFT_SCOPES.callNotes}/callNotes`;
 
 export const CALL_NOTE_FIELDS = ['situation', 'skillsTried', 'request'] as const;
 

@@ -87,5 +87,5 @@ it('does not report an unfinished line as backed up', async () => {
   await restartApp(services);
   await openTab('You');
 
-  expect(await screen.findByText(/^1 draft is only on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Only on this phone: an unfinished line/)).toBeOnTheScreen();
 });
