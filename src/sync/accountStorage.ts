@@ -1,5 +1,7 @@
+import type { DatedCollection } from '@midpath/core';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { INITIAL_PULL_STATE, PULL_STATE_KEY, rewindPullState, type PullState } from './pullState';
+import { parseSegmentKey } from './queueSegments';
 import { parseShardKey } from './RowStorage';
 
 export interface AccountStorage {
@@ -21,6 +23,19 @@ export function getAccountStorage(storage: EncryptedStorage, uid: string): Accou
     local: root.createScope('local'),
     imports: root.createScope('import'),
   };
+}
+
+/** Lists the partitions that can hold rows of `collection`, from keys alone. A queue key names no collection. */
+export async function listStoredPartitions(
+  { rows, queue }: AccountStorage,
+  collection: DatedCollection,
+): Promise<string[]> {
+  // An edit reaches the rows before it leaves the queue, so this order misses none.
+  const segments = (await queue.listKeys()).map(parseSegmentKey);
+  const shards = (await rows.listKeys())
+    .filter((key) => key.startsWith(`${collection}/`))
+    .map(parseShardKey);
+  return [...segments, ...shards].map(({ partition }) => partition);
 }
 
 /** Removes what the server can send again. Queued edits and drafts stay. */

@@ -1,6 +1,11 @@
 export { Account, type AccountServices } from './Account';
 export { accountActions, accountSlice, type AccountState, type AccountStore } from './accountSlice';
-export { getAccountStorage, removeDamagedValues, removeDownloadedRows } from './accountStorage';
+export {
+  getAccountStorage,
+  listStoredPartitions,
+  removeDamagedValues,
+  removeDownloadedRows,
+} from './accountStorage';
 export type { DraftRecord } from './DraftStore';
 export {
   areRowsLoaded,

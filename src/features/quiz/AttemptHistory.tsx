@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadState, UpdateNotice } from '@/components/states';
 import { Button, ListRow, RowGroup, SectionHeader, Text } from '@/components/ui';
-import { useAppNavigation, useToday } from '@/hooks';
+import { useAppNavigation, useMayHaveEarlierRows, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { QUIZ_COLLECTIONS, useAttempts } from './useAttempts';
 
@@ -14,9 +14,10 @@ export function AttemptHistory(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const [pageCount, setPageCount] = useState(1);
-  const { attempts, canHaveEarlier, ...load } = useAttempts(pageCount === 1 ? 'recent' : 'all');
+  const { attempts, range, ...load } = useAttempts(pageCount === 1 ? 'recent' : 'all');
+  const mayHaveEarlierAttempts = useMayHaveEarlierRows('quizAttempts', range);
   const listedAttempts = attempts.slice(0, pageCount * PAGE_SIZE);
-  const hasNextPage = canHaveEarlier || listedAttempts.length < attempts.length;
+  const hasNextPage = mayHaveEarlierAttempts || listedAttempts.length < attempts.length;
 
   return (
     <>

@@ -9,9 +9,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/states';
 import { Button, ListRow, RowGroup, SectionHeader, Text } from '@/components/ui';
-import { useAppNavigation, useRefresh, useToday } from '@/hooks';
+import { useAppNavigation, useMayHaveEarlierRows, useRefresh, useToday } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
-import { useRowsInRange, useUser } from '@/store';
+import { useRowsInRange } from '@/store';
 import { listSkillWorksheets } from '@content/worksheets';
 
 const COLLECTIONS = ['journalEntries'] as const;
@@ -31,7 +31,7 @@ function ResultList({ worksheetIds }: { worksheetIds: string[] }): ReactElement 
   const [isExpanded, setIsExpanded] = useState(false);
   const recentRange = getRangeEndingOn(today, RECENT_DAY_COUNT);
   const { rows, ...load } = useRowsInRange(COLLECTIONS, isExpanded ? ALL_DATES : recentRange);
-  const hasEarlierHistory = useUser().createdAt < Date.parse(recentRange.startDate);
+  const mayHaveEarlierEntries = useMayHaveEarlierRows('journalEntries', recentRange);
   const entries = sortJournalEntries(
     rows.journalEntries.filter(
       (entry) => isLiveRow(entry) && worksheetIds.includes(entry.worksheetId ?? ''),
@@ -70,7 +70,7 @@ function ResultList({ worksheetIds }: { worksheetIds: string[] }): ReactElement 
           )}
         </LoadState>
       )}
-      {!isExpanded && (hasMoreResults || hasEarlierHistory) && (
+      {!isExpanded && (hasMoreResults || mayHaveEarlierEntries) && (
         <Button
           isCompact
           variant="plain"

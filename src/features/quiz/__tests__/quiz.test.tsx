@@ -1,4 +1,4 @@
-import { addDays, buildNewUserFields, DAY_MS } from '@midpath/core';
+import { addDays, DAY_MS } from '@midpath/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { QUIZ_QUESTIONS } from '@content/quiz';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
@@ -106,11 +106,6 @@ describe('past attempts', () => {
     const buildExtraRows = (context) => {
       const pastContext = { ...context, now: context.now - ageInDays * DAY_MS };
       return [
-        buildSeedRow(pastContext, 'users', context.uid, {
-          ...buildNewUserFields(context.uid),
-          timezone: 'UTC',
-          onboardingDone: true,
-        }),
         buildSeedRow(pastContext, 'quizAttempts', 'attempt', {
           module: 'mindfulness',
           date: addDays(context.today, -ageInDays),
@@ -141,7 +136,15 @@ describe('past attempts', () => {
     expect(screen.getByText(questions[1].explanation)).toBeOnTheScreen();
   });
 
-  it('loads one that is over a year old on request', async () => {
+  it('offers no earlier ones when all are listed', async () => {
+    await openQuizWithAttempt(40);
+
+    await screen.findByRole('button', { name: /^9 out of 10/ });
+
+    expect(screen.queryByRole('button', { name: 'Show earlier quizzes' })).toBeNull();
+  });
+
+  it('loads one from over a year before sign-up on request', async () => {
     await openQuizWithAttempt(400);
 
     await pressControl('Show earlier quizzes');
