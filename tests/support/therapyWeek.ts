@@ -1,4 +1,4 @@
-import { buildNewUserFields, getWeekday } from '@midpath/core';
+import { buildNewUserFields, DAY_MS, getWeekday } from '@midpath/core';
 import { STANDARD_CARD_ITEMS } from '@dev/sampleData/sampleCards';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { buildRecentCardRows } from './cardRows';
@@ -16,9 +16,11 @@ export const HARD_DAYS = [
   null,
 ];
 
+/** By default the user signed up 30 days ago. */
 export function buildUserRow(context, fields) {
   return buildSeedRow(context, 'users', context.uid, {
     ...buildNewUserFields(context.uid),
+    createdAt: context.now - 30 * DAY_MS,
     onboardingDone: true,
     ...fields,
   });

@@ -41,17 +41,14 @@ export interface WeekSuccesses {
 
 export interface Agenda extends Record<AgendaRank, AgendaLine[]> {
   dayCount: number;
-  /** The days without a card, `today` included. */
+  /** The days from `firstDate` without a card, `today` included. */
   blankDates: string[];
   successes: WeekSuccesses;
 }
 
 /** A card for `today` can still be filled in, so it does not count as missed. */
-function listMissedCardLines(
-  blankDates: string[],
-  { today, firstDate = ALL_DATES.startDate }: AgendaInput,
-): AgendaLine[] {
-  const dates = blankDates.filter((date) => date >= firstDate && date < today);
+function listMissedCardLines(blankDates: string[], today: string): AgendaLine[] {
+  const dates = blankDates.filter((date) => date < today);
   return dates.length >= MIN_LISTED_MISSED_DAY_COUNT ? [{ type: 'missedCards', dates }] : [];
 }
 
@@ -95,17 +92,19 @@ function summarizeSuccesses({ week, homeworkItems = [] }: AgendaInput): WeekSucc
 
 /** Returns what a session should cover. `lifeThreatening` is never empty, so blanks cannot read as safe. */
 export function buildAgenda(input: AgendaInput): Agenda {
-  const { week, lastWeek } = input;
+  const { week, lastWeek, today, firstDate = ALL_DATES.startDate } = input;
   const targetLines = listTargetLines(week, lastWeek);
   const listLines = (rank: AgendaRank): AgendaLine[] =>
     targetLines.filter((line) => line.rank === rank);
   const safetyLines = listLines('lifeThreatening');
-  const blankDates = week.dates.filter((_, dayIndex) => week.entries[dayIndex] === null);
+  const blankDates = week.dates.filter(
+    (date, dayIndex) => date >= firstDate && week.entries[dayIndex] === null,
+  );
   return {
     lifeThreatening: safetyLines.length > 0 ? safetyLines : [{ type: 'noSafetyAnswers' }],
     therapyInterfering: [
       ...listLines('therapyInterfering'),
-      ...listMissedCardLines(blankDates, input),
+      ...listMissedCardLines(blankDates, today),
       ...listOpenHomeworkLines(input),
     ],
     qualityOfLife: [...listLines('qualityOfLife'), ...listMissedMedicationLines(input)],

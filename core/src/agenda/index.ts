@@ -13,6 +13,7 @@ export {
   MIN_LISTED_RATINGS,
   type AgendaRank,
   type AgendaTargetLine,
+  type WeekFigures,
 } from './targetLines';
 export { buildTopicFields, getTopicId, type TopicSource } from './topics';
 export { findUpcomingSession } from './upcomingSession';

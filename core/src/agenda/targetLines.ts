@@ -24,6 +24,11 @@ export const MIN_LISTED_RATINGS: Record<AgendaRank, number> = {
 /** A life-threatening target is also listed when its highest rating is this far above last week's. */
 const MIN_LISTED_INCREASE = 2;
 
+export interface WeekFigures {
+  highestRating: number | null;
+  actedDayCount: number;
+}
+
 export interface AgendaTargetLine {
   type: 'target';
   target: TargetItem;
@@ -41,7 +46,9 @@ export interface AgendaTargetLine {
   /** Among the days that the line reports, those answered "didn't act" and those without that answer. */
   notActedDates: string[];
   unstatedDates: string[];
-  lastWeek: { highestRating: number | null; actedDayCount: number };
+  lastWeek: WeekFigures;
+  /** Last week's answers to this target under each other label or kind. */
+  lastWeekByOtherLabel: (WeekFigures & { label: string })[];
 }
 
 function getAgendaRank({ isSafetyRelated, isTherapyInterfering }: TargetDetails): AgendaRank {
@@ -67,15 +74,26 @@ function meetsListingRule(series: TargetSeries, previousHighestRating: number | 
   );
 }
 
+function computeWeekFigures(series: TargetSeries | undefined): WeekFigures {
+  return {
+    highestRating: findHighestRating(series?.ratings ?? []),
+    actedDayCount: series?.acted.filter(Boolean).length ?? 0,
+  };
+}
+
+/** `previousSeries` are last week's series with the same `targetId`. */
 function buildTargetLine(
   series: TargetSeries,
-  previousSeries: TargetSeries | undefined,
+  previousSeries: TargetSeries[],
   dates: string[],
 ): AgendaTargetLine {
   const { ratings, acted } = series;
   const rank = getAgendaRank(series);
   const highestRating = findHighestRating(ratings);
-  const previousHighestRating = findHighestRating(previousSeries?.ratings ?? []);
+  const previousHighestRating = findHighestRating(previousSeries.flatMap((other) => other.ratings));
+  const sameLabelSeries = previousSeries.find(
+    (other) => getTargetKey(other) === getTargetKey(series),
+  );
   const meetsRule = meetsListingRule(series, previousHighestRating);
   const listDatesRatedFrom = (minimum: number): string[] =>
     dates.filter((_, dayIndex) => (ratings[dayIndex] ?? -1) >= minimum);
@@ -98,19 +116,19 @@ function buildTargetLine(
     actedTotal: computeActedTotal(series),
     notActedDates: listReportedDates(false),
     unstatedDates: series.kind === 'behaviour' ? listReportedDates(null) : [],
-    lastWeek: {
-      highestRating: previousHighestRating,
-      actedDayCount: previousSeries?.acted.filter(Boolean).length ?? 0,
-    },
+    lastWeek: computeWeekFigures(sameLabelSeries),
+    lastWeekByOtherLabel: previousSeries
+      .filter((other) => other !== sameLabelSeries)
+      .map((other) => ({ label: other.label, ...computeWeekFigures(other) })),
   };
 }
 
 /** Returns the targets that meet a rule, and then the other life-threatening ones. */
 export function listTargetLines(week: CardTable, lastWeek: CardTable): AgendaTargetLine[] {
-  const previousSeries = new Map(lastWeek.targets.map((series) => [getTargetKey(series), series]));
-  const lines = week.targets.map((series) =>
-    buildTargetLine(series, previousSeries.get(getTargetKey(series)), week.dates),
-  );
+  const lines = week.targets.map((series) => {
+    const previousSeries = lastWeek.targets.filter(({ targetId }) => targetId === series.targetId);
+    return buildTargetLine(series, previousSeries, week.dates);
+  });
   return [
     ...lines.filter(({ meetsRule }) => meetsRule),
     ...lines.filter(({ meetsRule, rank }) => !meetsRule && rank === 'lifeThreatening'),

@@ -2,7 +2,7 @@ import { findUpcomingSession, getLocalTime, listDates } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui';
-import { useAppNavigation, useClockValue, useToday, useWeekRange } from '@/hooks';
+import { useAppNavigation, useClockValue, useSignUpDate, useToday, useWeekRange } from '@/hooks';
 import { useServices } from '@/services';
 import { getToday } from '@/services/device/getToday';
 import { useCardsInRange, useUser } from '@/store';
@@ -13,7 +13,12 @@ function AgendaLinkRow({ session }: { session: 'today' | 'tomorrow' }): ReactEle
   const today = useToday();
   const range = { startDate: useWeekRange(today).startDate, endDate: today };
   const { cards, status } = useCardsInRange(range);
-  const blankDayCount = status === 'ready' ? listDates(range).length - cards.length : 0;
+  const signUpDate = useSignUpDate();
+  // Today's card is on the same screen, and can still be filled in.
+  const missedDates = listDates(range)
+    .filter((date) => date >= signUpDate && date < today)
+    .filter((date) => !cards.some((card) => card.date === date));
+  const blankDayCount = status === 'ready' ? missedDates.length : 0;
   return (
     <RowGroup>
       <ListRow

@@ -76,7 +76,18 @@ describe('a target', () => {
     ]);
   });
 
-  it('takes no figure from last week’s answers under another label', () => {
+  it('that is renamed is still listed for a rise of 2', () => {
+    const { lifeThreatening } = buildWeekAgenda(
+      [{ targets: { suicide: { rating: 2, label: 'SI' } } }],
+      {
+        lastWeekDays: [{ targets: { suicide: { rating: 0 } } }],
+      },
+    );
+
+    expect(isTargetListed(lifeThreatening)).toBe(true);
+  });
+
+  it('keeps answers under another label out of lastWeek', () => {
     const { lifeThreatening } = buildWeekAgenda([{ targets: { suicide: { rating: 1 } } }], {
       lastWeekDays: [{ targets: { suicide: { rating: 5, label: 'Overspending' } } }],
     });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { getCurrentRoute, navigateTo, pressControl } from '@tests/support/launchApp';
-import { launchOnSaturday } from '@tests/support/launchOnSaturday';
+import { launchOnSaturday, SATURDAY } from '@tests/support/launchOnSaturday';
 import { HARD_DAYS } from '@tests/support/therapyWeek';
 
 async function openAgenda(buildOtherRows) {
@@ -73,7 +73,13 @@ it('opens a day that is still blank', async () => {
 it('opens from Today on the evening before the therapy day', async () => {
   await launchOnSaturday({ days: HARD_DAYS, userFields: { therapyDay: 0 } });
 
-  await pressControl('For tomorrow’s session, See your agenda · 3 days are still blank');
+  await pressControl('For tomorrow’s session, See your agenda · 2 days are still blank');
 
   expect(await screen.findByRole('heading', { name: 'Sunday’s session' })).toBeOnTheScreen();
+});
+
+it('counts no blank day on Today for a user who has just signed up', async () => {
+  await launchOnSaturday({ userFields: { therapyDay: 6, createdAt: Date.parse(SATURDAY) } });
+
+  expect(await screen.findByLabelText('For today’s session, See your agenda')).toBeOnTheScreen();
 });

@@ -49,6 +49,10 @@ describe('the agenda', () => {
     ]);
   });
 
+  it('lists no day before sign-up as blank', () => {
+    expect(buildReport([], [], SATURDAY).agenda.blankDates).toEqual([SATURDAY]);
+  });
+
   it('never reads a week of blanks as safe', () => {
     const { agenda } = buildReport([], STANDARD_CARD_ITEMS.targets);
 
@@ -72,6 +76,12 @@ describe('the agenda', () => {
         { rating: 2, acted: true },
       ],
       'Acted on Saturday | reached 5 on Friday',
+    ],
+    [[{ rating: 4 }, { rating: 5, acted: true }], 'reached 5 · 3 or more on 2 days'],
+    [[{ acted: true, count: 1 }], 'Acted on Saturday (once)'],
+    [
+      [{ rating: 4 }, ...Array(6).fill(null), { rating: 1, acted: false, label: 'SI' }],
+      'didn’t act · as “Suicide”, last week’s highest was 4',
     ],
     [
       [{ rating: 5, acted: true }, ...Array(6).fill(null), { rating: 1 }],

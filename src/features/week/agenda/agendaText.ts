@@ -3,6 +3,7 @@ import {
   MIN_LISTED_RATINGS,
   type AgendaLine,
   type AgendaTargetLine,
+  type WeekFigures,
   type WeekSuccesses,
 } from '@midpath/core';
 import { formatUrgeLabel, formatWeekday, i18n } from '@/i18n';
@@ -26,11 +27,36 @@ function formatDays(dates: readonly string[]): string {
   return dates.map((date) => formatWeekday(getWeekday(date), format)).join(', ');
 }
 
-function describeLastWeek({ lastWeek }: AgendaTargetLine): string {
-  const { highestRating: rating, actedDayCount: count } = lastWeek;
+function describeLastWeekFigures({
+  highestRating: rating,
+  actedDayCount: count,
+}: WeekFigures): string {
   return rating === null
     ? i18n.t('agenda:target.lastWeekUnrated', { count })
     : i18n.t('agenda:target.lastWeekHighest', { count, rating });
+}
+
+/** A renamed target can mean something else now, so a figure from another label names that label. */
+function describeLastWeek({ lastWeek, lastWeekByOtherLabel }: AgendaTargetLine): string {
+  const hasAnswers = lastWeek.highestRating !== null || lastWeek.actedDayCount > 0;
+  return joinDetails([
+    (hasAnswers || lastWeekByOtherLabel.length === 0) && describeLastWeekFigures(lastWeek),
+    ...lastWeekByOtherLabel.map(({ label, ...figures }) =>
+      i18n.t('agenda:target.otherLabel', { label, figures: describeLastWeekFigures(figures) }),
+    ),
+  ]);
+}
+
+/** Covers the elevated days that are not among those of the highest rating. */
+function describeElevatedDays({
+  rank,
+  elevatedDayCount,
+  highestDates,
+}: AgendaTargetLine): string | false {
+  return (
+    elevatedDayCount > highestDates.length &&
+    i18n.t('agenda:target.elevatedDays', { elevatedDayCount, rating: MIN_LISTED_RATINGS[rank] })
+  );
 }
 
 /** "Didn't act" without days appears only if it holds for every day that the line reports. */
@@ -63,12 +89,13 @@ function describeActedTarget(line: AgendaTargetLine, dayCount: number): AgendaTe
   const reachedKey = highestDays === days ? 'reachedSameDay' : 'reachedOn';
   return {
     title: target.label,
-    actedText: i18n.t(total === null ? 'agenda:target.acted' : 'agenda:target.actedTotal', {
-      days,
-      total,
-    }),
+    actedText:
+      total === null
+        ? i18n.t('agenda:target.acted', { days })
+        : i18n.t('agenda:target.actedTotal', { days, count: total }),
     details: joinDetails([
       rating !== null && i18n.t(`agenda:target.${reachedKey}`, { rating, days: highestDays }),
+      describeElevatedDays(line),
       unstatedDates.length > 0 &&
         i18n.t('agenda:target.unstatedOn', { days: formatDays(unstatedDates) }),
       describePartialRating(line, dayCount),
@@ -79,7 +106,7 @@ function describeActedTarget(line: AgendaTargetLine, dayCount: number): AgendaTe
 
 function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
   if (line.actedDates.length > 0) return describeActedTarget(line, dayCount);
-  const { highestRating: rating, highestDates, elevatedDayCount, ratedDayCount } = line;
+  const { highestRating: rating, highestDates, ratedDayCount } = line;
   const label = formatUrgeLabel(line.target);
   if (rating === null) {
     return {
@@ -88,14 +115,7 @@ function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
     };
   }
   const dayDetails = line.meetsRule
-    ? [
-        formatDays(highestDates),
-        elevatedDayCount > highestDates.length &&
-          i18n.t('agenda:target.elevatedDays', {
-            elevatedDayCount,
-            rating: MIN_LISTED_RATINGS[line.rank],
-          }),
-      ]
+    ? [formatDays(highestDates), describeElevatedDays(line)]
     : [i18n.t('agenda:target.ratedDays', { ratedDayCount, count: dayCount })];
   return {
     title: i18n.t(line.meetsRule ? 'agenda:target.reached' : 'agenda:target.highest', {
