@@ -52,3 +52,4 @@ export { useCrisisLine } from './lines/useCrisisLine';
 export { removeCrisisCopy } from './personalContent/crisisCopy';
 export { CrisisCopySync } from './personalContent/CrisisCopySync';
 export { useHasPersonalCrisisContent } from './personalContent/useAccountContent';
+export { PlanAndContacts } from './PlanAndContacts';

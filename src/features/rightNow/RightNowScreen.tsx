@@ -1,10 +1,10 @@
-import type { RightNowOption, RightNowSubject } from '@midpath/core';
+import { HOUR_MS, type RightNowOption, type RightNowSubject } from '@midpath/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Card, EmptyState, Separator } from '@/components/ui';
-import { useClockValue, useRefresh } from '@/hooks';
+import { useClockValue, useRefresh, useResumeAfter } from '@/hooks';
 import { useServices } from '@/services';
 import { CardStatus } from './CardStatus';
 import { FollowUpStep } from './FollowUpStep';
@@ -24,7 +24,14 @@ const COLLECTIONS = [
   'journalEntries',
 ] as const;
 
+/** After an hour in the background, the earlier answers are no longer about now, so it starts again. */
 export function RightNowScreen(): ReactElement {
+  const [restartCount, setRestartCount] = useState(0);
+  useResumeAfter(HOUR_MS, () => setRestartCount(restartCount + 1));
+  return <RightNowSteps key={restartCount} />;
+}
+
+function RightNowSteps(): ReactElement {
   const { t } = useTranslation('rightNow');
   const services = useServices();
   const time = useClockValue(() => formatCurrentTime(services));

@@ -39,7 +39,7 @@ function RateSkillButton({
   if (!skill) return null;
 
   const rating = answer?.deletedAt === null ? answer.rating : null;
-  const actionLabel = label ?? t('used');
+  const ratedLabel = t(label === undefined ? 'usedAndRated' : 'rated', { rating });
   const savedMessage = t(date === today ? 'savedToday' : 'savedOnWeekday', {
     name: skill.name,
     day: formatDate(date, 'weekday'),
@@ -51,7 +51,7 @@ function RateSkillButton({
         tone="success"
         icon={rating === null ? 'checkmark' : 'checkmark-circle'}
         {...buttonProps}
-        label={rating === null ? actionLabel : t('rated', { label: actionLabel, rating })}
+        label={rating === null ? (label ?? t('used')) : ratedLabel}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

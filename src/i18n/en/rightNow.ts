@@ -24,11 +24,7 @@ export const rightNow = {
   },
   strength: 'How strong?',
   strengthOption: 'Strength {{strength}} of 5',
-  crisis: {
-    heading: 'You don’t have to face this alone',
-    plan: 'My safety plan',
-    planHint: 'Your own steps for a moment like this',
-  },
+  crisis: { heading: 'You don’t have to face this alone' },
   suggestion: {
     start: 'Start',
     startLabel: 'Start {{title}}',

@@ -4,7 +4,8 @@ export const skillRating = {
   groups: { unused: 'Didn’t use it', effort: 'Made the effort', natural: 'Without trying' },
   restoresCard: 'You deleted this day’s card. A rating brings it back, with its other answers.',
   used: 'I used this',
-  rated: '{{label}} · rated {{rating}}',
+  usedAndRated: 'I used this · rated {{rating}}',
+  rated: 'Rated {{rating}} on my card',
   savedToday: '{{name}} is on today’s card.',
   savedOnWeekday: '{{name}} is on {{day}}’s card.',
   picker: {

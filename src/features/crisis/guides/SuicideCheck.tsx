@@ -1,10 +1,8 @@
 import type { BuiltInCrisisItem } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RowGroup, VStack } from '@/components/ui';
-import { CrisisContacts } from '../CrisisContacts';
-import { usePersonalContent } from '../personalContent/usePersonalContent';
-import { SafetyPlanRow } from '../safetyPlan/SafetyPlanRow';
+import { Button, VStack } from '@/components/ui';
+import { PlanAndContacts } from '../PlanAndContacts';
 import { GuideArtwork } from './GuideArtwork';
 import { GuideFrame } from './GuideFrame';
 import { StepContent } from './StepContent';
@@ -22,7 +20,6 @@ export function SuicideCheck({
   onBreatheInstead,
 }: SuicideCheckProps): ReactElement {
   const { t } = useTranslation('crisis');
-  const { planItems } = usePersonalContent();
   const [hasSuicidalThoughts, setHasSuicidalThoughts] = useState(false);
 
   if (hasSuicidalThoughts) {
@@ -33,12 +30,7 @@ export function SuicideCheck({
         title={t('suicideCheck.helpTitle')}
         subtitle={t('suicideCheck.helpSubtitle')}
       >
-        {planItems.length > 0 && (
-          <RowGroup>
-            <SafetyPlanRow hasPlan />
-          </RowGroup>
-        )}
-        <CrisisContacts />
+        <PlanAndContacts />
         <Button variant="card" label={t('suicideCheck.breathe')} onPress={onBreatheInstead} />
       </GuideFrame>
     );

@@ -76,6 +76,20 @@ describe('suggestions', () => {
     expect(controls[2]).toHaveAccessibleName('Start Paced breathing');
   });
 
+  it.each([
+    ['the safety plan', true, /^My safety plan, The steps you chose/],
+    ['the crisis line if there is no plan', false, 'Call 988'],
+  ])('starts crisis help with %s', async (_name, hasWriting, expectedName) => {
+    await launchApp({ account: { hasWriting } });
+    await navigateTo('RightNow');
+    await pressControl('An urge');
+
+    await pressControl('Suicide', 'radio');
+
+    const [firstControl] = screen.getAllByRole('button', { name: /^(My safety plan|Call 988)/ });
+    expect(firstControl).toHaveAccessibleName(expectedName);
+  });
+
   it('opens the Pros and Cons that the user wrote', async () => {
     const buildExtraRows = (context) => [
       buildSeedRow(context, 'journalEntries', 'own', {
@@ -213,6 +227,15 @@ describe('after a skill', () => {
     await pressControl(/Used it, and it helped/, 'radio');
 
     await waitForServerRows(app, 'entrySkills', [{ skillId: 'tipp', rating: 5 }]);
+  });
+
+  it('stops asking for a rating once the skill has one', async () => {
+    await reachFollowUp();
+
+    await pressControl('Rate TIPP on my card');
+    await pressControl(/Used it, and it helped/, 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Rated 5 on my card' })).toBeOnTheScreen();
   });
 
   it.each([
