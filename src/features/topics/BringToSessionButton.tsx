@@ -11,18 +11,19 @@ import { Button, type ButtonProps } from '@/components/ui';
 import { useDeleteRow, useSaveEdits, useToast } from '@/hooks';
 import { useRow } from '@/store';
 
-/** Adds a note or journal entry to the agenda's topics, or removes it. It is hidden while `text` is blank. */
+/** Adds a note, entry or result to the agenda's topics, or removes it. It is hidden while `text` is blank. */
 export function BringToSessionButton({
   text,
   sourceDate,
   journalEntryId,
+  assessmentResponseId,
   ...buttonProps
 }: TopicSource & Omit<ButtonProps, 'label' | 'onPress'>): ReactElement | null {
   const { t } = useTranslation('topics');
   const saveEdits = useSaveEdits();
   const deleteRow = useDeleteRow();
   const showToast = useToast();
-  const source = { text, sourceDate, journalEntryId };
+  const source = { text, sourceDate, journalEntryId, assessmentResponseId };
   const topic = useRow('sessionTopics', getTopicId(source));
   const isOnAgenda = topic !== undefined && isLiveRow(topic);
 

@@ -2,14 +2,14 @@ import type { SessionTopic } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HStack, IconButton, Text, Touchable } from '@/components/ui';
-import { useDeleteRow } from '@/hooks';
-import { formatDate, i18n } from '@/i18n';
+import { useDeleteRow, useToday } from '@/hooks';
+import { formatDateWithContext, i18n } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { TopicSheet } from './TopicSheet';
 
-function describeSource({ sourceDate, journalEntryId }: SessionTopic): string {
+function describeSource({ sourceDate, journalEntryId }: SessionTopic, today: string): string {
   if (sourceDate === null) return i18n.t('topics:source.typed');
-  const date = formatDate(sourceDate, 'short');
+  const date = formatDateWithContext(sourceDate, today);
   return i18n.t(journalEntryId === null ? 'topics:source.note' : 'topics:source.journal', { date });
 }
 
@@ -17,7 +17,7 @@ export function TopicRow({ topic }: { topic: SessionTopic }): ReactElement {
   const { t } = useTranslation('topics');
   const deleteRow = useDeleteRow();
   const [isEditing, setIsEditing] = useState(false);
-  const source = describeSource(topic);
+  const source = describeSource(topic, useToday());
   return (
     <HStack gap="md">
       <Touchable

@@ -15,6 +15,8 @@ export const topics = {
     note: 'From your note on {{date}}',
     journal: 'From your journal on {{date}}',
   },
+  result: '{{code}} on {{date}}: scored {{total}}',
+  riskResult: '{{code}} on {{date}}: thoughts of death or of hurting myself',
   openCard: 'Open that day’s card',
   openEntry: 'Open the entry',
 };

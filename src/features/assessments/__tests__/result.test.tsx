@@ -108,3 +108,15 @@ it('restores a deleted result on Undo', async () => {
 
   expect(await screen.findByText('10 of 27')).toBeOnTheScreen();
 });
+
+it.each([
+  [10, /^PHQ-9 on .*: scored 10$/],
+  [17, /^PHQ-9 on .*: thoughts of death or of hurting myself$/],
+])('brings the result of %d to the agenda', async (total, expectedText) => {
+  await openResult(total);
+
+  await pressControl('Bring to my session');
+  await navigateTo('WeekGrid');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

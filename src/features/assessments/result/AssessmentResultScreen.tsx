@@ -5,6 +5,7 @@ import { StackScreen } from '@/components/layout';
 import { LoadState } from '@/components/states';
 import { Button, EmptyState } from '@/components/ui';
 import { AssessmentSharingNotice } from '@/features/sharing';
+import { BringToSessionButton } from '@/features/topics';
 import { useAppNavigation, useDeleteRow, useToday, type ScreenProps } from '@/hooks';
 import { formatDateWithContext } from '@/i18n';
 import { getAssessment } from '@content/assessmentCatalogue';
@@ -15,7 +16,7 @@ import { ScoreCard } from './ScoreCard';
 import { ScoreHistoryCard } from './ScoreHistoryCard';
 
 export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'>): ReactElement {
-  const { t } = useTranslation('assessments');
+  const { t } = useTranslation(['assessments', 'topics']);
   const navigation = useAppNavigation();
   const deleteRow = useDeleteRow();
   const today = useToday();
@@ -43,22 +44,28 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
   }
 
   const assessment = getAssessment(response.assessmentId);
+  const { code } = assessment;
+  const date = formatDateWithContext(response.date, today);
   const hasRiskFlag = hasRiskAnswer(assessment, response.answers);
   const earlierResponses = responses.filter(
     ({ assessmentId, completedAt }) =>
       assessmentId === assessment.id && completedAt < response.completedAt,
   );
   return (
-    <StackScreen
-      overline={t('result.overline', {
-        code: assessment.code,
-        date: formatDateWithContext(response.date, today),
-      })}
-      title={t('result.title')}
-    >
+    <StackScreen overline={t('result.overline', { code, date })} title={t('result.title')}>
       {hasRiskFlag && <RiskAdvice isFromToday={response.date === today} />}
       <ScoreCard assessment={assessment} total={response.total} hasRiskFlag={hasRiskFlag} />
       <AssessmentSharingNotice assessmentId={assessment.id} response={response} />
+      <BringToSessionButton
+        variant="card"
+        text={t(hasRiskFlag ? 'topics:riskResult' : 'topics:result', {
+          code,
+          date,
+          total: response.total,
+        })}
+        sourceDate={response.date}
+        assessmentResponseId={response.id}
+      />
       <LoadState load={load}>
         <ScoreHistoryCard
           assessment={assessment}

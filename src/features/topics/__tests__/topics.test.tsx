@@ -101,3 +101,14 @@ describe('a journal entry brought to the session', () => {
     });
   });
 });
+
+it('gives the year of a source from an earlier year', async () => {
+  const fields = { text: 'Work', sourceDate: '2019-12-30', journalEntryId: null };
+  await launchOnSaturday({
+    buildOtherRows: (context) => [buildSeedRow(context, 'sessionTopics', 'topic', fields)],
+  });
+
+  await navigateTo('WeekGrid');
+
+  expect(await screen.findByText('From your note on Dec 30, 2019')).toBeOnTheScreen();
+});
