@@ -96,3 +96,12 @@ it('does not offer "I used this" after an outside recording', async () => {
 
   expect(screen.queryByRole('button', { name: 'I used this' })).toBeNull();
 });
+
+it('leaves no mini player after a finished session is closed', async () => {
+  const { services } = await openPlayer(PRACTICE);
+  await reportTrackState(services, { status: 'finished' });
+
+  await pressControl('Close');
+
+  expect(screen.queryByRole('button', { name: /^Open the player/ })).toBeNull();
+});

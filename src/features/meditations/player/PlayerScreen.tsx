@@ -1,12 +1,12 @@
 import { isBuiltInPractice, isRecording, isTimer } from '@midpath/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { Text, Title, VStack } from '@/components/ui';
 import { sizes } from '@/theme';
 import { DownloadButton } from '../DownloadButton';
 import { formatDuration } from '../formatDuration';
-import { usePlayback } from '../state/hooks';
+import { useMeditationStores, usePlayback } from '../state/hooks';
 import { TimerControls } from '../timer/TimerControls';
 import { CurrentCaption, ReadAloudSwitch } from './Captions';
 import { FavoriteButton } from './FavoriteButton';
@@ -21,6 +21,9 @@ const MAX_LARGE_TITLE_LENGTH = 40;
 export function PlayerScreen(): ReactElement {
   const { t } = useTranslation('meditations');
   const meditation = usePlayback((playback) => playback.meditation);
+  const { player } = useMeditationStores();
+  // Once the user has seen the end of a session, the mini player has nothing left to offer.
+  useEffect(() => () => player.closeFinishedPlayback(), [player]);
   if (!meditation) return <StackScreen backIcon="chevron-down" />;
   const { id, title, theme, teacher, durationSec } = meditation;
   const duration = formatDuration(durationSec);

@@ -100,6 +100,10 @@ export class Player extends ObservableState<Playback | null> {
     this.discardPlayback();
   }
 
+  closeFinishedPlayback(): void {
+    if (this.state?.status === 'finished') this.setState(null);
+  }
+
   /** Stops without writing to the account's storage, which may have been deleted. */
   discardPlayback(): void {
     this.requestedMeditation = null;
