@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { BackendError } from '@/services';
 import { SAMPLE_THERAPIST } from '@dev/sharing/sampleProviders';
 import { buildSampleGrantRow } from '@dev/sharing/sampleRows';
-import { getCurrentRoute, navigateTo, pressControl, typeText } from '@tests/support/launchApp';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressControl,
+  typeText,
+  waitForServerRows,
+} from '@tests/support/launchApp';
 import { launchSharingApp } from './launchSharingApp';
 
 async function openAddProvider(callables, options) {
@@ -120,4 +126,15 @@ it('names the registry when it is down', async () => {
   await searchByLastName('Therapist');
 
   expect(await screen.findByText(/^The provider registry isn’t answering/)).toBeOnTheScreen();
+});
+
+it('keeps the name given to a provider if the account has none', async () => {
+  const app = await launchSharingApp();
+  app.server.callables.redeemProviderCode = async () => null;
+  await navigateTo('ConfirmProvider', { provider: SAMPLE_THERAPIST, code: 'ABCDE12345' });
+  await typeText('Your name', ' Sample Client ');
+
+  await pressControl('Start sharing');
+
+  await waitForServerRows(app, 'users', [{ displayName: 'Sample Client' }]);
 });

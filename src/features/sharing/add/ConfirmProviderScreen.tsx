@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
   applyShareSetting,
+  buildUpdateEdit,
   DEFAULT_SHARE_SETTINGS,
   grantDetailsSchema,
   listEnabledScopes,
@@ -13,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '@/components/forms';
 import { StackScreen } from '@/components/layout';
 import { Button, Card, FormTextField, Notice, Separator } from '@/components/ui';
-import { useAppNavigation, useCloseScreen, type ScreenProps } from '@/hooks';
+import { useAppNavigation, useCloseScreen, useSaveEdits, type ScreenProps } from '@/hooks';
 import { useServices } from '@/services';
 import { useUser } from '@/store';
 import { describeChangeFailure } from '../changes/ChangeFailureDialog';
@@ -31,11 +32,13 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
   const navigation = useAppNavigation();
   const sendChange = useGrantChange();
   const { backend } = useServices();
+  const user = useUser();
+  const saveEdits = useSaveEdits();
   const grant = useGrant(provider.id);
   const { isClosing, closeScreen } = useCloseScreen();
   const form = useForm<GrantDetails>({
     resolver: yupResolver(grantDetailsSchema),
-    defaultValues: { clientName: useUser().displayName ?? '', settings: DEFAULT_SHARE_SETTINGS },
+    defaultValues: { clientName: user.displayName ?? '', settings: DEFAULT_SHARE_SETTINGS },
   });
   const { control, formState } = form;
   const settings = useController({ control, name: 'settings' }).field;
@@ -54,6 +57,8 @@ export function ConfirmProviderScreen({ route }: ScreenProps<'ConfirmProvider'>)
         ? backend.callFunction('redeemProviderCode', { ...details, code })
         : backend.callFunction('createClientInvite', { ...details, npi: provider.id }),
     );
+    if (user.displayName === null)
+      void saveEdits([buildUpdateEdit('users', user, { displayName: details.clientName })]);
     openProvider();
   });
 
