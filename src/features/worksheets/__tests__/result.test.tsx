@@ -158,6 +158,16 @@ describe('the PDF', () => {
     expect(getCurrentRoute().name).toBe('Paywall');
   });
 
+  it('says in its title that a chain is one', async () => {
+    const fields = { title: 'Spending', targetId: 'spending' };
+    const { services } = await openResult('chain-analysis', fields, { subscription: 'active' });
+
+    await pressControl('Share as a PDF');
+
+    await waitFor(() => expect(services.documents.files).toHaveLength(1));
+    expect(services.documents.files[0].html).toContain('Chain analysis: Spending');
+  });
+
   it('escapes answers in paragraphs and in boxes', async () => {
     const answers = {
       urge: buildTextAnswer(MARKUP_TEXT),

@@ -6,15 +6,15 @@ import { SharedWithNotice } from '@/features/sharing';
 import { BringToSessionButton } from '@/features/topics';
 import { useAppNavigation, useCloseScreen, useDeleteRow, useSaveEdits } from '@/hooks';
 import { PinToCrisisRow } from '../pinned/PinToCrisisRow';
+import { getFullTitle } from './getFullTitle';
 
 export function SessionTopicButton({
   entry,
   ...buttonProps
 }: { entry: JournalEntry } & Omit<ButtonProps, 'label'>): ReactElement {
-  const { t } = useTranslation('worksheets');
   return (
     <BringToSessionButton
-      text={entry.targetId === null ? entry.title : t('chain.topic', { target: entry.title })}
+      text={getFullTitle(entry)}
       sourceDate={entry.date}
       journalEntryId={entry.id}
       {...buttonProps}

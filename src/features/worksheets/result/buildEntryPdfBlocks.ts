@@ -10,6 +10,7 @@ import {
 import { i18n } from '@/i18n';
 import { buildJournalBlocks, buildTextBlocks, CONTENT_WIDTH, wrapText, type PdfBlock } from '@/pdf';
 import { describeScore } from '../blocks/describeScore';
+import { getFullTitle } from './getFullTitle';
 import { readResult } from './readResult';
 
 // Lengths are in CSS points.
@@ -102,9 +103,10 @@ function convertResultBlock(block: ResultBlock): PdfBlock[] {
 /** Prints a worksheet or chain in its result's layout, and any other journal entry from its body. */
 export function buildEntryPdfBlocks(entry: JournalEntry): PdfBlock[] {
   const result = readResult(entry);
-  if (!result) return buildJournalBlocks(entry);
+  const title = getFullTitle(entry);
+  if (!result) return buildJournalBlocks({ ...entry, title });
   return [
-    ...buildJournalBlocks({ ...entry, body: '' }),
+    ...buildJournalBlocks({ ...entry, title, body: '' }),
     ...buildResultBlocks(result.worksheet, result.answers).flatMap(convertResultBlock),
   ];
 }
