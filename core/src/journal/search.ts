@@ -104,6 +104,14 @@ export function continueSearch<Document extends SearchDocument>(
   return { matches, nextIndex };
 }
 
+/** Returns a part of `text` on one line. A dot separates two lines unless punctuation already does. */
+function sliceAsLine(text: string, startOffset: number, endOffset: number): string {
+  return text.slice(startOffset, endOffset).replace(/\s+(?:• )?/g, (space, offset: number) => {
+    const followsPunctuation = /[.,:;!?…]/.test(text.charAt(startOffset + offset - 1));
+    return space.includes('\n') && !followsPunctuation ? ' · ' : ' ';
+  });
+}
+
 function splitAtMatches(
   { text, foldedText }: IndexedText,
   terms: readonly string[],
@@ -118,7 +126,7 @@ function splitAtMatches(
   let startOffset = 0;
   isMatchByOffset.forEach((isMatch, offset) => {
     if (isMatch === isMatchByOffset[offset + 1]) return;
-    segments.push({ text: text.slice(startOffset, offset + 1).replace(/\s+/g, ' '), isMatch });
+    segments.push({ text: sliceAsLine(text, startOffset, offset + 1), isMatch });
     startOffset = offset + 1;
   });
   return segments;

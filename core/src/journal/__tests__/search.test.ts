@@ -76,6 +76,14 @@ describe('buildSearchExcerpt', () => {
     ]);
   });
 
+  it('separates lines that end without punctuation', () => {
+    const document = buildDocument('', '<h3>What helps</h3><div>• Tea</div><div>• A walk</div>');
+
+    expect(markMatches(buildSearchExcerpt(document, 'tea').body)).toBe(
+      'What helps · [Tea] · A walk',
+    );
+  });
+
   it('starts at a word shortly before a late match', () => {
     const document = buildDocument('', `${'word '.repeat(200)}Heron.`);
 
