@@ -1,80 +1,102 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from '@/components/layout';
-import { HStack, Icon, Text, Touchable, useToastClearance, VStack } from '@/components/ui';
+import {
+  HStack,
+  Icon,
+  Text,
+  Touchable,
+  useToastClearance,
+  VStack,
+  type IconName,
+} from '@/components/ui';
 import { MiniPlayer } from '@/features/meditations';
 import { SyncBanner } from '@/features/status';
 import { createStyleHook, sizes, spacing } from '@/theme';
 import type { TabRoutes } from './routes';
 
-const TAB_ICONS = {
-  Today: 'today',
-  Practice: 'leaf',
-  Journal: 'book',
-  Analytics: 'stats-chart',
-  You: 'person',
-} as const;
+const TABS = [
+  { name: 'Today', icon: 'today' },
+  { name: 'Practice', icon: 'leaf' },
+  { name: 'Journal', icon: 'book' },
+  { name: 'Analytics', icon: 'stats-chart' },
+  { name: 'You', icon: 'person' },
+] as const satisfies { name: keyof TabRoutes; icon: IconName }[];
+
+type TabNavigation = BottomTabBarProps['navigation'];
 
 const MAX_BANNER_HEIGHT_RATIO = 0.35;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation('common');
-  const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
-  const updateToastClearance = useToastClearance();
-
+export const TabBar = memo(function TabBar({
+  selectedName,
+  navigation,
+}: {
+  selectedName: string | undefined;
+  navigation: TabNavigation;
+}): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   return (
-    <VStack
-      gap="xs"
-      onLayout={updateToastClearance}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
-    >
+    <VStack gap="xs" onLayout={useToastClearance()} style={[useStyles().bar, { paddingBottom }]}>
+      <Banners />
+      <HStack role="tablist">
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            isSelected={tab.name === selectedName}
+            navigation={navigation}
+          />
+        ))}
+      </HStack>
+    </VStack>
+  );
+});
+
+const Banners = memo(function Banners(): ReactElement {
+  // With large text a banner could fill the screen.
+  const maxHeight = useWindowDimensions().height * MAX_BANNER_HEIGHT_RATIO;
+  return (
+    <>
       <EdgeFade />
-      {/* With large text a banner could fill the screen. */}
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ maxHeight: windowHeight * MAX_BANNER_HEIGHT_RATIO }}
+        style={{ maxHeight }}
         contentContainerStyle={{ gap: spacing.sm }}
       >
         <SyncBanner />
         <MiniPlayer />
       </ScrollView>
-      <HStack role="tablist">
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const isSelected = index === state.index;
-          const tone = isSelected ? 'neutral' : 'secondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => navigation.navigate(name)}
-            >
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                tone={tone}
-                size={24}
-              />
-              <Text
-                variant="micro"
-                font={isSelected ? 'bold' : 'medium'}
-                tone={tone}
-                numberOfLines={1}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </HStack>
-    </VStack>
+    </>
   );
-}
+});
+
+const Tab = memo(function Tab({
+  name,
+  icon,
+  isSelected,
+  navigation,
+}: (typeof TABS)[number] & { isSelected: boolean; navigation: TabNavigation }): ReactElement {
+  const { t } = useTranslation('common');
+  const label = t(`tabs.${name}`);
+  const tone = isSelected ? 'neutral' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      style={useStyles().tab}
+      onPress={() => navigation.navigate(name)}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} size={24} />
+      <Text variant="micro" font={isSelected ? 'bold' : 'medium'} tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   bar: {

@@ -14,7 +14,9 @@ export function TabNavigator(): ReactElement {
   return (
     // freezeOnBlur keeps hidden tabs, such as Analytics, from rendering on every rating.
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation }) => (
+        <TabBar selectedName={state.routes[state.index]?.name} navigation={navigation} />
+      )}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tabs.Screen name="Today" getComponent={() => TodayScreen} />

@@ -37,7 +37,7 @@ export function useIsNarrowScreen(): boolean {
 }
 
 export function getTextStyle(
-  theme: Theme,
+  theme: Pick<Theme, 'textScale'>,
   variant: TextVariant,
   maxScaleOverride?: number,
 ): TextStyle & { fontSize: number } {
@@ -56,5 +56,22 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     const styles = cache.get(theme) ?? StyleSheet.create(buildStyles(theme));
     cache.set(theme, styles);
     return styles;
+  };
+}
+
+/** Returns `buildStyle` with one style per distinct list of arguments, so that equal elements share it. */
+export function createStyleCache<
+  Arguments extends (string | number | boolean | undefined)[],
+  Style extends TextStyle,
+>(buildStyle: (...styleArguments: Arguments) => Style): (...styleArguments: Arguments) => Style {
+  const cache = new Map<string, Style>();
+  return (...styleArguments) => {
+    const key = styleArguments.join();
+    let style = cache.get(key);
+    if (!style) {
+      style = StyleSheet.create({ style: buildStyle(...styleArguments) }).style;
+      cache.set(key, style);
+    }
+    return style;
   };
 }

@@ -13,6 +13,7 @@ export { MOTION_DURATION_MS, radii, sizes, spacing, type Spacing } from './metri
 export { listRatingShades, type RatingShade } from './ratingShades';
 export { TARGET_GROUP_TONES } from './targetTones';
 export {
+  createStyleCache,
   createStyleHook,
   createThemes,
   defaultThemes,

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks';
 import { spacing } from '@/theme';
 import { Button } from '../ui';
 
 /** The header button. */
-export function CrisisButton(): ReactElement {
+export const CrisisButton = memo(function CrisisButton(): ReactElement {
   const { t } = useTranslation('common');
   const navigation = useAppNavigation();
   return (
@@ -19,7 +19,7 @@ export function CrisisButton(): ReactElement {
       onPress={() => navigation.navigate('Crisis')}
     />
   );
-}
+});
 
 /** The full-width button, for screens without a header. */
 export function HelpNowButton(): ReactElement {

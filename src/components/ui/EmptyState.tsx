@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ON_ARTWORK_COLOR, spacing, type ArtworkPalette } from '@/theme';
 import { Artwork } from './Artwork';
 import { Button, type ButtonProps } from './Button';
@@ -15,7 +15,7 @@ interface EmptyStateProps {
 }
 
 /** Artwork, one sentence and one action. */
-export function EmptyState({
+export const EmptyState = memo(function EmptyState({
   icon,
   title,
   message,
@@ -42,4 +42,4 @@ export function EmptyState({
       )}
     </VStack>
   );
-}
+});

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radii, sizes, useTheme, type Tone } from '@/theme';
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { createStyleCache, radii, sizes, useTheme, type Tone } from '@/theme';
 import { getTextColor, type TextTone } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -13,13 +13,42 @@ interface IconProps {
   color?: string;
 }
 
-/** Decorative: the control that contains it carries the label. */
-export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps): ReactElement {
+const getGlyphStyle = createStyleCache((fontSize: number, color: string) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+  color,
+}));
+
+const getBadgeStyle = createStyleCache((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  borderRadius: radii.pill,
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
+
+/**
+ * Decorative: the control that contains it carries the label. `AppShell` loads the font, so this
+ * draws the glyph without the two components with which `Ionicons` checks for it.
+ */
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'neutral',
+  color,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Ionicons aria-hidden name={name} size={size} color={color ?? getTextColor(colors, tone)} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={getGlyphStyle(size, color ?? getTextColor(colors, tone))}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
-}
+});
 
 /** An icon on a tinted circle. */
 export function IconBadge({
@@ -31,18 +60,8 @@ export function IconBadge({
   tone?: Tone;
   size?: number;
 }): ReactElement {
-  const backgroundColor = useTheme().colors[tone].tint;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: radii.pill,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor,
-      }}
-    >
+    <View style={getBadgeStyle(size, useTheme().colors[tone].tint)}>
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );

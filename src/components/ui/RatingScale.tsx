@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { radii, sizes, spacing, useTheme, type Tone } from '@/theme';
+import { createStyleCache, radii, sizes, spacing, useTheme, type Tone } from '@/theme';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,18 +18,14 @@ export interface RatingScaleProps {
   renderRating?: (rating: number, color: string) => ReactElement;
 }
 
-const CELL_STYLE = {
+const getCellStyle = createStyleCache((isCompact: boolean, backgroundColor: string) => ({
   flex: 1,
-  minHeight: sizes.touchTarget,
+  minHeight: isCompact ? sizes.touchTarget - spacing.xs : sizes.touchTarget,
   alignItems: 'center',
   justifyContent: 'center',
-  borderRadius: radii.control,
-} as const;
-
-const COMPACT_CELL_STYLE = {
-  minHeight: sizes.touchTarget - spacing.xs,
-  borderRadius: radii.cell + 2,
-};
+  borderRadius: isCompact ? radii.cell + 2 : radii.control,
+  backgroundColor,
+}));
 
 /** One tap sets a rating from 0 to `maxRating`. */
 export function RatingScale({
@@ -66,7 +62,7 @@ export function RatingScale({
             aria-checked={rating === value}
             hitSlop={gap / 2}
             onPress={() => onChange(rating === value ? null : rating)}
-            style={[CELL_STYLE, isCompact && COMPACT_CELL_STYLE, { backgroundColor }]}
+            style={getCellStyle(isCompact, backgroundColor)}
           >
             {renderRating?.(rating, color) ?? (
               <Text

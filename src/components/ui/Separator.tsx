@@ -1,9 +1,9 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '@/theme';
 
 /** A dotted rule. iOS cannot draw a dotted border on one side of a view. */
-export function Separator(): ReactElement {
+export const Separator = memo(function Separator(): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width="100%" height={2}>
@@ -19,7 +19,7 @@ export function Separator(): ReactElement {
       />
     </Svg>
   );
-}
+});
 
 /** Puts a `Separator` between its children. */
 export function Separated({ children }: { children: ReactNode }): ReactElement[] {

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, type Spacing } from '@/theme';
+import { createStyleCache, spacing, type Spacing } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -12,25 +12,37 @@ interface StackProps extends ViewProps {
   ref?: Ref<View>;
 }
 
-export function VStack({
-  gap,
-  align,
-  justify,
-  fill,
-  wrap,
-  style,
-  ...props
-}: StackProps): ReactElement {
-  const layout: FlexStyle = {
+const getLayoutStyle = createStyleCache(
+  (
+    flexDirection: FlexStyle['flexDirection'],
+    gap: Spacing | undefined,
+    alignItems: FlexStyle['alignItems'],
+    justifyContent: FlexStyle['justifyContent'],
+    fill: boolean | undefined,
+    wrap: boolean | undefined,
+  ): FlexStyle => ({
+    flexDirection,
     gap: gap && spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
+    alignItems,
+    justifyContent,
     flex: fill ? 1 : undefined,
     flexWrap: wrap ? 'wrap' : undefined,
-  };
-  return <View style={[layout, style]} {...props} />;
+  }),
+);
+
+function renderStack(
+  direction: 'row' | 'column',
+  { gap, align, justify, fill, wrap, style, ...props }: StackProps,
+): ReactElement {
+  const alignItems = align ?? (direction === 'row' ? 'center' : undefined);
+  const layoutStyle = getLayoutStyle(direction, gap, alignItems, justify, fill, wrap);
+  return <View style={[layoutStyle, style]} {...props} />;
 }
 
-export function HStack({ align = 'center', style, ...props }: StackProps): ReactElement {
-  return <VStack align={align} style={[{ flexDirection: 'row' }, style]} {...props} />;
+export function VStack(props: StackProps): ReactElement {
+  return renderStack('column', props);
+}
+
+export function HStack(props: StackProps): ReactElement {
+  return renderStack('row', props);
 }

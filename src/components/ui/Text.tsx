@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
+  createStyleCache,
   fontFamilies,
   getTextStyle,
   typography,
@@ -27,6 +28,23 @@ export function getTextColor(colors: Colors, tone: TextTone): string {
   return tone === 'secondary' ? colors.secondaryText : colors[tone].text;
 }
 
+const getStyle = createStyleCache(
+  (
+    textScale: number,
+    variant: TextVariant,
+    color: string,
+    font: TextProps['font'],
+    textAlign: TextProps['align'],
+    maxScale: number | undefined,
+  ) => ({
+    ...getTextStyle({ textScale }, variant, maxScale),
+    ...(font && { fontFamily: fontFamilies[font] }),
+    color,
+    textAlign,
+    flexShrink: 1,
+  }),
+);
+
 export function Text({
   variant = 'body',
   tone = 'neutral',
@@ -37,16 +55,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const theme = useTheme();
+  const { colors, textScale } = useTheme();
+  const textColor = color ?? getTextColor(colors, tone);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale ?? typography[variant].maxScale}
-      style={[
-        getTextStyle(theme, variant, maxScale),
-        { color: color ?? getTextColor(theme.colors, tone), textAlign: align, flexShrink: 1 },
-        font && { fontFamily: fontFamilies[font] },
-        style,
-      ]}
+      style={[getStyle(textScale, variant, textColor, font, align, maxScale), style]}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { getTextStyle, SERIF_SCALE, useTheme } from '@/theme';
 import { Text } from './Text';
 
@@ -26,7 +26,7 @@ export function SerifText({
   );
 }
 
-export function Title({
+export const Title = memo(function Title({
   children,
   serifWordCount = 1,
   align,
@@ -42,4 +42,4 @@ export function Title({
       {serifWords !== '' && <SerifText variant={variant}>{serifWords}</SerifText>}
     </Text>
   );
-}
+});
