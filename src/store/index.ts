@@ -30,9 +30,11 @@ export {
   useRangeLoad,
   useRow,
   useRows,
+  useRowSelector,
   useRowsInRange,
   useUser,
 } from './rowHooks';
 export { selectRow, selectRowsInRange, selectUser, type RowsByCollection } from './rowSelectors';
 export { SessionManager } from './SessionManager';
 export { selectLockDelayMs, updateSession } from './sessionSlice';
+export { useStagedRows } from './useStagedRows';

@@ -33,9 +33,39 @@ export function useUser(): User {
   return user;
 }
 
+/** Returns `selectValue`, which then runs again only when an item of `selectInputs` changes. */
+function memoizeSelector<Value>(
+  selectInputs: (state: RootState) => unknown[],
+  selectValue: (state: RootState) => Value,
+): (state: RootState) => Value {
+  let cache: { inputs: unknown[]; value: Value } | undefined;
+  return (state) => {
+    const inputs = selectInputs(state);
+    if (!cache || !shallowEqual(cache.inputs, inputs))
+      cache = { inputs, value: selectValue(state) };
+    return cache.value;
+  };
+}
+
+/**
+ * `useAppSelector` for a `selectValue` that lists rows. It runs when a row of `collections` changes, and
+ * not on every action, so it must read nothing else from the state.
+ */
+export function useRowSelector<Value>(
+  collections: readonly CollectionName[],
+  selectValue: (state: RootState) => Value,
+  isEqual?: (left: Value, right: Value) => boolean,
+): Value {
+  return useAppSelector(
+    memoizeSelector(({ account }) => collections.map((name) => account.rows[name]), selectValue),
+    isEqual,
+  );
+}
+
 /** Returns the rows of an undated collection that are not deleted, in no particular order. */
 export function useRows<Name extends UndatedCollection>(collection: Name): Row<Name>[] {
-  return useAppSelector(
+  return useRowSelector(
+    [collection],
     (state) => listUndatedRows(state.account, collection).filter(isLiveRow),
     shallowEqual,
   );
@@ -72,33 +102,27 @@ export function useRangeLoad(
   return { status: isRestored ? 'ready' : 'restoring', retry: loadRange };
 }
 
-/** Recomputes only when a month in `range` changes. */
-function createRangeSelector<Name extends DatedCollection>(
+/** Returns the rows of `range` that are loaded, without loading any. `collections` must be a constant. */
+export function useLoadedRows<Name extends DatedCollection>(
   collections: readonly Name[],
-  range: DateRange,
-): (state: RootState) => RowsByCollection<Name> {
-  let cache: { partitions: unknown[]; rows: RowsByCollection<Name> } | undefined;
-  return (state) => {
-    const partitions = collections.flatMap((collection) =>
-      listPartitionsInRange(state.account, collection, range),
+  { startDate, endDate }: DateRange,
+): RowsByCollection<Name> {
+  const selectRows = useMemo(() => {
+    const range = { startDate, endDate };
+    return memoizeSelector(
+      ({ account }) => collections.flatMap((name) => listPartitionsInRange(account, name, range)),
+      (state) => selectRowsInRange(state, collections, range),
     );
-    if (!cache || !shallowEqual(cache.partitions, partitions)) {
-      cache = { partitions, rows: selectRowsInRange(state, collections, range) };
-    }
-    return cache.rows;
-  };
+  }, [collections, startDate, endDate]);
+  return useAppSelector(selectRows);
 }
 
 /** Loads and returns the rows of `range`, soft-deleted rows included. `collections` must be a constant. */
 export function useRowsInRange<Name extends DatedCollection>(
   collections: readonly Name[],
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): Load & { rows: RowsByCollection<Name> } {
-  const selectRows = useMemo(
-    () => createRangeSelector(collections, { startDate, endDate }),
-    [collections, startDate, endDate],
-  );
-  return { ...useRangeLoad(collections, { startDate, endDate }), rows: useAppSelector(selectRows) };
+  return { ...useRangeLoad(collections, range), rows: useLoadedRows(collections, range) };
 }
 
 /** Loads and returns the filled-in cards of `range`, oldest first. Deleted cards are left out. */

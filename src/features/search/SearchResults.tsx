@@ -21,7 +21,7 @@ export const SearchResults = memo(function SearchResults({
   query: string;
 }): ReactElement {
   const { t } = useTranslation('search');
-  const saved = useSavedDocuments();
+  const saved = useSavedDocuments(query !== '');
   const drafts = useDraftDocuments();
   const search = useIncrementalSearch(saved.documents, query);
   const load = combineLoads(saved, drafts);

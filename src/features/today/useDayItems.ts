@@ -1,13 +1,14 @@
-import { isEqualValue, type DayItem } from '@midpath/core';
+import { isEqualValue, type CollectionName, type DayItem } from '@midpath/core';
 import { useEffect, useState } from 'react';
-import { useAppSelector, type RootState } from '@/store';
+import { useRowSelector, type RootState } from '@/store';
 
 /** An inactive item whose answer is cleared stays listed until the card closes, so that it can be answered again. */
 export function useDayItems<Item extends { id: string }>(
+  collections: readonly CollectionName[],
   selectItems: (state: RootState, date: string) => DayItem<Item>[],
   date: string,
 ): DayItem<Item>[] {
-  const dayItems = useAppSelector((state) => selectItems(state, date), isEqualValue);
+  const dayItems = useRowSelector(collections, (state) => selectItems(state, date), isEqualValue);
   const [answeredIds] = useState(() => new Set<string>());
   useEffect(() => {
     for (const { item, status } of dayItems) {

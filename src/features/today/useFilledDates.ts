@@ -1,10 +1,11 @@
 import { assembleCards, CARD_COLLECTIONS, type DateRange } from '@midpath/core';
 import { shallowEqual } from 'react-redux';
-import { selectRowsInRange, useAppSelector, useRangeLoad, type Load } from '@/store';
+import { selectRowsInRange, useRangeLoad, useRowSelector, type Load } from '@/store';
 
 /** Returns the dates in `range` that have a card. It renders again only when that set changes. */
 export function useFilledDates(range: DateRange): Load & { filledDates: string[] } {
-  const filledDates = useAppSelector(
+  const filledDates = useRowSelector(
+    CARD_COLLECTIONS,
     (state) =>
       assembleCards(selectRowsInRange(state, CARD_COLLECTIONS, range)).map(({ date }) => date),
     shallowEqual,

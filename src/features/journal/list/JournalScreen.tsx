@@ -87,7 +87,7 @@ export function JournalScreen(): ReactElement {
           <JournalHeader isFirstUse={totalCount === 0} filter={filter} onFilterChange={setFilter} />
         }
         ListFooterComponent={footer}
-        onEndReached={loadMore}
+        onEndReached={totalCount === null ? loadMore : undefined}
         onEndReachedThreshold={0.5}
       />
       {isShowingDeleted && <DeletedEntriesSheet onClose={() => setIsShowingDeleted(false)} />}

@@ -1,6 +1,5 @@
 import {
   addDays,
-  ALL_DATES,
   getEntryCategory,
   getMonthRange,
   isLiveRow,
@@ -9,9 +8,9 @@ import {
   type EntryCategory,
   type JournalEntry,
 } from '@midpath/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useToday } from '@/hooks';
-import { useRowsInRange, type Load } from '@/store';
+import { useStagedRows, type Load } from '@/store';
 
 export const JOURNAL_COLLECTIONS = ['journalEntries'] as const;
 
@@ -32,9 +31,7 @@ interface JournalEntries extends Load {
   loadMore: () => void;
 }
 
-function getStageRange(today: string, stageIndex: number): DateRange {
-  const dayCount = STAGE_DAY_COUNTS[stageIndex];
-  if (dayCount === undefined) return ALL_DATES;
+function getStageRange(today: string, dayCount: number): DateRange {
   // Travel can leave an entry dated tomorrow.
   return {
     startDate: getMonthRange(addDays(today, -dayCount)).startDate,
@@ -42,37 +39,32 @@ function getStageRange(today: string, stageIndex: number): DateRange {
   };
 }
 
+function listShownEntries(entries: JournalEntry[], filter: JournalFilter): JournalEntry[] {
+  return entries.filter(
+    (entry) => isLiveRow(entry) && (filter === 'all' || getEntryCategory(entry) === filter),
+  );
+}
+
 /** Loads earlier months only until the list has a page to show, so its cost does not grow with the journal. */
 export function useJournalEntries(filter: JournalFilter): JournalEntries {
-  const [stageIndex, setStageIndex] = useState(0);
+  const today = useToday();
   const [minEntryCount, setMinEntryCount] = useState(PAGE_SIZE);
-  const { rows, ...load } = useRowsInRange(
+  const { rows, isComplete, ...load } = useStagedRows(
     JOURNAL_COLLECTIONS,
-    getStageRange(useToday(), stageIndex),
-  );
-  const liveEntries = useMemo(
-    () => sortJournalEntries(rows.journalEntries.filter(isLiveRow)),
-    [rows],
+    STAGE_DAY_COUNTS.map((dayCount) => getStageRange(today, dayCount)),
+    ({ journalEntries }) => listShownEntries(journalEntries, filter).length < minEntryCount,
   );
   const entries = useMemo(
-    () => liveEntries.filter((entry) => filter === 'all' || getEntryCategory(entry) === filter),
-    [filter, liveEntries],
+    () => sortJournalEntries(listShownEntries(rows.journalEntries, filter)),
+    [filter, rows],
   );
-
-  const isLastStage = stageIndex === STAGE_DAY_COUNTS.length;
-  const isStageLoaded = load.status === 'ready' || load.status === 'restoring';
-  const needsNextStage = isStageLoaded && !isLastStage && entries.length < minEntryCount;
-  useEffect(() => {
-    if (needsNextStage) setStageIndex(stageIndex + 1);
-  }, [needsNextStage, stageIndex]);
+  const liveCount = rows.journalEntries.filter(isLiveRow).length;
 
   return {
     ...load,
-    status: needsNextStage ? 'loading' : load.status,
     entries,
-    totalCount: isLastStage && load.status === 'ready' ? liveEntries.length : null,
-    mayHaveDeletedEntries:
-      liveEntries.length < rows.journalEntries.length || liveEntries.length >= PAGE_SIZE,
+    totalCount: isComplete ? liveCount : null,
+    mayHaveDeletedEntries: liveCount < rows.journalEntries.length || liveCount >= PAGE_SIZE,
     loadMore: () => setMinEntryCount(entries.length + PAGE_SIZE),
   };
 }

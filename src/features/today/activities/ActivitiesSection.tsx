@@ -9,7 +9,7 @@ import { ActivityRow } from './ActivityRow';
 
 export function ActivitiesSection({ date }: { date: string }): ReactElement {
   const { t } = useTranslation('today');
-  const dayItems = useDayItems(selectActivityItems, date);
+  const dayItems = useDayItems(['activities', 'entryActivities'], selectActivityItems, date);
   if (dayItems.length === 0) return <StarterSection section="activities" />;
   return (
     <Card title={t('activities.title')} style={ROW_CARD_STYLE}>

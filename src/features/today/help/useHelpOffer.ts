@@ -5,7 +5,7 @@ import {
   type EntryTarget,
 } from '@midpath/core';
 import { useEveningDate } from '@/hooks';
-import { selectRow, useAppSelector } from '@/store';
+import { selectRow, useRowSelector } from '@/store';
 import { findBuiltInTarget } from '@content/cardItems';
 import { selectDayRows } from '../selectors';
 
@@ -31,17 +31,21 @@ function getHelpLevel(answers: SafetyAnswer[], isCurrentCard: boolean): HelpLeve
 /** Returns the help that the safety-related answers on the card of `date` call for. */
 export function useHelpOffer(date: string): HelpOffer {
   const isCurrentCard = date >= useEveningDate();
-  const answers = useAppSelector((state) => {
-    if (selectRow(state, 'diaryEntries', date)?.deletedAt !== null) return [];
-    return selectDayRows(state, 'entryTargets', date)
-      .filter(shouldOfferCrisisHelp)
-      .map(({ targetId, label, rating, acted }) => ({
-        id: targetId,
-        label,
-        rating: isStrongRating(rating) ? rating : null,
-        acted: acted === true,
-      }));
-  }, isEqualValue);
+  const answers = useRowSelector(
+    ['diaryEntries', 'entryTargets'],
+    (state) => {
+      if (selectRow(state, 'diaryEntries', date)?.deletedAt !== null) return [];
+      return selectDayRows(state, 'entryTargets', date)
+        .filter(shouldOfferCrisisHelp)
+        .map(({ targetId, label, rating, acted }) => ({
+          id: targetId,
+          label,
+          rating: isStrongRating(rating) ? rating : null,
+          acted: acted === true,
+        }));
+    },
+    isEqualValue,
+  );
 
   return {
     level: getHelpLevel(answers, isCurrentCard),

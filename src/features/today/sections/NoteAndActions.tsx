@@ -1,11 +1,16 @@
-import { buildCardDeleteEdits, buildCardRestoreEdits, MAX_NOTE_LENGTH } from '@midpath/core';
+import {
+  buildCardDeleteEdits,
+  buildCardRestoreEdits,
+  CARD_COLLECTIONS,
+  MAX_NOTE_LENGTH,
+} from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MergedTextNotice } from '@/components/states';
 import { Button, Card, ListRow, RowGroup, TextField } from '@/components/ui';
 import { BringToSessionButton } from '@/features/topics';
 import { useAppNavigation, useSaveEdits, useToast } from '@/hooks';
-import { selectCard, useAppSelector, useAppStore } from '@/store';
+import { selectCard, useAppStore, useRowSelector } from '@/store';
 import { SaveCardButton } from './SaveCardButton';
 import { useNoteDraft } from './useNoteDraft';
 
@@ -74,7 +79,10 @@ function DeleteCardButton({ date, commitNote }: CardActionProps): ReactElement |
   const store = useAppStore();
   const saveEdits = useSaveEdits();
   const showToast = useToast();
-  const hasCard = useAppSelector((state) => selectCard(state, date) !== undefined);
+  const hasCard = useRowSelector(
+    CARD_COLLECTIONS,
+    (state) => selectCard(state, date) !== undefined,
+  );
 
   async function deleteCard(): Promise<void> {
     await commitNote();

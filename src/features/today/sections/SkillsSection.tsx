@@ -5,7 +5,7 @@ import { Card, Chip, HStack, Text, VStack } from '@/components/ui';
 import { SkillPickerSheet, SkillRatingSheet } from '@/features/skillRating';
 import { VoiceCheckInBadge } from '@/features/voice';
 import { useAppNavigation, useSkillsById } from '@/hooks';
-import { useAppSelector, useRow } from '@/store';
+import { useRow, useRowSelector } from '@/store';
 import { selectDayRows, selectSkillItems, type CardSkillItem } from '../selectors';
 
 const MAX_UNGROUPED_SKILL_COUNT = 8;
@@ -14,7 +14,11 @@ export function SkillsSection({ date }: { date: string }): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const navigation = useAppNavigation();
   const skillsById = useSkillsById();
-  const skills = useAppSelector((state) => selectSkillItems(state, date, skillsById), isEqualValue);
+  const skills = useRowSelector(
+    ['cardSkills', 'entrySkills'],
+    (state) => selectSkillItems(state, date, skillsById),
+    isEqualValue,
+  );
   const isGrouped = skills.length > MAX_UNGROUPED_SKILL_COUNT;
   const modules = isGrouped
     ? SKILL_MODULES.filter((name) => skills.some(({ module }) => module === name))
@@ -68,7 +72,8 @@ export function SkillsSection({ date }: { date: string }): ReactElement {
 
 function UsedSkillCount({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation('today');
-  const count = useAppSelector(
+  const count = useRowSelector(
+    ['entrySkills'],
     (state) =>
       selectDayRows(state, 'entrySkills', date).filter(({ rating }) => isSkillUsed(rating)).length,
   );

@@ -22,7 +22,7 @@ import { RestAreZeroButton } from './RestAreZeroButton';
 
 /** One card per group that has targets: urges and behaviors, emotions, and thoughts. */
 export function TargetSections({ date }: { date: string }): ReactElement {
-  const dayItems = useDayItems(selectTargetItems, date);
+  const dayItems = useDayItems(['targets', 'entryTargets'], selectTargetItems, date);
   if (dayItems.length === 0) return <StarterSection section="targets" />;
   return (
     <>
