@@ -9,12 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TabScreen, useListPadding, useRefreshControl } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
-import { ChipGroup, VStack } from '@/components/ui';
+import { VStack } from '@/components/ui';
 import { usePaidFeature, useRefresh } from '@/hooks';
 import { i18n } from '@/i18n';
 import { combineLoads } from '@/store';
 import { AnalyticsCard, listCardNames } from './AnalyticsCard';
-import { ANALYTICS_RANGES, RANGE_DAY_COUNTS, type AnalyticsRange } from './ranges';
+import { RangePicker } from './RangePicker';
+import { RANGE_DAY_COUNTS, type AnalyticsRange } from './ranges';
 import { TreatmentStartButton } from './TreatmentStartButton';
 import { useAnalyticsTable } from './useAnalyticsTable';
 import { useCappedCardCount } from './useCappedCardCount';
@@ -57,19 +58,7 @@ export function AnalyticsScreen(): ReactElement {
 
   const header = (
     <VStack gap="md">
-      {isUnlocked && (
-        <ChipGroup
-          isJustified
-          label={t('range')}
-          options={ANALYTICS_RANGES.map((value) => ({
-            value,
-            label: t(`ranges.${value}.label`),
-            accessibleName: t(`ranges.${value}.name`),
-          }))}
-          value={range}
-          onChange={setSelectedRange}
-        />
-      )}
+      {isUnlocked && <RangePicker range={range} onChange={setSelectedRange} />}
       {range === 'treatment' && table?.dates[0] && (
         <TreatmentStartButton startDate={table.dates[0]} />
       )}

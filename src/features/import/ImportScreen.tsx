@@ -1,9 +1,8 @@
-import { ALL_DATES, COLLECTIONS, DATED_COLLECTIONS } from '@midpath/core';
+import { ALL_DATES, DATED_COLLECTIONS } from '@midpath/core';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { LoadState } from '@/components/states';
-import { useRefresh } from '@/hooks';
 import { useRangeLoad } from '@/store';
 import { isRecordActive } from './job/ImportStorage';
 import { useImportJob } from './job/useImportJob';
@@ -33,7 +32,6 @@ export function ImportScreen(): ReactElement {
   // The imports that finished before this visit have no result to show.
   const [earlierRecords, setEarlierRecords] = useState(finishedRecords);
   if (finishedRecords && !earlierRecords) setEarlierRecords(finishedRecords);
-  useRefresh(COLLECTIONS);
 
   const activeRecord = records?.find(isRecordActive);
   const newRecord = finishedRecords?.find((record) => !earlierRecords?.includes(record));

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequest, useSystemPrompt } from '@/hooks';
 import { formatCount } from '@/i18n';
 import { useServices } from '@/services';
+import { useAccount } from '@/store';
 
 export interface ImportFile {
   name: string;
@@ -28,11 +29,14 @@ interface FilePick {
 export function usePickFile(onPick: (file: ImportFile) => void): FilePick {
   const { t } = useTranslation('dataImport');
   const { filePicker } = useServices();
+  const account = useAccount();
   const runSystemPrompt = useSystemPrompt();
   const [fileError, setFileError] = useState<ImportFileError | null>(null);
 
   const { run, isPending, error } = useRequest(async () => {
     setFileError(null);
+    // The file is compared with the whole account, which is pulled while the picker is open.
+    void account.syncNow();
     const file = await runSystemPrompt(() => filePicker.pickFile(MAX_IMPORT_BYTE_COUNT));
     try {
       if (file) onPick({ name: file.name, source: readImportFile(file.name, file.bytes) });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, HStack, IconButton, ListRow, RowGroup, SectionHeader } from '@/components/ui';
 import { UsedSkillButton } from '@/features/skillRating';
@@ -47,7 +47,11 @@ export function CardToggleButton({ skillId, isIconOnly }: CardToggleButtonProps)
   );
 }
 
-export function LessonFooter({ skillId }: { skillId: string }): ReactElement {
+export const LessonFooter = memo(function LessonFooter({
+  skillId,
+}: {
+  skillId: string;
+}): ReactElement {
   const { t } = useTranslation('skills');
   const startExercise = useStartExercise();
   const [mainExercise] = listSkillExercises(skillId);
@@ -69,10 +73,14 @@ export function LessonFooter({ skillId }: { skillId: string }): ReactElement {
       )}
     </HStack>
   );
-}
+});
 
 /** Lists a skill's exercises if it has more than the one that `LessonFooter` starts. */
-export function ExerciseList({ skillId }: { skillId: string }): ReactElement | null {
+export const ExerciseList = memo(function ExerciseList({
+  skillId,
+}: {
+  skillId: string;
+}): ReactElement | null {
   const { t } = useTranslation('skills');
   const startExercise = useStartExercise();
   const exercises = listSkillExercises(skillId);
@@ -93,4 +101,4 @@ export function ExerciseList({ skillId }: { skillId: string }): ReactElement | n
       </RowGroup>
     </>
   );
-}
+});

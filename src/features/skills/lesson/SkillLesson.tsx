@@ -1,5 +1,5 @@
 import type { BuiltInSkill, CustomSkill, SkillStep } from '@midpath/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Disclosure, Notice, RowGroup, Text, TextButton } from '@/components/ui';
 import { LESSON_PICTURES } from '@content/lessons';
@@ -33,7 +33,11 @@ function StepsCard({ steps }: { steps: SkillStep[] }): ReactElement {
   );
 }
 
-export function BuiltInSkillLesson({ skill }: { skill: BuiltInSkill }): ReactElement {
+export const BuiltInSkillLesson = memo(function BuiltInSkillLesson({
+  skill,
+}: {
+  skill: BuiltInSkill;
+}): ReactElement {
   const { t } = useTranslation('skills');
   const picture = LESSON_PICTURES[skill.id];
   return (
@@ -68,7 +72,7 @@ export function BuiltInSkillLesson({ skill }: { skill: BuiltInSkill }): ReactEle
       </RowGroup>
     </>
   );
-}
+});
 
 export function CustomSkillLesson({ skill }: { skill: CustomSkill }): ReactElement {
   const { t } = useTranslation('skills');

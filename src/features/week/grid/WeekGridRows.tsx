@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HStack, Text, Touchable, useIsRowStacked, VStack } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { listRatingShades, radii, spacing, useTheme, type RatingShade, type Tone } from '@/theme';
+import { i18n } from '@/i18n';
+import { createStyleCache, listRatingShades, radii, spacing, useTheme, type Tone } from '@/theme';
 import type { GridCell, GridRow } from './gridSections';
 
 const LABEL_WIDTH = 92;
 /** A longer label would take more than two lines of the label column, so it goes above its cells. */
 const MAX_INLINE_LABEL_LENGTH = 26;
 const CELL_HEIGHT = 28;
+const CELL_MARGINS = { top: 3, bottom: 3, left: 2, right: 2 };
 const MAX_CELL_TEXT_SCALE = 1.4;
 
 export interface GridDay {
@@ -62,32 +63,19 @@ export function DayHeaderRow({ days }: { days: GridDay[] }): ReactElement {
   );
 }
 
-function CellContent({ cell, shades }: { cell: GridCell; shades: RatingShade[] }): ReactElement {
-  const { colors } = useTheme();
-  const { text, isActed } = cell;
-  const shade = cell.shade > 0 ? shades[cell.shade] : undefined;
-  return (
-    <View
-      style={[
-        styles.cellContent,
-        { backgroundColor: shade?.backgroundColor },
-        isActed && [styles.actedRing, { outlineColor: colors.text }],
-      ]}
-    >
-      <Text
-        variant={text.length > 3 ? 'micro' : 'caption'}
-        font="semibold"
-        tone={text === '0' ? 'secondary' : 'neutral'}
-        color={shade?.color}
-        maxScale={MAX_CELL_TEXT_SCALE}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
+const getCellStyle = createStyleCache(
+  (backgroundColor: string | undefined, outlineColor: string | undefined) => ({
+    flex: 1,
+    minHeight: CELL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: CELL_MARGINS.left,
+    marginVertical: CELL_MARGINS.top,
+    borderRadius: radii.cell,
+    backgroundColor,
+    ...(outlineColor && { outlineColor, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1 }),
+  }),
+);
 
 export function AnswerRow({
   row,
@@ -98,16 +86,20 @@ export function AnswerRow({
   days: GridDay[];
   tone: Tone;
 }): ReactElement {
-  const { t } = useTranslation('week');
   const navigation = useAppNavigation();
-  const shades = listRatingShades(useTheme().colors, tone);
-  const unansweredLabel = t('cell.unanswered');
+  const { colors } = useTheme();
+  const shades = listRatingShades(colors, tone);
+  const unansweredCell: GridCell = {
+    text: '–',
+    description: i18n.t('week:cell.unanswered'),
+    shade: 0,
+  };
 
   if (row.cells.every((cell) => cell === null)) {
     return (
       <RowLayout label={row.label}>
         <Text variant="caption" tone="secondary" style={styles.blankRow}>
-          {t('blankRow')}
+          {i18n.t('week:blankRow')}
         </Text>
       </RowLayout>
     );
@@ -115,27 +107,28 @@ export function AnswerRow({
   return (
     <RowLayout label={row.label}>
       {days.map(({ date, weekdayName, isFuture }, dayIndex) => {
-        if (isFuture) return <View key={date} style={styles.cell} />;
-        const cell = row.cells[dayIndex] ?? null;
+        if (isFuture) return <View key={date} style={getCellStyle(undefined, undefined)} />;
+        const cell = row.cells[dayIndex] ?? unansweredCell;
+        const shade = cell.shade > 0 ? shades[cell.shade] : undefined;
         return (
           <Touchable
             key={date}
-            aria-label={`${row.label}, ${weekdayName}, ${cell?.description ?? unansweredLabel}`}
-            style={styles.cell}
+            aria-label={`${row.label}, ${weekdayName}, ${cell.description}`}
+            hitSlop={CELL_MARGINS}
+            style={getCellStyle(shade?.backgroundColor, cell.isActed ? colors.text : undefined)}
             onPress={() => navigation.navigate('Card', { date })}
           >
-            {cell ? (
-              <CellContent cell={cell} shades={shades} />
-            ) : (
-              <Text
-                variant="caption"
-                tone="secondary"
-                align="center"
-                maxScale={MAX_CELL_TEXT_SCALE}
-              >
-                –
-              </Text>
-            )}
+            <Text
+              variant={cell.text.length > 3 ? 'micro' : 'caption'}
+              font={cell === unansweredCell ? 'regular' : 'semibold'}
+              tone={cell === unansweredCell || cell.text === '0' ? 'secondary' : 'neutral'}
+              color={shade?.color}
+              maxScale={MAX_CELL_TEXT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {cell.text}
+            </Text>
           </Touchable>
         );
       })}
@@ -147,18 +140,4 @@ const styles = StyleSheet.create({
   label: { width: LABEL_WIDTH, paddingRight: spacing.xs, paddingVertical: spacing.xs / 2 },
   stackedLabel: { paddingTop: spacing.xs },
   blankRow: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  cell: {
-    flex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    paddingVertical: 3,
-  },
-  actedRing: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1 },
-  cellContent: {
-    minHeight: CELL_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.cell,
-  },
 });
