@@ -27,7 +27,7 @@ export const lightColors: Colors = {
   background: '#E6EAEE',
   card: 'rgba(255, 255, 255, 0.72)',
   cardBorder: 'rgba(255, 255, 255, 0.9)',
-  sheet: '#F7F8FA',
+  sheet: '#F2F4F7',
   text: '#14171A',
   secondaryText: '#525A63',
   track: 'rgba(20, 23, 26, 0.07)',

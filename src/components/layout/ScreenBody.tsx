@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useIsLargeText, useTheme } from '@/theme';
 import { useToastClearance, VStack } from '../ui';
-import { EdgeFade, HEADER_FADE_HEIGHT } from './EdgeFade';
+import { EdgeFade, HEADER_FADE_HEIGHT, HeaderFade } from './EdgeFade';
 
 export interface ScreenBodyProps {
   /** Pass false when the children bring their own list; pad it with `useListPadding`. */
@@ -94,10 +94,13 @@ export function ScreenBody({
           {banner}
         </VStack>
       ) : (
-        <VStack fill gap="md">
+        <>
           {heading && <VStack style={[listPadding, { paddingBottom: 0 }]}>{heading}</VStack>}
-          {children}
-        </VStack>
+          {heading && <HeaderFade />}
+          <VStack fill gap="md">
+            {children}
+          </VStack>
+        </>
       )}
       {hasPinnedFooter && <PinnedFooter onResize={setFooterHeight}>{footer}</PinnedFooter>}
     </>

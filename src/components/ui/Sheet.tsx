@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, spacing, useTheme } from '@/theme';
+import { Fade } from './Fade';
 import { IconButton } from './IconButton';
 import { Overlay, useOverlayFocus } from './Overlay';
 import { OverlayScrollView } from './OverlayScrollView';
@@ -10,6 +11,9 @@ import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { Title } from './Title';
 import { useEnterAnimation } from './useEnterAnimation';
+
+/** Also the content's vertical padding, so that content fades only once it scrolls. */
+const FADE_HEIGHT = spacing.md;
 
 interface SheetProps {
   title: string;
@@ -24,6 +28,7 @@ interface SheetProps {
 export function Sheet({ title, overline, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const enterStyle = useEnterAnimation();
   const headingRef = useOverlayFocus();
@@ -47,13 +52,13 @@ export function Sheet({ title, overline, onClose, footer, children }: SheetProps
             <Title>{title}</Title>
           </VStack>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
+          <Fade color={colors.sheet} edge="bottom" height={FADE_HEIGHT} />
         </HStack>
         <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
-        {footer !== undefined && (
-          <VStack gap="sm" style={styles.footer}>
-            {footer}
-          </VStack>
-        )}
+        <VStack gap="sm" style={styles.footer}>
+          <Fade color={colors.sheet} edge="top" height={FADE_HEIGHT} />
+          {footer}
+        </VStack>
       </Animated.View>
     </Overlay>
   );
@@ -67,11 +72,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   header: {
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
-    paddingLeft: spacing.lg + spacing.xs,
-    paddingRight: spacing.lg,
+    paddingBottom: spacing.xs,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: FADE_HEIGHT },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -10,6 +10,7 @@ export { DayCircle } from './DayCircle';
 export { Dialog } from './Dialog';
 export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
+export { Fade } from './Fade';
 export { FormTextField } from './FormTextField';
 export { Icon, IconBadge, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -2,7 +2,6 @@ import { listMissingStandardItems } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Sheet, Text } from '@/components/ui';
-import { spacing } from '@/theme';
 import { AddToCardButton } from './AddToCardButton';
 import { StandardCardChecklist } from './StandardCardChecklist';
 import { useItemSection } from './useItemSection';
@@ -22,9 +21,7 @@ export function StandardCardSheet({ onClose }: { onClose: () => void }): ReactEl
       onClose={onClose}
       footer={<AddToCardButton additions={additions} onAdded={onClose} />}
     >
-      <Text tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
-        {t('standardCard.explanation')}
-      </Text>
+      <Text tone="secondary">{t('standardCard.explanation')}</Text>
       <StandardCardChecklist states={states} omittedIds={omittedIds} onChange={setOmittedIds} />
     </Sheet>
   );

@@ -6,7 +6,6 @@ import { FieldLabel, ListRow, RowGroup, Text, VStack, WeekdayPicker } from '@/co
 import { useSaveEdits } from '@/hooks';
 import { formatDate } from '@/i18n';
 import { useUser } from '@/store';
-import { spacing } from '@/theme';
 import { DueDateSheet } from './DueDateSheet';
 
 interface DueDateFieldsProps {
@@ -44,7 +43,7 @@ export function DueDateFields({ control, defaultDueDate }: DueDateFieldsProps): 
           onPress={() => setIsPicking(true)}
         />
       </RowGroup>
-      <VStack gap="sm" style={{ paddingHorizontal: spacing.xs }}>
+      <VStack gap="sm">
         <FieldLabel>{t('form.groupDay')}</FieldLabel>
         <WeekdayPicker
           role="radio"

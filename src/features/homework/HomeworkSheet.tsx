@@ -12,7 +12,6 @@ import { useAppNavigation, useDeleteRow, useSaveEdits, useToast, useToday } from
 import { formatDate } from '@/i18n';
 import { useServices } from '@/services';
 import { useUser } from '@/store';
-import { spacing } from '@/theme';
 import { DueDateSheet } from './DueDateSheet';
 import { formatDueDate } from './homeworkAppearance';
 
@@ -94,7 +93,7 @@ export function HomeworkSheet({
       }
       onClose={onClose}
     >
-      <VStack gap="xs" style={{ paddingHorizontal: spacing.xs }}>
+      <VStack gap="xs">
         <Text variant="subtitle">{title}</Text>
         {isOverdue && (
           <Text tone="secondary">{t('actions.overdue', { day: formatDate(dueDate, 'long') })}</Text>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, Sheet, Text } from '@/components/ui';
 import { formatDate, getMoodLabel } from '@/i18n';
-import { spacing } from '@/theme';
 import { ChainAnalysisRow } from '../help/ChainAnalysisRow';
 import { HelpCard } from '../help/HelpCard';
 import { useHelpOffer } from '../help/useHelpOffer';
@@ -35,9 +34,7 @@ export function CardSummarySheet({
       {helpLevel ? (
         <HelpCard level={helpLevel} />
       ) : (
-        <Text variant="quote" style={{ paddingHorizontal: spacing.xs }}>
-          {t('summary.message')}
-        </Text>
+        <Text variant="quote">{t('summary.message')}</Text>
       )}
       {actedTargets.length > 0 && (
         <RowGroup>
