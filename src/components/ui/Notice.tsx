@@ -15,6 +15,8 @@ interface NoticeProps {
   isStatic?: boolean;
   /** Sets the message in smaller text. */
   isCompact?: boolean;
+  /** Limits enlargement, so that the actions fit in the space above the tab bar. */
+  isBanner?: boolean;
   actions?: { label: string; onPress: () => void }[];
 }
 
@@ -26,10 +28,12 @@ export function Notice({
   icon,
   isStatic = false,
   isCompact = false,
+  isBanner = false,
   actions = [],
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors[tone].tint;
   const defaultIcon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline';
+  const maxScale = isBanner ? 1.4 : undefined;
   useAnnouncement(isStatic ? undefined : [title, message].filter(Boolean).join('. '));
   return (
     <HStack
@@ -40,7 +44,7 @@ export function Notice({
       <Icon name={icon ?? defaultIcon} tone={tone} />
       <VStack fill gap="xs">
         {title !== undefined && (
-          <Text variant="label" font="semibold">
+          <Text variant="label" font="semibold" maxScale={maxScale}>
             {title}
           </Text>
         )}
@@ -48,6 +52,7 @@ export function Notice({
           role={tone === 'danger' ? 'alert' : undefined}
           variant={isCompact ? 'caption' : 'label'}
           font="regular"
+          maxScale={maxScale}
         >
           {message}
         </Text>

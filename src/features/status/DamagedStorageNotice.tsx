@@ -9,6 +9,7 @@ export function DamagedStorageNotice(): ReactElement {
   return (
     <>
       <Notice
+        isBanner
         tone="accent"
         title={t('damaged.title')}
         message={t('damaged.message')}

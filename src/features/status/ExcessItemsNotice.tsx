@@ -20,6 +20,7 @@ export function ExcessItemsNotice({ rows }: { rows: UnmergedText[] }): ReactElem
 
   return (
     <Notice
+      isBanner
       title={t('excessItems.title', { count: rows.length })}
       message={t('excessItems.message', { labels })}
       actions={[{ label: t('excessItems.dismiss'), onPress: dismissNotice }]}

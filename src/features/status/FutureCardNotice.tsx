@@ -42,6 +42,7 @@ export function FutureCardNotice({
 
   return (
     <Notice
+      isBanner
       tone="accent"
       icon="calendar-outline"
       title={t('futureCard.title')}

@@ -34,6 +34,7 @@ export function RefusedWritesNotice({ operations }: { operations: Operation[] })
   return (
     <>
       <Notice
+        isBanner
         tone="accent"
         icon="sync-outline"
         title={t('refused.title', { count: operations.length })}

@@ -38,6 +38,7 @@ export function SyncBanner(): ReactElement | null {
   if (hasSaveFailed) {
     return (
       <Notice
+        isBanner
         tone="danger"
         title={t('saveFailed.title')}
         message={t('saveFailed.message')}

@@ -20,6 +20,7 @@ export function UnmergedTextNotice({ row }: { row: UnmergedText }): ReactElement
   return (
     <>
       <Notice
+        isBanner
         icon="git-merge-outline"
         title={t('title')}
         message={t('message', {
