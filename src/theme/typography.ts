@@ -41,6 +41,13 @@ export const typography = {
     letterSpacing: -0.8,
     maxScale: 1.3,
   },
+  compactTitle: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 22,
+    lineHeight: 36,
+    letterSpacing: -0.8,
+    maxScale: 1,
+  },
   quote: { fontFamily: fontFamilies.serif, fontSize: 25, lineHeight: 30, maxScale: 1.6 },
   subtitle: {
     fontFamily: fontFamilies.semibold,

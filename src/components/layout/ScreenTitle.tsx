@@ -15,7 +15,8 @@ export function ScreenTitle({
   serifWordCount,
   overline,
   subtitle,
-}: ScreenTitleProps): ReactElement {
+  isCompact = false,
+}: ScreenTitleProps & { isCompact?: boolean }): ReactElement {
   return (
     <VStack style={{ paddingHorizontal: spacing.xs }}>
       {typeof overline === 'string' ? (
@@ -25,7 +26,9 @@ export function ScreenTitle({
       ) : (
         overline
       )}
-      <Title serifWordCount={serifWordCount}>{title}</Title>
+      <Title variant={isCompact ? 'compactTitle' : 'title'} serifWordCount={serifWordCount}>
+        {title}
+      </Title>
       {subtitle !== undefined && (
         <Text tone="secondary" style={{ marginVertical: spacing.xs }}>
           {subtitle}

@@ -7,6 +7,9 @@ import { HeaderFade } from './EdgeFade';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
+/** A longer title at full size would wrap beside an action. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 12;
+
 interface TabScreenProps
   extends Pick<ScreenTitleProps, 'title' | 'overline'>, Omit<ScreenBodyProps, 'footer'> {
   /** At most one `IconButton`, before the Crisis button. */
@@ -17,7 +20,9 @@ interface TabScreenProps
 export function TabScreen({ title, overline, action, ...bodyProps }: TabScreenProps): ReactElement {
   const isHeaderCrowded = useIsNarrowScreen() && Boolean(action);
   const isTitleBelowHeader = useIsLargeText() || isHeaderCrowded;
-  const heading = <ScreenTitle title={title} overline={overline} />;
+  const isCompact =
+    !isTitleBelowHeader && Boolean(action) && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
+  const heading = <ScreenTitle title={title} overline={overline} isCompact={isCompact} />;
   return (
     <Background>
       <HStack gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>

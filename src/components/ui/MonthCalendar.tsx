@@ -120,5 +120,11 @@ const useStyles = createStyleHook(() => ({
   // A fixed height keeps the month buttons in one position as months change.
   grid: { height: MAX_WEEK_COUNT * WEEK_HEIGHT, alignContent: 'flex-start' },
   // Just under a seventh, so that rounding never wraps a week.
-  cell: { width: '14.28%', height: WEEK_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    width: '14.28%',
+    height: WEEK_HEIGHT,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { getTextStyle, SERIF_SCALE, useTheme } from '@/theme';
+import { getTextStyle, SERIF_SCALE, useTheme, type TextVariant } from '@/theme';
 import { Text } from './Text';
 
 interface TitleProps {
@@ -8,14 +8,14 @@ interface TitleProps {
   serifWordCount?: number;
   align?: 'center';
   /** `subtitle` is for a card's title. */
-  variant?: 'title' | 'subtitle';
+  variant?: 'title' | 'compactTitle' | 'subtitle';
 }
 
 export function SerifText({
   variant,
   children,
 }: {
-  variant: 'subtitle' | 'title' | 'display';
+  variant: TextVariant;
   children: string;
 }): ReactElement {
   const fontSize = getTextStyle(useTheme(), variant).fontSize * SERIF_SCALE;

@@ -7,11 +7,11 @@ import { createStyleHook, radii, sizes, spacing, useIsLargeText } from '@/theme'
 import { formatDueDate, HOMEWORK_ICONS } from './homeworkAppearance';
 import { HomeworkSheet } from './HomeworkSheet';
 
-/** A pill with the homework that is due next, for a wrapping row on Today. */
-export function NextHomeworkRow(): ReactElement | null {
+/** A pill with the homework that is due next, or `fallback` if there is none, for a wrapping row on Today. */
+export function NextHomeworkRow({ fallback }: { fallback: ReactElement }): ReactElement {
   const today = useToday();
   const item = findNextHomework(useRecentHomework().items, today);
-  return item ? <HomeworkPill key={item.id} item={item} today={today} /> : null;
+  return item ? <HomeworkPill key={item.id} item={item} today={today} /> : fallback;
 }
 
 function HomeworkPill({ item, today }: { item: HomeworkItem; today: string }): ReactElement {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { HStack, Icon, Text, Touchable } from '@/components/ui';
 import { useToday } from '@/hooks';
 import { formatDate, formatDateWithContext } from '@/i18n';
-import { spacing, useIsLargeText } from '@/theme';
-import { SaveStatus } from './SaveStatus';
+import { spacing } from '@/theme';
+import { OVERLINE_MAX_SCALE, SaveStatus } from './SaveStatus';
 
 /** Extends the date's target over the title below it, without moving the title. */
 const DATE_BUTTON_STYLE = { paddingBottom: spacing.xxl, marginBottom: -spacing.xxl, zIndex: 1 };
@@ -18,9 +18,8 @@ interface CardOverlineProps {
 export function CardOverline({ date, onPressDate }: CardOverlineProps): ReactElement {
   const { t } = useTranslation('today');
   const today = useToday();
-  const isLargeText = useIsLargeText();
   const dateText = (
-    <Text variant="overline" tone="secondary">
+    <Text variant="overline" tone="secondary" maxScale={OVERLINE_MAX_SCALE}>
       {formatDateWithContext(date, today)}
     </Text>
   );
@@ -41,17 +40,7 @@ export function CardOverline({ date, onPressDate }: CardOverlineProps): ReactEle
       ) : (
         dateText
       )}
-      {isLargeText ? (
-        // The status gets a reserved line. If it wrapped, the first answer would move the whole card.
-        <HStack style={{ width: '100%' }}>
-          <SaveStatus date={date} />
-          <Text aria-hidden variant="overline">
-            {'\u00a0'}
-          </Text>
-        </HStack>
-      ) : (
-        <SaveStatus date={date} />
-      )}
+      <SaveStatus date={date} />
     </HStack>
   );
 }

@@ -5,6 +5,9 @@ import { HStack, Text } from '@/components/ui';
 import { getNoteDraftKey, selectRow, useAppSelector, useDraft, type Draft } from '@/store';
 import { useInvalidFields } from './fields/InvalidFields';
 
+/** The date and status must fit on one line, or the first answer would move the whole card. */
+export const OVERLINE_MAX_SCALE = 1.5;
+
 /** Returns the status of a note that is not on its card yet, or null if there is none. */
 function getDraftStatus({ value, isUnsaved }: Draft<NoteDraft>): 'draft' | 'failed' | null {
   if (!value || value.text === value.baseNote) return null;
@@ -24,10 +27,14 @@ export function SaveStatus({ date }: { date: string }): ReactElement | null {
   if (status === null) return null;
   return (
     <HStack gap="xs">
-      <Text aria-hidden variant="overline" tone="secondary">
+      <Text aria-hidden variant="overline" maxScale={OVERLINE_MAX_SCALE} tone="secondary">
         ·
       </Text>
-      <Text variant="overline" tone={status === 'failed' ? 'danger' : 'secondary'}>
+      <Text
+        variant="overline"
+        maxScale={OVERLINE_MAX_SCALE}
+        tone={status === 'failed' ? 'danger' : 'secondary'}
+      >
         {t(`saveStatus.${status}`)}
       </Text>
     </HStack>

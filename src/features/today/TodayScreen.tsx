@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/layout';
-import { Button, HStack, IconButton } from '@/components/ui';
+import { Button, HStack, IconButton, Text } from '@/components/ui';
 import { NextHomeworkRow } from '@/features/homework';
 import { useVoiceCheckInPolling } from '@/features/voice';
 import { AgendaLink } from '@/features/week';
@@ -69,7 +69,13 @@ export function TodayScreen({ route }: { route: { params?: TodayTabParams } }): 
             style={{ gap: spacing.xs, paddingHorizontal: spacing.md }}
             onPress={() => navigation.navigate('RightNow')}
           />
-          <NextHomeworkRow />
+          <NextHomeworkRow
+            fallback={
+              <Text variant="caption" tone="secondary" maxScale={1.4} style={{ flex: 1 }}>
+                {t('rightNowHint')}
+              </Text>
+            }
+          />
         </HStack>
         <OtherDayOffer selectedDate={selectedDate} onSelect={selectDate} />
         <AgendaLink />

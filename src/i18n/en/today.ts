@@ -2,6 +2,7 @@ export const today = {
   title: { today: 'Today’s card', date: '{{date}} card', weekday: '{{day}}’s card' },
   chooseDate: 'Choose a date, {{date}}',
   weekGrid: 'Week grid',
+  rightNowHint: 'Find a skill for this moment',
   calendar: {
     title: 'Choose a day',
     filledCount_one: '1 day filled in this month',
@@ -59,7 +60,7 @@ export const today = {
   },
   chain: {
     start: 'Look at what led up to it',
-    startHint: '{{label}} · any time',
+    startHint: 'Chain analysis · {{label}}',
     open: 'Open your chain analysis',
   },
   skills: {

@@ -119,7 +119,7 @@ describe('the chain analysis of an acted target', () => {
     const { today } = await launchWithUrges();
     await answerActed('Self-harm', 'Alcohol or drugs');
 
-    await pressControl(/^Look at what led up to it, Alcohol or drugs/);
+    await pressControl(/^Look at what led up to it, .*Alcohol or drugs/);
 
     expect(getCurrentRoute().params).toMatchObject({
       date: today,

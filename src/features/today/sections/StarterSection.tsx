@@ -18,7 +18,6 @@ export function StarterSection({ section }: { section: ItemSection }): ReactElem
         {section === 'targets' && (
           <Chip
             isSelected
-            tone="accent"
             icon="add"
             label={t('cardItems:standardCard.add')}
             onPress={() => setOpenSheet('standardCard')}

@@ -8,7 +8,7 @@ import {
 } from '@midpath/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, RatingRow, Separator, VStack } from '@/components/ui';
+import { Card, RatingRow, Separator, useIsRowStacked, VStack } from '@/components/ui';
 import { useSaveAnswer } from '@/hooks';
 import { useAppSelector } from '@/store';
 import { TARGET_GROUP_TONES } from '@/theme';
@@ -46,6 +46,8 @@ interface TargetGroupCardProps {
 
 function TargetGroupCard({ date, group, dayItems }: TargetGroupCardProps): ReactElement | null {
   const { t } = useTranslation(['today', 'cardItems']);
+  // Where rows are stacked, only the shortest title leaves room for the suffix.
+  const hasTitleSuffix = !useIsRowStacked() || group === 'urges';
   if (dayItems.length === 0) return null;
 
   const title = t(`cardItems:groups.${group}`);
@@ -54,7 +56,7 @@ function TargetGroupCard({ date, group, dayItems }: TargetGroupCardProps): React
   return (
     <Card
       title={title}
-      titleSuffix={t('targets.titleSuffix')}
+      titleSuffix={hasTitleSuffix ? t('targets.titleSuffix') : undefined}
       accessory={<RestAreZeroButton date={date} groupName={title} targets={targets} />}
       style={ROW_CARD_STYLE}
     >
