@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { createStyleHook, radii, type ArtworkPalette } from '@/theme';
 import { Artwork } from './Artwork';
 
-const ARTWORK_SIZE = 170;
+const ARTWORK_SIZE = 160;
 
-/** The right margin that keeps a card's text off the artwork's bright center. */
-export const CORNER_ARTWORK_CLEARANCE = ARTWORK_SIZE * 0.4;
+/** The right margin that keeps a card's text off the artwork. */
+export const CORNER_ARTWORK_CLEARANCE = ARTWORK_SIZE / 2;
 
 /** A glow in the top right corner of a `Card`. It must be the card's first child. */
 export function CornerArtwork({ palette }: { palette?: ArtworkPalette }): ReactElement {
@@ -18,13 +18,12 @@ export function CornerArtwork({ palette }: { palette?: ArtworkPalette }): ReactE
   );
 }
 
-const useStyles = createStyleHook(({ scheme }) => ({
+const useStyles = createStyleHook(() => ({
   clip: { borderRadius: radii.card - 1, overflow: 'hidden' },
   artwork: {
     position: 'absolute',
-    top: -ARTWORK_SIZE / 4,
-    right: -ARTWORK_SIZE / 4,
-    // Text can overlap the artwork's edge, and light text needs the dimmer glow.
-    opacity: scheme === 'dark' ? 0.5 : 0.75,
+    top: -ARTWORK_SIZE * 0.3,
+    right: -ARTWORK_SIZE * 0.35,
+    opacity: 0.85,
   },
 }));

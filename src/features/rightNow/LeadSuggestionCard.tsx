@@ -11,7 +11,6 @@ import {
   VStack,
 } from '@/components/ui';
 import { getSerifWordCount } from '@/features/skills';
-import { spacing } from '@/theme';
 import type { Suggestion } from './useBuildSuggestion';
 
 interface LeadSuggestionCardProps {
@@ -37,7 +36,7 @@ export function LeadSuggestionCard({
         <Title variant="subtitle" serifWordCount={getSerifWordCount(title)}>
           {title}
         </Title>
-        <Text variant="caption" tone="secondary" style={{ marginRight: spacing.xxl }}>
+        <Text variant="caption" tone="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </VStack>

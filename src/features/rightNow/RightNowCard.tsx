@@ -10,7 +10,6 @@ import {
   VStack,
 } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { spacing } from '@/theme';
 
 /** Leads to Right now from the top of Practice. */
 export function RightNowCard(): ReactElement {
@@ -21,7 +20,7 @@ export function RightNowCard(): ReactElement {
       <CornerArtwork palette="sky" />
       <VStack gap="xs" style={{ marginRight: CORNER_ARTWORK_CLEARANCE }}>
         <Title variant="subtitle">{t('invitation.title')}</Title>
-        <Text variant="label" font="regular" tone="secondary" style={{ marginRight: spacing.xxl }}>
+        <Text variant="label" font="regular" tone="secondary">
           {t('invitation.message')}
         </Text>
       </VStack>
