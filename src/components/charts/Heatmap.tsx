@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { listRatingShades, spacing, useTheme } from '@/theme';
 import { Text, VStack } from '../ui';
@@ -49,6 +49,10 @@ export function Heatmap({
   const rowHeight = Math.min(columnWidth, MAX_ROW_HEIGHT);
   const height = rowCount * rowHeight;
   const shape = buildRoundedRectangle(columnWidth - GAP, rowHeight - GAP);
+  const labelStyle: TextStyle =
+    columnLabels.length === columnCount
+      ? { width: `${100 / columnCount}%`, textAlign: 'center' }
+      : { marginLeft: GAP / 2 };
 
   function buildPath(rating: number | null): string {
     return cells
@@ -76,11 +80,7 @@ export function Heatmap({
             key={column}
             variant="micro"
             tone="secondary"
-            style={{
-              position: 'absolute',
-              left: `${(100 * column) / columnCount}%`,
-              marginLeft: GAP / 2,
-            }}
+            style={[{ position: 'absolute', left: `${(100 * column) / columnCount}%` }, labelStyle]}
           >
             {text}
           </Text>

@@ -74,7 +74,9 @@ export function SearchButton({
   return (
     <Touchable aria-label={label} style={[styles.field, styles.button]} onPress={onPress}>
       <Icon name="search-outline" tone="secondary" />
-      <Text tone="secondary">{label}</Text>
+      <Text tone="secondary" numberOfLines={1} maxScale={1.5}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

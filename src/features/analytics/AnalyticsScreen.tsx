@@ -71,7 +71,7 @@ export function AnalyticsScreen(): ReactElement {
     <TabScreen
       isScrollable={false}
       title={t('title')}
-      overline={table ? describeCardCount(table) : t(`ranges.${range}.name`)}
+      overline={table?.filledDayCount ? describeCardCount(table) : t(`ranges.${range}.name`)}
     >
       {/* FlashList assumes short rows, and so would draw most of these tall cards at once. */}
       <FlatList

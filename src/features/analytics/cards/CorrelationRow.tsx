@@ -47,7 +47,7 @@ export function CorrelationRow({ label, correlation }: CorrelationRowProps): Rea
           {correlation.isEarlySign ? t('earlySign', { detail }) : detail}
         </Text>
       </VStack>
-      <Badge label={t('linked')} tone={isPositive ? 'success' : 'info'} />
+      <Badge label={t('linked')} />
     </Stack>
   );
 }

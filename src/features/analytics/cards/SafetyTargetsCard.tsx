@@ -2,9 +2,8 @@ import { getTargetKey, summarizeTarget, type CardTable, type TargetSeries } from
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinePlot } from '@/components/charts';
-import { Card, HStack, Text, VStack } from '@/components/ui';
+import { Card, HStack, Text, useIsRowStacked, VStack } from '@/components/ui';
 import { formatNumber, formatUrgeLabel } from '@/i18n';
-import { useIsLargeText } from '@/theme';
 import { ActedMarkLegend } from '../charts/ActedMarkLegend';
 import { RATING_RANGE, useRatingPoints } from '../charts/useRatingPoints';
 import { describeActedDays } from './describeActedDays';
@@ -19,7 +18,7 @@ function SafetyTarget({ series, dates }: { series: TargetSeries; dates: string[]
   const { rating } = target;
   const label = formatUrgeLabel(target);
   return (
-    <VStack style={{ flexGrow: 1, flexBasis: useIsLargeText() ? '100%' : '40%' }}>
+    <VStack style={{ flexGrow: 1, flexBasis: useIsRowStacked() ? '100%' : '40%' }}>
       <Text font="medium">{label}</Text>
       <LinePlot
         label={t('safety.chartLabel', { label })}

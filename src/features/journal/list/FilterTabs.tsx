@@ -32,7 +32,7 @@ export const FilterTabs = memo(function FilterTabs({
             variant="label"
             font={value === filter ? 'semibold' : 'medium'}
             tone={value === filter ? 'neutral' : 'secondary'}
-            maxScale={1.6}
+            maxScale={1.3}
           >
             {t(`filters.${value}`)}
           </Text>
