@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { mixColors, spacing, useTheme } from '@/theme';
 import { Fade } from '../ui';
@@ -13,7 +13,7 @@ export function EdgeFade(): ReactElement {
 }
 
 /** Fades scrolling content out below a header, in the color that its parent `Background` has there. */
-export function HeaderFade(): ReactElement {
+export const HeaderFade = memo(function HeaderFade(): ReactElement {
   const { backgroundTop, background } = useTheme().colors;
   const [offset, setOffset] = useState(0);
   const color = mixColors(backgroundTop, background, Math.min(1, offset / GRADIENT_HEIGHT));
@@ -22,4 +22,4 @@ export function HeaderFade(): ReactElement {
       {offset > 0 && <Fade color={color} edge="bottom" height={HEADER_FADE_HEIGHT} />}
     </View>
   );
-}
+});
