@@ -8,8 +8,9 @@ import {
 import { FieldPath } from 'firebase-admin/firestore';
 import { getRowCollection } from '../shared/rows';
 import { createSharingError } from './errors';
+import { convertToSharedRow } from './liveRows';
 import { convertCopyToItem, getCopyCollection } from './sentCopies';
-import { convertToSharedRow, loadSharedItems } from './sharedItems';
+import { loadLiveItems } from './sharedItems';
 import type { TransactionContext } from './SharingContext';
 
 /**
@@ -41,5 +42,5 @@ export async function listReadableItems<Scope extends ShareScope>(
   const liveEntries = docs.map((entry) =>
     convertToSharedRow(ENTRY_COLLECTIONS[scope], entry.data()),
   );
-  return loadSharedItems(context, grant.userId, scope, liveEntries);
+  return loadLiveItems(context, grant.userId, scope, liveEntries);
 }

@@ -1,5 +1,4 @@
 import {
-  CARD_COLLECTIONS,
   ENTRY_COLLECTIONS,
   listEnabledScopes,
   MINUTE_MS,
@@ -17,6 +16,7 @@ import type { ServerContext } from '../shared/ServerContext';
 import { getAnalyticsStartDate } from './analytics';
 import { createSharingError } from './errors';
 import { readLocalDate, requireActiveGrant, type GrantKey } from './grants';
+import { listScopeCollections } from './liveRows';
 import type { SendCheckpoint } from './sendProgress';
 import { runReadTransaction } from './SharingContext';
 
@@ -58,8 +58,7 @@ function buildChangeQueries(
     ];
 
   const changedSince = Timestamp.fromMillis(copiedAt - SEND_OVERLAP_MS);
-  const collections = entryCollection === 'diaryEntries' ? CARD_COLLECTIONS : [entryCollection];
-  return collections.map((collection) =>
+  return listScopeCollections(scope).map((collection) =>
     getRowCollection(database, grant.userId, collection).where('syncedAt', '>', changedSince),
   );
 }
@@ -71,11 +70,13 @@ async function listChangedDates(
   copiedAt: number | undefined,
 ): Promise<string[]> {
   const dates = new Set<string>();
-  for (const query of buildChangeQueries(database, range, copiedAt)) {
-    // A year of changes can be 80,000 rows, so they are streamed.
-    const rows = query.select('date').stream() as AsyncIterable<unknown>;
-    for await (const row of rows) dates.add((row as QueryDocumentSnapshot).get('date'));
-  }
+  await Promise.all(
+    buildChangeQueries(database, range, copiedAt).map(async (query) => {
+      // A year of changes can be 80,000 rows, so they are streamed.
+      const rows = query.select('date').stream() as AsyncIterable<unknown>;
+      for await (const row of rows) dates.add((row as QueryDocumentSnapshot).get('date'));
+    }),
+  );
   return [...dates].filter((date) => date >= range.startDate);
 }
 

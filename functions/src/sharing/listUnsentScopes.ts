@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { CallableRequest, ShareScope } from '@midpath/core';
 import type { ServerContext } from '../shared/ServerContext';
 import { listSendRanges, listUnsentDates, type SendRange } from './listUnsentDates';
+import { splitIntoSpans } from './planReads';
 import { getCopyCollection } from './sentCopies';
-import { loadItemsOnDates, splitIntoReads } from './sharedItems';
+import { buildCopiesOnDates } from './sharedItems';
 import { runReadTransaction, type TransactionContext } from './SharingContext';
 
 async function hasUnsentItemOnDates(
@@ -11,7 +12,7 @@ async function hasUnsentItemOnDates(
   { grant, scope }: SendRange,
   dates: string[],
 ): Promise<boolean> {
-  const items = await loadItemsOnDates(context, grant.userId, scope, dates);
+  const items = await buildCopiesOnDates(context, grant.userId, scope, dates);
   if (items.length === 0) return false;
   if (grant.sentAt[scope] === undefined) return true;
 
@@ -21,9 +22,10 @@ async function hasUnsentItemOnDates(
   return items.some((item, index) => !isDeepStrictEqual(item, copies[index]?.data()));
 }
 
+/** The first span usually has the answer, so the reads are kept small. */
 async function hasUnsentItem(server: ServerContext, range: SendRange): Promise<boolean> {
   const unsentDates = await listUnsentDates(server.database, range, null);
-  for (const dates of splitIntoReads(unsentDates)) {
+  for (const dates of splitIntoSpans(unsentDates)) {
     if (await runReadTransaction(server, (context) => hasUnsentItemOnDates(context, range, dates)))
       return true;
   }

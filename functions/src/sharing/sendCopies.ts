@@ -1,38 +1,31 @@
-import { ENTRY_COLLECTIONS, type CallableRequest, type SharedItem } from '@midpath/core';
-import { getRowCollection } from '../shared/rows';
+import type { CallableRequest, SharedItem } from '@midpath/core';
 import type { ServerContext } from '../shared/ServerContext';
 import { deleteSatisfiedAssignments } from './assignments';
 import { listSendRanges, listUnsentDates, type SendRange } from './listUnsentDates';
-import {
-  finishSend,
-  requireCurrentSend,
-  saveCheckpoint,
-  startSend,
-  type ScopeSend,
-} from './sendProgress';
-import { deleteCopies, getCopyCollection, isWithdrawn } from './sentCopies';
-import { loadItemsOnDates, splitIntoReads } from './sharedItems';
+import { planReads } from './planReads';
+import { finishSend, saveCheckpoint, startSend, type ScopeSend } from './sendProgress';
+import { deleteCopies } from './sentCopies';
+import { buildCopiesOnDates } from './sharedItems';
 import { runReadTransaction, runWriteTransaction } from './SharingContext';
-import { splitIntoChunks } from './splitIntoChunks';
+import { writeCopies } from './writeCopies';
 
-/** Keeps a commit of the longest journal entries under Firestore's 10 MiB limit. */
-const COPIES_PER_COMMIT = 15;
+/** Each read runs while the previous one's copies are written, so at most two are in memory. */
+async function copyReads(server: ServerContext, send: ScopeSend, reads: string[][]): Promise<void> {
+  async function readCopies(dates: string[] | undefined): Promise<SharedItem[]> {
+    if (!dates) return [];
+    return runReadTransaction(server, (context) =>
+      buildCopiesOnDates(context, send.grant.userId, send.scope, dates),
+    );
+  }
 
-/** Reads each entry again as it commits, so a deletion during the send cannot leave a copy behind. */
-function writeCopies(server: ServerContext, send: ScopeSend, items: SharedItem[]): Promise<void> {
-  const { grant, scope } = send;
-  const entries = getRowCollection(server.database, grant.userId, ENTRY_COLLECTIONS[scope]);
-  const copies = getCopyCollection(server.database, grant, scope);
-  const entryReferences = items.map(({ entry }) => entries.doc(entry.id));
-  return runWriteTransaction(server, async (context) => {
-    await requireCurrentSend(context, send);
-    const currentEntries = await context.transaction.getAll(...entryReferences);
-    items.forEach((item, index) => {
-      const entry = currentEntries[index]?.data();
-      if (entry && !isWithdrawn(entry, item, grant))
-        context.transaction.set(copies.doc(entry.id), item);
-    });
-  });
+  let copies = await readCopies(reads[0]);
+  for (const [index, dates] of reads.entries()) {
+    const nextDates = reads[index + 1];
+    [copies] = await Promise.all([readCopies(nextDates), writeCopies(server, send, copies)]);
+    const lastDate = dates.at(-1) as string;
+    if (nextDates)
+      await runWriteTransaction(server, (context) => saveCheckpoint(context, send, lastDate));
+  }
 }
 
 async function sendRange(server: ServerContext, range: SendRange): Promise<void> {
@@ -46,15 +39,7 @@ async function sendRange(server: ServerContext, range: SendRange): Promise<void>
     await deleteCopies(server.database, grant, [scope]);
 
   const unsentDates = await listUnsentDates(server.database, { ...range, grant }, checkpoint);
-  for (const dates of splitIntoReads(unsentDates)) {
-    const items = await runReadTransaction(server, (context) =>
-      loadItemsOnDates(context, grant.userId, scope, dates),
-    );
-    for (const chunk of splitIntoChunks(items, COPIES_PER_COMMIT))
-      await writeCopies(server, send, chunk);
-    const lastDate = dates.at(-1) as string;
-    await runWriteTransaction(server, (context) => saveCheckpoint(context, send, lastDate));
-  }
+  await copyReads(server, send, await planReads(server.database, grant.userId, scope, unsentDates));
   await runWriteTransaction(server, (context) => finishSend(context, send));
 }
 

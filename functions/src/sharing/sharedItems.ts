@@ -1,108 +1,78 @@
 import {
-  addDays,
-  applyFieldDefaults,
   CARD_ITEM_COLLECTIONS,
   ENTRY_COLLECTIONS,
-  type DatedCollection,
   type SharedItem,
   type ShareScope,
 } from '@midpath/core';
 import type { DocumentData } from 'firebase-admin/firestore';
-import { getRowCollection } from '../shared/rows';
-import { createSharingError } from './errors';
+import { isCardScope, listLiveRowsOnDates } from './liveRows';
+import { DAYS_PER_SPAN, planReads } from './planReads';
 import type { TransactionContext } from './SharingContext';
-import { splitIntoChunks } from './splitIntoChunks';
 
-/** Bounds the memory in use: the largest card has 225 answers a day. */
-const DAYS_PER_READ = 15;
-/** Per collection. It is several times what the app can write in `DAYS_PER_READ` days. */
-const MAX_ROWS_PER_READ = 5000;
-
-/** Splits ascending `dates` into groups that each span at most `DAYS_PER_READ` days. */
-export function splitIntoReads(dates: readonly string[]): string[][] {
-  const groups: string[][] = [];
-  let nextGroupDate = '';
-  for (const date of dates) {
-    if (date >= nextGroupDate) {
-      groups.push([]);
-      nextGroupDate = addDays(date, DAYS_PER_READ);
-    }
-    groups.at(-1)?.push(date);
-  }
-  return groups;
+function buildEntryItem(entry: DocumentData): DocumentData {
+  return { date: entry.date, entry };
 }
 
-/** Leaves out the fields that only sync uses. */
-export function convertToSharedRow(
-  collection: DatedCollection,
-  { syncedAt, fieldUpdatedAt, writeToken, textEditIds, lastRaise, ...row }: DocumentData,
-): DocumentData {
-  return applyFieldDefaults(collection, row);
+function listAscendingDates(entries: DocumentData[]): string[] {
+  return entries.map(({ date }) => date).sort();
 }
 
-/** Reads the whole range that `dates` span, which must not be empty. */
-async function listLiveRowsOnDates(
-  { database, transaction }: TransactionContext,
-  uid: string,
-  collection: DatedCollection,
-  dates: readonly string[],
-): Promise<DocumentData[]> {
-  const sortedDates = [...dates].sort();
-  const { docs } = await transaction.get(
-    getRowCollection(database, uid, collection)
-      .where('deletedAt', '==', null)
-      .where('date', '>=', sortedDates.at(0))
-      .where('date', '<=', sortedDates.at(-1))
-      .orderBy('date', 'desc')
-      .limit(MAX_ROWS_PER_READ + 1),
-  );
-  if (docs.length > MAX_ROWS_PER_READ) throw createSharingError('tooManyRows');
-  return docs
-    .map((document) => convertToSharedRow(collection, document.data()))
-    .filter(({ date }) => dates.includes(date));
-}
-
+/** Returns one card per entry, with every answer row that a live link can read. */
 async function loadCards(
   context: TransactionContext,
   uid: string,
   entries: DocumentData[],
 ): Promise<DocumentData[]> {
-  const dates = entries.map(({ date }) => date);
+  if (entries.length === 0) return [];
+  const dates = listAscendingDates(entries);
   const [targets = [], skills = [], activities = []] = await Promise.all(
     CARD_ITEM_COLLECTIONS.map((collection) => listLiveRowsOnDates(context, uid, collection, dates)),
   );
-  return entries.map((entry) => ({
-    date: entry.date,
-    entry,
-    targets: targets.filter(({ date }) => date === entry.date),
-    skills: skills.filter(({ date }) => date === entry.date),
-    activities: activities.filter(({ date }) => date === entry.date),
-  }));
+  const cardsByDate = new Map<string, DocumentData>(
+    entries.map((entry) => [
+      entry.date,
+      { ...buildEntryItem(entry), targets: [], skills: [], activities: [] },
+    ]),
+  );
+  for (const [part, rows] of Object.entries({ targets, skills, activities }))
+    rows.forEach((row) => cardsByDate.get(row.date)?.[part].push(row));
+  return [...cardsByDate.values()];
 }
 
-/** Returns one item per entry. A card has every answer row that a live link can read. */
-export async function loadSharedItems<Scope extends ShareScope>(
+/** Returns what a live link exposes of `entries`, which are consecutive and newest first. */
+export async function loadLiveItems<Scope extends ShareScope>(
   context: TransactionContext,
   uid: string,
   scope: Scope,
   entries: DocumentData[],
 ): Promise<SharedItem<Scope>[]> {
-  if (ENTRY_COLLECTIONS[scope] !== 'diaryEntries')
-    return entries.map((entry) => ({ date: entry.date, entry })) as SharedItem<Scope>[];
+  if (!isCardScope(scope)) return entries.map(buildEntryItem) as SharedItem<Scope>[];
+  if (entries.length <= DAYS_PER_SPAN)
+    return (await loadCards(context, uid, entries)) as SharedItem<Scope>[];
 
   const cards = [];
-  for (const chunk of splitIntoChunks(entries, DAYS_PER_READ))
-    cards.push(...(await loadCards(context, uid, chunk)));
+  for (const dates of await planReads(context.database, uid, scope, listAscendingDates(entries))) {
+    const entriesOnDates = entries.filter(({ date }) => dates.includes(date));
+    cards.unshift(...(await loadCards(context, uid, entriesOnDates)));
+  }
   return cards as SharedItem<Scope>[];
 }
 
-/** Returns the client's current items on one group of `splitIntoReads`. */
-export async function loadItemsOnDates(
+/** The rules cannot hide a field of a live row, but a copy has no need of this one. */
+function omitLastRaise({ lastRaise, ...target }: DocumentData): DocumentData {
+  return target;
+}
+
+/** Returns the copies of the client's current entries on `dates`, which is one read or one span. */
+export async function buildCopiesOnDates(
   context: TransactionContext,
   uid: string,
   scope: ShareScope,
   dates: readonly string[],
 ): Promise<SharedItem[]> {
   const entries = await listLiveRowsOnDates(context, uid, ENTRY_COLLECTIONS[scope], dates);
-  return loadSharedItems(context, uid, scope, entries);
+  if (!isCardScope(scope)) return entries.map(buildEntryItem) as SharedItem[];
+
+  const cards = await loadCards(context, uid, entries);
+  return cards.map((card) => ({ ...card, targets: card.targets.map(omitLastRaise) }) as SharedItem);
 }

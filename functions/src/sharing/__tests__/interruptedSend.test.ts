@@ -1,10 +1,12 @@
 import { addDays, HOUR_MS } from '@midpath/core';
 import { changeShareSetting } from '../changeShareSetting';
+import { revokeGrant } from '../revokeGrant';
 import { sendCopies } from '../sendCopies';
-import { createFixture, listDates } from './sharedDataFixture';
+import { createFixture, listDates, YESTERDAY } from './sharedDataFixture';
 import { expectRefusal, GRANT_REQUEST, PROVIDER, TODAY, UID } from './sharingFixture';
 
-const DAY_COUNT = 40;
+/** These sample cards take two reads. */
+const DAY_COUNT = 600;
 const FIRST_DATE = addDays(TODAY, -DAY_COUNT);
 const COPIES_PATH = `users/${UID}/sentCopies/${PROVIDER.id}`;
 
@@ -94,4 +96,23 @@ it('stops a send whose copies are withdrawn while it runs', async () => {
   const send = sendWithInterruption(fixture, () => toggleCardScope(fixture));
 
   await expectRefusal(send, 'grantChanged');
+});
+
+it('leaves no copy behind when the grant is revoked while it runs', async () => {
+  const fixture = await createLongFixture();
+
+  const send = sendWithInterruption(fixture, () => revokeGrant(fixture.server, UID, GRANT_REQUEST));
+
+  await expectRefusal(send, 'grantChanged');
+  expect(await fixture.listCopies('card')).toEqual([]);
+});
+
+it('does not copy a card that is deleted after the send has read it', async () => {
+  const fixture = await createLongFixture();
+
+  await sendWithInterruption(fixture, () =>
+    fixture.updateRow('diaryEntries', YESTERDAY, { deletedAt: fixture.clock.now }),
+  );
+
+  expect(listDates(await fixture.listCopies('card')).at(-1)).toBe(addDays(YESTERDAY, -1));
 });
