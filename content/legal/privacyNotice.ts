@@ -22,7 +22,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
     },
     {
       heading: 'What a provider can tell',
-      body: '“See what they see” shows it all. With a live link, a rating reaches them as you tap it, and a card’s note when you save or leave it. They can tell when you saved or changed each answer, and who asked for an assessment. Analytics name your targets, skills and activities and start after 7 cards; a change in them can reveal one day’s answers.',
+      body: '“See what they see” shows it all. With a live link, a rating reaches them as you tap it, with whether you gave it in Right now, and a card’s note when you save or leave it. They can tell when you saved or changed each answer, and who asked for an assessment. Analytics name your targets, skills and activities and start after 7 cards; a change in them can reveal one day’s answers.',
     },
     {
       heading: 'Other services',

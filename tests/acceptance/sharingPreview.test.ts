@@ -2,6 +2,7 @@ import {
   addDays,
   applyFieldDefaults,
   buildAnswerEdits,
+  buildRaiseEdits,
   DAY_MS,
   ENTRY_COLLECTIONS,
 } from '@midpath/core';
@@ -50,7 +51,7 @@ const CONTEXT = {
   getTargetLabel: String,
 };
 
-/** Today's card is written by a phone and a voice check-in, so it has every field that they store. */
+/** Today's card is written by a phone, Right now and a voice check-in, so it has every field that they store. */
 async function connectWithEveryKindOfRow(live) {
   const connection = await connectClientAndProvider({
     historyDayCount: 3,
@@ -70,6 +71,13 @@ async function connectWithEveryKindOfRow(live) {
       { type: 'activity', activity: SAMPLE_CARD_ITEMS.activities[1], value: 90 },
     ]),
   );
+  const raise = {
+    date: client.today,
+    target: SAMPLE_CARD_ITEMS.targets[0],
+    previousRating: 4,
+    rating: 5,
+  };
+  await client.saveEdits(buildRaiseEdits(raise, undefined));
   await checkInByVoice(client.backend, 'Wise Mind 6');
   if (!live) await client.callFunction('sendCopies', { providerId });
 
@@ -158,6 +166,13 @@ describe('a grant that is not live', () => {
       expect(await readPreview(scope)).toEqual(copies);
     },
   );
+
+  it('sends a raised rating without its lastRaise', async () => {
+    const [{ targets }] = await connection.portal.listSentCopies(connection.grant, 'card');
+
+    expect(targets).toMatchObject([{ rating: 5 }]);
+    expect(targets[0]).not.toHaveProperty('lastRaise');
+  });
 });
 
 it('previews the same analytics that the provider gets', async () => {

@@ -52,6 +52,7 @@ export {
   type ItemSectionState,
 } from './itemEdits';
 export { isCardReplaced, needsCardReconciliation, reconcileCardRow } from './merge';
+export type { LastRaise } from './mergeRatingRaise';
 export { buildNoteEdits, type NoteDraft } from './noteDraft';
 export { getNextStep, parseCount, parseHoursAsMinutes, parseMinutes } from './quantities';
 export {

@@ -3,8 +3,8 @@ import type { MergeRuleInput } from '../sync/mergeWrite';
 
 type Rating = number | null;
 
-/** The `lastRaise` field of a target's answer. Only the merge reads it. */
-interface LastRaise {
+/** The `lastRaise` field of a target's answer. The merge reads it, and so can a provider with a live link. */
+export interface LastRaise {
   rating: Rating;
   raisedAt: number;
   /** The rating that was given on the card itself, which an undo keeps. */

@@ -32,6 +32,8 @@ export const sharingPreview = {
   therapyInterfering: 'Gets in the way of therapy',
   checkIn: 'By voice: {{rating}}, on {{instant}}',
   checkInOverRating: 'By voice: {{rating}} (it was {{previousRating}}), on {{instant}}',
+  raise: 'In Right now: {{rating}}, on {{instant}}',
+  raiseOverRating: 'In Right now: {{rating}} (it was {{cardRating}}), on {{instant}}',
   sources: { voice: 'Filled in by voice', merged: 'Partly filled in by voice' },
   finished: 'Finished',
   imported: 'Imported',

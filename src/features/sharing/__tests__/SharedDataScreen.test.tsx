@@ -2,7 +2,7 @@ import { applyFieldDefaults, buildAnswerFields, computeAnalytics } from '@midpat
 import { screen } from '@testing-library/react-native';
 import { getWorksheet } from '@content/worksheets';
 import { navigateTo, pressControl } from '@tests/support/launchApp';
-import { buildValidRow, ROW_DATE } from '@tests/support/validRows';
+import { buildValidRow, ROW_DATE, ROW_TIME } from '@tests/support/validRows';
 import { launchSharingApp, PROVIDER_ROUTE } from './launchSharingApp';
 
 const JOURNAL_ONLY = { card: false, journal: true, assessments: false, analytics: false };
@@ -73,6 +73,15 @@ it.each(['2 of 5 · Acted × 3', 'No', '6.5 h'])('shows "%s" on a card', async (
   await openPreview(async () => buildPage('card', CARD), { grant: {} });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows that a rating was raised in Right now, and from what', async () => {
+  const lastRaise = { rating: 5, raisedAt: ROW_TIME, cardRating: 2 };
+  const targets = [buildReadRow('entryTargets', { rating: 5, lastRaise })];
+
+  await openPreview(async () => buildPage('card', { ...CARD, targets }), { grant: {} });
+
+  expect(await screen.findByText(/In Right now: 5 \(it was 2\), on /)).toBeOnTheScreen();
 });
 
 it('lists a card that a later release made', async () => {

@@ -1,4 +1,4 @@
-import type { DiaryCard, EntryActivity, EntrySkill, EntryTarget } from '@midpath/core';
+import type { DiaryCard, EntryActivity, EntrySkill, EntryTarget, LastRaise } from '@midpath/core';
 import {
   formatActedAnswer,
   formatActivityValue,
@@ -18,18 +18,29 @@ import {
 
 const t = i18n.getFixedT(null, 'sharingPreview');
 
-function describeTarget(target: EntryTarget): LabeledValue {
-  const { label, rating, acted, count } = target;
+/** A live row can have `lastRaise`, and a sent copy never does. */
+type SharedTarget = EntryTarget & { lastRaise?: LastRaise | null };
+
+function describeRaise({ raisedAt, ...ratings }: LastRaise, context: PreviewContext): string {
+  return t(ratings.cardRating === null ? 'raise' : 'raiseOverRating', {
+    ...ratings,
+    instant: context.formatInstant(raisedAt),
+  });
+}
+
+function describeTarget(target: SharedTarget, context: PreviewContext): LabeledValue {
+  const { label, rating, acted, count, lastRaise } = target;
   const value = joinDetails([
     rating !== null && t('rating', { rating }),
     acted !== null && formatActedAnswer(target),
   ]);
   // A phone on an earlier release leaves the count in place when it changes `acted`.
   const leftoverCount = !acted && count !== null && t('earlierCount', { count });
+  const summary = joinDetails([describeTargetItem(target), leftoverCount]);
   return {
     label,
     value: value || i18n.t('answers.unanswered'),
-    details: joinDetails([describeTargetItem(target), leftoverCount]),
+    details: [summary, lastRaise && describeRaise(lastRaise, context)].filter(Boolean).join('\n'),
     isMuted: !rating && !acted,
   };
 }
@@ -68,7 +79,7 @@ export function describeCard(card: DiaryCard, context: PreviewContext): EntryPre
     title: formatDateWithContext(entry.date, context.today),
     badge: describeMood(entry.mood),
     sections: [
-      ...groupTargets(card.targets, describeTarget),
+      ...groupTargets(card.targets, (target) => describeTarget(target, context)),
       { title: t('activities'), tone: 'info', values: card.activities.map(describeActivity) },
       { title: t('skills'), tone: 'success', values: skills },
     ],
