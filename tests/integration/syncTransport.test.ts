@@ -85,6 +85,16 @@ it('uploads bulk edits in at most one request per 50 rows', async () => {
   expect(fetchSpy.mock.calls.length).toBeLessThanOrEqual(500 / 50);
 });
 
+it('restores a history of several pages completely', async () => {
+  const account = await seedAccount(server, { historyDayCount: 120 });
+
+  const phone = await startPhone(server, account.uid);
+  await phone.waitForState((state) => areRowsRestored(state.account, ['entrySkills'], ALL_DATES));
+
+  const { entrySkills } = await phone.loadCardRows(ALL_DATES);
+  expect(entrySkills).toHaveLength((await server.listRows(account.uid, 'entrySkills')).length);
+});
+
 describe('100 journal entries of 8,000 characters', () => {
   const BYTES_PER_MS = 16;
 

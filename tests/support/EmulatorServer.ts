@@ -4,6 +4,9 @@ import { createAdminFirestore, createEmulatorBackend } from '@dev/backend/create
 import { seedRows } from '@dev/backend/seedRows';
 import { getLocalAddress } from '@dev/ports';
 
+/** Two phones' clock offsets are each accurate only to a response's latency. */
+export const EDIT_GAP_MS = 2000;
+
 /** The emulators, behind the same three methods as `FakeServer`. */
 export class EmulatorServer {
   address = getLocalAddress();
