@@ -14,9 +14,9 @@ export function useRefresh(collections: readonly CollectionName[]): () => Promis
   const pullRows = useCallback(() => account.syncNow(collections), [account, collections]);
   useFocusEffect(
     useCallback(() => {
-      void pullRows();
+      account.refreshCollections(collections);
       return lifecycle.observeState((state) => state === 'active' && void pullRows());
-    }, [lifecycle, pullRows]),
+    }, [account, collections, lifecycle, pullRows]),
   );
   return pullRows;
 }

@@ -148,6 +148,11 @@ export class Account {
     return isPushed && !collections.some((collection) => failedCollections.includes(collection));
   }
 
+  /** Like `syncNow`, but a pull in flight is not repeated. Use `syncNow` after a change on the server. */
+  refreshCollections(collections: readonly CollectionName[]): void {
+    void this.syncNow(collections.filter((collection) => !this.puller.isPullInFlight(collection)));
+  }
+
   /** When `collection` was last pulled to its end, on the server's clock. Undefined if that is unknown. */
   getPulledAt(collection: CollectionName): number | undefined {
     return this.puller.getPulledAt(collection);

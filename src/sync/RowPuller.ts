@@ -1,8 +1,6 @@
 import {
-  CARD_COLLECTIONS,
   COLLECTIONS,
   DATED_COLLECTIONS,
-  HOUR_MS,
   isConfigurationCollection,
   isDatedCollection,
   isEqualValue,
@@ -13,6 +11,7 @@ import {
 import { getErrorReason, type RemoteRows } from '@/services/backend/Backend';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { accountActions, type AccountStore } from './accountSlice';
+import { isPullDue } from './isPullDue';
 import type { LocalDatabase } from './LocalDatabase';
 import {
   FIRST_SYNC_COLLECTIONS,
@@ -24,18 +23,6 @@ import {
   type PullState,
 } from './pullState';
 import type { ServerClock } from './ServerClock';
-
-/** These change from day to day, or on the server. A change to the user row stands for the configuration. */
-const FOREGROUND_COLLECTIONS: CollectionName[] = [
-  'users',
-  'entitlements',
-  'shareGrants',
-  ...CARD_COLLECTIONS,
-];
-/** Only their own screens and the export use these, and each pulls them first. */
-const ON_DEMAND_COLLECTIONS: CollectionName[] = ['quizAttempts', 'meditationSessions'];
-/** Under a day, so that a daily user's other collections are pulled once a day. */
-const MAX_PULL_AGE_MS = 20 * HOUR_MS;
 
 interface PulledPage {
   collection: CollectionName;
@@ -50,6 +37,7 @@ interface PulledPage {
 export class RowPuller {
   private state = INITIAL_PULL_STATE;
   private readonly requestedCollections = new Set<CollectionName>();
+  private readonly inFlightCollections = new Set<CollectionName>();
   private readonly errors = new Map<CollectionName, unknown>();
 
   constructor(
@@ -68,13 +56,14 @@ export class RowPuller {
   /** Returns what to pull at launch, in the foreground and on reconnecting. Each costs a billed read. */
   listDueCollections(): CollectionName[] {
     const now = this.serverClock.getNow();
-    return COLLECTIONS.filter((collection) => {
-      const pulledAt = this.getPulledAt(collection);
-      if (pulledAt === undefined || FOREGROUND_COLLECTIONS.includes(collection)) return true;
-      return (
-        !ON_DEMAND_COLLECTIONS.includes(collection) && Math.abs(now - pulledAt) > MAX_PULL_AGE_MS
-      );
-    });
+    return COLLECTIONS.filter((collection) =>
+      isPullDue(collection, this.getPulledAt(collection), now),
+    );
+  }
+
+  /** True while a requested page of `collection` awaits its response. */
+  isPullInFlight(collection: CollectionName): boolean {
+    return this.inFlightCollections.has(collection);
   }
 
   getPulledAt(collection: CollectionName): number | undefined {
@@ -101,7 +90,12 @@ export class RowPuller {
   pullRequestedPages(): Promise<boolean> {
     const collections = [...this.requestedCollections].filter((name) => !this.errors.has(name));
     this.requestedCollections.clear();
-    return this.pullPages(collections, (collection) => this.fetchRequestedPage(collection));
+    return this.pullPages(collections, (collection) => {
+      this.inFlightCollections.add(collection);
+      return this.fetchRequestedPage(collection).finally(() =>
+        this.inFlightCollections.delete(collection),
+      );
+    });
   }
 
   /** Fetches one older page of each collection that is still restoring. Returns true if more remain. */
