@@ -37,11 +37,12 @@ async function readCollectionDocuments(
   collection: CollectionName,
   ids: string[],
 ): Promise<DocumentData[]> {
-  if (collection === 'users') {
-    const user = (await getDoc(doc(firestore, getRowPath(uid, 'users', uid)))).data();
-    return user ? [user] : [];
-  }
   const reference = getCollection(firestore, getCollectionPath(uid, collection));
+  // One row needs no query, and the rules allow none on `users`.
+  if (ids.length === 1) {
+    const document = (await getDoc(doc(reference, ids[0]))).data();
+    return document ? [document] : [];
+  }
   const requests = [];
   for (let index = 0; index < ids.length; index += MAX_QUERY_ID_COUNT)
     requests.push(
