@@ -1,6 +1,7 @@
 import { countDaysBetween, getMonth, MINUTE_MS, type DateRange } from '@midpath/core';
 import dayjs from 'dayjs';
 import { BackendError } from '@/services/backend/Backend';
+import { getCachedText } from './getCachedText';
 import { i18n } from './i18n';
 import { getRegionalFormat } from './regionalFormat';
 
@@ -74,10 +75,12 @@ export function listWeekdays(): number[] {
   return WEEKDAYS.map((offset) => (getFirstWeekday() + offset) % WEEKDAYS.length);
 }
 
+const weekdayNames: Record<string, string[]> = {};
+
 export function formatWeekday(weekday: number, format: 'long' | 'short' | 'initial'): string {
-  const name = dayjs()
-    .day(weekday)
-    .format(format === 'long' ? 'dddd' : 'ddd');
+  const pattern = format === 'long' ? 'dddd' : 'ddd';
+  weekdayNames[pattern] ??= WEEKDAYS.map((day) => dayjs().day(day).format(pattern));
+  const name = weekdayNames[pattern][weekday] ?? '';
   return format === 'initial' ? name.charAt(0) : name;
 }
 
@@ -102,11 +105,11 @@ export function formatCount(count: number): string {
 }
 
 export function getMoodLabel(mood: number): string {
-  return i18n.t('moodLabels', { returnObjects: true })[mood] ?? '';
+  return getCachedText('moodLabels', { returnObjects: true })[mood] ?? '';
 }
 
 export function getSkillRatingLabel(rating: number): string {
-  return i18n.t('skillRatingLabels', { returnObjects: true })[rating] ?? '';
+  return getCachedText('skillRatingLabels', { returnObjects: true })[rating] ?? '';
 }
 
 /** Describes the failures that any request can have. Check for a callable's own reasons first. */

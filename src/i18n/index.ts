@@ -16,5 +16,6 @@ export {
 } from './format';
 export { formatActedAnswer, formatActivityValue } from './formatAnswers';
 export { formatUrgeLabel } from './formatUrgeLabel';
+export { getCachedText } from './getCachedText';
 export { i18n } from './i18n';
 export { applyLocale, getRegionalFormat } from './regionalFormat';

@@ -64,11 +64,12 @@ export function renderPdfHtml(
   const pages = sections.flatMap(({ subtitle, blocks }) =>
     paginateBlocks(blocks, pageHeight).map((html) => ({ subtitle, html })),
   );
+  const name = displayName || i18n.t('dataExport:document.blankName');
   const pageElements = pages.map(
     ({ subtitle, html }, index) => `<section class="page">
       <header>
         <b>${escapeHtml(title)}</b>
-        <b>${escapeHtml(displayName || i18n.t('dataExport:document.blankName'))}</b>
+        <b>${escapeHtml(name)}</b>
         <span>${escapeHtml(subtitle)}</span>
         <span>${i18n.t('dataExport:document.pageNumber', { number: index + 1, total: pages.length })}</span>
       </header>

@@ -1,11 +1,12 @@
 const NARROW_CHARACTERS = " fijlrtI.,:;'‘’!()-";
 const WIDE_CHARACTERS = 'mwMW@%';
+const MAX_CHARACTER_WIDTH = 1.25;
 
 /** Returns an upper bound, in ems, for regular Helvetica, Roboto and their fallback fonts. */
 function estimateCharacterWidth(character: string): number {
   if (NARROW_CHARACTERS.includes(character)) return 0.35;
   if (WIDE_CHARACTERS.includes(character)) return 1;
-  if (character >= '\u2000') return 1.25;
+  if (character >= '\u2000') return MAX_CHARACTER_WIDTH;
   const isLowercase = character >= 'a' && character <= 'z';
   return isLowercase || character < 'A' ? 0.58 : 0.8;
 }
@@ -21,6 +22,8 @@ function estimateTextWidth(text: string): number {
  * Joining the lines gives `paragraph` again.
  */
 export function wrapText(paragraph: string, maxWidth: number): string[] {
+  if (paragraph.length * MAX_CHARACTER_WIDTH <= maxWidth) return [paragraph];
+
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
