@@ -75,16 +75,23 @@ function expectSavedValuesToSurvive(simulation) {
   });
 }
 
-async function expectSavedTextToSurvive({ server, uid, savedLines, removedLines }) {
+async function listLiveLines({ server, uid }) {
   const rows = [
     ...(await server.listRows(uid, 'diaryEntries')),
     ...(await server.listRows(uid, 'journalEntries')),
   ];
-  const liveLines = rows.filter(isLiveRow).flatMap((row) => listLines(row.note ?? row.body));
+  return rows.filter(isLiveRow).flatMap((row) => listLines(row.note ?? row.body));
+}
+
+function expectSavedTextToSurvive(liveLines, { savedLines, removedLines }) {
   const lostLines = [...savedLines].filter(
     (line) => !removedLines.has(line) && !liveLines.includes(line),
   );
   expect(lostLines).toEqual([]);
+}
+
+function expectNoRepeatedLine(liveLines) {
+  expect(liveLines).toEqual([...new Set(liveLines)]);
 }
 
 async function runSchedule(seed) {
@@ -96,7 +103,9 @@ async function runSchedule(seed) {
     await simulation.syncUntilConverged();
     await expectReplicasToMatch(simulation);
     expectSavedValuesToSurvive(simulation);
-    await expectSavedTextToSurvive(simulation);
+    const liveLines = await listLiveLines(simulation);
+    expectSavedTextToSurvive(liveLines, simulation);
+    expectNoRepeatedLine(liveLines);
   } catch (error) {
     throw new Error(`schedule with seed=${seed} failed: ${error.stack}`, { cause: error });
   } finally {
