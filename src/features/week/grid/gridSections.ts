@@ -13,7 +13,7 @@ import {
   type TargetGroup,
   type TargetSeries,
 } from '@midpath/core';
-import { formatActivityValue, formatNumber, i18n } from '@/i18n';
+import { formatActivityValue, formatNumber, getCachedText, i18n } from '@/i18n';
 
 const USED_SKILL_SHADE = 2;
 const HELPFUL_SKILL_SHADE = 4;
@@ -43,10 +43,10 @@ function buildCells(values: DailyValues, buildCell: (value: number) => GridCell)
 }
 
 function buildMoodRow(moods: DailyValues): GridRow {
-  const moodLabels = i18n.t('moodLabels', { returnObjects: true });
+  const moodLabels = getCachedText('moodLabels', { returnObjects: true });
   return {
     key: 'mood',
-    label: i18n.t('mood'),
+    label: getCachedText('mood'),
     cells: buildCells(moods, (mood) => ({
       text: String(mood),
       description: `${mood}, ${moodLabels[mood]}`,
@@ -66,13 +66,17 @@ function buildTargetCell(series: TargetSeries, dayIndex: number): GridCell | nul
     isActed: acted === true,
   });
 
-  if (total !== null) return buildCell(`×${total}`, i18n.t('week:cell.actedTotal', { total }));
-  if (acted === true) return buildCell('•', i18n.t('week:cell.acted'));
+  if (total !== null)
+    return buildCell(`×${total}`, getCachedText('week:cell.actedTotal', { total }));
+  if (acted === true) return buildCell('•', getCachedText('week:cell.acted'));
   if (acted === false)
-    return buildCell(rating === null ? i18n.t('no') : '', i18n.t('week:cell.notActed'));
+    return buildCell(
+      rating === null ? getCachedText('no') : '',
+      getCachedText('week:cell.notActed'),
+    );
   if (rating === null) return null;
   return series.kind === 'behaviour'
-    ? buildCell('?', i18n.t('week:cell.unstated'))
+    ? buildCell('?', getCachedText('week:cell.unstated'))
     : buildCell('', null);
 }
 
@@ -90,7 +94,7 @@ function getSkillShade(rating: number): number {
 }
 
 function buildSkillRows(skills: SkillSeries[]): GridRow[] {
-  const ratingLabels = i18n.t('skillRatingLabels', { returnObjects: true });
+  const ratingLabels = getCachedText('skillRatingLabels', { returnObjects: true });
   return skills.map((skill) => ({
     key: getSkillKey(skill),
     label: skill.label,

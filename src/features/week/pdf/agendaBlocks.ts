@@ -1,5 +1,5 @@
 import { AGENDA_RANKS, type Agenda, type SessionTopic } from '@midpath/core';
-import { i18n } from '@/i18n';
+import { getCachedText } from '@/i18n';
 import type { PdfBlock } from '@/pdf/paginateBlocks';
 import { buildTextBlocks } from '@/pdf/textBlocks';
 import { describeAgendaLine, describeSuccesses, type AgendaText } from '../agenda/agendaText';
@@ -17,7 +17,7 @@ function buildSectionBlocks(title: string, lines: AgendaText[]): PdfBlock[] {
     ...buildTextBlocks('overline', title.toUpperCase()),
     ...(lineBlocks.length > 0
       ? lineBlocks
-      : buildTextBlocks('body', i18n.t('agenda:nothingListed'))),
+      : buildTextBlocks('body', getCachedText('agenda:nothingListed'))),
   ];
 }
 
@@ -25,15 +25,15 @@ export function buildAgendaBlocks(agenda: Agenda, topics: readonly SessionTopic[
   const successes = describeSuccesses(agenda.successes);
   const topicLines = topics.map(({ text }) => ({
     title: text,
-    details: i18n.t('topics:source.typed'),
+    details: getCachedText('topics:source.typed'),
   }));
   return [
     ...AGENDA_RANKS.flatMap((rank, rankIndex) =>
-      buildSectionBlocks(`${rankIndex + 1}. ${i18n.t(`agenda:ranks.${rank}`)}`, [
+      buildSectionBlocks(`${rankIndex + 1}. ${getCachedText(`agenda:ranks.${rank}`)}`, [
         ...agenda[rank].map((line) => describeAgendaLine(line, agenda.dayCount)),
         ...(rank === 'qualityOfLife' ? topicLines : []),
       ]),
     ),
-    ...(successes ? buildSectionBlocks(i18n.t('agenda:successes.title'), [successes]) : []),
+    ...(successes ? buildSectionBlocks(getCachedText('agenda:successes.title'), [successes]) : []),
   ];
 }

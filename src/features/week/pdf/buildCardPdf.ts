@@ -6,7 +6,7 @@ import {
   type DateRange,
   type SessionTopic,
 } from '@midpath/core';
-import { formatDate, i18n } from '@/i18n';
+import { formatDate, getCachedText } from '@/i18n';
 import type { PdfContent } from '@/pdf/renderPdfHtml';
 import type { PdfBlock } from '@/pdf/paginateBlocks';
 import { buildTextBlocks } from '@/pdf/textBlocks';
@@ -27,7 +27,7 @@ export interface CardPdfInput extends WeekSources {
 function buildNoteBlocks(notes: CardTable['notes']): PdfBlock[] {
   if (notes.length === 0) return [];
   return [
-    ...buildTextBlocks('title', i18n.t('week:notes')),
+    ...buildTextBlocks('title', getCachedText('week:notes')),
     ...notes.flatMap(({ date, text }) => [
       ...buildTextBlocks('label', formatDate(date, 'long')),
       ...buildTextBlocks('body', text),
@@ -40,7 +40,7 @@ function describeWeek({ dates, filledDayCount }: CardTable): string {
   const period = [...new Set([startDate, endDate])]
     .map((date) => formatDate(date, 'monthDayYear'))
     .join(' – ');
-  return `${period} · ${i18n.t('week:filledDays', { filledCount: filledDayCount, count: dates.length })}`;
+  return `${period} · ${getCachedText('week:filledDays', { filledCount: filledDayCount, count: dates.length })}`;
 }
 
 /** Each week starts a page with its agenda. Its grid, notes and worksheets follow. */
@@ -51,9 +51,9 @@ export function buildCardPdf(input: CardPdfInput): PdfContent {
     (dates) => {
       const { table, agenda } = buildWeekReport(dates, input);
       const blocks = [
-        ...buildTextBlocks('title', i18n.t('week:views.agenda')),
+        ...buildTextBlocks('title', getCachedText('week:views.agenda')),
         ...buildAgendaBlocks(agenda, dates.includes(range.endDate) ? topics : []),
-        ...buildTextBlocks('title', i18n.t('dataExport:document.gridTitle')),
+        ...buildTextBlocks('title', getCachedText('dataExport:document.gridTitle')),
         buildGridBlock(table),
         ...legendBlocks,
         ...buildNoteBlocks(includesNotes ? table.notes : []),
@@ -64,5 +64,5 @@ export function buildCardPdf(input: CardPdfInput): PdfContent {
       return { subtitle: describeWeek(table), blocks };
     },
   );
-  return { title: i18n.t('dataExport:document.title'), sections, css: GRID_CSS };
+  return { title: getCachedText('dataExport:document.title'), sections, css: GRID_CSS };
 }

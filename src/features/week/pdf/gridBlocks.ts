@@ -1,5 +1,5 @@
 import { escapeHtml, getWeekday, WEEK_DAY_COUNT, type CardTable } from '@midpath/core';
-import { formatDate, formatWeekday, i18n } from '@/i18n';
+import { formatDate, formatWeekday, getCachedText } from '@/i18n';
 import type { PdfBlock, PdfLine } from '@/pdf/paginateBlocks';
 import { CONTENT_WIDTH } from '@/pdf/paper';
 import { buildTextBlocks } from '@/pdf/textBlocks';
@@ -75,7 +75,7 @@ export function buildGridBlock(table: CardTable): PdfBlock {
     lines: buildGridSections(table).flatMap(({ name, rows }) => [
       ...(name === 'mood'
         ? []
-        : [buildSectionLine(i18n.t(`week:sections.${name}`), table.dates.length)]),
+        : [buildSectionLine(getCachedText(`week:sections.${name}`), table.dates.length)]),
       ...rows.map((row) => buildAnswerLine(row, name)),
     ]),
     keepsWithNext: true,
@@ -85,9 +85,9 @@ export function buildGridBlock(table: CardTable): PdfBlock {
 export function buildLegendBlocks(): PdfBlock[] {
   const describeScale = (labels: readonly string[]): string =>
     labels.map((label, rating) => `${rating}\u00A0${label.toLowerCase()}`).join(' · ');
-  const legend = i18n.t('dataExport:document.legend', {
-    moodScale: describeScale(i18n.t('moodLabels', { returnObjects: true })),
-    skillScale: describeScale(i18n.t('skillRatingLabels', { returnObjects: true })),
+  const legend = getCachedText('dataExport:document.legend', {
+    moodScale: describeScale(getCachedText('moodLabels', { returnObjects: true })),
+    skillScale: describeScale(getCachedText('skillRatingLabels', { returnObjects: true })),
   });
   return buildTextBlocks('caption', legend);
 }
