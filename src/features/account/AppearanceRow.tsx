@@ -14,7 +14,6 @@ export function AppearanceRow(): ReactElement {
     <>
       <ListRow
         icon="contrast-outline"
-        tone="neutral"
         title={t('appearance.title')}
         value={t(`appearance.${currentAppearance}`)}
         onPress={() => setIsChoosing(true)}

@@ -38,7 +38,6 @@ export function AffirmationsScreen({ route }: ScreenProps<'Affirmations'>): Reac
       <RowGroup>
         <ListRow
           icon="notifications-outline"
-          tone="accent"
           title={t('schedule.name')}
           subtitle={summary ?? (isLocked ? t('schedule.locked') : t('schedule.off'))}
           trailing={

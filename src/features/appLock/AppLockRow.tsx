@@ -24,7 +24,6 @@ export function AppLockRow(): ReactElement {
   return (
     <SwitchRow
       icon="lock-closed-outline"
-      tone="success"
       title={t('setting')}
       subtitle={change.error ? t('common:saveFailed') : t('settingHint')}
       isOn={isLockEnabled}

@@ -34,7 +34,6 @@ export function LockDelayRow({ currentDelayMs }: { currentDelayMs: number }): Re
     <>
       <ListRow
         icon="timer-outline"
-        tone="success"
         title={t('delay.title')}
         value={formatDelay(currentDelayMs)}
         onPress={() => setIsChoosing(true)}

@@ -27,7 +27,6 @@ export function AssessmentsRow(): ReactElement {
   return (
     <ListRow
       icon="clipboard-outline"
-      tone="accent"
       title={t('row.title')}
       subtitle={
         assignedCount > 0 ? t('row.assignedCount', { count: assignedCount }) : t('row.summary')

@@ -6,7 +6,7 @@ export const ASSESSMENT_APPEARANCE: Record<
   AssessmentId,
   { icon: IconName; tone: Tone; palette: ArtworkPalette }
 > = {
-  'phq-9': { icon: 'partly-sunny-outline', tone: 'accent', palette: 'sunrise' },
-  'gad-7': { icon: 'pulse-outline', tone: 'info', palette: 'sky' },
-  'pcl-5': { icon: 'umbrella-outline', tone: 'success', palette: 'meadow' },
+  'phq-9': { icon: 'partly-sunny-outline', tone: 'info', palette: 'sky' },
+  'gad-7': { icon: 'pulse-outline', tone: 'emotion', palette: 'dusk' },
+  'pcl-5': { icon: 'umbrella-outline', tone: 'emotion', palette: 'dusk' },
 };

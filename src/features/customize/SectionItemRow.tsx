@@ -28,7 +28,7 @@ export function SectionItemRow({ item, onToggle }: SectionItemRowProps): ReactEl
   const toggleButton = (
     <IconButton
       icon={row.active ? 'remove' : 'add'}
-      tone={row.active ? 'neutral' : 'success'}
+      tone={row.active ? 'neutral' : 'info'}
       label={row.active ? t('deactivate', { label }) : t('activate', { label })}
       onPress={() => onToggle(item)}
     />

@@ -126,7 +126,6 @@ export function HomeworkSheet({
         {isOverdue && (
           <ListRow
             icon="unlink-outline"
-            tone="emotion"
             title={t('actions.analyze')}
             subtitle={t('actions.analyzeSubtitle')}
             onPress={openMissingLinks}

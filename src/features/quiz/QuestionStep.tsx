@@ -21,10 +21,10 @@ function MarkedOption({ text, isChosen, isCorrect }: MarkedOptionProps): ReactEl
       aria-checked={isChosen}
       aria-label={isCorrect ? t('correctAnswer', { answer: text }) : text}
       label={text}
-      tone={isCorrect ? 'success' : 'accent'}
+      tone={isCorrect ? 'success' : 'neutral'}
       isSelected={isChosen || isCorrect}
       trailing={
-        isChosen && !isCorrect ? <Icon name="close-circle" tone="accent" size={22} /> : undefined
+        isChosen && !isCorrect ? <Icon name="close-circle" tone="secondary" size={22} /> : undefined
       }
     />
   );
@@ -76,7 +76,7 @@ export function QuestionStep({
         <>
           {isAnswered && (
             <Notice
-              tone={isCorrect ? 'success' : 'accent'}
+              tone={isCorrect ? 'success' : 'info'}
               icon={isCorrect ? 'checkmark-circle-outline' : 'bulb-outline'}
               title={verdict}
               message={explanation}

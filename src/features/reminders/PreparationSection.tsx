@@ -41,7 +41,6 @@ export function PreparationSection(): ReactElement {
       <RowGroup>
         <SwitchRow
           icon="create-outline"
-          tone="success"
           title={t('preparation.homework')}
           subtitle={t('preparation.homeworkHint')}
           isOn={homeworkReminderTime !== null}

@@ -83,7 +83,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
         {!editor.isNewRow && (
           <SwitchRow
             icon={enabled.value ? 'notifications-outline' : 'notifications-off-outline'}
-            tone={enabled.value ? 'success' : 'neutral'}
+            tone={enabled.value ? 'info' : 'neutral'}
             title={enabled.value ? t('editor.on') : t('editor.off')}
             isOn={enabled.value}
             onChange={enabled.onChange}

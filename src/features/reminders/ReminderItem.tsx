@@ -7,7 +7,7 @@ import { formatTime } from '@/i18n';
 import { useServices } from '@/services';
 import { spacing, useIsLargeText } from '@/theme';
 import { formatWeekdays } from './formatWeekdays';
-import { REMINDER_APPEARANCE } from './reminderAppearance';
+import { REMINDER_ICONS } from './reminderIcons';
 import { useRequestPermission } from './useRequestPermission';
 
 export function ReminderItem({ reminder }: { reminder: Reminder }): ReactElement {
@@ -17,7 +17,6 @@ export function ReminderItem({ reminder }: { reminder: Reminder }): ReactElement
   const saveEdits = useSaveEdits();
   const requestPermission = useRequestPermission();
   const isLargeText = useIsLargeText();
-  const { icon, tone } = REMINDER_APPEARANCE[reminder.type];
   const name = reminder.message || t(`types.${reminder.type}`);
   const time = formatTime(reminder.time, locale.uses24HourClock());
   const days = formatWeekdays(reminder.days);
@@ -36,7 +35,12 @@ export function ReminderItem({ reminder }: { reminder: Reminder }): ReactElement
         onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
       >
         <HStack gap="md">
-          {!isLargeText && <IconBadge name={icon} tone={tone} />}
+          {!isLargeText && (
+            <IconBadge
+              name={REMINDER_ICONS[reminder.type]}
+              tone={reminder.enabled ? 'info' : 'neutral'}
+            />
+          )}
           <VStack fill>
             <Text variant="subtitle" tone={reminder.enabled ? 'neutral' : 'secondary'}>
               {time}

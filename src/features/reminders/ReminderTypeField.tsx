@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, FieldLabel, HStack, VStack } from '@/components/ui';
 import { usePaidFeature } from '@/hooks';
-import { REMINDER_APPEARANCE } from './reminderAppearance';
+import { REMINDER_ICONS } from './reminderIcons';
 
 interface ReminderTypeFieldProps {
   value: ReminderType;
@@ -42,7 +42,7 @@ function TypeChip({
       role="radio"
       label={label}
       aria-label={isAvailable ? label : t('editor.lockedType', { label })}
-      icon={isAvailable ? REMINDER_APPEARANCE[type].icon : 'lock-closed-outline'}
+      icon={isAvailable ? REMINDER_ICONS[type] : 'lock-closed-outline'}
       isSelected={type === value}
       onPress={isAvailable ? selectType : () => runIfUnlocked(selectType)}
     />

@@ -34,7 +34,6 @@ export function RemindersRow(): ReactElement {
   return (
     <ListRow
       icon="notifications-outline"
-      tone="accent"
       title={t('name')}
       subtitle={useReminderStatus()}
       onPress={() => navigation.navigate('Reminders')}

@@ -9,7 +9,7 @@ import { useRows } from '@/store';
 import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { PermissionNotice } from './PermissionNotice';
 import { PreparationSection } from './PreparationSection';
-import { REMINDER_APPEARANCE } from './reminderAppearance';
+import { REMINDER_ICONS } from './reminderIcons';
 import { ReminderItem } from './ReminderItem';
 import { useAffirmationScheduleSummary } from './useAffirmationScheduleSummary';
 import { useEnabledReminderCount } from './useEnabledReminderCount';
@@ -59,7 +59,7 @@ export function RemindersScreen(): ReactElement {
       )}
       <RowGroup>
         <ListRow
-          {...REMINDER_APPEARANCE.affirmation}
+          icon={REMINDER_ICONS.affirmation}
           title={t('affirmations.title')}
           subtitle={affirmationSummary ?? t('affirmations.off')}
           onPress={() => navigation.navigate('Affirmations')}

@@ -36,7 +36,7 @@ export function SettingSwitches({
       <RowGroup>
         <SwitchRow
           icon="sync-outline"
-          tone={settings.live ? 'success' : 'neutral'}
+          tone={settings.live ? 'info' : 'neutral'}
           title={t('settings.live')}
           subtitle={describeSetting('live')}
           isOn={settings.live}

@@ -34,7 +34,6 @@ export function SharingRow(): ReactElement {
   return (
     <ListRow
       icon="people-outline"
-      tone="success"
       title={t('title')}
       subtitle={useSharingSummary()}
       onPress={() => navigation.navigate('Sharing')}

@@ -6,12 +6,12 @@ const GLOW_SIZE = 170;
 const GLOW_STYLE = { position: 'absolute', top: -95, right: -55, opacity: 0.75 } as const;
 
 const BENEFITS = [
-  { name: 'analytics', icon: 'stats-chart-outline', tone: 'info' },
-  { name: 'sharing', icon: 'people-outline', tone: 'success' },
-  { name: 'pdfExport', icon: 'document-text-outline', tone: 'accent' },
-  { name: 'customization', icon: 'options-outline', tone: 'info' },
-  { name: 'crisisItems', icon: 'help-buoy-outline', tone: 'success' },
-  { name: 'reminders', icon: 'notifications-outline', tone: 'accent' },
+  { name: 'analytics', icon: 'stats-chart-outline' },
+  { name: 'sharing', icon: 'people-outline' },
+  { name: 'pdfExport', icon: 'document-text-outline' },
+  { name: 'customization', icon: 'options-outline' },
+  { name: 'crisisItems', icon: 'help-buoy-outline' },
+  { name: 'reminders', icon: 'notifications-outline' },
 ] as const;
 
 export function BenefitsCard({ isSubscribed }: { isSubscribed: boolean }): ReactElement {
@@ -23,9 +23,9 @@ export function BenefitsCard({ isSubscribed }: { isSubscribed: boolean }): React
     >
       <Artwork size={GLOW_SIZE} style={GLOW_STYLE} />
       <VStack gap="sm">
-        {BENEFITS.map(({ name, icon, tone }) => (
+        {BENEFITS.map(({ name, icon }) => (
           <HStack key={name} gap="md">
-            <Icon name={icon} tone={tone} size={18} />
+            <Icon name={icon} tone="info" size={18} />
             <Text variant="label" font="regular">
               {t(`benefits.${name}`)}
             </Text>

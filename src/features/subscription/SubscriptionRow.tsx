@@ -11,7 +11,6 @@ export function SubscriptionRow(): ReactElement {
   return (
     <ListRow
       icon="sparkles-outline"
-      tone="accent"
       title={t('row')}
       value={planName}
       onPress={() => navigation.navigate('Subscription')}

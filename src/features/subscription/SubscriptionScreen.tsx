@@ -96,7 +96,6 @@ export function SubscriptionScreen(): ReactElement {
         )}
         <ListRow
           icon="refresh-outline"
-          tone="success"
           title={restoreRequest.isPending ? t('restoring') : t('restore')}
           subtitle={t('restoreHint')}
           disabled={restoreRequest.isPending}

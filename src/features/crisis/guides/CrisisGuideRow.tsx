@@ -6,11 +6,10 @@ import { GUIDE_APPEARANCE } from './guideAppearance';
 
 export function CrisisGuideRow({ guide }: { guide: BuiltInCrisisItem }): ReactElement {
   const navigation = useAppNavigation();
-  const { icon, tone } = GUIDE_APPEARANCE[guide.id];
   return (
     <ListRow
-      icon={icon}
-      tone={tone}
+      icon={GUIDE_APPEARANCE[guide.id].icon}
+      tone="success"
       title={guide.title}
       subtitle={
         guide.skillName === guide.title ? guide.summary : `${guide.skillName} · ${guide.summary}`

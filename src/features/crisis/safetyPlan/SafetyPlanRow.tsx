@@ -9,7 +9,6 @@ export function SafetyPlanRow({ hasPlan }: { hasPlan: boolean }): ReactElement {
   return (
     <ListRow
       icon="shield-checkmark-outline"
-      tone="accent"
       title={t('plan.title')}
       subtitle={hasPlan ? t('plan.summary') : t('plan.emptySummary')}
       onPress={() => navigation.navigate('SafetyPlan')}

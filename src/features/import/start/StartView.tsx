@@ -10,9 +10,9 @@ import { RecentImports } from './RecentImports';
 import { usePickFile, type ImportFile } from './usePickFile';
 
 const SOURCES = [
-  { name: 'daylio', icon: 'happy-outline', tone: 'info' },
-  { name: 'spreadsheet', icon: 'grid-outline', tone: 'success' },
-  { name: 'json', icon: 'archive-outline', tone: 'emotion' },
+  { name: 'daylio', icon: 'happy-outline' },
+  { name: 'spreadsheet', icon: 'grid-outline' },
+  { name: 'json', icon: 'archive-outline' },
 ] as const;
 
 export function StartView({
@@ -49,11 +49,10 @@ export function StartView({
         </VStack>
       )}
       <RowGroup>
-        {SOURCES.map(({ name, icon, tone }) => (
+        {SOURCES.map(({ name, icon }) => (
           <ListRow
             key={name}
             icon={icon}
-            tone={tone}
             title={t(`start.sources.${name}.title`)}
             subtitle={t(`start.sources.${name}.subtitle`)}
           />

@@ -12,7 +12,6 @@ export function FavoriteButton({ meditationId }: { meditationId: string }): Reac
   return favorite && isLiveRow(favorite) ? (
     <IconButton
       icon="heart"
-      tone="accent"
       label={t('player.removeFavorite')}
       onPress={() => saveEdits([buildDeleteEdit('meditationFavorites', favorite)])}
     />
