@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageScreen, StackScreen } from '@/components/layout';
 import { LoadState } from '@/components/states';
-import { Button, HStack, SegmentedBar, VStack } from '@/components/ui';
+import { Button, HStack, SegmentedBar, Text, TextButton, VStack } from '@/components/ui';
 import { useItemSection } from '@/features/cardItems';
 import { useRequestPermission } from '@/features/reminders';
 import { useHardwareBack, useRefresh, useRequest, useSaveEdits } from '@/hooks';
@@ -70,7 +70,14 @@ export function CardSetupScreen(): ReactElement {
   return (
     <StackScreen
       key={step}
-      overline={progressLabel}
+      overline={
+        <HStack justify="space-between" gap="md" style={{ zIndex: 1 }}>
+          <Text variant="overline" tone="secondary">
+            {progressLabel}
+          </Text>
+          <TextButton label={t('skip')} onPress={() => completeStep(SKIPPED_STEP_VALUES[step])} />
+        </HStack>
+      }
       title={t(`${step}.title`)}
       subtitle={t(`${step}.subtitle`)}
       backIcon={previousStep ? 'chevron-back' : null}
@@ -85,37 +92,25 @@ export function CardSetupScreen(): ReactElement {
         </VStack>
       }
       footer={
-        <VStack gap="xs">
-          {step === 'card' ? (
+        step === 'card' ? (
+          <>
             <Button
               label={t('card.useStandard')}
               onPress={() => completeStep({ cardChoice: 'standard' })}
             />
-          ) : (
             <Button
-              label={step === 'reminder' ? t('finish') : t('common:continue')}
-              isLoading={completion.isPending}
-              onPress={() => completeStep({})}
+              variant="card"
+              label={t('card.chooseOwn')}
+              onPress={() => completeStep({ cardChoice: 'own' })}
             />
-          )}
-          <HStack justify="space-evenly" wrap>
-            {step === 'card' && (
-              <Button
-                isCompact
-                variant="plain"
-                tone="info"
-                label={t('card.chooseOwn')}
-                onPress={() => completeStep({ cardChoice: 'own' })}
-              />
-            )}
-            <Button
-              isCompact
-              variant="plain"
-              label={t('skip')}
-              onPress={() => completeStep(SKIPPED_STEP_VALUES[step])}
-            />
-          </HStack>
-        </VStack>
+          </>
+        ) : (
+          <Button
+            label={step === 'reminder' ? t('finish') : t('common:continue')}
+            isLoading={completion.isPending}
+            onPress={() => completeStep({})}
+          />
+        )
       }
     >
       <SetupStepContent draft={draft} states={states} onChange={updateDraft} />

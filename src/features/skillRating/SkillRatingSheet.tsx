@@ -59,22 +59,6 @@ export function SkillRatingSheet({
       }
       title={skill.name}
       onClose={onClose}
-      footer={
-        <HStack
-          justify="space-between"
-          gap="lg"
-          style={{ paddingHorizontal: spacing.sm, paddingVertical: spacing.md }}
-        >
-          {!skill.archived && <TextButton label={t('about')} onPress={openSkill} />}
-          {rating !== null && (
-            <TextButton
-              tone="secondary"
-              label={t('common:clear')}
-              onPress={() => selectRating(null)}
-            />
-          )}
-        </HStack>
-      }
     >
       {isCardDeleted && <Notice isStatic isCompact message={t('restoresCard')} />}
       {RATING_GROUPS.map(({ name, ratings }) => (
@@ -84,7 +68,7 @@ export function SkillRatingSheet({
           aria-label={t(`groups.${name}`)}
           style={{ gap: spacing.xs + 2 }}
         >
-          <Text variant="overline" tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
+          <Text variant="overline" tone="secondary">
             {t(`groups.${name}`)}
           </Text>
           {ratings.map((value) => (
@@ -99,6 +83,16 @@ export function SkillRatingSheet({
           ))}
         </VStack>
       ))}
+      <HStack justify="space-between" gap="lg" style={{ paddingVertical: spacing.xs }}>
+        {!skill.archived && <TextButton label={t('about')} onPress={openSkill} />}
+        {rating !== null && (
+          <TextButton
+            tone="secondary"
+            label={t('common:clear')}
+            onPress={() => selectRating(null)}
+          />
+        )}
+      </HStack>
     </Sheet>
   );
 }

@@ -70,17 +70,17 @@ function UnmergedTextSheet({
         <>
           <SharedWithNotice scope="journal" date={date} />
           <Button label={t('keep')} onPress={moveToJournal} />
-          <Button
-            isCompact
-            variant="plain"
-            tone="danger"
-            label={t('discard')}
-            onPress={() => deleteRow('unmergedTexts', row, t('discarded'))}
-          />
         </>
       }
     >
       <Text selectable>{row.isHtml ? convertHtmlToText(row.text) : row.text}</Text>
+      <Button
+        isCompact
+        variant="plain"
+        tone="danger"
+        label={t('discard')}
+        onPress={() => deleteRow('unmergedTexts', row, t('discarded'))}
+      />
     </Sheet>
   );
 }

@@ -39,21 +39,7 @@ export function VoiceAssistantScreen(): ReactElement {
   const [isUnlinking, setIsUnlinking] = useState(false);
 
   return (
-    <StackScreen
-      title={t('title')}
-      subtitle={t('subtitle')}
-      onRefresh={pullLink}
-      footer={
-        isLinked && (
-          <Button
-            variant="tinted"
-            tone="danger"
-            label={t('unlink.action')}
-            onPress={() => setIsUnlinking(true)}
-          />
-        )
-      }
-    >
+    <StackScreen title={t('title')} subtitle={t('subtitle')} onRefresh={pullLink}>
       <Card>
         <HStack gap="md">
           <VStack fill gap="sm">
@@ -92,6 +78,14 @@ export function VoiceAssistantScreen(): ReactElement {
           </HStack>
         ))}
       </Card>
+      {isLinked && (
+        <Button
+          variant="tinted"
+          tone="danger"
+          label={t('unlink.action')}
+          onPress={() => setIsUnlinking(true)}
+        />
+      )}
       {isUnlinking && <UnlinkDialog onClose={() => setIsUnlinking(false)} />}
     </StackScreen>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components/ui';
 import { CrisisContacts } from '@/features/crisis';
 import { useAppNavigation } from '@/hooks';
-import { spacing } from '@/theme';
 
 export function CrisisHelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('assessments');
@@ -18,13 +17,11 @@ export function CrisisHelpSheet({ onClose }: { onClose: () => void }): ReactElem
     <Sheet
       title={t('helpSheet.title')}
       onClose={onClose}
-      footer={<Button label={t('helpSheet.close')} onPress={onClose} />}
+      footer={<Button label={t('helpSheet.openCrisis')} onPress={openCrisis} />}
     >
       <CrisisContacts />
-      <Text tone="secondary" style={{ paddingHorizontal: spacing.xs }}>
-        {t('helpSheet.message')}
-      </Text>
-      <Button variant="tinted" label={t('helpSheet.openCrisis')} onPress={openCrisis} />
+      <Text tone="secondary">{t('helpSheet.message')}</Text>
+      <Button variant="tinted" label={t('helpSheet.close')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -42,20 +42,10 @@ export function Introduction({
   return (
     <StackScreen
       footer={
-        <VStack gap="xs">
-          <Button
-            label={draft ? t('intro.resume') : t('intro.start')}
-            onPress={draft ? onResume : onStart}
-          />
-          {draft && (
-            <Button
-              isCompact
-              variant="plain"
-              label={t('intro.restart')}
-              onPress={() => setIsConfirmingRestart(true)}
-            />
-          )}
-        </VStack>
+        <Button
+          label={draft ? t('intro.resume') : t('intro.start')}
+          onPress={draft ? onResume : onStart}
+        />
       }
     >
       <EmptyState
@@ -68,6 +58,7 @@ export function Introduction({
         <Notice
           icon="bookmark-outline"
           message={t('intro.startedOn', { date: formatDateWithContext(draft.startDate, today) })}
+          actions={[{ label: t('intro.restart'), onPress: () => setIsConfirmingRestart(true) }]}
         />
       )}
       {expiredStartDate !== null && (

@@ -22,14 +22,7 @@ export function ProgressView({
 
   return (
     <StackScreen
-      footer={
-        hasFailed && (
-          <>
-            <Button label={t('common:retry')} onPress={() => job.resumeWork()} />
-            {phase === 'importing' && <UndoImportButton record={record} />}
-          </>
-        )
-      }
+      footer={hasFailed && <Button label={t('common:retry')} onPress={() => job.resumeWork()} />}
     >
       <VStack fill justify="center" gap="md">
         <EmptyState
@@ -45,6 +38,7 @@ export function ProgressView({
           <ProportionBar label={title} proportion={proportion} />
         </Card>
         {hasFailed && <Notice tone="danger" message={t('storageFailed')} />}
+        {hasFailed && phase === 'importing' && <UndoImportButton record={record} />}
       </VStack>
     </StackScreen>
   );
