@@ -9,7 +9,11 @@ import {
 } from './schemas';
 
 export const journalFormSchema = journalEntrySchema.pick(['date', 'mood']).shape({
-  title: string().trim().max(MAX_JOURNAL_TITLE_LENGTH).defined(),
+  title: string()
+    .trim()
+    .transform((title: string) => title.replace(/[\r\n]+/g, ' '))
+    .max(MAX_JOURNAL_TITLE_LENGTH)
+    .defined(),
   body: string()
     .max(MAX_JOURNAL_BODY_LENGTH)
     .defined()

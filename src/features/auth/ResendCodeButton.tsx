@@ -1,9 +1,10 @@
 import { SIGN_IN_RESEND_INTERVAL_MS } from '@midpath/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 import { useClockValue, useRequest, useToast } from '@/hooks';
 import { useServices } from '@/services';
+import { spacing } from '@/theme';
 import { getSignInErrorMessage, isConnectionError } from './getSignInErrorMessage';
 
 const SECOND_MS = 1000;
@@ -37,18 +38,20 @@ export function ResendCodeButton({ email, onRequested }: ResendCodeButtonProps):
     }
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="label" tone="secondary" align="center" style={{ padding: spacing.md }}>
+        {t('code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <>
       <Button
         isCompact
         variant="plain"
         tone="info"
-        label={
-          remainingSeconds > 0
-            ? t('code.resendIn', { seconds: remainingSeconds })
-            : t('code.resend')
-        }
-        disabled={remainingSeconds > 0}
+        label={t('code.resend')}
         isLoading={resend.isPending}
         onPress={() => resend.run()}
       />

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { MessageScreen } from '@/components/layout';
 import { Artwork, BrandMark, Button, SerifText, Text, TextButton, VStack } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 const MIN_ARTWORK_SIZE = 140;
 const TEXT_AND_BUTTONS_HEIGHT = 450;
@@ -13,10 +13,12 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
   const { width, height } = useWindowDimensions();
-  const artworkSize = Math.min(
-    width - 2 * spacing.lg,
-    Math.max(MIN_ARTWORK_SIZE, height - TEXT_AND_BUTTONS_HEIGHT),
-  );
+  const artworkSize = useIsLargeText()
+    ? MIN_ARTWORK_SIZE
+    : Math.min(
+        width - 2 * spacing.lg,
+        Math.max(MIN_ARTWORK_SIZE, height - TEXT_AND_BUTTONS_HEIGHT),
+      );
 
   return (
     <MessageScreen

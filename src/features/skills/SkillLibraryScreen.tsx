@@ -8,7 +8,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/layout';
 import { CrisisFirstRow, UpdateNotice } from '@/components/states';
-import { Button, EmptyState, ListRow, RowGroup, SearchField } from '@/components/ui';
+import { Button, EmptyState, Icon, ListRow, RowGroup, SearchField } from '@/components/ui';
 import {
   useAppNavigation,
   usePaidFeature,
@@ -43,7 +43,10 @@ function CreateSkillRow({ module }: { module: SkillModule | undefined }): ReactE
   return (
     <RowGroup>
       <ListRow
-        icon={isUnlocked ? 'create-outline' : 'lock-closed-outline'}
+        icon="create-outline"
+        trailing={
+          isUnlocked ? undefined : <Icon name="lock-closed-outline" tone="secondary" size={18} />
+        }
         tone="success"
         title={t('create')}
         subtitle={t('createHint')}

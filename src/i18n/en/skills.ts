@@ -50,9 +50,10 @@ export const skills = {
     meditation: 'Meditation · {{minuteCount}} min',
   },
   record: {
-    overline_one: '{{moduleName}} · Helped on {{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0day',
+    overline_one:
+      '{{moduleName}} · Helped\u00A0on\u00A0{{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0day',
     overline_other:
-      '{{moduleName}} · Helped on {{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0days',
+      '{{moduleName}} · Helped\u00A0on\u00A0{{helpedDayCount}}\u00A0of\u00A0{{count}}\u00A0days',
     title: 'Your last {{dayCount}} days',
     summary_one: 'Used on {{count}} day, helped on {{helpedDayCount}}',
     summary_other: 'Used on {{count}} days, helped on {{helpedDayCount}}',

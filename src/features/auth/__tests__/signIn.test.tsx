@@ -86,9 +86,16 @@ it.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
+it('shows a countdown instead of the resend button for the first minute', async () => {
+  await submitEmail('name@example.test');
+
+  expect(await screen.findByText(/^Send a new code in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Send a new code/ })).not.toBeOnTheScreen();
+});
+
 it('offers a new code after a minute', async () => {
   const { server, services } = await submitEmail('name@example.test');
-  expect(await screen.findByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
+  await screen.findByText(/^Send a new code in/);
 
   services.clock.offsetMs = 60_000;
   await pressControl('Send a new code');

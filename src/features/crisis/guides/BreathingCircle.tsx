@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Artwork, Text, VStack } from '@/components/ui';
-import { radii, sizes, useTheme } from '@/theme';
+import { lightColors, radii, sizes, useTheme } from '@/theme';
 import { useStepArtworkSize } from './StepContent';
 
 const EXHALED_SCALE = 0.58;
@@ -47,8 +47,10 @@ export function BreathingCircle({
       <Animated.View style={scaleStyle}>
         <Artwork size={size} palette="sky" />
       </Animated.View>
-      <VStack style={[styles.circle, styles.countdown, { backgroundColor: colors.card }]}>
-        <Text variant="figure">{phase.remainingSec}</Text>
+      <VStack style={[styles.circle, styles.countdown]}>
+        <Text variant="figure" color={lightColors.text}>
+          {phase.remainingSec}
+        </Text>
       </VStack>
     </VStack>
   );
@@ -57,5 +59,11 @@ export function BreathingCircle({
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   ring: { borderWidth: 1 },
-  countdown: { position: 'absolute', width: COUNTDOWN_SIZE, height: COUNTDOWN_SIZE },
+  // Light in both themes: a dark disc on the artwork looks like an eye.
+  countdown: {
+    position: 'absolute',
+    width: COUNTDOWN_SIZE,
+    height: COUNTDOWN_SIZE,
+    backgroundColor: lightColors.card,
+  },
 });

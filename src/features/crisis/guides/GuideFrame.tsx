@@ -52,7 +52,7 @@ export function GuideFrame({ guide, onOpenContacts, ...props }: GuideFrameProps)
             icon="call"
             tone="danger"
             label={t('line.directoryTitle')}
-            style={{ backgroundColor: colors.card }}
+            style={{ borderWidth: 1, borderColor: colors.cardBorder, backgroundColor: colors.card }}
             onPress={openContacts}
           />
         }

@@ -26,6 +26,15 @@ describe('saving', () => {
     ]);
   });
 
+  it('saves a pasted title with line breaks as one line', async () => {
+    const app = await openNewEntry();
+    await typeText('Title', 'A walk\r\nby the river\n');
+
+    await pressControl('Save');
+
+    await waitForServerRows(app, 'journalEntries', [{ title: 'A walk by the river' }]);
+  });
+
   it('refuses a blank entry', async () => {
     await openNewEntry();
 

@@ -11,7 +11,9 @@ export function TitleField({ control }: { control: Control<JournalFormValues> })
   return (
     <VStack gap="sm" style={styles.container}>
       <FormTextField
+        multiline
         isLabelHidden
+        submitBehavior="blurAndSubmit"
         control={control}
         name="title"
         label={t('editor.title')}
@@ -31,8 +33,9 @@ const useStyles = createStyleHook((theme) => ({
     ...getTextStyle(theme, 'subtitle'),
     lineHeight: undefined,
     minHeight: sizes.touchTarget,
+    maxHeight: 2 * sizes.button,
     paddingHorizontal: 0,
-    paddingVertical: 0,
+    paddingVertical: spacing.sm,
     borderWidth: 0,
     borderRadius: 0,
     backgroundColor: 'transparent',
