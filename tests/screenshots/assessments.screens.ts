@@ -50,7 +50,7 @@ test('a first PCL-5, resumed', async ({ app, page }) => {
   await app.pressControl(/^Stress after trauma/);
   await app.captureScreen('assessment-resume');
 
-  await app.pressControl('Carry on');
+  await app.pressControl('Resume');
   for (let questionNumber = 9; questionNumber <= 20; questionNumber += 1) {
     await app.pressControl('Moderately', 'radio');
     await app.pressControl(/^(Next|See my result)$/);

@@ -1,6 +1,6 @@
 export const account = {
   you: {
-    overline: 'Your account',
+    overline: 'Sharing and settings',
     greeting: 'Hello, {{name}}',
     title: 'Your space',
     settings: 'Settings',
@@ -44,7 +44,7 @@ export const account = {
     subtitle: 'This can’t be undone.',
     providers: {
       title: 'Sharing stops at once',
-      subtitle: 'Providers and voice assistants lose access straight away.',
+      subtitle: 'Providers and voice assistants lose access right away.',
     },
     entries: {
       title: 'Everything is erased',

@@ -18,7 +18,7 @@ export const assessments = {
   notDiagnosis: 'This is a screening questionnaire, not a diagnosis.',
   intro: {
     start: 'Start',
-    resume: 'Carry on',
+    resume: 'Resume',
     restart: 'Start again',
     restartTitle: 'Start again?',
     restartMessage: 'This clears the answers that you’ve given so far.',

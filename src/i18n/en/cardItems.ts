@@ -3,7 +3,7 @@ export const cardItems = {
   standardCard: {
     name: 'Standard card',
     title: 'The standard card',
-    alwaysFree: 'always free',
+    alwaysFree: 'always\u00A0free',
     selectAll: 'Select all',
     add: 'Add the standard card',
     missingCount_one: 'Free · 1 item isn’t on your card',
@@ -36,7 +36,7 @@ export const cardItems = {
     safetyRelated: 'Safety-related',
     safetyRelatedHint: 'Offers crisis help after a high rating. It alerts nobody.',
     therapyInterfering: 'Gets in the way of therapy',
-    therapyInterferingHint: 'Comes straight after safety on your session agenda.',
+    therapyInterferingHint: 'Comes right after safety on your session agenda.',
   },
   activity: {
     newTitle: 'New activity',

@@ -60,7 +60,7 @@ export const crisis = {
     hoursPlaceholder: 'Weekdays until 9 pm',
   },
   suicideCheck: {
-    caution: 'This skill isn’t for weighing up whether to stay alive.',
+    caution: 'This skill isn’t for weighing whether to stay alive.',
     question: 'First, is suicide on your mind?',
     yes: 'Yes, or I’m not sure',
     no: 'No, it’s another urge',

@@ -2,7 +2,7 @@ export const homework = {
   title: 'Homework',
   add: 'Add',
   addLabel: 'Add homework',
-  emptySubtitle: 'A worksheet, a lesson or a line of your own',
+  emptySubtitle: 'A worksheet, a lesson or your own',
   set: 'Set as homework',
   alreadySet: 'Homework · {{due}}',
   next: 'Homework: {{title}}, {{due}}',

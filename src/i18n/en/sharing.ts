@@ -161,7 +161,7 @@ export const sharing = {
     grant: {
       title: 'Stop sharing?',
       message:
-        '{{name}} will lose access straight away. Anything they’ve already saved or printed stays with them.',
+        '{{name}} will lose access right away. Anything they’ve already saved or printed stays with them.',
       confirm: 'Yes, stop sharing',
       keep: 'Keep sharing',
     },
@@ -249,7 +249,7 @@ export const sharing = {
       analytics: 'Share your analytics?',
     },
     timings: {
-      now: '{{name}} will be able to see this straight away.',
+      now: '{{name}} will be able to see this right away.',
       onAccept: '{{name}} will be able to see this after accepting your invite.',
       onSend: '{{name}} will get this the next time you send.',
     },

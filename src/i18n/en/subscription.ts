@@ -54,7 +54,7 @@ export const subscription = {
     label: 'Plans',
     saving: 'Save {{percent}}%',
     month: 'Billed every month',
-    sixMonth: 'Works out at {{monthlyPrice}} a month',
+    sixMonth: 'That’s {{monthlyPrice}} a month',
   },
   renewalTerms: {
     month: 'Renews at {{price}} every month until you cancel in your app store.',

@@ -27,7 +27,7 @@ export const voice = {
   unlink: {
     action: 'Unlink',
     title: 'Unlink your assistants?',
-    message: 'They’ll stop adding to your card straight away. Your earlier check-ins stay.',
+    message: 'They’ll stop adding to your card right away. Your earlier check-ins stay.',
     confirm: 'Unlink now',
     failed: 'Still linked',
   },

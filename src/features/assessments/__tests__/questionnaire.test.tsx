@@ -46,7 +46,7 @@ it('resumes at the first unanswered question after a killed app', async () => {
   await restartApp(services);
   await navigateTo('Assessments');
   await pressControl(/GAD-7 · 2 of 7 answered/);
-  await pressControl('Carry on');
+  await pressControl('Resume');
 
   expect(screen.getByText('GAD-7 · question 3 of 7')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ describe('a draft', () => {
 
     await pressControl('Start again');
     await pressControl('Cancel');
-    await pressControl('Carry on');
+    await pressControl('Resume');
 
     expect(screen.getByText('PHQ-9 · question 2 of 9')).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('a draft', () => {
   it('can be resumed after three days', async () => {
     await reopenDraft(3);
 
-    expect(screen.getByRole('button', { name: 'Carry on' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 
   it('starts again after four days', async () => {

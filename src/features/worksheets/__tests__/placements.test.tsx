@@ -21,7 +21,7 @@ describe('pinning to Crisis', () => {
     await pressControl(/^Pros and Cons, To drink/);
 
     expect(screen.getByText('My head goes quiet.')).toBeOnTheScreen();
-    expect(screen.getByText(/^This isn’t for weighing up whether to stay alive/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This isn’t for weighing whether to stay alive/)).toBeOnTheScreen();
   });
 
   it.each([
