@@ -4,6 +4,13 @@ import { findChromium } from './dev/servers/prerequisites';
 
 const { host, ports } = getLocalAddress();
 
+/** Returns a zone in which it is now 14:00 to 14:59. Today looks different just after midnight. */
+function getAfternoonTimeZone(): string {
+  // The sign of an Etc zone is the opposite of its UTC offset's.
+  const hoursBehindUtc = new Date().getUTCHours() - 14;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 30_000 },
@@ -31,7 +38,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'tests/screenshots',
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: 2, timezoneId: getAfternoonTimeZone() },
     },
   ],
 });

@@ -19,6 +19,9 @@ test('a subscriber’s progress', async ({ app, page }) => {
   await expect(page.getByText(/^mood lately/)).toBeVisible();
   await app.captureScreen('analytics-progress');
   await app.captureScreen('analytics-progress-whole', { height: 3900 });
+  await app.pressControl('Change date');
+  await app.captureScreen('analytics-start-date');
+  await app.pressControl('Close');
 
   await app.pressControl('Year', 'radio');
   await app.captureScreen('analytics-year', { height: 2000 });

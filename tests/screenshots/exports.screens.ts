@@ -13,8 +13,8 @@ async function capturePdf(app, name, range, includedParts) {
   await app.pressControl('Back');
 }
 
-test('the export screens', async ({ app }) => {
-  const { today } = await app.signIn({ historyDayCount: 8, subscription: 'active' });
+test('the data export', async ({ app }) => {
+  await app.signIn({ historyDayCount: 8 });
   await app.navigateTo('ExportData');
   await expect(app.getControl('Export JSON')).toBeEnabled();
   await app.captureScreen('export-data');
@@ -22,9 +22,10 @@ test('the export screens', async ({ app }) => {
   await app.setOnline(false);
   await app.pressControl('Export JSON');
   await app.captureScreen('export-stale');
-  await app.pressControl('Cancel');
-  await app.setOnline(true);
+});
 
+test('the PDF export', async ({ app }) => {
+  const { today } = await app.signIn({ historyDayCount: 8, subscription: 'active' });
   await app.navigateTo('ExportPdf');
   await app.captureScreen('export-pdf');
   await app.pressControl('Back');

@@ -29,4 +29,6 @@ test('homework on Today and Practice', async ({ app }) => {
   await app.pressControl('Close');
   await app.pressControl('Add homework');
   await app.captureScreen('homework-new');
+  await app.pressControl(/^Due by/);
+  await app.captureScreen('homework-due-date');
 });

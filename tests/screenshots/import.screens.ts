@@ -53,6 +53,9 @@ test('importing from Daylio, and searching', async ({ app }) => {
   await app.page.getByRole('searchbox').fill('walk');
   await expect(app.page.getByText(/\d+ matches/)).toBeVisible();
   await app.captureScreen('search-results');
+  await app.page.getByRole('searchbox').fill('lighthouse');
+  await expect(app.page.getByText(/\d+ matches/)).toBeHidden();
+  await app.captureScreen('search-no-match');
 
   await app.navigateTo('Card', { date: addDays(today, -20) });
   await app.captureScreen('import-card', { height: 2400 });

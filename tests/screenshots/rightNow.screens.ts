@@ -17,6 +17,7 @@ test('Right now', async ({ app }) => {
   await app.captureScreen('right-now-moderate');
 
   await app.pressControl('An urge');
+  await app.captureScreen('right-now-urges');
   await app.pressControl('Self-harm', 'radio');
   await app.captureScreen('right-now-crisis');
   await app.pressControl('Strength 3 of 5', 'radio');

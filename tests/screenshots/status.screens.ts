@@ -28,6 +28,8 @@ test('a refused write', async ({ app, page }) => {
   await app.pressControl('Mood 3, Okay', 'radio');
   await expect(page.getByText('1 change hasn’t synced')).toBeVisible();
   await app.captureScreen('status-refused');
+  await app.pressControl('Discard');
+  await app.captureScreen('status-refused-discard');
 });
 
 test('a card dated in the future', async ({ app, page }) => {
@@ -47,6 +49,32 @@ test('unreadable storage', async ({ app, page }) => {
   await page.goto('/');
   await expect(page.getByText('We couldn’t open your entries')).toBeVisible();
   await app.captureScreen('status-read-failed');
+});
+
+test('a damaged month of cards', async ({ app, page }) => {
+  const { uid, today } = await app.signIn();
+  const pastDate = addDays(today, -150);
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '2:corrupt'),
+    `midpath/accounts/${uid}/rows/diaryEntries/${pastDate.slice(0, 7)}`,
+  );
+  await page.goto('/');
+  await expect(app.getControl('Right now')).toBeVisible();
+  await app.navigateTo('Card', { date: pastDate });
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await app.pressControl('Back');
+  await expect(app.getControl('Repair')).toBeVisible();
+  await app.captureScreen('status-damaged');
+  await app.pressControl('Repair');
+  await app.captureScreen('status-repair');
+});
+
+test('a backup that is waiting', async ({ app }) => {
+  await app.signIn();
+  await app.setOnline(false);
+  await app.pressControl('Mood 3, Okay', 'radio');
+  await app.pressControl('You', 'tab');
+  await app.captureScreen('you-backup-waiting');
 });
 
 test('a crash', async ({ app, page }) => {

@@ -4,6 +4,7 @@ import { THERAPY_DAY_ACCOUNT } from '@tests/support/therapyWeek';
 
 test('a week', async ({ app, page }) => {
   await app.signIn(THERAPY_DAY_ACCOUNT);
+  await app.captureScreen('today-therapy-day');
   await app.navigateTo('WeekGrid');
   await expect(page.getByText('Chain ready')).toBeVisible();
   await app.captureScreen('week-agenda');
