@@ -15,7 +15,7 @@ export const reminders = {
   },
   days: { everyDay: 'Every day', weekdays: 'Weekdays', weekends: 'Weekends' },
   status: {
-    none: 'None on',
+    none: 'Off',
     notAllowed: 'Not allowed on this phone',
     affirmationsOnly: 'Affirmations only',
     single: '{{days}} at {{time}}',

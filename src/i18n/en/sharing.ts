@@ -85,7 +85,7 @@ export const sharing = {
     nameLabel: 'Your name',
     nameHint: 'So they know who you are in their portal.',
     scopesHeading: 'From today on, they will see',
-    existing: 'Also shares from today: {{counts}}.',
+    existing: 'Sharing will include {{counts}} from today.',
     start: 'Start sharing',
     invite: 'Create invite',
     openSettings: 'Open their settings',

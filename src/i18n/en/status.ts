@@ -18,7 +18,7 @@ export const status = {
     title_other: '{{count}} items didn’t fit on your card',
     message:
       'Another phone had used your free items, so we left out: {{labels}}. Any answers you gave are kept.',
-    dismiss: 'OK',
+    dismiss: 'Got it',
   },
   backup: {
     draftsTitle: 'What you’ve saved is backed up.',

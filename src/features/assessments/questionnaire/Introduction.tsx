@@ -67,13 +67,13 @@ export function Introduction({
           message={t('intro.expired', { date: formatDateWithContext(expiredStartDate, today) })}
         />
       )}
-      <AssessmentSharingNotice assessmentId={assessment.id} />
       {assignment && (
         <Notice
           icon="person-outline"
           message={t('assignedBy', { name: assignment.providerName })}
         />
       )}
+      <AssessmentSharingNotice assessmentId={assessment.id} />
       <Card>
         <VStack gap="xs">
           <Text variant="overline" tone="secondary">

@@ -79,7 +79,9 @@ it('says that sharing includes the card that was already started today', async (
 
   await navigateTo('ConfirmProvider', { provider: SAMPLE_THERAPIST, code: 'ABCDE12345' });
 
-  expect(await screen.findByText('Also shares from today: 1 existing card.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Sharing will include 1 existing card from today.'),
+  ).toBeOnTheScreen();
 });
 
 it('leads to the settings of a provider who is already added', async () => {

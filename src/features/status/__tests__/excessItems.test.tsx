@@ -27,7 +27,7 @@ it('names the item that exceeds the allowance, also after a restart', async () =
 });
 
 it('removes the notice when it is dismissed', async () => {
-  await pressControl('OK');
+  await pressControl('Got it');
 
   expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
 });
