@@ -1,6 +1,6 @@
 import { string, type InferType } from 'yup';
 import { buildUpsertEdit, pickChangedFields, type RowEdit } from '../rows/edits';
-import { convertHtmlToText } from './html';
+import { convertHtmlToText, convertTextToHtml } from './html';
 import {
   journalEntrySchema,
   MAX_JOURNAL_BODY_LENGTH,
@@ -65,14 +65,17 @@ export function getEntryCategory({
 const PREVIEW_LENGTH = 240;
 /** Enough HTML for a preview. The rest of a long body is never converted. */
 const PREVIEW_HTML_LENGTH = 2_000;
+/** A worksheet's headings, and its ratings, which mean nothing without them. */
+const HEADING_OR_RATING_PATTERN = /<h3>[^<]*<\/h3>|<div>\d\/\d<\/div>/g;
 
-/** Returns the first lines of an entry. Those of a worksheet or chain are its answers, without headings. */
+/** Returns the first lines of an entry. Those of a worksheet or chain are its answers, except one that repeats its title. */
 export function getEntryPreview(entry: JournalEntry): string {
   const html = entry.body.slice(0, PREVIEW_HTML_LENGTH);
-  const isFreeText = getEntryCategory(entry) === 'entry';
-  return convertHtmlToText(isFreeText ? html : html.replace(/<h3>[^<]*<\/h3>/g, ''))
-    .slice(0, PREVIEW_LENGTH)
-    .replace(/\n\s+/g, '\n');
+  const previewHtml =
+    getEntryCategory(entry) === 'entry'
+      ? html
+      : html.replace(HEADING_OR_RATING_PATTERN, '').replace(convertTextToHtml(entry.title), '');
+  return convertHtmlToText(previewHtml).slice(0, PREVIEW_LENGTH).replace(/\n\s+/g, '\n');
 }
 
 const MAX_SUMMARY_LENGTH = 60;

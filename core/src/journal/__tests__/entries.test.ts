@@ -1,4 +1,4 @@
-import { journalFormSchema, sortJournalEntries } from '../entries';
+import { getEntryPreview, journalFormSchema, sortJournalEntries } from '../entries';
 
 const VALUES = { date: '2030-01-01', title: '', body: '', mood: null };
 
@@ -27,4 +27,13 @@ it('sorts by date, then by creation time, latest first', () => {
     'morning',
     'backdated',
   ]);
+});
+
+it.each([
+  ['a rating', '<h3>Strength</h3><div>4/5</div>'],
+  ['an answer that repeats the title', '<h3>What I did</h3><div>Spending</div>'],
+])('leaves %s out of a worksheet’s preview', (_name, answerHtml) => {
+  const body = `${answerHtml}<h3>What set it off</h3><div>A bill</div>`;
+
+  expect(getEntryPreview({ worksheetId: 'any', title: 'Spending', body })).toBe('A bill');
 });
