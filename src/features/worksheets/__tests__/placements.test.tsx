@@ -67,8 +67,6 @@ describe('a skill’s page', () => {
   async function openSkillWithResult(daysAgo) {
     await launchApp({
       account: {
-        historyDayCount: daysAgo,
-        cardItems: { targets: [], skills: [], activities: [] },
         buildExtraRows: (context) => [
           buildWorksheetRow(context, 'dear-man', { date: addDays(context.today, -daysAgo) }),
         ],
@@ -85,7 +83,7 @@ describe('a skill’s page', () => {
     expect(await screen.findByRole('heading', { name: 'Your script' })).toBeOnTheScreen();
   });
 
-  it('lists an older result on request', async () => {
+  it('lists a result from months before sign-up on request', async () => {
     await openSkillWithResult(100);
 
     await pressControl('Find earlier worksheets');
