@@ -4,7 +4,8 @@ import { StackScreen } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
 import { RowGroup, SectionHeader } from '@/components/ui';
 import { useRefresh } from '@/hooks';
-import { ASSESSMENTS, getAssessment } from '@content/assessmentCatalogue';
+import { ASSESSMENTS } from '@content/assessmentCatalogue';
+import { AssignmentList } from './AssignmentList';
 import { QuestionnaireRow } from './questionnaire/QuestionnaireRow';
 import { ResultList } from './result/ResultList';
 import { useAssessmentHistory } from './useAssessmentHistory';
@@ -23,20 +24,7 @@ export function AssessmentsScreen(): ReactElement {
     <StackScreen title={t('title')} subtitle={t('subtitle')} onRefresh={pullRows}>
       <LoadState load={load} skeletonHeights={[210, 140]} showsPartialContent>
         <UpdateNotice collections={COLLECTIONS} />
-        {openAssignments.length > 0 && (
-          <>
-            <SectionHeader title={t('assigned')} />
-            <RowGroup>
-              {openAssignments.map((assignment) => (
-                <QuestionnaireRow
-                  key={assignment.id}
-                  assessment={getAssessment(assignment.assessmentId)}
-                  assignment={assignment}
-                />
-              ))}
-            </RowGroup>
-          </>
-        )}
+        <AssignmentList assignments={openAssignments} />
         {unassignedAssessments.length > 0 && (
           <>
             <SectionHeader title={t('available')} />

@@ -17,3 +17,4 @@ export const assessmentScreens: ScreenDefinitions<AssessmentRoutes> = {
 };
 
 export { AssessmentsRow } from './AssessmentsRow';
+export { AssignmentSection } from './AssignmentList';

@@ -13,7 +13,7 @@ import {
   VStack,
 } from '@/components/ui';
 import { AffirmationCard } from '@/features/affirmations';
-import { AssessmentsRow } from '@/features/assessments';
+import { AssessmentsRow, AssignmentSection } from '@/features/assessments';
 import { HomeworkSection } from '@/features/homework';
 import { MeditationsRow } from '@/features/meditations';
 import { QuizRow } from '@/features/quiz';
@@ -35,6 +35,7 @@ export function PracticeScreen(): ReactElement {
   return (
     <TabScreen overline={t('overline')} title={t('title')} onRefresh={() => account.syncNow()}>
       <RightNowCard />
+      <AssignmentSection />
       <HomeworkSection />
       <SectionHeader title={t('library')} />
       {isNewUser && (

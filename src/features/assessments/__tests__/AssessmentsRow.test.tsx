@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { SAMPLE_THERAPIST } from '@dev/sharing/sampleProviders';
 import { buildSampleGrantRow } from '@dev/sharing/sampleRows';
-import { launchApp, openTab, restartApp } from '@tests/support/launchApp';
+import {
+  getCurrentRoute,
+  launchApp,
+  openTab,
+  pressControl,
+  restartApp,
+} from '@tests/support/launchApp';
 
 const OLD_REQUEST_AGE_DAYS = 400;
 
@@ -42,4 +48,16 @@ it('counts a recent request without reading old responses', async () => {
   expect(services.plainStorage.beforeRead).not.toHaveBeenCalledWith(
     expect.stringContaining(`assessmentResponses/${oldMonth}`),
   );
+});
+
+it('opens a request from Practice', async () => {
+  await launchApp({ account: { buildExtraRows } });
+  await openTab('Practice');
+
+  await pressControl(/Asked for by Sample Therapist/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Questionnaire',
+    params: { assignmentId: 'new' },
+  });
 });
