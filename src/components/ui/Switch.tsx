@@ -23,7 +23,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   }));
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, thumbPosition]} />
+      <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbPosition]} />
     </View>
   );
 }
@@ -66,7 +66,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.separator,
   },
-  activeTrack: { backgroundColor: colors.success.fill },
+  activeTrack: { backgroundColor: colors.info.fill },
+  activeThumb: { backgroundColor: colors.info.onFill },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

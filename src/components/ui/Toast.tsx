@@ -124,13 +124,21 @@ function ToastView({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  position: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  position: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.card,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    borderRadius: radii.control,
     backgroundColor: colors.neutral.fill,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  message: { flex: 1, padding: spacing.lg },
+  message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }));
