@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { createStyleCache, radii, sizes, useTheme, type Tone } from '@/theme';
-import { getTextColor, type TextTone } from './Text';
+import { getTextColor, Text, type TextTone } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -40,15 +40,34 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Text
+    <NativeText
       aria-hidden
       allowFontScaling={false}
       style={getGlyphStyle(size, color ?? getTextColor(colors, tone))}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </NativeText>
   );
 });
+
+/** A step's number or letter on a tinted circle. */
+export function TextBadge({
+  text,
+  tone = 'info',
+  size = 30,
+}: {
+  text: string | number;
+  tone?: Tone;
+  size?: number;
+}): ReactElement {
+  return (
+    <View style={getBadgeStyle(size, useTheme().colors[tone].tint)}>
+      <Text variant="label" font="bold" tone={tone} maxScale={1.2}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 /** An icon on a tinted circle. */
 export function IconBadge({

@@ -12,7 +12,7 @@ export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
 export { Fade } from './Fade';
 export { FormTextField } from './FormTextField';
-export { Icon, IconBadge, type IconName } from './Icon';
+export { Icon, IconBadge, TextBadge, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListCell } from './ListCell';
 export { ListRow, RowGroup, type ListRowProps } from './ListRow';

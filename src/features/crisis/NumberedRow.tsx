@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { HStack, Text, VStack } from '@/components/ui';
-import { createStyleHook, radii, sizes } from '@/theme';
+import { HStack, TextBadge, VStack } from '@/components/ui';
+import { sizes } from '@/theme';
 
 export function NumberedRow({
   number,
@@ -11,21 +11,8 @@ export function NumberedRow({
 }): ReactElement {
   return (
     <HStack gap="md">
-      <VStack align="center" justify="center" style={useStyles().badge}>
-        <Text variant="heading" tone="info" maxScale={1.4}>
-          {number}
-        </Text>
-      </VStack>
+      <TextBadge text={number} size={sizes.chip} />
       <VStack fill>{children}</VStack>
     </HStack>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  badge: {
-    width: sizes.chip,
-    height: sizes.chip,
-    borderRadius: radii.pill,
-    backgroundColor: colors.info.tint,
-  },
-}));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Badge, HStack, Text, VStack } from '@/components/ui';
+import { HStack, Text, TextBadge, VStack } from '@/components/ui';
 
 interface SetupStepProps {
   stepNumber: number;
@@ -17,7 +17,7 @@ export function SetupStep({
   return (
     <VStack gap="sm">
       <HStack gap="sm">
-        <Badge label={String(stepNumber)} />
+        <TextBadge text={stepNumber} />
         <Text variant="heading" role="heading">
           {title}
         </Text>

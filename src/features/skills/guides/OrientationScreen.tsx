@@ -10,13 +10,14 @@ import {
   RowGroup,
   SectionHeader,
   Text,
+  TextBadge,
   VStack,
 } from '@/components/ui';
 import { useAppNavigation } from '@/hooks';
 import { getSkillRatingLabel } from '@/i18n';
 import { LESSON_PICTURES } from '@content/lessons';
 import { BulletList } from '../lesson/BulletList';
-import { StepList, StepMarker } from '../lesson/StepList';
+import { StepList } from '../lesson/StepList';
 import { MODULE_APPEARANCES } from '../moduleAppearances';
 import { PictureCard } from '../picture/PictureCard';
 
@@ -25,7 +26,7 @@ function SkillScale(): ReactElement {
     <VStack gap="xs">
       {Array.from({ length: MAX_SKILL_RATING + 1 }, (_, rating) => (
         <HStack key={rating} accessible gap="md">
-          <StepMarker text={String(rating)} tone={isSkillUsed(rating) ? 'success' : 'neutral'} />
+          <TextBadge text={rating} tone={isSkillUsed(rating) ? 'success' : 'neutral'} />
           <Text>{getSkillRatingLabel(rating)}</Text>
         </HStack>
       ))}

@@ -15,7 +15,7 @@ export function TimelineRow({ item, isLast, children }: TimelineRowProps): React
   const { colors } = useTheme();
   return (
     <HStack align="stretch" gap="md">
-      <VStack align="center">
+      <VStack aria-hidden align="center">
         <ItemBadge item={item} />
         {!isLast && <VStack fill style={{ width: 2, backgroundColor: colors.separator }} />}
       </VStack>
