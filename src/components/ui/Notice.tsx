@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -32,6 +32,7 @@ export function Notice({
   actions = [],
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors[tone].tint;
+  const isLargeText = useIsLargeText();
   const defaultIcon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline';
   const maxScale = isBanner ? 1.4 : undefined;
   useAnnouncement(isStatic ? undefined : [title, message].filter(Boolean).join('. '));
@@ -41,7 +42,7 @@ export function Notice({
       gap="md"
       style={{ padding: spacing.md + 2, borderRadius: radii.control, backgroundColor }}
     >
-      <Icon name={icon ?? defaultIcon} tone={tone} />
+      {!isLargeText && <Icon name={icon ?? defaultIcon} tone={tone} />}
       <VStack fill gap="xs">
         {title !== undefined && (
           <Text variant="label" font="semibold" maxScale={maxScale}>
