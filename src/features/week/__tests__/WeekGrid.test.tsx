@@ -29,6 +29,14 @@ it('has a row for each of the ten active items left blank all week', async () =>
   expect(await screen.findAllByText('Not answered this week')).toHaveLength(10);
 });
 
+it('lists a rated skill before the unrated ones', async () => {
+  await openGrid([{ skills: { stop: { rating: 5 } } }]);
+
+  const [firstSkill] = await screen.findAllByText(/^(Wise Mind|STOP)$/);
+
+  expect(firstSkill).toHaveTextContent('STOP');
+});
+
 it('labels an archived custom skill', async () => {
   const skill = {
     module: 'mindfulness',

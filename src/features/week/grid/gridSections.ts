@@ -93,9 +93,18 @@ function getSkillShade(rating: number): number {
   return isSkillUsed(rating) ? USED_SKILL_SHADE : 0;
 }
 
+function isUnrated({ ratings }: SkillSeries): boolean {
+  return ratings.every((rating) => rating === null);
+}
+
+/** The skills with no rating come last. */
 function buildSkillRows(skills: SkillSeries[]): GridRow[] {
   const ratingLabels = getCachedText('skillRatingLabels', { returnObjects: true });
-  return skills.map((skill) => ({
+  const sortedSkills = [
+    ...skills.filter((skill) => !isUnrated(skill)),
+    ...skills.filter(isUnrated),
+  ];
+  return sortedSkills.map((skill) => ({
     key: getSkillKey(skill),
     label: skill.label,
     cells: buildCells(skill.ratings, (rating) => ({
