@@ -23,7 +23,7 @@ async function relaunchWithValue(keySuffix, value) {
   await phone.restart();
 }
 
-function damageOldestShard(value) {
+function corruptOldestShard(value) {
   return relaunchWithValue(`diaryEntries/${getMonth(addDays(today, -100))}`, value);
 }
 
@@ -34,13 +34,13 @@ describe.each([
   ['listed but null', null],
 ])('a shard that is %s', (_damage, value) => {
   it('fails the read, instead of shortening the history', async () => {
-    await damageOldestShard(value);
+    await corruptOldestShard(value);
 
     await expect(phone.loadCards(ALL_DATES)).rejects.toMatchObject({ name: 'DecryptionError' });
   });
 
   it('is downloaded again after a repair', async () => {
-    await damageOldestShard(value);
+    await corruptOldestShard(value);
 
     await repairStorage();
     await syncPhones(phone);
@@ -58,7 +58,7 @@ describe('a repair while offline', () => {
   it('keeps the intact months', async () => {
     const range = getRangeEndingOn(today, 30);
     const cards = await phone.loadCards(range);
-    await damageOldestShard('');
+    await corruptOldestShard('');
 
     await repairStorage();
 
@@ -66,7 +66,7 @@ describe('a repair while offline', () => {
   });
 
   it('reports the history as incomplete', async () => {
-    await damageOldestShard('');
+    await corruptOldestShard('');
 
     await repairStorage();
 
@@ -75,7 +75,7 @@ describe('a repair while offline', () => {
 
   it('keeps queued edits', async () => {
     await phone.saveAnswer(today, { type: 'mood', mood: 2 });
-    await damageOldestShard('');
+    await corruptOldestShard('');
 
     await repairStorage();
 

@@ -31,7 +31,7 @@ async function launchRegisteredApp() {
   return { server, services, push, registrations };
 }
 
-function returnToForeground({ lifecycle }) {
+function resumeApp({ lifecycle }) {
   return act(async () => lifecycle.setState('active'));
 }
 
@@ -81,7 +81,7 @@ describe('scheduling', () => {
     const { horizonAt } = registrations.get(push.token.token);
 
     services.clock.offsetMs += 3 * DAY_MS;
-    await returnToForeground(services);
+    await resumeApp(services);
 
     await waitFor(() =>
       expect(registrations.get(push.token.token).horizonAt).toBeGreaterThan(horizonAt),
@@ -92,7 +92,7 @@ describe('scheduling', () => {
     const { services, push } = await launchRegisteredApp();
 
     services.clock.timeZone = 'Asia/Tokyo';
-    await returnToForeground(services);
+    await resumeApp(services);
 
     await waitFor(() => {
       const times = listDueTimes(push).map((dueAt) => getLocalTime(new Date(dueAt), 'Asia/Tokyo'));
@@ -104,7 +104,7 @@ describe('scheduling', () => {
     const { services, push, registrations } = await launchRegisteredApp();
 
     push.token = { service: 'fcm', token: 'replacement-token' };
-    await returnToForeground(services);
+    await resumeApp(services);
 
     await waitFor(() => expect([...registrations.keys()]).toEqual(['replacement-token']));
   });

@@ -196,7 +196,7 @@ describe('with a deleted card', () => {
 });
 
 describe('after a skill', () => {
-  async function reachFollowUp() {
+  async function openFollowUpStep() {
     const app = await openRightNow();
     await rateSubject('Anger', 4);
     await finishPacedBreathing();
@@ -204,7 +204,7 @@ describe('after a skill', () => {
   }
 
   it('compares the two strengths without lowering the card', async () => {
-    await reachFollowUp();
+    await openFollowUpStep();
 
     await selectStrength(2);
 
@@ -213,7 +213,7 @@ describe('after a skill', () => {
   });
 
   it('raises the card if the strength has risen', async () => {
-    const app = await reachFollowUp();
+    const app = await openFollowUpStep();
 
     await selectStrength(5);
 
@@ -221,7 +221,7 @@ describe('after a skill', () => {
   });
 
   it('rates the skill that was used', async () => {
-    const app = await reachFollowUp();
+    const app = await openFollowUpStep();
 
     await pressControl('Rate TIPP on my card');
     await pressControl(/Used it, and it helped/, 'radio');
@@ -230,7 +230,7 @@ describe('after a skill', () => {
   });
 
   it('stops asking for a rating once the skill has one', async () => {
-    await reachFollowUp();
+    await openFollowUpStep();
 
     await pressControl('Rate TIPP on my card');
     await pressControl(/Used it, and it helped/, 'radio');
@@ -242,7 +242,7 @@ describe('after a skill', () => {
     [4, 'Start STOP'],
     [2, 'Start Check the Facts'],
   ])('offers another skill for the strength %i', async (strength, expectedLabel) => {
-    await reachFollowUp();
+    await openFollowUpStep();
     await selectStrength(strength);
 
     await pressControl('Try another');

@@ -101,14 +101,14 @@ describe('the offer of yesterday’s card', () => {
 });
 
 describe('a card begun before midnight', () => {
-  async function beginCard() {
+  async function startCardBeforeMidnight() {
     const app = await launchAt('2026-03-09T23:54:00Z', 'UTC');
     await pressControl('Mood 3, Okay', 'radio');
     return app;
   }
 
   it('gets the answers given after returning at 00:06', async () => {
-    const app = await beginCard();
+    const app = await startCardBeforeMidnight();
     backgroundAndResumeApp(app, '2026-03-10T00:06:00Z');
 
     await pressControl('Shame, 2 of 5', 'radio');
@@ -117,7 +117,7 @@ describe('a card begun before midnight', () => {
   });
 
   it('opens under its weekday after a restart at 00:30', async () => {
-    const { services } = await beginCard();
+    const { services } = await startCardBeforeMidnight();
     services.clock.setNow('2026-03-10T00:30:00Z');
 
     await restartApp(services);
@@ -126,7 +126,7 @@ describe('a card begun before midnight', () => {
   });
 
   it('offers the new day after midnight', async () => {
-    backgroundAndResumeApp(await beginCard(), '2026-03-10T00:30:00Z');
+    backgroundAndResumeApp(await startCardBeforeMidnight(), '2026-03-10T00:30:00Z');
 
     await pressControl('It’s past midnight, Start Tuesday’s card instead');
 

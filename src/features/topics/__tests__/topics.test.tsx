@@ -73,7 +73,7 @@ describe('a journal entry brought to the session', () => {
     mood: null,
   };
 
-  async function bringEntry() {
+  async function addEntryAsTopic() {
     const app = await launchOnSaturday({
       buildOtherRows: (context) => [buildSeedRow(context, 'journalEntries', 'entry', ENTRY)],
     });
@@ -83,13 +83,13 @@ describe('a journal entry brought to the session', () => {
   }
 
   it('is one topic after a double tap', async () => {
-    const app = await bringEntry();
+    const app = await addEntryAsTopic();
 
     await waitForServerRows(app, 'sessionTopics', [{ text: 'The argument', deletedAt: null }]);
   });
 
   it('opens from the agenda after a restart', async () => {
-    await relaunchOffline((await bringEntry()).services);
+    await relaunchOffline((await addEntryAsTopic()).services);
     await navigateTo('WeekGrid');
 
     await pressControl('The argument, From your journal on Fri, Jan 10');

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { phoneFilePicker } from '../phoneFilePicker';
 
-function offerFile(size) {
+function mockPickedFile(size) {
   const file = new File(Paths.cache, 'picked.csv');
   file.write('a,b');
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'cards.csv', uri: file.uri, size }] });
@@ -11,7 +11,7 @@ function offerFile(size) {
 }
 
 it('returns the name and bytes of the picked file', async () => {
-  offerFile(3);
+  mockPickedFile(3);
 
   const { name, bytes } = await phoneFilePicker.pickFile(10);
 
@@ -19,13 +19,13 @@ it('returns the name and bytes of the picked file', async () => {
 });
 
 it('does not read a file over maxByteCount', async () => {
-  offerFile(11);
+  mockPickedFile(11);
 
   expect(await phoneFilePicker.pickFile(10)).toEqual({ name: 'cards.csv', bytes: null });
 });
 
 it.each([3, 11])('deletes iOS’s copy of %i bytes, and never Android’s original', async (size) => {
-  const file = offerFile(size);
+  const file = mockPickedFile(size);
 
   await phoneFilePicker.pickFile(10);
 
