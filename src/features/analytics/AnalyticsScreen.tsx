@@ -19,6 +19,7 @@ import { RANGE_DAY_COUNTS, type AnalyticsRange } from './ranges';
 import { TreatmentStartButton } from './TreatmentStartButton';
 import { useAnalyticsTable } from './useAnalyticsTable';
 import { useCappedCardCount } from './useCappedCardCount';
+import { useDefaultRange } from './useDefaultRange';
 
 const LONG_RANGE_COLLECTIONS = [...CARD_COLLECTIONS, 'assessmentResponses'] as const;
 /** Enough to fill the screen. Without a subscription there are too few cards to defer any. */
@@ -41,9 +42,10 @@ function describeCardCount({ filledDayCount: count, dates }: CardTable): string 
 export function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation('analytics');
   const { isUnlocked } = usePaidFeature('advancedAnalytics');
-  const [selectedRange, setSelectedRange] = useState<AnalyticsRange>('month');
+  const [selectedRange, setSelectedRange] = useState<AnalyticsRange>();
+  const defaultRange = useDefaultRange();
   const [hasScrolled, setHasScrolled] = useState(false);
-  const range = isUnlocked ? selectedRange : 'week';
+  const range = isUnlocked ? (selectedRange ?? defaultRange) : 'week';
   const isShortRange = range === 'week' || range === 'month';
   const refreshControl = useRefreshControl(
     useRefresh(isShortRange ? CARD_COLLECTIONS : LONG_RANGE_COLLECTIONS),

@@ -70,6 +70,23 @@ describe('the card count', () => {
   });
 });
 
+describe('the default range', () => {
+  it.each([
+    [7, 8],
+    [30, 14],
+  ])('is %d days after %d days of use', async (expectedDayCount, historyDayCount) => {
+    await openAnalytics([], { subscription: 'active', historyDayCount });
+
+    expect(screen.getByRole('radio', { name: `${expectedDayCount} days` })).toBeChecked();
+  });
+
+  it('is 30 days for a new account with cards from before sign-up', async () => {
+    await openAnalytics(SIX_CARDS);
+
+    expect(screen.getByRole('radio', { name: '30 days' })).toBeChecked();
+  });
+});
+
 describe('the mood chart', () => {
   it('covers the chosen range', async () => {
     await openAnalytics([{ mood: 1 }, ...Array(60).fill(null), ...SIX_CARDS]);

@@ -6,5 +6,7 @@ export function describeActedDays(target: TargetAnalytics): string | null {
   const { kind, actedDayCount, actedAnswerCount: count, actedTotal: total } = target;
   if (count === 0) return kind === 'behaviour' ? i18n.t('analytics:targets.unstated') : null;
   const days = i18n.t('analytics:targets.actedDays', { actedDayCount, count });
-  return total === null ? days : i18n.t('analytics:targets.actedTotal', { days, total });
+  return total === null || total === 1
+    ? days
+    : i18n.t('analytics:targets.actedTotal', { days, total });
 }
