@@ -29,6 +29,13 @@ export async function relaunchOffline(services) {
   await restartApp(services);
 }
 
+/** Sends the app to the background, and brings it back `durationMs` later. */
+export async function resumeAppAfter({ clock, lifecycle }, durationMs) {
+  await act(async () => lifecycle.setState('background'));
+  clock.offsetMs += durationMs;
+  await act(async () => lifecycle.setState('active'));
+}
+
 /** Makes reading stored rows fail, until the returned function is called. */
 export function failRowReads({ plainStorage }) {
   plainStorage.beforeRead = (key) => {

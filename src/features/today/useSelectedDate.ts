@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@midpath/core';
-import { useEffect, useRef, useState } from 'react';
-import { useLifecycle, useToday } from '@/hooks';
+import { useEffect, useState } from 'react';
+import { useResumeAfter, useToday } from '@/hooks';
 import { useServices } from '@/services';
 import { selectOpenCardDate, useAppStore } from '@/store';
 
@@ -21,19 +21,10 @@ export function useSelectedDate(reminderTappedAt: number | undefined): SelectedD
   const store = useAppStore();
   const today = useToday();
   const [date, setDate] = useState(() => selectOpenCardDate(store.getState(), clock));
-  const leftForegroundAt = useRef<number>(null);
 
-  useLifecycle((state) => {
-    const now = clock.getNow();
-    if (state !== 'active') {
-      leftForegroundAt.current ??= now;
-      return;
-    }
-    const backgroundDurationMs = Math.abs(now - (leftForegroundAt.current ?? 0));
-    leftForegroundAt.current = null;
-    if (backgroundDurationMs >= MIN_BACKGROUND_DURATION_MS)
-      setDate(selectOpenCardDate(store.getState(), clock));
-  });
+  useResumeAfter(MIN_BACKGROUND_DURATION_MS, () =>
+    setDate(selectOpenCardDate(store.getState(), clock)),
+  );
 
   useEffect(() => {
     if (reminderTappedAt !== undefined)

@@ -1,6 +1,7 @@
 import {
   addDays,
   CARD_COLLECTIONS,
+  HOUR_MS,
   WEEK_DAY_COUNT,
   type CardTable,
   type DateRange,
@@ -11,8 +12,10 @@ import { StackScreen } from '@/components/layout';
 import { LoadState, UpdateNotice } from '@/components/states';
 import { ChipGroup, HStack, IconButton, RowGroup, VStack } from '@/components/ui';
 import { TopicSheet } from '@/features/topics';
-import { useRefresh, useToday, useWeekRange, type ScreenProps } from '@/hooks';
+import { useRefresh, useResumeAfter, useToday, useWeekRange, type ScreenProps } from '@/hooks';
 import { formatDate, formatDateRange, i18n } from '@/i18n';
+import { useServices } from '@/services';
+import { getToday } from '@/services/device/getToday';
 import { useUser } from '@/store';
 import { WeekAgenda } from './agenda/WeekAgenda';
 import { WeekGrid } from './grid/WeekGrid';
@@ -37,6 +40,7 @@ function describeWeek(week: DateRange, today: string, table: CardTable | undefin
 export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const { t } = useTranslation('week');
   const pullRows = useRefresh(COLLECTIONS);
+  const { clock } = useServices();
   const today = useToday();
   const { therapyDay } = useUser();
   const [view, setView] = useState<(typeof VIEWS)[number]>('agenda');
@@ -46,6 +50,8 @@ export function WeekScreen({ route }: ScreenProps<'WeekGrid'>): ReactElement {
   const isCurrentWeek = week.endDate >= today;
   const elapsedRange = isCurrentWeek ? { ...week, endDate: today } : week;
   const { report, ...load } = useWeekReport(elapsedRange, today);
+  // An agenda that was left open after one session must not pass for the next one's.
+  useResumeAfter(HOUR_MS, () => setSelectedDate(getToday(clock)));
 
   return (
     <StackScreen

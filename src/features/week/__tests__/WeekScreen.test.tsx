@@ -1,3 +1,4 @@
+import { DAY_MS } from '@midpath/core';
 import { screen } from '@testing-library/react-native';
 import { buildCardRows } from '@tests/support/cardRows';
 import {
@@ -7,7 +8,7 @@ import {
   waitForServerRows,
 } from '@tests/support/launchApp';
 import { launchOnSaturday } from '@tests/support/launchOnSaturday';
-import { launchRestoringApp } from '@tests/support/phoneStates';
+import { launchRestoringApp, resumeAppAfter } from '@tests/support/phoneStates';
 
 async function openWeek(days, options) {
   const app = await launchOnSaturday({ days, ...options });
@@ -29,6 +30,14 @@ it('pulls a card that another phone saved while the app was open', async () => {
   await navigateTo('WeekGrid');
 
   expect(await screen.findByText('Mar 8 – 14 · 1 of 7 days')).toBeOnTheScreen();
+});
+
+it('shows the current week after days in the background', async () => {
+  const { services } = await openWeek([{ mood: 3 }], { userFields: { therapyDay: 6 } });
+
+  await resumeAppAfter(services, 7 * DAY_MS);
+
+  expect(await screen.findByText(/^Mar 15 – 21/)).toBeOnTheScreen();
 });
 
 it('goes back to weeks that launch did not load', async () => {
