@@ -7,14 +7,19 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, EmptyState } from '@/components/ui';
-import { useSaveEdits } from '@/hooks';
+import { useSaveEdits, useToast } from '@/hooks';
 import { getNoteDraftKey, useAccount } from '@/store';
 
 export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
   const { t } = useTranslation('today');
   const account = useAccount();
   const saveEdits = useSaveEdits();
+  const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function restoreCard(): Promise<void> {
+    if (await saveEdits(buildCardRestoreEdits(card))) showToast({ message: t('deleted.restored') });
+  }
 
   async function replaceCard(): Promise<void> {
     await account.drafts.setDraft(getNoteDraftKey(card.date), undefined);
@@ -31,7 +36,7 @@ export function DeletedCard({ card }: { card: DiaryCard }): ReactElement {
           count: countRestoreDaysLeft(card.entry, account.getServerNow()),
         })}
       />
-      <Button label={t('deleted.restore')} onPress={() => saveEdits(buildCardRestoreEdits(card))} />
+      <Button label={t('deleted.restore')} onPress={restoreCard} />
       <Button variant="card" label={t('deleted.startNew')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog

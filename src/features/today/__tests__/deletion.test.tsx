@@ -45,3 +45,12 @@ it('starts an empty card once the user confirms', async () => {
   await screen.findByRole('heading', { name: 'Mood' });
   expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
 });
+
+it('replaces the deletion’s toast after Restore', async () => {
+  await fillInAndDeleteCard();
+
+  await pressControl('Restore');
+
+  await screen.findByText('Card restored');
+  expect(screen.queryByText('Card deleted')).toBeNull();
+});
