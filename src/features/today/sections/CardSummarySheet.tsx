@@ -48,7 +48,7 @@ export function CardSummarySheet({
           ))}
         </RowGroup>
       )}
-      <WeekProgressCard onOpenDate={onOpenDate} />
+      {helpLevel !== 'emergency' && <WeekProgressCard onOpenDate={onOpenDate} />}
       <RowGroup>
         <ListRow
           icon="partly-sunny-outline"
