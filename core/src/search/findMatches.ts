@@ -59,14 +59,9 @@ function listPartialMatches<Entry extends SearchEntry>(
   return filterByAnyTerm(entries, synonymTerms.length > 0 ? synonymTerms : terms);
 }
 
-function correctQuery(entries: readonly SearchEntry[], terms: SearchTerm[]): string {
-  return terms
-    .map((term) =>
-      term.hasSynonyms || filterByTerm(entries, term).length > 0
-        ? term.phrase
-        : correctSpelling(term.phrase, entries),
-    )
-    .join(' ');
+function correctPhrase(entries: readonly SearchEntry[], term: SearchTerm): string {
+  const isKnown = term.hasSynonyms || filterByTerm(entries, term).length > 0;
+  return isKnown ? term.phrase : correctSpelling(term.phrase, entries);
 }
 
 /**
@@ -82,11 +77,15 @@ export function findMatches<Entry extends SearchEntry>(
   const fullMatches = terms.reduce(filterByTerm, entries);
   if (fullMatches.length > 0) return fullMatches;
 
-  const correctedTerms = parseQuery(correctQuery(entries, terms), catalog);
+  const phrases = terms.map((term) => correctPhrase(entries, term));
+  const partialMatches = listPartialMatches(entries, terms);
+  if (terms.every(({ phrase }, index) => phrase === phrases[index])) return partialMatches;
+
+  const correctedTerms = parseQuery(phrases.join(' '), catalog);
   const matches = new Set([
     ...correctedTerms.reduce(filterByTerm, entries),
     ...listPartialMatches(entries, correctedTerms),
-    ...listPartialMatches(entries, terms),
+    ...partialMatches,
   ]);
   return [...matches];
 }
