@@ -6,7 +6,7 @@ import {
   type WeekFigures,
   type WeekSuccesses,
 } from '@midpath/core';
-import { formatUrgeLabel, formatWeekday, i18n } from '@/i18n';
+import { formatUrgeLabel, formatWeekday, getCachedText, i18n } from '@/i18n';
 
 const MAX_LONG_WEEKDAY_COUNT = 2;
 const MAX_NAMED_SKILL_COUNT = 3;
@@ -32,8 +32,8 @@ function describeLastWeekFigures({
   actedDayCount: count,
 }: WeekFigures): string {
   return rating === null
-    ? i18n.t('agenda:target.lastWeekUnrated', { count })
-    : i18n.t('agenda:target.lastWeekHighest', { count, rating });
+    ? getCachedText('agenda:target.lastWeekUnrated', { count })
+    : getCachedText('agenda:target.lastWeekHighest', { count, rating });
 }
 
 /** A renamed target can mean something else now, so a figure from another label names that label. */
@@ -55,16 +55,19 @@ function describeElevatedDays({
 }: AgendaTargetLine): string | false {
   return (
     elevatedDayCount > highestDates.length &&
-    i18n.t('agenda:target.elevatedDays', { elevatedDayCount, rating: MIN_LISTED_RATINGS[rank] })
+    getCachedText('agenda:target.elevatedDays', {
+      elevatedDayCount,
+      rating: MIN_LISTED_RATINGS[rank],
+    })
   );
 }
 
 /** "Didn't act" without days appears only if it holds for every day that the line reports. */
 function describeNotActed({ notActedDates, unstatedDates }: AgendaTargetLine): string | false {
   if (unstatedDates.length === 0)
-    return notActedDates.length > 0 && i18n.t('agenda:target.notActed');
-  if (notActedDates.length === 0) return i18n.t('agenda:target.unstated');
-  return i18n.t('agenda:target.partlyUnstated', {
+    return notActedDates.length > 0 && getCachedText('agenda:target.notActed');
+  if (notActedDates.length === 0) return getCachedText('agenda:target.unstated');
+  return getCachedText('agenda:target.partlyUnstated', {
     count: notActedDates.length,
     days: formatDays(unstatedDates),
   });
@@ -78,7 +81,7 @@ function describePartialRating(
   return (
     rank === 'lifeThreatening' &&
     ratedDayCount < dayCount &&
-    i18n.t('agenda:target.partlyRated', { ratedDayCount, count: dayCount })
+    getCachedText('agenda:target.partlyRated', { ratedDayCount, count: dayCount })
   );
 }
 
@@ -91,13 +94,14 @@ function describeActedTarget(line: AgendaTargetLine, dayCount: number): AgendaTe
     title: target.label,
     actedText:
       total === null
-        ? i18n.t('agenda:target.acted', { days })
-        : i18n.t('agenda:target.actedTotal', { days, count: total }),
+        ? getCachedText('agenda:target.acted', { days })
+        : getCachedText('agenda:target.actedTotal', { days, count: total }),
     details: joinDetails([
-      rating !== null && i18n.t(`agenda:target.${reachedKey}`, { rating, days: highestDays }),
+      rating !== null &&
+        getCachedText(`agenda:target.${reachedKey}`, { rating, days: highestDays }),
       describeElevatedDays(line),
       unstatedDates.length > 0 &&
-        i18n.t('agenda:target.unstatedOn', { days: formatDays(unstatedDates) }),
+        getCachedText('agenda:target.unstatedOn', { days: formatDays(unstatedDates) }),
       describePartialRating(line, dayCount),
       describeLastWeek(line),
     ]),
@@ -111,12 +115,12 @@ function describeTarget(line: AgendaTargetLine, dayCount: number): AgendaText {
   if (rating === null) {
     return {
       title: i18n.t('agenda:target.unanswered', { label }),
-      details: joinDetails([i18n.t('agenda:target.unknown'), describeLastWeek(line)]),
+      details: joinDetails([getCachedText('agenda:target.unknown'), describeLastWeek(line)]),
     };
   }
   const dayDetails = line.meetsRule
     ? [formatDays(highestDates), describeElevatedDays(line)]
-    : [i18n.t('agenda:target.ratedDays', { ratedDayCount, count: dayCount })];
+    : [getCachedText('agenda:target.ratedDays', { ratedDayCount, count: dayCount })];
   return {
     title: i18n.t(line.meetsRule ? 'agenda:target.reached' : 'agenda:target.highest', {
       label,
@@ -137,21 +141,24 @@ export function describeAgendaLine(line: AgendaLine, dayCount: number): AgendaTe
     case 'target':
       return describeTarget(line, dayCount);
     case 'noSafetyAnswers':
-      return { title: i18n.t('agenda:noSafetyAnswers'), details: i18n.t('agenda:target.unknown') };
+      return {
+        title: getCachedText('agenda:noSafetyAnswers'),
+        details: getCachedText('agenda:target.unknown'),
+      };
     case 'missedCards':
       return {
-        title: i18n.t('agenda:missedCards', { dayCount: line.dates.length }),
+        title: getCachedText('agenda:missedCards', { dayCount: line.dates.length }),
         details: formatDays(line.dates),
       };
     case 'openHomework':
       return {
         title: line.title,
-        details: i18n.t('agenda:openHomework', { day: formatDays([line.dueDate]) }),
+        details: getCachedText('agenda:openHomework', { day: formatDays([line.dueDate]) }),
       };
     case 'missedMedication':
       return {
         title: line.label,
-        details: i18n.t('agenda:missedMedication', { days: formatDays(line.dates) }),
+        details: getCachedText('agenda:missedMedication', { days: formatDays(line.dates) }),
       };
   }
 }
@@ -161,13 +168,15 @@ export function describeSuccesses(successes: WeekSuccesses): AgendaText | null {
   const { resistedUrgeCount, helpfulSkills, completedHomeworkCount } = successes;
   const otherSkillCount = helpfulSkills.length - MAX_NAMED_SKILL_COUNT;
   const [title, ...details] = [
-    resistedUrgeCount > 0 && i18n.t('agenda:successes.resistedUrges', { count: resistedUrgeCount }),
+    resistedUrgeCount > 0 &&
+      getCachedText('agenda:successes.resistedUrges', { count: resistedUrgeCount }),
     ...helpfulSkills
       .slice(0, MAX_NAMED_SKILL_COUNT)
       .map(({ label, dayCount }) => i18n.t('agenda:successes.skill', { label, count: dayCount })),
-    otherSkillCount > 0 && i18n.t('agenda:successes.otherSkills', { count: otherSkillCount }),
+    otherSkillCount > 0 &&
+      getCachedText('agenda:successes.otherSkills', { count: otherSkillCount }),
     completedHomeworkCount > 0 &&
-      i18n.t('agenda:successes.homework', { count: completedHomeworkCount }),
+      getCachedText('agenda:successes.homework', { count: completedHomeworkCount }),
   ].filter(Boolean);
   return title ? { title, details: joinDetails(details) } : null;
 }
