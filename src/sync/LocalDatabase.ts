@@ -17,7 +17,12 @@ import {
 } from '@midpath/core';
 import { Mutex } from 'async-mutex';
 import { accountActions, type AccountStatus, type AccountStore } from './accountSlice';
-import { getPartition, isPartitionLoaded, isRangeLoaded } from './partitions';
+import {
+  createPartitionFilter,
+  getPartition,
+  isPartitionLoaded,
+  isRangeLoaded,
+} from './partitions';
 import { buildRowChanges, findLoadedRow } from './loadedRows';
 import type { CollectionRow, RowStorage } from './RowStorage';
 import type { WriteQueue } from './WriteQueue';
@@ -206,7 +211,7 @@ export class LocalDatabase {
     range: DateRange,
     isMissing: (collection: CollectionName, partition: string) => boolean,
   ): Promise<void> {
-    const isInRange = (partition: string): boolean => isPartitionLoaded(partition, [range]);
+    const isInRange = createPartitionFilter(range);
     const shouldLoad = (collection: CollectionName, partition: string): boolean =>
       isInRange(partition) && isMissing(collection, partition);
     await this.queue.loadPartitions(isInRange);

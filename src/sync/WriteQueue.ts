@@ -3,14 +3,14 @@ import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { isFormat1QueueKey, migrateFormat1Queue } from './migrateFormat1Queue';
 import {
   buildSegments,
+  COMPACTION_INTERVAL,
+  compactSegments,
   getSegmentKey,
   parseSegmentKey,
   type Segment,
   type SegmentKey,
 } from './queueSegments';
-
-/** An edit is stored alone, which is one small write. This many such values are then combined. */
-const COMPACTION_SEGMENT_COUNT = 48;
+import { RowWriteIndex } from './RowWriteIndex';
 
 export function getWriteKey(write: RowWrite): string {
   return getRowKey(write.collection, write.row.id);
@@ -26,7 +26,7 @@ export class WriteQueue {
   private unloadedKeys: SegmentKey[] = [];
   /** The stored keys whose values have been read or written. */
   private readonly loadedKeys = new Set<string>();
-  private readonly writesByRow = new Map<string, { sequence: number; write: RowWrite }[]>();
+  private readonly writeIndex = new RowWriteIndex();
   private readonly unsavedSequences = new Set<number>();
   private nextSequence = 1;
 
@@ -85,10 +85,7 @@ export class WriteQueue {
   }
 
   listRowWrites(collection: CollectionName, id: string): readonly RowWrite[] {
-    if (this.writesByRow.size === 0) return [];
-    return sortBySequence(this.writesByRow.get(getRowKey(collection, id)) ?? []).map(
-      ({ write }) => write,
-    );
+    return this.writeIndex.listWrites(collection, id);
   }
 
   /** Adds operations in memory. They are durable once `persistChanges` resolves. */
@@ -100,13 +97,8 @@ export class WriteQueue {
     }));
     operations.forEach(({ sequence }) => this.unsavedSequences.add(sequence));
     this.addSegments(buildSegments(operations));
-
-    const singles = this.segments.filter((segment) => segment.operations.length === 1);
-    if (singles.length % COMPACTION_SEGMENT_COUNT !== 0) return;
-    this.segments = [
-      ...this.segments.filter((segment) => segment.operations.length > 1),
-      ...buildSegments(sortBySequence(singles.flatMap((segment) => segment.operations))),
-    ];
+    if (operations.some(({ sequence }) => sequence % COMPACTION_INTERVAL === 0))
+      this.segments = compactSegments(this.segments);
   }
 
   /** Replaces the operations with the same sequences in memory. Call `persistChanges` next. */
@@ -120,13 +112,7 @@ export class WriteQueue {
     const sequences = new Set(operations.map(({ sequence }) => sequence));
     sequences.forEach((sequence) => this.unsavedSequences.delete(sequence));
     this.updateSegments((operation) => (sequences.has(operation.sequence) ? null : operation));
-    for (const rowKey of new Set(operations.flatMap(({ writes }) => writes.map(getWriteKey)))) {
-      const remaining = this.writesByRow
-        .get(rowKey)
-        ?.filter(({ sequence }) => !sequences.has(sequence));
-      if (remaining?.length) this.writesByRow.set(rowKey, remaining);
-      else this.writesByRow.delete(rowKey);
-    }
+    operations.forEach((operation) => this.writeIndex.removeOperation(operation));
   }
 
   /** Makes storage match memory. It writes before it removes, so a kill in between loses nothing. */
@@ -151,12 +137,7 @@ export class WriteQueue {
     this.segments.push(...segments);
     for (const operation of segments.flatMap(({ operations }) => operations)) {
       this.nextSequence = Math.max(this.nextSequence, operation.sequence + 1);
-      for (const write of operation.writes) {
-        const rowKey = getWriteKey(write);
-        const entries = this.writesByRow.get(rowKey) ?? [];
-        entries.push({ sequence: operation.sequence, write });
-        this.writesByRow.set(rowKey, entries);
-      }
+      this.writeIndex.addOperation(operation);
     }
   }
 

@@ -12,6 +12,13 @@ export function isMonthInRange(month: string, range: DateRange): boolean {
   return month >= getMonth(range.startDate) && month <= getMonth(range.endDate);
 }
 
+/** Returns a test for the partitions that load with `range`. It runs once per storage key and queued write. */
+export function createPartitionFilter(range: DateRange): (partition: string) => boolean {
+  const [firstMonth, lastMonth] = [getMonth(range.startDate), getMonth(range.endDate)];
+  return (partition) =>
+    partition === UNDATED_PARTITION || (partition >= firstMonth && partition <= lastMonth);
+}
+
 export function isPartitionLoaded(
   partition: string,
   loadedRanges: readonly DateRange[] = [],

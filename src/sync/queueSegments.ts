@@ -3,6 +3,8 @@ import { getPartition, UNDATED_PARTITION } from './partitions';
 
 /** Characters of JSON. With its largest operation, a segment stays under Android's 2 MB limit on a value. */
 const MAX_SEGMENT_LENGTH = 200_000;
+/** An edit is stored alone, which is one small write. Such values are combined after this many edits. */
+export const COMPACTION_INTERVAL = 8;
 
 /** The queued operations that one stored value holds. It loads with the rows of its partition. */
 export interface Segment {
@@ -19,17 +21,23 @@ export interface SegmentKey {
   operationCount: number;
 }
 
-export function getSegmentKey({ partition, operations }: Segment): string {
-  return `${partition}/${operations[operations.length - 1]?.sequence}/${operations.length}`;
+function getLastSequence({ operations }: Segment): number {
+  return operations[operations.length - 1]?.sequence ?? 0;
 }
 
+export function getSegmentKey(segment: Segment): string {
+  return `${segment.partition}/${getLastSequence(segment)}/${segment.operations.length}`;
+}
+
+/** Launch parses every key, and on Hermes `split` costs several times as much as these slices. */
 export function parseSegmentKey(key: string): SegmentKey {
-  const [partition = '', lastSequence, operationCount] = key.split('/');
+  const partitionEnd = key.indexOf('/');
+  const sequenceEnd = key.lastIndexOf('/');
   return {
     key,
-    partition,
-    lastSequence: Number(lastSequence),
-    operationCount: Number(operationCount),
+    partition: key.slice(0, partitionEnd),
+    lastSequence: Number(key.slice(partitionEnd + 1, sequenceEnd)),
+    operationCount: Number(key.slice(sequenceEnd + 1)),
   };
 }
 
@@ -63,4 +71,31 @@ export function buildSegments(operations: readonly Operation[]): Segment[] {
     }
   }
   return segments;
+}
+
+/** Appends the newest single operations of one partition's `segments` to the segment before them. */
+function compactPartition(segments: Segment[]): Segment[] {
+  const olderSegments = [...segments].sort(
+    (left, right) => getLastSequence(left) - getLastSequence(right),
+  );
+  const lastCombinedIndex = olderSegments
+    .map(({ operations }) => operations.length > 1)
+    .lastIndexOf(true);
+  const newestSegments = olderSegments.splice(
+    Math.max(lastCombinedIndex, segments.length - COMPACTION_INTERVAL - 1, 0),
+  );
+  if (newestSegments.length === 1) return segments;
+
+  const combinedSegments = buildSegments(newestSegments.flatMap(({ operations }) => operations));
+  // Operations that are too long to share a segment are not written again.
+  return combinedSegments.length < newestSegments.length
+    ? [...olderSegments, ...combinedSegments]
+    : segments;
+}
+
+export function compactSegments(segments: readonly Segment[]): Segment[] {
+  const partitions = new Set(segments.map(({ partition }) => partition));
+  return [...partitions].flatMap((partition) =>
+    compactPartition(segments.filter((segment) => segment.partition === partition)),
+  );
 }

@@ -81,7 +81,7 @@ export type DatedCollection = (typeof DATED_COLLECTIONS)[number];
 export type UndatedCollection = Exclude<CollectionName, DatedCollection>;
 
 export function isDatedCollection(collection: CollectionName): collection is DatedCollection {
-  return DATED_COLLECTIONS.some((name) => name === collection);
+  return (DATED_COLLECTIONS as readonly CollectionName[]).includes(collection);
 }
 
 export function isCardCollection(collection: CollectionName): collection is CardCollection {

@@ -31,7 +31,9 @@ function resolveConflict(versions: Versions<string[]>, separator: string[]): str
     base.length > 0 && earlier[0] === base[0] ? [later, earlier] : [earlier, later];
   const [baseItems, firstItems, secondItems] = [new Set(base), new Set(first), new Set(second)];
   const head = first.filter((item) => !baseItems.has(item) || secondItems.has(item));
-  const keptItems = second.filter((item) => item === '' || !baseItems.has(item) || firstItems.has(item));
+  const keptItems = second.filter(
+    (item) => item === '' || !baseItems.has(item) || firstItems.has(item),
+  );
   // Putting `head` first would reorder the items that both sides have.
   if (isSubsequence(head, keptItems)) return keptItems;
 

@@ -98,24 +98,28 @@ export function createShortId(): string {
   return Math.random().toString(36).slice(2, 10);
 }
 
+function applyPendingWrite(row: UntypedRow, write: RowWrite): void {
+  const hasTextChange = write.changedFields.some((field) => isTextField(write.collection, field));
+  if (hasTextChange) Object.assign(row, mergeTexts(row, write, true).changes);
+  for (const field of write.changedFields) {
+    if (hasTextChange && isTextField(write.collection, field)) continue;
+    if (field !== 'deletedAt' || !isDeletingUnseenText(row, write)) row[field] = write.row[field];
+  }
+  row.updatedAt = write.row.updatedAt;
+}
+
 /** Returns the row that the phone displays: the server's version with the queued writes on top. */
 export function applyPendingWrites(
   confirmedRow: UntypedRow | undefined,
   writes: readonly RowWrite[],
 ): UntypedRow | undefined {
-  const row = writes[0] ? { ...(confirmedRow ?? writes[0].row) } : confirmedRow;
-  if (!row) return undefined;
-  for (const write of writes) {
-    const valueFields = write.changedFields.filter(
-      (field) => !isTextField(write.collection, field),
-    );
-    if (valueFields.length < write.changedFields.length)
-      Object.assign(row, mergeTexts(row, write, true).changes);
-    for (const field of valueFields) {
-      if (field !== 'deletedAt' || !isDeletingUnseenText(row, write)) row[field] = write.row[field];
-    }
-    row.updatedAt = write.row.updatedAt;
-  }
+  // A write's row already has its own changes.
+  const baseRow = confirmedRow ?? writes[0]?.row;
+  const laterWrites = confirmedRow ? writes : writes.slice(1);
+  if (!baseRow) return undefined;
+
+  const row = laterWrites.length > 0 ? { ...baseRow } : baseRow;
+  for (const write of laterWrites) applyPendingWrite(row, write);
   if (row.textEditIds === undefined) return row;
   const { textEditIds, ...displayedRow } = row;
   return displayedRow;
