@@ -27,9 +27,13 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
+/** Overrides the result of `useIsLargeText`. */
+export const LargeTextContext = createContext<boolean | null>(null);
+
 /** True when text is large enough that side-by-side layouts should stack. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale * useTheme().textScale >= 1.4;
+  const scale = useWindowDimensions().fontScale * useTheme().textScale;
+  return useContext(LargeTextContext) ?? scale >= 1.4;
 }
 
 export function useIsNarrowScreen(): boolean {

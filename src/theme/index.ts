@@ -18,6 +18,7 @@ export {
   createThemes,
   defaultThemes,
   getTextStyle,
+  LargeTextContext,
   ThemeContext,
   useIsLargeText,
   useIsNarrowScreen,

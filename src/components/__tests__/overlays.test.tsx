@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, ScrollView } from 'react-native';
 import { launchApp, navigateTo, pressControl, typeText } from '@tests/support/launchApp';
+import { openRightNow, rateSubject } from '@tests/support/rightNow';
 
 async function openNameSheet() {
   const { services } = await launchApp();
@@ -51,4 +52,39 @@ it('scrolls a sheet’s focused field into view when the keyboard shortens the s
 
   const [{ y }] = ScrollView.prototype.scrollTo.mock.lastCall;
   expect([y <= 300, y + 200 >= 350]).toEqual([true, true]);
+});
+
+describe('when the text becomes large while a sheet of the footer is open', () => {
+  const NOTE_LABEL = 'What’s going on?';
+  const FOOTER_BUTTON_NAME = 'Add a line to my note';
+
+  function setFontScale(fontScale) {
+    return act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+  }
+
+  beforeEach(async () => {
+    await setFontScale(1);
+    await openRightNow();
+    await rateSubject('Anger', 4);
+    await pressControl(FOOTER_BUTTON_NAME);
+  });
+
+  it('keeps the sheet open with its text', async () => {
+    await typeText(NOTE_LABEL, 'Call with Dad');
+
+    await setFontScale(2);
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Call with Dad');
+  });
+
+  it('moves the footer into the scrolling content once the sheet closes', async () => {
+    await setFontScale(2);
+
+    await pressControl('Close');
+
+    const content = within(
+      screen.UNSAFE_getAllByProps({ keyboardDismissMode: 'interactive' }).pop(),
+    );
+    expect(content.getByRole('button', { name: FOOTER_BUTTON_NAME })).toBeOnTheScreen();
+  });
 });

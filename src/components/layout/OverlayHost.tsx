@@ -2,8 +2,19 @@ import { useCallback, useLayoutEffect, useState, type ReactElement, type ReactNo
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppNavigation, useHardwareBack } from '@/hooks';
-import { useTheme } from '@/theme';
+import { LargeTextContext, useIsLargeText, useTheme } from '@/theme';
 import { OverlayHostContext, Touchable, VStack, type OverlayProps } from '../ui';
+
+/**
+ * The large-text layout moves a footer or a row's actions to another parent. That remounts them, which would
+ * close a sheet or dialog that they own, so the layout does not change while `hasOverlay` is true.
+ */
+function useDeferredLargeText(hasOverlay: boolean): boolean {
+  const isLargeText = useIsLargeText();
+  const [appliedValue, setAppliedValue] = useState(isLargeText);
+  if (!hasOverlay && appliedValue !== isLargeText) setAppliedValue(isLargeText);
+  return appliedValue;
+}
 
 /** Wraps a stack screen, and draws its open sheets and dialogs above it in the order that they opened. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
@@ -12,6 +23,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [overlays, setOverlays] = useState<ReadonlyMap<string, OverlayProps>>(new Map());
   const [topId, topOverlay] = [...overlays].pop() ?? [];
   const hasOverlay = topId !== undefined;
+  const isLargeText = useDeferredLargeText(hasOverlay);
 
   const setOverlay = useCallback((id: string, overlay: OverlayProps | null) => {
     setOverlays((previousOverlays) => {
@@ -33,7 +45,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     <OverlayHostContext value={setOverlay}>
       {/* Without collapsable={false}, a change of aria-hidden would reattach the screen's native views. */}
       <VStack fill collapsable={false} aria-hidden={hasOverlay}>
-        {children}
+        <LargeTextContext value={isLargeText}>{children}</LargeTextContext>
       </VStack>
       {Array.from(overlays, ([id, overlay]) => (
         <KeyboardAvoidingView
