@@ -2,13 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, spacing, useTheme } from '@/theme';
 import { Button, type ButtonProps } from './Button';
+import { Fade } from './Fade';
 import { Overlay, useOverlayFocus } from './Overlay';
 import { OverlayScrollView } from './OverlayScrollView';
 import { VStack } from './Stack';
 import { Text } from './Text';
 import { useEnterAnimation } from './useEnterAnimation';
+
+/** Also the content's padding, so that content fades only once it scrolls. */
+const FADE_HEIGHT = spacing.xl;
 
 interface DialogProps {
   title: string;
@@ -31,6 +35,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const enterStyle = useEnterAnimation();
   const headingRef = useOverlayFocus();
@@ -41,6 +46,9 @@ export function Dialog({
         onAccessibilityEscape={onClose}
         style={[styles.dialog, { marginVertical: insets.top + spacing.lg }, enterStyle]}
       >
+        <VStack style={{ zIndex: 1 }}>
+          <Fade color={colors.sheet} edge="bottom" height={FADE_HEIGHT} />
+        </VStack>
         <OverlayScrollView contentStyle={styles.content}>
           <VStack ref={headingRef} accessible gap="sm">
             <Text variant="subtitle" role="heading" align="center">
@@ -58,6 +66,9 @@ export function Dialog({
             <Button variant="tinted" label={closeLabel ?? t('cancel')} onPress={onClose} />
           </VStack>
         </OverlayScrollView>
+        <VStack>
+          <Fade color={colors.sheet} edge="top" height={FADE_HEIGHT} />
+        </VStack>
       </Animated.View>
     </Overlay>
   );
@@ -72,5 +83,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
-  content: { gap: spacing.lg, padding: spacing.xl },
+  content: { gap: spacing.lg, padding: FADE_HEIGHT },
 }));
