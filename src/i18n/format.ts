@@ -8,13 +8,14 @@ import { getRegionalFormat } from './regionalFormat';
 /** Every weekday, in storage order. To show them, use `listWeekdays`. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
+// No-break spaces keep a date on one line. A whole weekday's name can wrap, since large text leaves no room for it.
 const MONTH_FIRST_FORMATS = {
   /** Sat, Jan 9 */
-  short: 'ddd, MMM D',
+  short: 'ddd,\u00a0MMM\u00a0D',
   /** Saturday, January 9 */
-  long: 'dddd, MMMM D',
-  monthDay: 'MMM D',
-  monthDayYear: 'MMM D, YYYY',
+  long: 'dddd, MMMM\u00a0D',
+  monthDay: 'MMM\u00a0D',
+  monthDayYear: 'MMM\u00a0D,\u00a0YYYY',
   monthYear: 'MMMM YYYY',
   month: 'MMM',
   weekday: 'dddd',
@@ -24,10 +25,10 @@ const MONTH_FIRST_FORMATS = {
 type DateFormat = keyof typeof MONTH_FIRST_FORMATS;
 
 const DAY_FIRST_FORMATS: Partial<Record<DateFormat, string>> = {
-  short: 'ddd D MMM',
-  long: 'dddd D MMMM',
-  monthDay: 'D MMM',
-  monthDayYear: 'D MMM YYYY',
+  short: 'ddd\u00a0D\u00a0MMM',
+  long: 'dddd D\u00a0MMMM',
+  monthDay: 'D\u00a0MMM',
+  monthDayYear: 'D\u00a0MMM\u00a0YYYY',
 };
 
 /** Without its years, a longer range could be read as a short one. */
@@ -53,7 +54,7 @@ export function describeDay(date: string, isFilled: boolean): string {
 /** Returns "Jan 3", "Jan 3 – 9" or "Dec 28 – Jan 3". A long range also has its years. */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   function joinDates(startFormat: DateFormat, endFormat: DateFormat): string {
-    return `${formatDate(startDate, startFormat)} – ${formatDate(endDate, endFormat)}`;
+    return `${formatDate(startDate, startFormat)}\u00a0– ${formatDate(endDate, endFormat)}`;
   }
 
   if (startDate === endDate) return formatDate(startDate, 'monthDay');
@@ -86,7 +87,7 @@ export function formatWeekday(weekday: number, format: 'long' | 'short' | 'initi
 
 /** Formats an `HH:mm` time of day. */
 export function formatTime(time: string, uses24HourClock: boolean): string {
-  return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm A');
+  return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm\u00a0A');
 }
 
 /** Formats `value` with exactly `fractionDigitCount` decimals or, without it, with up to two. */

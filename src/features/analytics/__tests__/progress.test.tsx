@@ -50,7 +50,7 @@ describe('a weekly chart', () => {
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
-    expect(chart).toHaveAccessibilityValue({ text: 'Mar 8 – 14, Not answered' });
+    expect(chart).toHaveAccessibilityValue({ text: /^Mar\s8\s– 14, Not answered$/ });
   });
 
   it('opens the selected week', async () => {

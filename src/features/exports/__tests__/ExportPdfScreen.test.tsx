@@ -87,7 +87,8 @@ it('starts a new page after the therapy day', async () => {
     userFields: { therapyDay: 2 },
   });
 
-  expect([...new Set(html.match(/Mar \d+, 2020 – Mar \d+, 2020/g))]).toEqual([
+  const ranges = html.replace(/\s/g, ' ').match(/Mar \d+, 2020 – Mar \d+, 2020/g);
+  expect([...new Set(ranges)]).toEqual([
     'Mar 8, 2020 – Mar 10, 2020',
     'Mar 11, 2020 – Mar 14, 2020',
   ]);

@@ -60,7 +60,7 @@ it('finds a draft, a worksheet, an entry and an old card note, in that order', a
   expect(
     screen
       .getAllByRole('button', { name: /heron/i })
-      .map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
+      .map(({ props }) => (props.accessibilityLabel ?? props['aria-label']).replace(/\s/g, ' ')),
   ).toEqual([
     'Draft. Jan 5, 2026. Unfinished. Another heron',
     'Worksheet. Jan 4, 2026. Check the Facts. Saw a heron.',
