@@ -58,7 +58,7 @@ export const status = {
     },
     discard: 'Discard',
     confirmTitle: 'Discard what didn’t sync?',
-    confirmMessage: 'This removes your unsynced changes to: {{items}}. It can’t be undone.',
+    confirmMessage: 'This removes your unsynced changes to {{items}}. It can’t be undone.',
     confirm: 'Discard changes',
     card: 'the card for {{date}}',
     items: {
