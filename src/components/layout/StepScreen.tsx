@@ -30,13 +30,15 @@ export function StepScreen({
     <StackScreen
       backIcon="close"
       headerCenter={
-        <VStack style={{ paddingHorizontal: spacing.sm }}>
-          <SegmentedBar
-            label={progressLabel}
-            segmentCount={stepCount}
-            filledCount={Math.min(stepCount, stepIndex + 1)}
-          />
-        </VStack>
+        stepCount > 1 && (
+          <VStack style={{ paddingHorizontal: spacing.sm }}>
+            <SegmentedBar
+              label={progressLabel}
+              segmentCount={stepCount}
+              filledCount={Math.min(stepCount, stepIndex + 1)}
+            />
+          </VStack>
+        )
       }
       footer={
         <HStack align="stretch" gap="sm">

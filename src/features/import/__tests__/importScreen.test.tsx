@@ -98,6 +98,14 @@ describe('ratings up to 5 with no stated scale', () => {
 });
 
 describe('the preview', () => {
+  it('has no progress bar when it is the only step', async () => {
+    await launchWithFile('{"format": "midpath-export", "collections": {}}');
+
+    await screen.findByText('Nothing is imported yet');
+
+    expect(screen.queryByRole('progressbar', { name: /^Step/ })).not.toBeOnTheScreen();
+  });
+
   it('shows the counts and the date range', async () => {
     await launchWithFile(`${SPREADSHEET_CSV}\n2025-12-30,2`);
 
