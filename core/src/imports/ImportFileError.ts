@@ -5,6 +5,7 @@ export type ImportFileErrorReason =
   | 'noDates'
   | 'noHeader'
   | 'notUtf8'
+  | 'textBeforeJson'
   | 'tooLarge'
   | 'tooManyCells'
   | 'unclosedQuote'

@@ -13,6 +13,9 @@ export type ImportSource =
   | { format: 'json'; file: ExportFile };
 
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers|gsheet)$/i;
+/** A line that opens a JSON object. Inside a CSV cell its quotes would be doubled. */
+const JSON_LINE_PATTERN = /^[ \t[]*\{\s*"\w+"\s*:/m;
+const MAX_PREAMBLE_LENGTH = 2000;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 function decodeUtf8(bytes: Uint8Array): string {
@@ -26,6 +29,8 @@ function decodeUtf8(bytes: Uint8Array): string {
 /** Recognizes the format by the content of `text`. Throws `ImportFileError`. */
 export function readImportText(text: string): ImportSource {
   if (/^\s*(\{|\[\s*[{[\]])/.test(text)) return { format: 'json', file: parseExportFile(text) };
+  if (JSON_LINE_PATTERN.test(text.slice(0, MAX_PREAMBLE_LENGTH)))
+    throw new ImportFileError('textBeforeJson');
   const table = readCsvTable(text);
   if (table.rows.length + table.skippedRows.length === 0) throw new ImportFileError('empty');
   return isDaylioTable(table)

@@ -24,6 +24,11 @@ export const fileErrors = {
     title: 'This file isn’t UTF-8 text',
     message: 'Open it in your spreadsheet app, save it as “CSV UTF-8”, and choose that file.',
   },
+  textBeforeJson: {
+    title: 'This JSON file has extra text in it',
+    message:
+      'Remove everything before its first { and after its last }, or export it from Midpath again.',
+  },
   tooLarge: {
     title: 'This file is too large',
     message: 'The limit is {{megabytes}} MB. Split it by year, and import one part at a time.',

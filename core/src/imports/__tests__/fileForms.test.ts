@@ -144,6 +144,19 @@ it.each([
   ['noDates', 'Date,Mood\n9 March,3'],
   ['unknownJson', '{"dayEntries": []}'],
   ['damagedJson', '{"format": "midpath-export", "collections": {"diaryEn'],
+  ['textBeforeJson', '```json\n{\n  "format": "midpath-export",\n  "collections": {}\n}\n```'],
+  ['textBeforeJson', '// My backup\r\n{"format":"midpath-export","collections":{}}'],
+  ['textBeforeJson', '# Moods\n\n[{"date": "2026-02-14"}]'],
 ])('refuses as %s the file %j', (reason, text) => {
   expect(() => readImportFile('file', Buffer.from(text))).toThrow(`reason=${reason}`);
+});
+
+it('reads a CSV file that has JSON in a note', () => {
+  const note = 'Pasted:\n{"mood": 3}';
+  const text = writeCsv([
+    ['Date', 'Notes'],
+    ['2026-02-14', note],
+  ]);
+
+  expect(readFileAnswers(text).cards).toEqual({ '2026-02-14': { note } });
 });
