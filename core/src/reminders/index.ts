@@ -5,6 +5,7 @@ export {
   type PushToken,
   type ReminderCallables,
 } from './callables';
+export { areRemindersEqual } from './duplicates';
 export {
   getRemindedCardDate,
   isCardFinished,

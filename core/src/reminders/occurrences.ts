@@ -4,6 +4,7 @@ import type { Affirmation, AffirmationSchedule } from '../affirmations/schemas';
 import { selectAffirmation } from '../affirmations/selectAffirmation';
 import { addDays, getLocalDate, getWeekday, listDates } from '../dates';
 import { isLiveRow } from '../rows/row';
+import { getNotificationKey } from './duplicates';
 import { omitFinishedCardReminders } from './finishedCards';
 import {
   buildAffirmationContent,
@@ -54,7 +55,7 @@ export function listActiveReminders(reminders: readonly Reminder[]): Reminder[] 
 
   const remindersByKey = new Map<string, Reminder>();
   for (const reminder of enabledReminders) {
-    const key = `${reminder.type}/${reminder.time}/${buildReminderContent(reminder).body}`;
+    const key = getNotificationKey(reminder);
     const first = remindersByKey.get(key) ?? reminder;
     remindersByKey.set(key, { ...first, days: [...new Set([...first.days, ...reminder.days])] });
   }

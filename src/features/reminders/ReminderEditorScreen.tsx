@@ -24,6 +24,7 @@ import {
 import { usePaidFeature, useRowEditor, type ScreenProps } from '@/hooks';
 import { WEEKDAYS } from '@/i18n';
 import { ReminderTypeField } from './ReminderTypeField';
+import { useRequireUniqueReminder } from './useRequireUniqueReminder';
 import { useRequestPermission } from './useRequestPermission';
 import { WeekdaysField } from './WeekdaysField';
 
@@ -36,6 +37,7 @@ type FormValues = InferType<typeof formSchema>;
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
   const { t } = useTranslation('reminders');
   const requestPermission = useRequestPermission();
+  const requireUniqueReminder = useRequireUniqueReminder();
   const {
     control,
     row: reminder,
@@ -53,7 +55,9 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
     }),
     convertToFields: (values) => ({ ...values, message: values.message || null }),
     buildCreateEdits: (id, fields) => [buildCreateEdit('reminders', id, fields)],
-    canSave: (fields, row): boolean => fields.type === row?.type || access.requireUnlocked(),
+    canSave: (fields, row): boolean =>
+      requireUniqueReminder(fields, row?.id) &&
+      (fields.type === row?.type || access.requireUnlocked()),
     onSaved: ({ enabled }) => enabled && void requestPermission(),
   });
   const type = useController({ control, name: 'type' }).field;

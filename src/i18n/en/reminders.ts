@@ -67,6 +67,8 @@ export const reminders = {
     messageHint: 'Optional. It can show on your lock screen.',
     affirmationPlaceholder: 'Leave this empty for each day’s affirmation.',
     save: 'Save reminder',
+    duplicate: 'You already have this reminder. Choose another time or other days.',
+    disabledDuplicate: 'You already have this reminder. You can switch it back on in your list.',
     delete: 'Delete reminder',
     deleted: 'Reminder deleted',
   },

@@ -98,6 +98,19 @@ it('schedules a deleted reminder again after Undo', async () => {
   await waitForSchedule(app, [{ id: 'evening' }]);
 });
 
+it.each([
+  [true, /^You already have this reminder. Choose another time/],
+  [false, /^You already have this reminder. You can switch it back on/],
+])('refuses a copy of a reminder with enabled=%s', async (enabled, expectedMessage) => {
+  await openReminders({ reminder: { enabled } });
+
+  await pressControl('Add reminder');
+  await pressControl('Save reminder');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('ReminderEditor');
+});
+
 it('asks for at least one day', async () => {
   await openReminders({ reminder: { days: [1] } });
 
