@@ -78,6 +78,15 @@ it('finds the skills of a module by its name', () => {
   );
 });
 
+it.each(['mindfulness', 'mindfullness', 'mindfull', 'mindfulness skills', 'midnfulness'])(
+  'ranks the mindfulness skills above those named after "mind" for %j',
+  (query) => {
+    const names = searchSkills(query).map(({ name }) => name);
+
+    expect(names.slice(0, 4)).toEqual(Array(4).fill(expect.stringMatching(/mindful/i)));
+  },
+);
+
 describe.each([
   'suicidal',
   'sucidal',

@@ -26,8 +26,13 @@ export interface WordPattern {
   prefix: string | null;
 }
 
+/** Porter2 reduces "mindfulness" to "mind", which is a different term in the skills' names. */
+function stemWord(word: string): string {
+  return /^mindful\w*$/.test(word) ? 'mindful' : stem(word);
+}
+
 export function buildWordPattern(phrase: string, { isPrefix }: { isPrefix: boolean }): WordPattern {
-  const phraseStem = stem(phrase);
+  const phraseStem = stemWord(phrase);
   // A stem's ending can differ from the word's: "worry" has "worri", and "loving" has "love".
   let root = phraseStem.replace(/(..)[ie]$/, '$1');
   while (!phrase.startsWith(root)) root = root.slice(0, -1);
@@ -43,7 +48,7 @@ export function matchesWordPattern(searchText: string, pattern: WordPattern): bo
     if (pattern.prefix !== null && searchText.startsWith(pattern.prefix, startIndex)) return true;
     const endIndex = searchText.indexOf(' ', startIndex + pattern.root.length);
     const word = searchText.slice(startIndex + 1, endIndex === -1 ? undefined : endIndex);
-    if (stem(word) === pattern.stem) return true;
+    if (stemWord(word) === pattern.stem) return true;
     startIndex = searchText.indexOf(pattern.root, startIndex + 1);
   }
   return false;
