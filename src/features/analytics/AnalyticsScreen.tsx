@@ -60,7 +60,8 @@ export function AnalyticsScreen(): ReactElement {
 
   const header = (
     <VStack gap="md">
-      {isUnlocked && <RangePicker range={range} onChange={setSelectedRange} />}
+      {/* The empty stack adds a gap only above a notice or a skeleton. A card has its own. */}
+      {isUnlocked ? <RangePicker range={range} onChange={setSelectedRange} /> : <VStack />}
       {range === 'treatment' && table?.dates[0] && (
         <TreatmentStartButton startDate={table.dates[0]} />
       )}
@@ -88,7 +89,7 @@ export function AnalyticsScreen(): ReactElement {
         maxToRenderPerBatch={1}
         windowSize={hasScrolled ? SCROLLED_WINDOW_SIZE : 1}
         onScroll={() => setHasScrolled(true)}
-        contentContainerStyle={listPadding}
+        contentContainerStyle={[listPadding, !isUnlocked && { paddingTop: 0 }]}
         refreshControl={refreshControl}
       />
     </TabScreen>
