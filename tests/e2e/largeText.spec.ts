@@ -61,3 +61,18 @@ test('a long name in Customise card breaks only between words', async ({ app, pa
     .filter({ visible: true });
   expect(await listBrokenWords(name)).toEqual([]);
 });
+
+test('a toast is above the tab bar with 200% text', async ({ app, page }) => {
+  await app.signIn({ hasWriting: true });
+  await app.applyVariant(SMALL_PHONE_WITH_LARGE_TEXT);
+  await app.pressControl('Journal', 'tab');
+  await app.pressControl(/^I went anyway/);
+  await app.pressControl('Delete entry');
+
+  await app.pressControl('Delete');
+
+  await expect(page.getByText('3 entries')).toBeVisible();
+  const toast = await page.getByText('Entry deleted').boundingBox();
+  const tab = await app.getControl('Journal', 'tab').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(tab.y);
+});

@@ -10,6 +10,7 @@ test('a subscriber’s progress', async ({ app, page }) => {
     hasWriting: true,
     subscription: 'active',
   });
+  await expect(page.getByText(/^Restoring your history/)).toBeHidden();
   await app.pressControl('Analytics', 'tab');
   await expect(page.getByText('average mood')).toBeVisible();
   await app.captureScreen('analytics');

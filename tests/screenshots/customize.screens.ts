@@ -31,3 +31,11 @@ test('an empty section', async ({ app }) => {
   await app.navigateTo('CustomizeCard', { section: 'activities' });
   await app.captureScreen('customize-empty');
 });
+
+test('editing an activity', async ({ app }) => {
+  await app.signIn({ subscription: 'active' });
+  await app.navigateTo('CustomizeCard', { section: 'activities' });
+  await app.pressControl('Edit Walk');
+  await app.getControl('Name', 'textbox').waitFor();
+  await app.captureScreen('customize-edit-activity');
+});

@@ -1,5 +1,6 @@
 import { buildSeedRow } from '@dev/sampleData/seedRow';
 import { expect, test } from '@tests/support/browserApp';
+import { buildCardRows } from '@tests/support/cardRows';
 
 /** Signs in to an account that has one row of `collection` for each of `fieldSets`. */
 function signInWithRows(app, collection, fieldSets) {
@@ -18,6 +19,16 @@ test('items over the starter allowance', async ({ app, page }) => {
   );
   await expect(page.getByText('2 items didn’t fit on your card')).toBeVisible();
   await app.captureScreen('status-excess-items');
+});
+
+test('a note that two phones wrote', async ({ app }) => {
+  const note = 'I used STOP before the phone call.\n\nWent for a walk after dinner.';
+  await app.signIn({
+    buildExtraRows: (context) =>
+      buildCardRows(context, context.today, { note, hasMergedText: true }),
+  });
+  await app.scrollToText(/^This was also written on another phone/);
+  await app.captureScreen('today-merged-note');
 });
 
 test('a text that a merge had no room for', async ({ app }) => {

@@ -25,3 +25,14 @@ test('taking a quiz', async ({ app, page }) => {
   await app.pressControl('Done');
   await app.captureScreen('quiz');
 });
+
+test('leaving a quiz', async ({ app, page }) => {
+  await app.signIn();
+  await app.navigateTo('QuizAttempt', { module: 'mindfulness' });
+  await page.getByText('Question 1 of 10').waitFor();
+  await chooseOption(app, true);
+  await app.pressControl('Check answer');
+  await app.pressControl('Close');
+  await page.getByText('Leave this quiz?').waitFor();
+  await app.captureScreen('quiz-leave');
+});

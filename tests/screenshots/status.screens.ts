@@ -100,28 +100,41 @@ test('the first sync', async ({ app, page }) => {
   await app.captureScreen('status-first-sync-offline');
 });
 
-async function captureHistoryScreens(app, stateName, pastDate) {
+/** Captures each screen that reads the history, once it shows the text that matches `statePattern`. */
+async function captureHistoryScreens(app, { stateName, statePattern, pastDate }) {
+  async function captureState(screenName) {
+    await app.scrollToText(statePattern);
+    await app.captureScreen(`${screenName.toLowerCase()}-${stateName}`);
+  }
+
   for (const tabName of ['Journal', 'Analytics']) {
     await app.pressControl(tabName, 'tab');
     if (tabName === 'Analytics') await app.pressControl('90 days', 'radio');
-    await app.captureScreen(`${tabName.toLowerCase()}-${stateName}`);
+    await captureState(tabName);
   }
-  for (const routeName of ['Card', 'WeekGrid', 'ExportData', 'Assessments']) {
+  for (const routeName of ['Card', 'WeekGrid', 'Assessments']) {
     await app.navigateTo(routeName, { date: pastDate });
-    await app.captureScreen(`${routeName.toLowerCase()}-${stateName}`);
+    await captureState(routeName);
   }
 }
 
 const LONG_HISTORY = { historyDayCount: 200, subscription: 'active', hasWriting: true };
 
 test('a history that is still restoring', async ({ app, page }) => {
-  // Only a request for a later page has a cursor.
+  // Only a request for a later page has a cursor, and the assessments fit in their first page.
   await page.route(
     /runQuery/,
-    (route) => route.request().postData()?.includes('startAt') || route.continue(),
+    (route) => /startAt|assessmentResponses/.test(route.request().postData()) || route.continue(),
   );
   const { today } = await app.signIn(LONG_HISTORY);
-  await captureHistoryScreens(app, 'restoring', addDays(today, -150));
+  await captureHistoryScreens(app, {
+    stateName: 'restoring',
+    statePattern: /restored to this phone/,
+    pastDate: addDays(today, -150),
+  });
+  await app.navigateTo('ExportData');
+  await expect(app.getControl('Export JSON')).toBeDisabled();
+  await app.captureScreen('exportdata-restoring');
 });
 
 test('a history that cannot be read', async ({ app, page }) => {
@@ -134,5 +147,13 @@ test('a history that cannot be read', async ({ app, page }) => {
     midpathDev.services.plainStorage.getAllKeys = () =>
       Promise.reject(new Error('storage is unavailable'));
   });
-  await captureHistoryScreens(app, 'read-failed', addDays(today, -150));
+  await captureHistoryScreens(app, {
+    stateName: 'read-failed',
+    statePattern: /^That didn’t load/,
+    pastDate: addDays(today, -150),
+  });
+  await app.navigateTo('ExportData');
+  await app.pressControl('Export JSON');
+  await expect(page.getByText(/^We couldn’t make the file/)).toBeVisible();
+  await app.captureScreen('exportdata-read-failed');
 });

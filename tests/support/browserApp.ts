@@ -67,6 +67,15 @@ class BrowserApp {
     this.lastPressTime = Date.now();
   }
 
+  /** Waits for `text`, and scrolls it to the middle of the screen. */
+  scrollToText(text) {
+    return this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   navigateTo(routeName, params) {
     return this.page.evaluate(
       (route) => midpathDev.navigation.navigate(...route),
@@ -94,8 +103,11 @@ class BrowserApp {
 
   async applyVariant({ colorScheme, width, height, textScale, insets }) {
     await this.page.emulateMedia({ colorScheme });
-    await this.page.setViewportSize({ width, height });
     await this.devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // In a browser a change of padding alone calls no `onLayout`, so the insets must apply before the resize.
+    if (width !== this.page.viewportSize().width)
+      await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.page.setViewportSize({ width, height });
     await this.page.evaluate((scale) => midpathDev.setTextScale(scale), textScale);
   }
 
