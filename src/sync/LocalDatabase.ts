@@ -49,8 +49,7 @@ export class LocalDatabase {
   loadInitialRows(range: DateRange): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.queue.loadKeys();
-      await this.loadPartitions(range, () => true);
-      this.store.dispatch(accountActions.markRangeLoaded({ collections: COLLECTIONS, range }));
+      await this.loadPartitions(COLLECTIONS, range, () => true);
     });
   }
 
@@ -65,12 +64,10 @@ export class LocalDatabase {
       );
       if (collections.length === 0) return;
       await this.loadPartitions(
+        collections,
         range,
-        (collection, partition) =>
-          collections.some((name) => name === collection) &&
-          !isPartitionLoaded(partition, loadedRanges[collection]),
+        (collection, partition) => !isPartitionLoaded(partition, loadedRanges[collection]),
       );
-      this.store.dispatch(accountActions.markRangeLoaded({ collections, range }));
     });
   }
 
@@ -208,18 +205,21 @@ export class LocalDatabase {
   }
 
   private async loadPartitions(
+    collections: readonly CollectionName[],
     range: DateRange,
     isMissing: (collection: CollectionName, partition: string) => boolean,
   ): Promise<void> {
     const isInRange = createPartitionFilter(range);
     const shouldLoad = (collection: CollectionName, partition: string): boolean =>
-      isInRange(partition) && isMissing(collection, partition);
+      isInRange(partition) && collections.includes(collection) && isMissing(collection, partition);
     await this.queue.loadPartitions(isInRange);
     const storedRows = await this.rowStorage.readPartitions(shouldLoad);
     const queuedWrites = this.queue
       .listPartitionWrites(isInRange)
       .filter(({ collection, row }) => shouldLoad(collection, getPartition(collection, row)));
     this.publishConfirmedRows([...indexConfirmedRows(queuedWrites, storedRows).values()]);
+    // In the same task as the rows, so that a screen renders once for both.
+    this.store.dispatch(accountActions.markRangeLoaded({ collections, range }));
   }
 
   private publishConfirmedRows(rows: readonly RowVersion[]): void {
