@@ -5,6 +5,7 @@ import {
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_MEGABYTES,
   readImportFile,
+  rejectAfterTimeout,
   type ImportSource,
 } from '@midpath/core';
 import { useState } from 'react';
@@ -13,6 +14,9 @@ import { useRequest, useSystemPrompt } from '@/hooks';
 import { formatCount } from '@/i18n';
 import { useServices } from '@/services';
 import { useAccount } from '@/store';
+
+/** After this the import continues as it does offline: its edits are conditional, so they overwrite nothing. */
+const PULL_TIMEOUT_MS = 3000;
 
 export interface ImportFile {
   name: string;
@@ -36,10 +40,12 @@ export function usePickFile(onPick: (file: ImportFile) => void): FilePick {
   const { run, isPending, error } = useRequest(async () => {
     setFileError(null);
     // The file is compared with the whole account, which is pulled while the picker is open.
-    void account.syncNow();
+    const pull = account.syncNow();
     const file = await runSystemPrompt(() => filePicker.pickFile(MAX_IMPORT_BYTE_COUNT));
+    if (!file) return;
+    await rejectAfterTimeout(pull, PULL_TIMEOUT_MS).catch(() => false);
     try {
-      if (file) onPick({ name: file.name, source: readImportFile(file.name, file.bytes) });
+      onPick({ name: file.name, source: readImportFile(file.name, file.bytes) });
     } catch (readError) {
       if (!(readError instanceof ImportFileError)) throw readError;
       setFileError(readError);
