@@ -6,21 +6,16 @@ import { startOfflinePhone, startPhone, syncPhones } from '@tests/support/startP
 
 const server = new EmulatorServer();
 
-let uid;
-let today;
+let uid, today, otherAccount;
 
 beforeEach(async () => {
   ({ uid, today } = await seedAccount(server));
+  otherAccount = await seedAccount(server);
 });
 
-function saveMood(phone, mood) {
-  return phone.saveAnswer(today, { type: 'mood', mood });
-}
-
 it('shows the next account none of the previous account’s rows', async () => {
-  const otherAccount = await seedAccount(server);
   const phone = await startPhone(server, uid);
-  await saveMood(phone, 2);
+  await phone.saveAnswer(today, { type: 'mood', mood: 2 });
   await syncPhones(phone);
 
   await phone.signIn(otherAccount.uid);
@@ -29,10 +24,9 @@ it('shows the next account none of the previous account’s rows', async () => {
 });
 
 it('drops a response that arrives for the previous account', async () => {
-  const otherAccount = await seedAccount(server);
   const phone = await startPhone(server, uid);
   const commit = holdResponses(phone, 'commitOperations');
-  await saveMood(phone, 2);
+  await phone.saveAnswer(today, { type: 'mood', mood: 2 });
   await commit.arrival;
   await phone.signIn(otherAccount.uid);
 
@@ -43,9 +37,8 @@ it('drops a response that arrives for the previous account', async () => {
 });
 
 it('sends unsynced edits to their own account when it returns, and to no other', async () => {
-  const otherAccount = await seedAccount(server);
   const phone = await startOfflinePhone(server, uid);
-  await saveMood(phone, 2);
+  await phone.saveAnswer(today, { type: 'mood', mood: 2 });
   await phone.sessionManager.signOut();
   phone.services.network.setOnline(true);
   await phone.signIn(otherAccount.uid);
