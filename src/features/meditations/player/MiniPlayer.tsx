@@ -71,6 +71,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.sm,
     backgroundColor: colors.info.tint,
+    // The tab bar's scroll view would clip a shadow square.
+    boxShadow: 'none',
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));
