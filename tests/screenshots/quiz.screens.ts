@@ -32,7 +32,7 @@ test('leaving a quiz', async ({ app, page }) => {
   await page.getByText('Question 1 of 10').waitFor();
   await chooseOption(app, true);
   await app.pressControl('Check answer');
-  await app.pressControl('Close');
+  await app.pressControl('Back');
   await page.getByText('Leave this quiz?').waitFor();
   await app.captureScreen('quiz-leave');
 });

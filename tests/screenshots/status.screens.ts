@@ -1,5 +1,6 @@
-import { addDays, DAY_MS } from '@midpath/core';
+import { addDays, DAY_MS, isDatedCollection } from '@midpath/core';
 import { createEmulatorToken } from '@dev/backend/createEmulatorToken';
+import { buildSampleWritingRows } from '@dev/sampleData/sampleWriting';
 import { expect, test } from '@tests/support/browserApp';
 import { seedAccount } from '@tests/support/seedAccount';
 
@@ -120,16 +121,30 @@ async function captureHistoryScreens(app, { stateName, statePattern, pastDate })
 
 const LONG_HISTORY = { historyDayCount: 200, subscription: 'active', hasWriting: true };
 
+/** Adds enough journal entries and assessments that each collection has a second page. */
+function buildRepeatedWritingRows(context) {
+  return buildSampleWritingRows(context)
+    .filter(({ collection }) => isDatedCollection(collection))
+    .flatMap(({ collection, row }) =>
+      Array.from({ length: 50 }, (_, index) => ({
+        collection,
+        row: { ...row, id: `${row.id}-${index}` },
+      })),
+    );
+}
+
 test('a history that is still restoring', async ({ app, page }) => {
-  // Only a request for a later page has a cursor, and the assessments fit in their first page.
+  // Only a request for a later page has a cursor.
   await page.route(
     /runQuery/,
-    (route) => /startAt|assessmentResponses/.test(route.request().postData()) || route.continue(),
+    (route) => route.request().postData()?.includes('startAt') || route.continue(),
   );
-  const { today } = await app.signIn(LONG_HISTORY);
+  const { today } = await app.signIn({ ...LONG_HISTORY, buildExtraRows: buildRepeatedWritingRows });
+  await app.pressControl('Journal', 'tab');
+  await app.pressControl('Worksheets', 'radio');
   await captureHistoryScreens(app, {
     stateName: 'restoring',
-    statePattern: /restored to this phone/,
+    statePattern: /(restored to|hasn’t reached) this phone/,
     pastDate: addDays(today, -150),
   });
   await app.navigateTo('ExportData');
@@ -154,6 +169,7 @@ test('a history that cannot be read', async ({ app, page }) => {
   });
   await app.navigateTo('ExportData');
   await app.pressControl('Export JSON');
+  await app.pressControl('Export anyway');
   await expect(page.getByText(/^We couldn’t make the file/)).toBeVisible();
   await app.captureScreen('exportdata-read-failed');
 });
