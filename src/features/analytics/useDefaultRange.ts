@@ -12,7 +12,7 @@ export function useDefaultRange(): AnalyticsRange {
   const signUpDate = useSignUpDate();
   const isNewAccount = countDaysBetween(signUpDate, today) < NEW_ACCOUNT_DAY_COUNT;
   const range = getRangeEndingOn(today, isNewAccount ? RANGE_DAY_COUNTS.month : 1);
-  const { rows, status } = useRowsInRange(COLLECTIONS, range);
-  if (!isNewAccount || status !== 'ready') return 'month';
+  const { rows } = useRowsInRange(COLLECTIONS, range);
+  if (!isNewAccount) return 'month';
   return rows.diaryEntries.some(({ date }) => date < signUpDate) ? 'month' : 'week';
 }
