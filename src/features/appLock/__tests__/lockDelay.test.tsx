@@ -53,6 +53,7 @@ describe('the app’s own permission prompt', () => {
     const answer = createDeferred();
     services.push.requestPermission = jest.fn(() => answer.promise);
     await navigateTo('ReminderEditor');
+    await pressControl('Meditation', 'radio');
     await pressControl(/^Save/);
     expect(services.push.requestPermission).toHaveBeenCalled();
     return { services, answer };

@@ -29,7 +29,8 @@ it('stops a recording that is hidden', async () => {
 it('leaves a hidden recording out of the library', async () => {
   await hideRecording();
 
-  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+  await screen.findByRole('radio', { name: 'Hidden' });
+  expect(listVisibleTitles()).not.toContain(STREAM.title);
 });
 
 it('lists the recording again after Undo', async () => {
