@@ -97,8 +97,10 @@ export class WriteQueue {
     }));
     operations.forEach(({ sequence }) => this.unsavedSequences.add(sequence));
     this.addSegments(buildSegments(operations));
-    if (operations.some(({ sequence }) => sequence % COMPACTION_INTERVAL === 0))
-      this.segments = compactSegments(this.segments);
+    for (const { sequence, isBulk } of operations) {
+      if (!isBulk && sequence % COMPACTION_INTERVAL === 0)
+        this.segments = compactSegments(this.segments, sequence);
+    }
   }
 
   /** Replaces the operations with the same sequences in memory. Call `persistChanges` next. */

@@ -93,9 +93,16 @@ function compactPartition(segments: Segment[]): Segment[] {
     : segments;
 }
 
-export function compactSegments(segments: readonly Segment[]): Segment[] {
-  const partitions = new Set(segments.map(({ partition }) => partition));
-  return [...partitions].flatMap((partition) =>
-    compactPartition(segments.filter((segment) => segment.partition === partition)),
+/** Compacts only the partitions of the latest edits, so that its cost does not grow with the queue. */
+export function compactSegments(segments: readonly Segment[], lastSequence: number): Segment[] {
+  const latestSegments = segments.filter(
+    (segment) => getLastSequence(segment) > lastSequence - COMPACTION_INTERVAL,
   );
+  const partitions = new Set(latestSegments.map(({ partition }) => partition));
+  return [
+    ...segments.filter(({ partition }) => !partitions.has(partition)),
+    ...[...partitions].flatMap((partition) =>
+      compactPartition(segments.filter((segment) => segment.partition === partition)),
+    ),
+  ];
 }
