@@ -7,7 +7,7 @@ export const PRACTICE = BUILT_IN_PRACTICES.find(({ title }) => title === 'Urge s
 
 export const STREAM = buildSampleRecording({
   id: 'stream',
-  title: 'Mettā stream',
+  title: 'Mettā recording',
   theme: 'kindness',
   durationSec: 1200,
 });

@@ -29,8 +29,7 @@ it('stops a recording that is hidden', async () => {
 it('leaves a hidden recording out of the library', async () => {
   await hideRecording();
 
-  await screen.findByRole('radio', { name: 'Hidden' });
-  expect(listVisibleTitles()).not.toContain(STREAM.title);
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
 
 it('lists the recording again after Undo', async () => {
