@@ -1,4 +1,4 @@
-import { getRowKey, type CollectionName, type Operation, type RowWrite } from '@midpath/core';
+import type { CollectionName, Operation, RowWrite } from '@midpath/core';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { isFormat1QueueKey, migrateFormat1Queue } from './migrateFormat1Queue';
 import {
@@ -11,14 +11,6 @@ import {
   type SegmentKey,
 } from './queueSegments';
 import { RowWriteIndex } from './RowWriteIndex';
-
-export function getWriteKey(write: RowWrite): string {
-  return getRowKey(write.collection, write.row.id);
-}
-
-function sortBySequence<Item extends { sequence: number }>(items: Item[]): Item[] {
-  return items.sort((left, right) => left.sequence - right.sequence);
-}
 
 /** The edits that the server has not confirmed. They are stored by partition, so launch reads only recent ones. */
 export class WriteQueue {
@@ -74,7 +66,9 @@ export class WriteQueue {
 
   /** Returns the loaded operations in order. */
   listOperations(): Operation[] {
-    return sortBySequence(this.segments.flatMap(({ operations }) => operations));
+    return this.segments
+      .flatMap(({ operations }) => operations)
+      .sort((left, right) => left.sequence - right.sequence);
   }
 
   /** Returns the loaded writes of the matching partitions, in no particular order. */

@@ -1,5 +1,4 @@
-import type { Operation } from '@midpath/core';
-import { getWriteKey } from './WriteQueue';
+import { getRowKey, type Operation, type RowWrite } from '@midpath/core';
 
 /** Firestore's documented limit on the field transforms of one commit is 500, and each row has one. */
 const MAX_BATCH_ROW_COUNT = 450;
@@ -10,6 +9,10 @@ interface BatchRules {
   isRefused: (operation: Operation) => boolean;
   /** True for an operation of a denied batch. Each is sent alone, to find the one at fault. */
   isSuspected: (operation: Operation) => boolean;
+}
+
+function getWriteKey(write: RowWrite): string {
+  return getRowKey(write.collection, write.row.id);
 }
 
 /** Returns the operations that match `isOrigin`, and those after one of them that share a row with it. */
